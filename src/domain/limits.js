@@ -1,0 +1,8 @@
+/** Counts of records that are not archived. */
+export const MAX_DEBT_COUNT = 200;
+export const MAX_BUCKET_COUNT = 200;
+
+export const MAX_NAME_LENGTH = 60;
+
+/** Applies to notes, skip reasons and private answers. */
+export const MAX_NOTE_LENGTH = 2000;
