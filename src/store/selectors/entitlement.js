@@ -1,0 +1,17 @@
+import { createSelector } from 'reselect';
+
+import { canAddBucket, getReadOnlyBucketIds, getTier } from '../../domain/entitlements';
+
+/** 'pro', 'lapsed' or 'free'. */
+export const selectTier = (state) => getTier(state.household, state.currentTime);
+
+export const selectIsPro = (state) => selectTier(state) === 'pro';
+
+export const selectCanAddBucket = (state, kind) =>
+  canAddBucket(state.records.buckets, kind, selectTier(state));
+
+/** A `Set` of the ids of the buckets and goals that can be read and archived but not edited. */
+export const selectReadOnlyBucketIds = createSelector(
+  [(state) => state.records.buckets, selectTier],
+  getReadOnlyBucketIds,
+);
