@@ -1,0 +1,87 @@
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
+
+const DATE_STYLES = {
+  short: { month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short', month: 'short', day: 'numeric' },
+  long: { weekday: 'long', month: 'long', day: 'numeric' },
+};
+
+const MONTH_STYLES = {
+  long: { month: 'long', year: 'numeric' },
+  short: { month: 'short', year: 'numeric' },
+  name: { month: 'long' },
+  shortName: { month: 'short' },
+};
+
+/**
+ * Returns the date and time functions of a formatter. Dates are 'YYYY-MM-DD', months 'YYYY-MM' and times
+ * 'HH:mm'. They carry no time zone, so they are both parsed and formatted as UTC.
+ */
+export function createDateFormatter({ locale, hourCycle, today, t }) {
+  const formatsByOptions = new Map();
+
+  function formatIsoText(isoText, options) {
+    const cacheKey = JSON.stringify(options);
+    if (!formatsByOptions.has(cacheKey)) {
+      formatsByOptions.set(cacheKey, new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
+    }
+    return formatsByOptions.get(cacheKey).format(new Date(isoText));
+  }
+
+  const countDaysFromToday = (date) => (Date.parse(date) - Date.parse(today)) / MS_PER_DAY;
+
+  /** 'short' is "Jan 19", 'weekday' "Tue, Jan 19", 'long' "Tuesday, January 19". Other years are named. */
+  function formatDate(date, style = 'short') {
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    const options = isCurrentYear ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
+    return formatIsoText(date, options);
+  }
+
+  /** "Today, Jan 19", "Yesterday, Jan 18", "Tomorrow, Jan 20", otherwise "Fri, Jan 29". */
+  function formatRelativeDate(date) {
+    switch (countDaysFromToday(date)) {
+      case -1:
+        return t('forms.format.yesterdayWithDate', { date: formatDate(date) });
+      case 0:
+        return t('forms.format.todayWithDate', { date: formatDate(date) });
+      case 1:
+        return t('forms.format.tomorrowWithDate', { date: formatDate(date) });
+      default:
+        return formatDate(date, 'weekday');
+    }
+  }
+
+  /** "today", "tomorrow", "in 10 days", "yesterday", "3 days ago". */
+  function formatRelativeDays(date) {
+    const dayCount = countDaysFromToday(date);
+    switch (dayCount) {
+      case -1:
+        return t('forms.format.yesterday');
+      case 0:
+        return t('forms.format.today');
+      case 1:
+        return t('forms.format.tomorrow');
+      default:
+        return dayCount > 0
+          ? t('forms.format.inDays', { count: dayCount })
+          : t('forms.format.daysAgo', { count: -dayCount });
+    }
+  }
+
+  /** 'long' is "March 2029", 'short' "Mar 2029", 'name' "March", 'shortName' "Mar". */
+  function formatMonth(month, style = 'long') {
+    return formatIsoText(`${month}-01`, MONTH_STYLES[style]);
+  }
+
+  /** "6:30 PM" or "18:30". */
+  function formatTime(time) {
+    return formatIsoText(`${today}T${time}:00Z`, { hour: 'numeric', minute: '2-digit', hourCycle });
+  }
+
+  /** 16 is "16th". */
+  function formatDueDay(dueDay) {
+    return t('forms.format.dueDay', { count: dueDay, ordinal: true });
+  }
+
+  return { formatDate, formatRelativeDate, formatRelativeDays, formatMonth, formatTime, formatDueDay };
+}
