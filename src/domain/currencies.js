@@ -13,7 +13,7 @@ function listDollarSymbols(regionCode) {
 export const CURRENCIES = {
   USD: { decimalCount: 2, symbols: listDollarSymbols('US'), regions: ['US'] },
   EUR: { decimalCount: 2, symbols: ['€'], regions: EURO_REGIONS.split(' ') },
-  GBP: { decimalCount: 2, symbols: ['£', '£GB'], regions: ['GB', 'GG', 'IM', 'JE'] },
+  GBP: { decimalCount: 2, symbols: ['£', '£GB', 'UK£'], regions: ['GB', 'GG', 'IM', 'JE'] },
   CAD: { decimalCount: 2, symbols: [...listDollarSymbols('CA'), 'C$'], regions: ['CA'] },
   AUD: { decimalCount: 2, symbols: [...listDollarSymbols('AU'), 'A$'], regions: ['AU'] },
   NZD: { decimalCount: 2, symbols: listDollarSymbols('NZ'), regions: ['NZ'] },
