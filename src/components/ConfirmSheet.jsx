@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from './Button';
+import Sheet from './Sheet';
+import TextSlot from './TextSlot';
+
+/**
+ * Asks before an action. Every way of dismissing it calls `onCancel`. `isLoading` shows a spinner on the
+ * confirm button; `children`, such as an `ErrorBanner`, go below `message`.
+ */
+export default function ConfirmSheet({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+
+  function handleConfirm() {
+    // The sheet stays mounted while it fades out, when a second tap must not confirm again.
+    if (isVisible) onConfirm();
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructiveFilled' : 'primary'}
+        isLoading={isLoading}
+        onPress={handleConfirm}
+      />
+      <Button label={cancelLabel ?? t('common.actions.cancel')} variant="text" onPress={() => onCancel()} />
+    </>
+  );
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onCancel} title={title} footer={footer}>
+      <TextSlot color="textSecondary">{message}</TextSlot>
+      {children}
+    </Sheet>
+  );
+}

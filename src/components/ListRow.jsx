@@ -1,0 +1,72 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size, spacing } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import Icon from './Icon';
+import { RowDividerContext } from './RowDividerContext';
+import TextSlot from './TextSlot';
+import Touchable from './Touchable';
+
+/**
+ * A row of a `RowGroup` or `ListScreen`. With `onPress`, the whole row is one button.
+ * `title`, `subtitle` and `trailing` take a string or elements; several `trailing` elements stack,
+ * right-aligned. `leading` is an `IconTile`, `Icon`, `Avatar` or `StatusIcon`. `children` go below the
+ * text, at its inset.
+ */
+export default function ListRow({
+  title,
+  titleColor = 'textPrimary',
+  subtitle,
+  subtitleColor = 'textSecondary',
+  leading,
+  trailing,
+  hasChevron = false,
+  style,
+  children,
+  ...containerProps
+}) {
+  const { colors } = useTheme();
+  const hasDivider = useContext(RowDividerContext);
+  const Container = containerProps.onPress ? Touchable : View;
+
+  return (
+    <Container style={[styles.row, style]} {...containerProps}>
+      {leading && <View style={[styles.leading, children && styles.leadingTop]}>{leading}</View>}
+      <View style={[styles.body, hasDivider && styles.divider, { borderTopColor: colors.divider }]}>
+        <View style={styles.summary}>
+          <View style={styles.text}>
+            <TextSlot variant="label" color={titleColor} numberOfLines={3}>
+              {title}
+            </TextSlot>
+            <TextSlot variant="footnote" color={subtitleColor}>
+              {subtitle}
+            </TextSlot>
+          </View>
+          {Boolean(trailing) && (
+            <View style={styles.trailing}>
+              <TextSlot variant="footnote" color="textSecondary" align="right">
+                {trailing}
+              </TextSlot>
+            </View>
+          )}
+          {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+        </View>
+        {children && <View style={styles.details}>{children}</View>}
+      </View>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.cardPadding },
+  leading: { justifyContent: 'center', paddingVertical: spacing.sm },
+  leadingTop: { alignSelf: 'flex-start', minHeight: size.row },
+  body: { flex: 1, justifyContent: 'center', minHeight: size.rowSingleLine, paddingVertical: 10 },
+  divider: { borderTopWidth: size.divider },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1, gap: 1 },
+  trailing: { alignItems: 'flex-end', gap: 1, maxWidth: '58%' },
+  details: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 6 },
+});
