@@ -1,0 +1,61 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { getInviteKeyRef } from '../invites/inviteDocuments.js';
+import { CallableError } from '../shared/CallableError.js';
+
+/** Reads the household reference of `uid` in `transaction`, or throws `notMember`. */
+export async function requireHouseholdRef(firestore, transaction, uid) {
+  const user = await transaction.get(firestore.doc(`users/${uid}`));
+  const householdId = user.get('householdId');
+  if (!householdId) {
+    throw new CallableError('notMember', 'The caller has no household');
+  }
+  return firestore.doc(`households/${householdId}`);
+}
+
+/** Reads the household of the `user` snapshot in `transaction`. Returns null if the user has none. */
+export async function findUserHousehold(firestore, transaction, user) {
+  const householdId = user.get('householdId');
+  return householdId ? transaction.get(firestore.doc(`households/${householdId}`)) : null;
+}
+
+/** `user` is a snapshot of a document that may not exist yet. */
+export function setUserHousehold(transaction, user, householdId) {
+  const createdAt = user.get('createdAt') ?? FieldValue.serverTimestamp();
+  transaction.set(user.ref, { householdId, createdAt }, { merge: true });
+}
+
+/**
+ * Removes `user` from `household` (both snapshots) and revokes its invite. Call
+ * `cleanUpFormerHouseholds` after the commit.
+ */
+export function removeMember(transaction, household, user) {
+  transaction.update(household.ref, { memberIds: FieldValue.arrayRemove(user.id) });
+  transaction.delete(getInviteKeyRef(household.ref));
+  transaction.update(user.ref, {
+    householdId: null,
+    formerHouseholdIds: FieldValue.arrayUnion(household.id),
+  });
+}
+
+/** Returns the households that `uid` left and that may still hold their documents. */
+export async function getFormerHouseholdIds(firestore, uid) {
+  const user = await firestore.doc(`users/${uid}`).get();
+  return user.get('formerHouseholdIds') ?? [];
+}
+
+/**
+ * Deletes each former household of `uid` that has no member left. That is too large for a
+ * transaction, so the id stays in `formerHouseholdIds` until it is done, for a retry to find.
+ */
+export async function cleanUpFormerHouseholds(dependencies, uid) {
+  const { firestore } = dependencies;
+  for (const householdId of await getFormerHouseholdIds(firestore, uid)) {
+    const household = await firestore.doc(`households/${householdId}`).get();
+    const memberIds = household.get('memberIds') ?? [];
+    if (memberIds.length === 0) {
+      await firestore.recursiveDelete(household.ref);
+      await firestore.doc(`users/${uid}`).update({ formerHouseholdIds: FieldValue.arrayRemove(householdId) });
+    }
+  }
+}

@@ -1,0 +1,71 @@
+import { randomBytes } from 'node:crypto';
+import { z } from 'zod';
+
+import { findAccount, revokeSessions } from '../accounts/sessions.js';
+import { CallableError } from '../shared/CallableError.js';
+import { enforceRateLimit } from '../shared/rateLimits.js';
+import {
+  EMAIL_CODE_LENGTH,
+  emailTextSchema,
+  getEmailCodeRef,
+  hashEmailCode,
+  parseEmail,
+} from './emailCodes.js';
+
+const MAX_ATTEMPT_COUNT = 5;
+
+export const verifyEmailCodeSchema = z.strictObject({
+  email: emailTextSchema,
+  code: z.string().length(EMAIL_CODE_LENGTH).regex(/^\d+$/),
+});
+
+/** Deletes the stored code if `code` matches it. Otherwise counts the attempt and throws. */
+async function consumeEmailCode(dependencies, email, code) {
+  const { firestore, clock } = dependencies;
+  const emailCodeRef = getEmailCodeRef(dependencies, email);
+
+  const isMatch = await firestore.runTransaction(async (transaction) => {
+    const emailCode = (await transaction.get(emailCodeRef)).data();
+    if (!emailCode || emailCode.expiresAt.toMillis() <= clock.now()) {
+      throw new CallableError('codeExpired', 'email has no unexpired code');
+    }
+    if (emailCode.attemptCount >= MAX_ATTEMPT_COUNT) {
+      throw new CallableError('tooManyAttempts', `The code is locked after ${MAX_ATTEMPT_COUNT} attempts`);
+    }
+    if (emailCode.codeHash !== hashEmailCode(dependencies, email, code)) {
+      // Throwing here would roll the attempt count back.
+      transaction.update(emailCodeRef, { attemptCount: emailCode.attemptCount + 1 });
+      return false;
+    }
+    transaction.delete(emailCodeRef);
+    return true;
+  });
+
+  if (!isMatch) {
+    throw new CallableError('codeMismatch', 'code does not match the latest code sent to email');
+  }
+}
+
+/**
+ * Anyone can register a password on an address that they don't own, so the first proof of ownership
+ * invalidates it. `emailVerified` is set last, so that the next sign-in repeats an interrupted call.
+ */
+async function secureUnverifiedAccount(dependencies, uid) {
+  await dependencies.auth.updateUser(uid, { password: randomBytes(32).toString('base64') });
+  await revokeSessions(dependencies, uid);
+  await dependencies.auth.updateUser(uid, { emailVerified: true });
+}
+
+export async function verifyEmailCode(dependencies, caller, data) {
+  const { auth } = dependencies;
+  const email = parseEmail(data.email);
+  await enforceRateLimit(dependencies, 'codeGuessesPerIp', caller.ipAddress);
+  await consumeEmailCode(dependencies, email, data.code);
+
+  const existingAccount = await findAccount(auth, { email });
+  const account = existingAccount ?? (await auth.createUser({ email, emailVerified: true }));
+  if (!account.emailVerified) {
+    await secureUnverifiedAccount(dependencies, account.uid);
+  }
+  return { token: await auth.createCustomToken(account.uid), wasPasswordReplaced: !account.emailVerified };
+}
