@@ -1,4 +1,4 @@
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+import { countDaysBetween } from '../domain/dates';
 
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
@@ -28,8 +28,6 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     return formatsByOptions.get(cacheKey).format(new Date(isoText));
   }
 
-  const countDaysFromToday = (date) => (Date.parse(date) - Date.parse(today)) / MS_PER_DAY;
-
   /** 'short' is "Jan 19", 'weekday' "Tue, Jan 19", 'long' "Tuesday, January 19". Other years are named. */
   function formatDate(date, style = 'short') {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
@@ -39,7 +37,7 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
 
   /** "Today, Jan 19", "Yesterday, Jan 18", "Tomorrow, Jan 20", otherwise "Fri, Jan 29". */
   function formatRelativeDate(date) {
-    switch (countDaysFromToday(date)) {
+    switch (countDaysBetween(today, date)) {
       case -1:
         return t('forms.format.yesterdayWithDate', { date: formatDate(date) });
       case 0:
@@ -53,7 +51,7 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
 
   /** "today", "tomorrow", "in 10 days", "yesterday", "3 days ago". */
   function formatRelativeDays(date) {
-    const dayCount = countDaysFromToday(date);
+    const dayCount = countDaysBetween(today, date);
     switch (dayCount) {
       case -1:
         return t('forms.format.yesterday');
