@@ -30,14 +30,19 @@ function canClaimPurchase(uid, accountToken, purchaseDocument) {
   return accountToken === null;
 }
 
-/** Stores `verifiedPurchase` as belonging to `userId`. Resolves to false if it belongs to another account. */
-export function claimPurchase(firestore, { userId, store, reference }, verifiedPurchase) {
+/**
+ * Stores `verifiedPurchase` as belonging to `userId`. Resolves to false if it belongs to another account.
+ * A recheck passes the `updateTime` that it read, so that it cannot undo a write made in the meantime.
+ */
+export function claimPurchase(firestore, { userId, store, reference, updateTime }, verifiedPurchase) {
   const { purchaseId, replacedPurchaseId, accountToken } = verifiedPurchase;
   const { planId, state, expiresAt, isTrial, willRenew } = verifiedPurchase;
   const purchaseRef = getPurchaseRef(firestore, store, purchaseId);
 
   return firestore.runTransaction(async (transaction) => {
-    if (!canClaimPurchase(userId, accountToken, await transaction.get(purchaseRef))) {
+    const purchaseDocument = await transaction.get(purchaseRef);
+    const isStale = updateTime && !purchaseDocument.updateTime?.isEqual(updateTime);
+    if (isStale || !canClaimPurchase(userId, accountToken, purchaseDocument)) {
       return false;
     }
     transaction.set(purchaseRef, { userId, store, reference, planId, state, expiresAt, isTrial, willRenew });

@@ -61,8 +61,12 @@ async function registerPurchase(dependencies, purchase) {
 
 /** A stored purchase that is now refused keeps its last verified expiry. */
 async function recheckPurchases(dependencies, memberIds) {
-  const purchases = await buildPurchasesQuery(dependencies.firestore, memberIds).get();
-  await Promise.all(purchases.docs.map((purchase) => syncPurchase(dependencies, purchase.data())));
+  const snapshot = await buildPurchasesQuery(dependencies.firestore, memberIds).get();
+  const purchases = snapshot.docs.map((document) => ({
+    ...document.data(),
+    updateTime: document.updateTime,
+  }));
+  await Promise.all(purchases.map((purchase) => syncPurchase(dependencies, purchase)));
 }
 
 /**
