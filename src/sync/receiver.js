@@ -1,0 +1,117 @@
+import { RECORD_COLLECTIONS } from '../domain/collections';
+import { decryptDocument } from './documents';
+import { createRetryTimer, createTaskQueue, yieldToEventLoop } from './scheduling';
+
+const DOWNLOAD_PAGE_SIZE = 200;
+
+/** Payload characters decrypted between yields: about 10 ms without a JIT. */
+const DECRYPTION_BATCH_LENGTH = 12_000;
+
+/** Downloads the collections that the cache lacks, then keeps `replica` current through listeners. */
+export function createReceiver({ context, replica, flushCache, publishState }) {
+  const { database, householdId } = context;
+  const enqueueBatch = createTaskQueue();
+  const retryTimer = createRetryTimer(connect);
+  // 'idle', 'downloading', 'listening' or 'stopped'.
+  let status = 'idle';
+  let stopListeners;
+
+  async function applyDocuments(encryptedDocuments) {
+    let batchLength = 0;
+    for (const document of encryptedDocuments) {
+      if (replica.getCache(document.collection).hasVersion(document)) continue;
+      if (batchLength > DECRYPTION_BATCH_LENGTH) {
+        await yieldToEventLoop();
+        batchLength = 0;
+      }
+      replica.putDocument(decryptDocument(document, context));
+      batchLength += document.payload?.length ?? 0;
+    }
+  }
+
+  // A listener would deliver the whole history in one snapshot, which the SDK builds without yielding.
+  async function downloadCollection(collection, onPage) {
+    let newestTime = 0;
+    let pageToken = null;
+    do {
+      const options = { pageSize: DOWNLOAD_PAGE_SIZE, pageToken };
+      const { documents, nextPageToken } = await database.listDocuments(householdId, collection, options);
+      await applyDocuments(documents);
+      await flushCache();
+      onPage(documents.length);
+      newestTime = Math.max(newestTime, ...documents.map((document) => document.updatedAt));
+      pageToken = nextPageToken;
+    } while (pageToken && status !== 'stopped');
+    return newestTime;
+  }
+
+  async function downloadCollections(collections) {
+    const counts = await Promise.all(collections.map((name) => database.countDocuments(householdId, name)));
+    const totalCount = counts.reduce((sum, count) => sum + count, 0);
+    let completedCount = 0;
+
+    function reportProgress(documentCount) {
+      completedCount = Math.min(completedCount + documentCount, totalCount);
+      publishState({ progress: { completedCount, totalCount }, listenerError: null });
+    }
+
+    reportProgress(0);
+    for (const [index, collection] of collections.entries()) {
+      if (status === 'stopped') return;
+      const newestTime = counts[index] > 0 ? await downloadCollection(collection, reportProgress) : 0;
+      replica.getCache(collection).advanceCursor(newestTime);
+    }
+    await flushCache();
+    publishState({ phase: 'ready', progress: null });
+  }
+
+  async function applySnapshot(encryptedDocuments) {
+    await applyDocuments(encryptedDocuments);
+    for (const { collection, updatedAt } of encryptedDocuments) {
+      replica.getCache(collection).advanceCursor(updatedAt);
+    }
+    publishState();
+    await flushCache();
+  }
+
+  function handleSnapshot(encryptedDocuments) {
+    retryTimer.reset();
+    publishState({ listenerError: null });
+    if (encryptedDocuments.length > 0) enqueueBatch(() => applySnapshot(encryptedDocuments));
+  }
+
+  function handleError(error) {
+    if (status === 'stopped') return;
+    if (status === 'listening') stopListeners();
+    status = 'idle';
+    retryTimer.schedule();
+    publishState({ listenerError: error.code ?? 'unknown' });
+  }
+
+  /** Does nothing while a download or the listeners are running. */
+  async function connect() {
+    if (status !== 'idle') return;
+    status = 'downloading';
+    try {
+      const incompleteCollections = replica.listIncompleteCollections();
+      if (incompleteCollections.length > 0) await downloadCollections(incompleteCollections);
+      if (status === 'stopped') return;
+
+      const startTimes = Object.fromEntries(
+        RECORD_COLLECTIONS.map((name) => [name, replica.getCache(name).getListenerStartTime()]),
+      );
+      stopListeners = database.watchDocuments(householdId, startTimes, handleSnapshot, handleError);
+      status = 'listening';
+    } catch (error) {
+      handleError(error);
+    }
+  }
+
+  function stop() {
+    if (status === 'listening') stopListeners();
+    status = 'stopped';
+    retryTimer.reset();
+  }
+
+  return { connect, stop };
+}

@@ -1,0 +1,103 @@
+import { buildEncryptedDocuments } from '../../src/sync/documents';
+import { createSyncEngine } from '../../src/sync/syncEngine';
+import { createMemoryDatabase } from './memoryDatabase';
+import { createMemoryNetwork } from './memoryNetwork';
+import { createMemoryServer } from './memoryServer';
+import { createMemoryStorage } from './memoryStorage';
+import { createNodeCrypto } from './nodeCrypto';
+
+export const HOUSEHOLD_ID = 'household';
+export const START_TIME = Date.UTC(2027, 0, 15);
+export const HOUR_MS = 3_600_000;
+
+const runningEngines = [];
+
+afterEach(() => runningEngines.splice(0).forEach((engine) => engine.stop()));
+
+/** The in-memory services use only promises, so their work is done once the microtask queue is empty. */
+export function flushPromises() {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+export function buildChange(collection, recordId, fields) {
+  return { collection, recordId, fields };
+}
+
+/** A household of 'alex' and 'sam' on an in-memory server, for tests of the sync engine. */
+export function createSyncHousehold({ isPro = false } = {}) {
+  const crypto = createNodeCrypto();
+  const householdKey = crypto.getRandomBytes(32);
+  const keyContext = { householdId: HOUSEHOLD_ID, householdKey, keyVersion: 1 };
+  let currentTime = START_TIME;
+  const server = createMemoryServer({ clock: { now: () => currentTime } });
+
+  function setPro(isNowPro) {
+    const entitlement = isNowPro ? 'pro' : 'free';
+    server.setHousehold(HOUSEHOLD_ID, { entitlement, entitlementExpiresAt: currentTime + 24 * HOUR_MS });
+  }
+
+  /** Resolves with a device that exposes its services, its engine and the last published state. */
+  async function startDevice(userId, options = {}) {
+    const { storage = createMemoryStorage(), isOnline = true, clockOffsetMs = 0 } = options;
+    const network = createMemoryNetwork({ isOnline });
+    const device = { signedInUserId: userId, storage, network, publishedStates: [] };
+    device.database = createMemoryDatabase({ server, network, getUserId: () => device.signedInUserId });
+    const clock = { now: () => currentTime + clockOffsetMs };
+    device.services = { clock, crypto, database: device.database, network, storage };
+
+    function recordState(state) {
+      device.publishedStates.push(state);
+      Object.assign(device, state);
+    }
+
+    device.restart = async () => {
+      device.engine?.stop();
+      device.engine = createSyncEngine({
+        services: device.services,
+        userId,
+        ...keyContext,
+        onChange: recordState,
+      });
+      runningEngines.push(device.engine);
+      await device.engine.start();
+      // A large first sync also yields through timers.
+      do await flushPromises();
+      while (device.syncState.progress && !device.syncState.listenerError);
+    };
+    device.save = async (...changes) => {
+      await device.engine.saveChanges(changes);
+      await flushPromises();
+    };
+    device.setOnline = async (isNowOnline) => {
+      network.setOnline(isNowOnline);
+      await flushPromises();
+    };
+
+    await device.restart();
+    return device;
+  }
+
+  server.setHousehold(HOUSEHOLD_ID, { memberIds: ['alex', 'sam'] });
+  setPro(isPro);
+
+  return {
+    server,
+    crypto,
+    householdKey,
+    setPro,
+    startDevice,
+    advanceClock(durationMs) {
+      currentTime += durationMs;
+    },
+    seedRecords(changes) {
+      const context = { ...keyContext, crypto, ownerId: 'alex', editTime: currentTime };
+      server.writeDocuments(HOUSEHOLD_ID, buildEncryptedDocuments(changes, context));
+    },
+  };
+}
+
+/** Resolves with a `createSyncHousehold` plus a running device for each member. */
+export async function startCouple(options) {
+  const household = createSyncHousehold(options);
+  return { ...household, alex: await household.startDevice('alex'), sam: await household.startDevice('sam') };
+}
