@@ -1,0 +1,73 @@
+const { version } = require('./package.json');
+
+const APP_ID = 'com.zeroward.app';
+
+const FACE_ID_PERMISSION_TEXTS = {
+  en: 'Zeroward uses Face ID to keep your plan private.',
+  es: 'Zeroward usa Face ID para mantener tu plan en privado.',
+  fr: 'Zeroward utilise Face ID pour que votre plan reste privé.',
+};
+
+const locales = Object.fromEntries(
+  Object.entries(FACE_ID_PERMISSION_TEXTS).map(([language, text]) => [
+    language,
+    { ios: { NSFaceIDUsageDescription: text } },
+  ]),
+);
+
+// The plugin uploads source maps during a release build, and fails the build without a Sentry project.
+const sentryPlugins = process.env.SENTRY_PROJECT
+  ? [
+      [
+        '@sentry/react-native/expo',
+        { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+      ],
+    ]
+  : [];
+
+module.exports = {
+  name: 'Zeroward',
+  slug: 'zeroward',
+  version,
+  scheme: 'zeroward',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales,
+  ios: { bundleIdentifier: APP_ID, buildNumber: '1' },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+      // Android reads only the alpha channel of a themed icon.
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+    },
+    // Added by Expo's template and expo-file-system. Files go through the share sheet and the picker.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXTS.en }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#7039E6' }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION_TEXTS.en }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: '#341478',
+        dark: { backgroundColor: '#0F071A' },
+      },
+    ],
+    ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
+    ...sentryPlugins,
+  ],
+};
