@@ -14,7 +14,7 @@ import {
   startAfter,
 } from 'firebase/firestore';
 
-import { convertSnapshot, throwServiceError } from './databaseConversion';
+import { convertRecordSnapshot, throwServiceError } from './databaseConversion';
 import { watchCollections, watchDocument } from './databaseListeners';
 
 // One retry absorbs contention. The default of five takes 8 seconds to fail offline.
