@@ -1,0 +1,32 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { size, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import AppText from '../AppText';
+import Icon from '../Icon';
+
+/** Shows a validation `message` and announces it to screen readers. Renders nothing without one. */
+export default function FieldError({ message }) {
+  useAnnouncement(message);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <View accessible role="alert" style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={CircleAlert} color="error" size={size.iconSmall} />
+      </View>
+      <AppText variant="footnote" color="error" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  icon: { paddingTop: 1, paddingRight: spacing.xxs },
+  message: { flexShrink: 1 },
+});

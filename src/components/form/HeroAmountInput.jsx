@@ -1,0 +1,62 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { fractionScale, size, spacing, typography } from '../../constants/theme';
+import { useFocusState } from '../../hooks/useFocusState';
+import { useFormat } from '../../hooks/useFormat';
+import Icon from '../Icon';
+import AmountInput from './AmountInput';
+import FieldError from './FieldError';
+
+const MAX_FONT_SCALE = 1.2;
+const ICON_SLOT_WIDTH = 26;
+const DISPLAY_CHARACTER_WIDTH = typography.display.fontSize * 0.58;
+
+/**
+ * The large centred amount of a screen. `value` is text: start from `formatAmountInput`, read it with
+ * `parseAmountInput`. `label` is for screen readers and `error` is shown below. Other props, such as
+ * `onChangeText` and `autoFocus`, go to the TextInput. In a form, spread `useTextController`'s `inputProps`.
+ */
+export default function HeroAmountInput({ label, value, error, onFocus, onBlur, ...textInputProps }) {
+  const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const { isFocused, focusProps } = useFocusState({ onFocus, onBlur });
+
+  const { amount } = format.parseAmountInput(value);
+  const restingText = amount === undefined ? value : format.getUnmaskedAmountParts(amount).text;
+  const displayWidth = restingText.length * DISPLAY_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const availableWidth = width - 2 * (spacing.screenHorizontal + ICON_SLOT_WIDTH);
+
+  return (
+    <View style={styles.container}>
+      <AmountInput
+        aria-label={label}
+        accessibilityHint={error}
+        value={value}
+        variant={displayWidth <= availableWidth ? 'display' : 'title'}
+        fractionScale={fractionScale.large}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        trailing={
+          <View style={styles.iconSlot}>
+            {!isFocused && <Icon icon={Pencil} color="textSecondary" size={18} />}
+          </View>
+        }
+        style={styles.input}
+        {...focusProps}
+        {...textInputProps}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.xs },
+  input: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minHeight: size.input,
+    paddingLeft: ICON_SLOT_WIDTH,
+  },
+  iconSlot: { width: ICON_SLOT_WIDTH, alignItems: 'flex-end', paddingTop: spacing.md, pointerEvents: 'none' },
+});

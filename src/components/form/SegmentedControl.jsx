@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, size, spacing } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+
+/**
+ * A choice among two to four `options`, each `{ value, label, leading? }`, where `leading` is an element.
+ * `label` names the group for screen readers.
+ */
+export default function SegmentedControl({ label, options, value, onChange, disabled }) {
+  const { colors, shadows, isDark } = useTheme();
+  const selectedStyle = [{ backgroundColor: isDark ? colors.tabBarBorder : colors.surface }, shadows.card];
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.disabled }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              {option.leading}
+              <AppText
+                variant="label"
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                align="center"
+                numberOfLines={option.leading ? 1 : 2}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.md },
+  touchTarget: { flex: 1, minHeight: size.minTouchTarget, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs + spacing.xxs,
+    padding: spacing.xs,
+    borderRadius: radius.sm,
+  },
+  label: { flexShrink: 1 },
+});

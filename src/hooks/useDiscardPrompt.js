@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+/**
+ * Asks before any button or gesture removes the screen while `isDirty`. Render
+ * `<ConfirmSheet {...promptProps} />`, and call `skipPrompt()` after a successful save, before navigating.
+ */
+export function useDiscardPrompt(isDirty) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const isPromptSkippedRef = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isPromptSkippedRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  function skipPrompt() {
+    isPromptSkippedRef.current = true;
+  }
+
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  const promptProps = {
+    isVisible: blockedAction !== null,
+    title: t('forms.discard.title'),
+    message: t('forms.discard.message'),
+    confirmLabel: t('forms.discard.confirm'),
+    cancelLabel: t('forms.discard.cancel'),
+    isDestructive: true,
+    onConfirm: discardChanges,
+    onCancel: () => setBlockedAction(null),
+  };
+  return { promptProps, skipPrompt };
+}
