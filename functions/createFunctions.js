@@ -9,6 +9,7 @@ import { leaveHousehold } from './households/leaveHousehold.js';
 import { createInvite } from './invites/createInvite.js';
 import { eraseInviteKey, eraseInviteKeySchema } from './invites/eraseInviteKey.js';
 import { storeInviteKey, storeInviteKeySchema } from './invites/storeInviteKey.js';
+import { setEntitlement, setEntitlementSchema } from './purchases/setEntitlement.js';
 import { CallableError } from './shared/CallableError.js';
 import { requestEmailCode, requestEmailCodeSchema } from './signIn/requestEmailCode.js';
 import { verifyEmailCode, verifyEmailCodeSchema } from './signIn/verifyEmailCode.js';
@@ -59,6 +60,7 @@ export function createFunctions(dependencies, options = {}) {
     joinHousehold: createCallable(joinHousehold, joinHouseholdSchema, requireAccount),
     eraseInviteKey: createCallable(eraseInviteKey, eraseInviteKeySchema, requireAccount),
     leaveHousehold: createCallable(leaveHousehold, emptySchema, requireAccount),
+    setEntitlement: createCallable(setEntitlement, setEntitlementSchema, requireAccount),
     // A retry after a lost reply comes from an account that no longer exists.
     deleteAccount: createCallable(deleteAccount, emptySchema, requireSession),
   };

@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 
 import { createFunctions } from './createFunctions.js';
+import { createStoreVerifiers, STORE_API_URLS, storeSecrets } from './purchases/storeVerifiers.js';
 import { readParam } from './shared/readParam.js';
 import { createSmtpMailer } from './signIn/smtpMailer.js';
 
@@ -34,6 +35,7 @@ const dependencies = {
   auth: getAuth(app),
   clock: Date,
   mailer: createSmtpMailer(getSmtpSettings),
+  purchaseVerifiers: createStoreVerifiers(STORE_API_URLS),
   getServerSecret: () => readParam(serverSecret),
 };
 
@@ -46,5 +48,6 @@ export const {
   joinHousehold,
   eraseInviteKey,
   leaveHousehold,
+  setEntitlement,
   deleteAccount,
-} = createFunctions(dependencies, { secrets: [serverSecret, smtpPassword] });
+} = createFunctions(dependencies, { secrets: [serverSecret, smtpPassword, ...storeSecrets] });

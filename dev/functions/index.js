@@ -6,10 +6,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '../../functions/createFunctions.js';
 import { createSmtpMailer } from '../../functions/signIn/smtpMailer.js';
+import { fakePurchaseVerifiers } from './purchaseVerifier.js';
 
 const smtpSettings = {
   from: 'Zeroward <hello@zeroward.test>',
   host: '127.0.0.1',
+  // Equals PORTS.smtp. The emulator runs plain Node, which can't import dev/ports.js as an ES module.
   port: 2525 + Number(process.env.ZEROWARD_PORT_OFFSET ?? 0),
   ignoreTLS: true,
 };
@@ -25,11 +27,13 @@ export const {
   joinHousehold,
   eraseInviteKey,
   leaveHousehold,
+  setEntitlement,
   deleteAccount,
 } = createFunctions({
   firestore: getFirestore(app),
   auth: getAuth(app),
   clock: Date,
   mailer: createSmtpMailer(() => smtpSettings),
+  purchaseVerifiers: fakePurchaseVerifiers,
   getServerSecret: () => 'dev-server-secret',
 });

@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { leaveHousehold } from '../households/leaveHousehold.js';
 import { getFormerHouseholdIds } from '../households/membership.js';
+import { deleteUserPurchases } from '../purchases/deleteUserPurchases.js';
 import { deleteRateLimits } from '../shared/rateLimits.js';
 import { getEmailCodeRef } from '../signIn/emailCodes.js';
 import { findAccount } from './sessions.js';
@@ -25,13 +26,16 @@ export async function deleteAccount(dependencies, caller) {
   for (const householdId of await getFormerHouseholdIds(firestore, uid)) {
     await erasePersonalRecords(firestore, householdId, uid);
   }
+  await deleteUserPurchases(dependencies, uid);
   await deleteRateLimits(dependencies, uid);
   await firestore.doc(`users/${uid}`).delete();
 
   const account = await findAccount(auth, { uid });
-  if (account) {
+  if (account?.email) {
     await getEmailCodeRef(dependencies, account.email).delete();
     await deleteRateLimits(dependencies, account.email);
+  }
+  if (account) {
     await auth.deleteUser(uid);
   }
   return {};

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { refreshEntitlement } from '../purchases/refreshEntitlement.js';
 import { CallableError } from '../shared/CallableError.js';
 import { setUserHousehold } from './membership.js';
 
@@ -36,5 +37,6 @@ export async function createHousehold(dependencies, caller, { householdId }) {
     });
     setUserHousehold(transaction, user, householdId);
   });
+  await refreshEntitlement(dependencies, householdId);
   return { householdId };
 }

@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { findInviteRef, getInviteKeyRef, inviteCodeSchema } from '../invites/inviteDocuments.js';
+import { refreshEntitlement } from '../purchases/refreshEntitlement.js';
 import { CallableError } from '../shared/CallableError.js';
 import { enforceRateLimit } from '../shared/rateLimits.js';
 import { decryptText } from '../shared/serverCrypto.js';
@@ -93,6 +94,7 @@ export async function joinHousehold(dependencies, caller, { code, replaceSoloHou
     throw new CallableError('inviteUnknown', 'code matches no invite');
   }
   const result = await redeemInvite(dependencies, { inviteRef, uid, replaceSoloHousehold });
+  await refreshEntitlement(dependencies, result.householdId);
   await cleanUpFormerHouseholds(dependencies, uid);
   return result;
 }

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { getInviteKeyRef } from '../invites/inviteDocuments.js';
+import { refreshEntitlement } from '../purchases/refreshEntitlement.js';
 import { CallableError } from '../shared/CallableError.js';
 
 /** Reads the household reference of `uid` in `transaction`, or throws `notMember`. */
@@ -45,17 +46,21 @@ export async function getFormerHouseholdIds(firestore, uid) {
 }
 
 /**
- * Deletes each former household of `uid` that has no member left. That is too large for a
- * transaction, so the id stays in `formerHouseholdIds` until it is done, for a retry to find.
+ * Recomputes the tier of each former household of `uid`, or deletes it if no member is left. A
+ * household is too large to delete atomically, so its id stays in `formerHouseholdIds` for a retry.
  */
 export async function cleanUpFormerHouseholds(dependencies, uid) {
   const { firestore } = dependencies;
+  const userRef = firestore.doc(`users/${uid}`);
+
   for (const householdId of await getFormerHouseholdIds(firestore, uid)) {
     const household = await firestore.doc(`households/${householdId}`).get();
     const memberIds = household.get('memberIds') ?? [];
-    if (memberIds.length === 0) {
+    if (memberIds.length > 0) {
+      await refreshEntitlement(dependencies, householdId);
+    } else {
       await firestore.recursiveDelete(household.ref);
-      await firestore.doc(`users/${uid}`).update({ formerHouseholdIds: FieldValue.arrayRemove(householdId) });
+      await userRef.update({ formerHouseholdIds: FieldValue.arrayRemove(householdId) });
     }
   }
 }

@@ -39,10 +39,12 @@ export async function enforceRateLimit(dependencies, limitName, subject) {
   }
 }
 
+export function buildRateLimitsQuery(dependencies, subject) {
+  const subjectHash = hashSubject(dependencies, subject);
+  return dependencies.firestore.collection('rateLimits').where('subjectHash', '==', subjectHash);
+}
+
 export async function deleteRateLimits(dependencies, subject) {
-  const counters = await dependencies.firestore
-    .collection('rateLimits')
-    .where('subjectHash', '==', hashSubject(dependencies, subject))
-    .get();
+  const counters = await buildRateLimitsQuery(dependencies, subject).get();
   await Promise.all(counters.docs.map((counter) => counter.ref.delete()));
 }
