@@ -21,7 +21,7 @@ const lightColors = {
   surface: '#FFFFFF',
   surfaceMuted: '#EFECF6',
   divider: '#ECE8F4',
-  inputBorder: '#948BA9',
+  inputBorder: '#9087A6',
   textPrimary: '#1C1233',
   textSecondary: '#655C7C',
   primary: '#7039E6',

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet, Text } from 'react-native';
+
+import { renderComponent } from '../../test/support/renderComponent';
+import { BUCKET_ICONS, getBucketIcon } from '../constants/bucketIcons';
+import { typography } from '../constants/theme';
+import { useMemberName } from '../hooks/useMemberName';
+import Amount from './Amount';
+import Avatar from './Avatar';
+import HideAmountsButton from './HideAmountsButton';
+import ProgressBar from './ProgressBar';
+
+describe('Amount', () => {
+  const getFontSize = (text) => StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
+
+  test('keeps its font size when it fits', () => {
+    renderComponent(<Amount amount={1860_25} variant="display" maxWidth={240} />);
+
+    expect(getFontSize('$1,860.25')).toBe(typography.display.fontSize);
+  });
+
+  test('shrinks when it would overflow', () => {
+    renderComponent(<Amount amount={10_000_000_00} variant="display" maxWidth={240} />);
+
+    expect(getFontSize('$10,000,000.00')).toBeLessThan(typography.display.fontSize);
+  });
+
+  test('is masked, for screen readers too, after "Hide amounts"', () => {
+    renderComponent(
+      <>
+        <HideAmountsButton />
+        <Amount amount={1860_25} />
+      </>,
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Hide amounts' }));
+
+    expect(screen.getByLabelText('Amount hidden')).toHaveTextContent('$••••');
+  });
+
+  test('is not masked when isAlwaysVisible', () => {
+    renderComponent(<Amount amount={1860_25} isAlwaysVisible />, { preferences: { areAmountsHidden: true } });
+
+    expect(screen.getByText('$1,860.25')).toBeOnTheScreen();
+  });
+});
+
+describe('members', () => {
+  const ALEX = { id: 'alex', displayName: 'Alex' };
+  const SAM = { id: 'sam', displayName: 'Sam' };
+
+  function buildPlan(profiles) {
+    return { userId: 'alex', household: { memberIds: ['alex', 'sam'] }, records: { profiles } };
+  }
+
+  function MemberName({ memberId }) {
+    const getMemberName = useMemberName();
+    return <Text>{getMemberName(memberId)}</Text>;
+  }
+
+  test.each([
+    { memberId: 'sam', profiles: [SAM], expectedName: 'Sam' },
+    { memberId: null, profiles: [], expectedName: 'Joint' },
+    { memberId: 'sam', profiles: [], expectedName: 'Your partner' },
+    { memberId: 'alex', profiles: [], expectedName: 'You' },
+    { memberId: 'kim', profiles: [{ id: 'kim', displayName: 'Kim' }], expectedName: 'Former partner' },
+  ])('names member $memberId "$expectedName"', ({ memberId, profiles, expectedName }) => {
+    renderComponent(<MemberName memberId={memberId} />, { plan: buildPlan(profiles) });
+
+    expect(screen.getByText(expectedName)).toBeOnTheScreen();
+  });
+
+  test('shows both initials in a joint avatar', () => {
+    renderComponent(<Avatar memberId={null} />, { plan: buildPlan([ALEX, SAM]) });
+
+    expect(screen.root).toHaveTextContent('AS');
+  });
+});
+
+test.each([
+  [-0.2, 0],
+  [0.21, 21],
+  [1.4, 100],
+])('ProgressBar reports a progress of %d as %d percent', (progress, expectedPercent) => {
+  renderComponent(<ProgressBar progress={progress} label="Paid off" />);
+
+  expect(screen.getByRole('progressbar', { name: 'Paid off' })).toHaveAccessibilityValue({
+    now: expectedPercent,
+  });
+});
+
+test('a bucket with an unknown icon key gets the default icon of its kind', () => {
+  expect(getBucketIcon({ icon: 'sailboat', kind: 'savings' })).toBe(BUCKET_ICONS.savings);
+});
