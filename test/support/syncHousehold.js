@@ -23,6 +23,11 @@ export function buildChange(collection, recordId, fields) {
   return { collection, recordId, fields };
 }
 
+/** Returns an answer to the question with id 'question'. */
+export function buildAnswerChange(recipientId, text) {
+  return { ...buildChange('answers', 'question', { text }), recipientId };
+}
+
 /** A household of 'alex' and 'sam' on an in-memory server, for tests of the sync engine. */
 export function createSyncHousehold({ isPro = false } = {}) {
   const crypto = createNodeCrypto();
@@ -30,11 +35,6 @@ export function createSyncHousehold({ isPro = false } = {}) {
   const keyContext = { householdId: HOUSEHOLD_ID, householdKey, keyVersion: 1 };
   let currentTime = START_TIME;
   const server = createMemoryServer({ clock: { now: () => currentTime } });
-
-  function setPro(isNowPro) {
-    const entitlement = isNowPro ? 'pro' : 'free';
-    server.setHousehold(HOUSEHOLD_ID, { entitlement, entitlementExpiresAt: currentTime + 24 * HOUR_MS });
-  }
 
   /** Resolves with a device that exposes its services, its engine and the last published state. */
   async function startDevice(userId, options = {}) {
@@ -78,13 +78,12 @@ export function createSyncHousehold({ isPro = false } = {}) {
   }
 
   server.setHousehold(HOUSEHOLD_ID, { memberIds: ['alex', 'sam'] });
-  setPro(isPro);
+  if (isPro) server.setHousehold(HOUSEHOLD_ID, { entitlement: 'pro', entitlementExpiresAt: Infinity });
 
   return {
     server,
     crypto,
     householdKey,
-    setPro,
     startDevice,
     advanceClock(durationMs) {
       currentTime += durationMs;
