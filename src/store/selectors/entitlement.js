@@ -7,6 +7,9 @@ export const selectTier = (state) => getTier(state.household, state.currentTime)
 
 export const selectIsPro = (state) => selectTier(state) === 'pro';
 
+/** The members' latest subscription, active or not: `{ subscriberId, store, planId, isTrial, willRenew }`. */
+export const selectSubscription = (state) => state.household?.subscription ?? null;
+
 export const selectCanAddBucket = (state, kind) =>
   canAddBucket(state.records.buckets, kind, selectTier(state));
 

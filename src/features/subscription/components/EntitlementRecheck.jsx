@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { usePlan } from '../../../hooks/usePlan';
 import { useServices } from '../../../hooks/useServices';
 import { ServiceError } from '../../../services/ServiceError';
-import { selectTier } from '../../../store/selectors/entitlement';
+import { selectSubscription, selectTier } from '../../../store/selectors/entitlement';
 import { recheckEntitlement } from '../actions';
 
 // An unreachable store or server leaves the tier unchanged until the next recheck.
@@ -18,7 +18,7 @@ function ignoreServiceError(error) {
 export default function EntitlementRecheck() {
   const services = useServices();
   const householdId = usePlan((state) => state.household?.id);
-  const hasSubscription = usePlan((state) => Boolean(state.household?.subscription));
+  const hasSubscription = usePlan(selectSubscription) !== null;
   const hasLapsed = usePlan(selectTier) === 'lapsed';
 
   // `hasLapsed` is a dependency so that reaching the expiry runs the effect again.

@@ -1,0 +1,72 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import CheckIndicator from '../../../components/form/CheckIndicator';
+import Touchable from '../../../components/Touchable';
+import { fractionScale, radius, spacing, typography } from '../../../constants/theme';
+import { splitDisplayPrice } from '../../../domain/storePrices';
+import { useTheme } from '../../../hooks/useTheme';
+
+export const PLAN_OPTION_MIN_HEIGHT = 68;
+
+export default function PlanOption({
+  title,
+  badge,
+  detail,
+  displayPrice,
+  period,
+  isSelected,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const { leading, fraction, trailing } = splitDisplayPrice(displayPrice);
+  const borderColor = isSelected ? colors.primary : colors.divider;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+      {...touchableProps}
+    >
+      <CheckIndicator isChecked={isSelected} />
+      <View style={styles.description}>
+        <View style={styles.titleRow}>
+          <AppText variant="label">{title}</AppText>
+          {badge && <Badge label={badge} />}
+        </View>
+        <AppText variant="footnote" color="textSecondary">
+          {detail}
+        </AppText>
+      </View>
+      <View style={styles.price}>
+        <AppText variant="subheading" align="right">
+          {leading}
+          <Text style={styles.fraction}>{fraction}</Text>
+          {trailing}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" align="right">
+          {period}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: PLAN_OPTION_MIN_HEIGHT,
+    borderWidth: 2,
+    borderRadius: radius.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  description: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  price: { maxWidth: '45%', gap: spacing.xxs },
+  fraction: { fontSize: typography.subheading.fontSize * fractionScale.small },
+});

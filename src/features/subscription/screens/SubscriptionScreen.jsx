@@ -1,0 +1,83 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import ManageSubscriptionRow from '../../../components/ManageSubscriptionRow';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import Section from '../../../components/Section';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+import { useRestorePurchase } from '../../../hooks/useRestorePurchase';
+import { useTheme } from '../../../hooks/useTheme';
+import { selectSubscription, selectTier } from '../../../store/selectors/entitlement';
+import { selectUserId } from '../../../store/selectors/members';
+import { listBenefits } from '../benefits';
+import LegalLinks from '../components/LegalLinks';
+import SubscriptionDetails from '../components/SubscriptionDetails';
+import SubscriptionHero from '../components/SubscriptionHero';
+
+export default function SubscriptionScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const getMemberName = useMemberName();
+  const { restorePurchase, isRestoring } = useRestorePurchase();
+  const userId = usePlan(selectUserId);
+  const tier = usePlan(selectTier);
+  const subscription = usePlan(selectSubscription);
+  const expiresAt = usePlan((state) => state.household?.entitlementExpiresAt);
+
+  const isPro = tier === 'pro';
+  const activeSubscription = isPro ? subscription : null;
+  const isSubscriber = subscription?.subscriberId === userId;
+  const upgradeLabel = tier === 'lapsed' ? t('subscription.lapse.renew') : t('subscription.status.upgrade');
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('subscription.status.title')} />}
+      footer={!isPro && <Button label={upgradeLabel} onPress={() => navigation.navigate('Paywall')} />}
+    >
+      <SubscriptionHero tier={tier} isTrial={subscription?.isTrial} />
+      {activeSubscription ? (
+        <SubscriptionDetails subscription={activeSubscription} expiresAt={expiresAt} />
+      ) : (
+        <Section title={t('subscription.status.included')}>
+          <RowGroup>
+            {listBenefits(t).map(({ id, icon, title, detail }) => (
+              <ListRow
+                key={id}
+                accessible
+                leading={<IconTile icon={icon} />}
+                title={title}
+                subtitle={detail}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {activeSubscription && !isSubscriber && (
+        <Banner
+          message={t('subscription.status.managedByPartner', {
+            name: getMemberName(subscription.subscriberId),
+          })}
+        />
+      )}
+      <RowGroup>
+        {isSubscriber && <ManageSubscriptionRow store={subscription.store} />}
+        <ListRow
+          aria-busy={isRestoring}
+          leading={<IconTile icon={RotateCcw} />}
+          title={t('subscription.restore.action')}
+          trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.primary} />}
+          onPress={restorePurchase}
+        />
+      </RowGroup>
+      <LegalLinks />
+    </Screen>
+  );
+}
