@@ -1,0 +1,42 @@
+/** Sums the numeric property `key` of `items`. */
+export function sumBy(items, key) {
+  let total = 0;
+  for (const item of items) {
+    total += item[key];
+  }
+  return total;
+}
+
+/** Returns a Map from each result of `getKey` to its items, in their original order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+export function indexById(items) {
+  const itemsById = new Map();
+  for (const item of items) {
+    itemsById.set(item.id, item);
+  }
+  return itemsById;
+}
+
+/** Comparator by code unit, for dates, months and ids. Unlike `localeCompare`, it ignores the locale. */
+export function compareStrings(left, right) {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** Comparator for records with a `date`: by date, then by the time at which they were first recorded. */
+export function compareChronologically(left, right) {
+  return compareStrings(left.date, right.date) || left.createdAt - right.createdAt;
+}

@@ -1,0 +1,7 @@
+/** In display order. */
+export const BUCKET_KINDS = ['bill', 'spending', 'savings', 'goal'];
+
+/** Whether buckets of `kind` accumulate money, and so have a target and withdrawals. */
+export function isSavingsKind(kind) {
+  return kind === 'savings' || kind === 'goal';
+}

@@ -1,0 +1,68 @@
+import { buildFieldChanges, pickChangedFields } from '../recordChanges';
+
+export const DEBT_TYPES = ['card', 'loan', 'other'];
+
+/**
+ * Returns 'notPositive', 'exceedsBalance' or `null`. Call it only for a minimum that the user typed: a
+ * stored minimum may exceed a balance that has since fallen.
+ */
+export function getMinimumError(minimum, balance) {
+  if (balance === 0) return null;
+  if (minimum <= 0) return 'notPositive';
+  return minimum > balance ? 'exceedsBalance' : null;
+}
+
+function pickDebtFields({ name, type, aprMilliPercent, minimum, dueDay, borrowerId, promotion = null }) {
+  return { name, type, aprMilliPercent, minimum, dueDay, borrowerId, promotion };
+}
+
+function buildLenderBalanceChanges(debtId, balance, asOfDate, createId) {
+  return buildFieldChanges('balanceUpdates', createId(), { debtId, balance, asOfDate });
+}
+
+/**
+ * `values` is `{ name, type, balance, aprMilliPercent, minimum, dueDay, borrowerId, promotion? }`. Pass
+ * `debtId` to choose the new debt's id.
+ */
+export function buildCreateDebtChanges(values, { today, createId, debtId = createId() }) {
+  return [
+    ...buildFieldChanges('debts', debtId, { ...pickDebtFields(values), createdOn: today, archived: false }),
+    ...buildLenderBalanceChanges(debtId, values.balance, today, createId),
+  ];
+}
+
+// A paid-off debt that gains a balance has no obligations for the time during which it was paid off.
+function getResumeFields(debt, balance, date) {
+  return debt.isPaidOff && balance > 0 ? { resumedOn: date } : {};
+}
+
+/** Records a lender balance for the debt summary `debt`. A `balance` of 0 marks it paid off. */
+export function buildUpdateBalanceChanges(debt, { balance, asOfDate }, { createId }) {
+  return [
+    ...buildLenderBalanceChanges(debt.id, balance, asOfDate, createId),
+    ...buildFieldChanges('debts', debt.id, getResumeFields(debt, balance, asOfDate)),
+  ];
+}
+
+/**
+ * Writes the `values` that differ from `debt`, the summary with which the editor opened. A changed
+ * `balance` becomes a lender balance as of `today`. Returns no change when nothing differs.
+ */
+export function buildEditDebtChanges(debt, values, { today, createId }) {
+  const editedDebt = { ...debt, ...values };
+  const changes = buildFieldChanges('debts', debt.id, {
+    ...pickChangedFields(debt, pickDebtFields(editedDebt)),
+    ...getResumeFields(debt, editedDebt.balance, today),
+  });
+  if (editedDebt.balance === debt.balance) return changes;
+  return [...changes, ...buildLenderBalanceChanges(debt.id, editedDebt.balance, today, createId)];
+}
+
+/** Deletes a debt. Its open lines are released on read, so no assignment is written. */
+export function buildArchiveDebtChanges(debtId) {
+  return buildFieldChanges('debts', debtId, { archived: true });
+}
+
+export function buildRestoreDebtChanges(debtId, { today }) {
+  return buildFieldChanges('debts', debtId, { archived: false, resumedOn: today });
+}

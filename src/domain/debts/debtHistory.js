@@ -1,0 +1,29 @@
+import { compareChronologically } from '../arrays';
+import { listTargetEntries } from '../payments/paymentIndex';
+
+/**
+ * Lists a debt's lender balances and payments, newest first. Every row has `id`, `kind`, `date`,
+ * `createdBy`, `isPending` and `balanceAfter`:
+ * - kind 'balanceUpdate' adds `change`, its difference from the running balance (`null` for the first).
+ * - kind 'payment' adds the fields of an entry. `balanceAfter` is `null` before the first lender balance.
+ */
+export function listDebtHistory(balanceUpdates, paymentIndex, debtId) {
+  const updates = balanceUpdates
+    .filter((update) => update.debtId === debtId)
+    .map((update) => ({ ...update, kind: 'balanceUpdate', date: update.asOfDate }));
+  const payments = listTargetEntries(paymentIndex, debtId).filter((entry) => entry.kind === 'payment');
+
+  const rows = [];
+  let balance = null;
+  for (const event of [...updates, ...payments].sort(compareChronologically)) {
+    if (event.kind === 'balanceUpdate') {
+      const change = balance === null ? null : event.balance - balance;
+      balance = event.balance;
+      rows.push({ ...event, change, balanceAfter: balance });
+    } else {
+      balance = balance === null ? null : Math.max(0, balance - event.amount);
+      rows.push({ ...event, balanceAfter: balance });
+    }
+  }
+  return rows.reverse();
+}

@@ -1,0 +1,94 @@
+import { groupBy, sumBy } from '../arrays';
+import { addMonths, countDaysBetween, getDayOfMonth, getMonth, listMonths } from '../dates';
+import { getDueDate } from '../dueDates';
+import { calculateMonthlyInterest, getAprInForce } from '../interest';
+import { listTargetEntries } from '../payments/paymentIndex';
+
+const STALE_BALANCE_DAYS = 45;
+
+function isPaymentAfter(entry, balanceUpdate) {
+  if (entry.date < balanceUpdate.asOfDate || entry.kind !== 'payment') return false;
+  return entry.date > balanceUpdate.asOfDate || entry.createdAt >= balanceUpdate.createdAt;
+}
+
+// `balanceUpdates` is in recording order, so of two with one `asOfDate` the later entry wins.
+function findLatestUpdate(balanceUpdates) {
+  return balanceUpdates.reduce((latest, update) => (update.asOfDate >= latest.asOfDate ? update : latest));
+}
+
+// As in the forecast, each whole month adds interest on the balance with which that month began.
+function estimateInterest(debt, { balance, asOfDate }, payments, today) {
+  let interest = 0;
+  let periodStartDate = asOfDate;
+
+  for (const month of listMonths(addMonths(getMonth(asOfDate), 1), getMonth(today))) {
+    const periodEndDate = getDueDate(month, getDayOfMonth(asOfDate));
+    if (periodEndDate > today) break;
+
+    const earlierPayments = payments.filter((payment) => payment.date <= periodStartDate);
+    const runningBalance = Math.max(0, balance + interest - sumBy(earlierPayments, 'amount'));
+    interest += calculateMonthlyInterest(runningBalance, getAprInForce(debt, month));
+    periodStartDate = periodEndDate;
+  }
+  return interest;
+}
+
+function getPayoffProgress(highestBalance, balance) {
+  const paidOffAmount = highestBalance - balance;
+  const paidOffRatio = highestBalance === 0 ? 0 : paidOffAmount / highestBalance;
+  return { balance, highestBalance, paidOffAmount, paidOffRatio };
+}
+
+function summarizeDebt(debt, balanceUpdates, entries, today) {
+  const latestUpdate = findLatestUpdate(balanceUpdates);
+  const payments = entries.filter((entry) => isPaymentAfter(entry, latestUpdate));
+  const balance = Math.max(0, latestUpdate.balance - sumBy(payments, 'amount'));
+  const highestBalance = Math.max(...balanceUpdates.map((update) => update.balance));
+  const estimatedInterest = estimateInterest(debt, latestUpdate, payments, today);
+  const isPaidOff = latestUpdate.balance === 0;
+
+  return {
+    ...debt,
+    ...getPayoffProgress(highestBalance, balance),
+    lenderBalance: latestUpdate.balance,
+    asOfDate: latestUpdate.asOfDate,
+    estimatedInterest,
+    amountDue: Math.min(debt.minimum, balance + estimatedInterest),
+    isPaidOff,
+    needsLenderBalance: balance === 0 && !isPaidOff,
+    isStale: !isPaidOff && countDaysBetween(latestUpdate.asOfDate, today) > STALE_BALANCE_DAYS,
+    isPending: [debt, latestUpdate, ...payments].some((record) => record.isPending),
+  };
+}
+
+/**
+ * Returns each debt's record with:
+ * - `lenderBalance`, `asOfDate`: the latest lender balance. `isStale`: it is more than 45 days old.
+ * - `balance`: `lenderBalance` minus the payments after it. `estimatedInterest` is not included.
+ * - `amountDue`: the smaller of `minimum` and `balance + estimatedInterest`.
+ * - `highestBalance`, `paidOffAmount`, `paidOffRatio` (0 to 1).
+ * - `needsLenderBalance`: payments reached 0 but no lender balance confirms it. `isPaidOff`: one does.
+ * - `isPending`: the debt, or a record that its balance depends on, is unsent.
+ *
+ * Collections sync separately, so a debt is omitted until its first lender balance has arrived.
+ */
+export function summarizeDebts(debts, balanceUpdates, paymentIndex, today) {
+  const updatesByDebtId = groupBy(balanceUpdates, (update) => update.debtId);
+  return debts
+    .filter((debt) => updatesByDebtId.has(debt.id))
+    .map((debt) =>
+      summarizeDebt(debt, updatesByDebtId.get(debt.id), listTargetEntries(paymentIndex, debt.id), today),
+    );
+}
+
+/**
+ * Totals debt summaries as `{ balance, highestBalance, paidOffAmount, paidOffRatio, minimumTotal,
+ * openDebtCount }`. `minimumTotal` is the amount due each month.
+ */
+export function calculateDebtTotals(debts) {
+  return {
+    ...getPayoffProgress(sumBy(debts, 'highestBalance'), sumBy(debts, 'balance')),
+    minimumTotal: sumBy(debts, 'amountDue'),
+    openDebtCount: debts.filter((debt) => !debt.isPaidOff).length,
+  };
+}

@@ -1,0 +1,163 @@
+/**
+ * A commitment is what one confirmation pays: an obligation with every line that funds it, or a single
+ * line that serves no obligation. Both have:
+ * - `id`, `targetType`, `targetId`, `name`, `target` (the debt or bucket summary).
+ * - `dueMonth`, `dueDate`: `null` unless it is an obligation. `isPastDue`: unpaid after `dueDate`.
+ * - `lines` (see lines.js), and the `planned`, `actual`, `openAmount`, `skippedAmount` and `status` of its
+ *   open lines, or of all lines once none is open.
+ * - `assignmentId`, `paycheckId`, `earnerId` (the default `paidBy`): of the latest such line, or `null`.
+ * - `suggestedAmount`: the default for a payment, or `null` when nothing is open or unpaid.
+ * - `isSetAside`: its open money is only set aside for a due date after today.
+ * - `entries` (counted payments and skips), `conflicts` (see paymentIndex.js), `isPending`.
+ *
+ * An obligation also has:
+ * - `amount`, `originalAmount` (before any correction), `isNotDue`, `paidAmount`, `unpaidAmount`.
+ * - `fundedAmount` (paid or open), `setAsideAmount`, `unfundedAmount`.
+ * - `shortfall`: `unfundedAmount` once a paycheck has protected it and fell short or skipped it, else 0.
+ * - `fundingStatus`: 'notDue', 'paid', 'funded', 'setAside', 'partlyFunded' or 'unfunded'.
+ */
+
+import { sumBy } from '../arrays';
+import { getDueDate } from '../dueDates';
+import { combineLines, deriveLines } from './lines';
+import { getObligationId } from './planIndex';
+import { describeTarget, getMonthlyAmount, isActiveTarget, isEssentialTarget } from './targets';
+
+/** Returns the commitment for an extra payment to `target` that no paycheck planned. */
+export function createUnplannedExtra(target) {
+  return {
+    id: null,
+    ...describeTarget(target),
+    ...combineLines([]),
+    dueMonth: null,
+    dueDate: null,
+    originalAmount: null,
+    lines: [],
+    entries: [],
+    entryIds: [],
+    conflicts: [],
+    assignmentId: null,
+    paycheckId: null,
+    earnerId: null,
+    suggestedAmount: null,
+    isPastDue: false,
+    isSetAside: false,
+    isPending: false,
+  };
+}
+
+function findRecords({ planIndex, paymentIndex }, id) {
+  const allEntries = paymentIndex.entriesByCommitmentId.get(id) ?? [];
+  const assignments = planIndex.assignmentsByCommitmentId.get(id) ?? [];
+  return { id, assignments, allEntries, entries: allEntries.filter(paymentIndex.isCounted) };
+}
+
+function createCommitment({ planIndex, paymentIndex }, target, { id, allEntries, entries }, lines) {
+  const openLines = lines.filter((line) => line.isOpen);
+  const currentLines = openLines.length > 0 ? openLines : lines;
+  const totals = combineLines(currentLines);
+  const latestLine = currentLines[currentLines.length - 1];
+
+  return {
+    ...createUnplannedExtra(target),
+    ...totals,
+    id,
+    lines,
+    entries,
+    entryIds: allEntries.map((entry) => entry.id),
+    conflicts: paymentIndex.conflicts.filter((conflict) => conflict.counted.commitmentId === id),
+    assignmentId: latestLine?.id ?? null,
+    paycheckId: latestLine?.paycheckId ?? null,
+    earnerId: planIndex.paychecksById.get(latestLine?.paycheckId)?.earnerId ?? null,
+    suggestedAmount: totals.openAmount || null,
+    isPending: [...lines, ...allEntries].some((item) => item.isPending),
+  };
+}
+
+function getFundingStatus({ isNotDue, unpaidAmount, fundedAmount, unfundedAmount, isSetAside }) {
+  if (isNotDue) return 'notDue';
+  if (unpaidAmount === 0) return 'paid';
+  if (isSetAside) return 'setAside';
+  if (unfundedAmount === 0) return 'funded';
+  return fundedAmount > 0 ? 'partlyFunded' : 'unfunded';
+}
+
+function getObligationAmounts(target, { assignments, entries }, adjustment, defaultAmount) {
+  const fixedAmount = assignments[0]?.obligationAmount ?? entries[0]?.obligationAmount;
+  const originalAmount = fixedAmount ?? defaultAmount;
+  const isNotDue = Boolean(adjustment?.isNotDue);
+  const amount = isNotDue ? 0 : (adjustment?.amount ?? originalAmount);
+  const paidAmount = sumBy(entries, 'amount');
+  const unpaidAmount = isEssentialTarget(target) ? Math.max(0, amount - paidAmount) : 0;
+  return { originalAmount, isNotDue, amount, paidAmount, unpaidAmount };
+}
+
+function getFunding({ lines, openAmount }, { paidAmount, unpaidAmount }) {
+  const unfundedAmount = Math.max(0, unpaidAmount - openAmount);
+  const setAsideLines = lines.filter((line) => line.kind === 'setAside');
+  return {
+    fundedAmount: paidAmount + openAmount,
+    setAsideAmount: sumBy(setAsideLines, 'openAmount'),
+    unfundedAmount,
+    shortfall: lines.some((line) => line.kind === 'protected') ? unfundedAmount : 0,
+  };
+}
+
+/** Returns the obligation of `target` in `dueMonth`. `defaultAmount` applies until a record fixes it. */
+export function getObligation(ledger, target, dueMonth, defaultAmount = getMonthlyAmount(target)) {
+  const records = findRecords(ledger, getObligationId(target.id, dueMonth));
+  const amounts = getObligationAmounts(
+    target,
+    records,
+    ledger.adjustmentsById.get(records.id),
+    defaultAmount,
+  );
+  const { unpaidAmount } = amounts;
+  const isActive = isEssentialTarget(target);
+  const lines = deriveLines(records.assignments, records.entries, { unpaidAmount, isActive });
+  const commitment = createCommitment(ledger, target, records, lines);
+  const funding = getFunding(commitment, amounts);
+
+  // A bucket that is no longer a bill has no `dueDay`, but its past lines remain.
+  const dueDate = target.dueDay ? getDueDate(dueMonth, target.dueDay) : null;
+  const isOnlySetAside = funding.setAsideAmount > 0 && funding.setAsideAmount === commitment.openAmount;
+  const isSetAside = isOnlySetAside && dueDate > ledger.today;
+
+  return {
+    ...commitment,
+    ...amounts,
+    ...funding,
+    dueMonth,
+    dueDate,
+    isSetAside,
+    isPastDue: unpaidAmount > 0 && dueDate < ledger.today,
+    suggestedAmount: commitment.openAmount || unpaidAmount || null,
+    fundingStatus: getFundingStatus({ ...amounts, ...funding, isSetAside }),
+  };
+}
+
+/** Returns the commitment that `assignment` belongs to, or `null` while its target has not synced. */
+export function getAssignmentCommitment(ledger, assignment) {
+  const target = ledger.targetsById.get(assignment.targetId);
+  if (!target) return null;
+  if (assignment.dueMonth) return getObligation(ledger, target, assignment.dueMonth);
+
+  const records = findRecords(ledger, assignment.id);
+  const limits = { unpaidAmount: assignment.planned, isActive: isActiveTarget(target) };
+  return createCommitment(ledger, target, records, deriveLines(records.assignments, records.entries, limits));
+}
+
+/**
+ * Returns the commitment of the line `assignmentId`, else the obligation of `targetId` in `dueMonth`, else
+ * an unplanned extra to `targetId`. Returns `null` for an unknown id.
+ */
+export function findCommitment(ledger, { assignmentId, targetId, dueMonth }) {
+  if (assignmentId) {
+    const assignment = ledger.planIndex.assignmentsById.get(assignmentId);
+    return assignment ? getAssignmentCommitment(ledger, assignment) : null;
+  }
+
+  const target = ledger.targetsById.get(targetId);
+  if (!target) return null;
+  return dueMonth ? getObligation(ledger, target, dueMonth) : createUnplannedExtra(target);
+}

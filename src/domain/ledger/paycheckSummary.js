@@ -1,0 +1,76 @@
+import { sumBy } from '../arrays';
+import { getAssignmentCommitment } from './commitments';
+import { findDuplicatePaycheckId, listAssignments } from './planIndex';
+import { describeTarget } from './targets';
+
+/** Lists every line of the planned `paycheck`, including those that hold no money. */
+export function listPaycheckLines(ledger, paycheck) {
+  return listAssignments(paycheck, ledger.planIndex.assignmentsById).flatMap((assignment) => {
+    const commitment = getAssignmentCommitment(ledger, assignment);
+    if (!commitment) return [];
+
+    const line = commitment.lines.find(({ id }) => id === assignment.id);
+    return {
+      ...line,
+      ...describeTarget(commitment.target),
+      commitment,
+      dueMonth: commitment.dueMonth,
+      dueDate: commitment.dueDate,
+      entries: commitment.entries.filter((entry) => entry.assignmentIds.includes(line.id)),
+      isPastDue: line.isOpen && commitment.isPastDue,
+      isSetAside: line.isOpen && commitment.isSetAside,
+    };
+  });
+}
+
+function isStillShort(line) {
+  return line.kind === 'protected' && line.planned < line.requiredAmount && line.commitment.shortfall > 0;
+}
+
+/**
+ * Returns the record of the paycheck `paycheckId`, or `null` when it is unknown or deleted, with:
+ * - `status`: 'draft', 'planned', or 'closed' when no line is open. A draft has no lines.
+ * - `lines`: those that hold money (see lines.js), each with `targetType`, `targetId`, `target`, `name`,
+ *   `dueMonth`, `dueDate`, `isPastDue`, `isSetAside`, its own `entries` and its `commitment`.
+ * - `plannedAmount`, `confirmedAmount`, `openAmount` (of which `setAsideAmount`), `skippedAmount`.
+ * - `leftToAssign`: above 0 after a release or overfunding.
+ * - `shortObligations`, `shortfall`: what Debt Rescue left short and nothing has funded since.
+ * - `confirmableCommitments`: the open commitments that are not only set aside.
+ * - `duplicatePaycheckId`: another paycheck with the same earner and date, or `null`.
+ */
+export function summarizePaycheck(ledger, paycheckId) {
+  const paycheck = ledger.planIndex.paychecksById.get(paycheckId);
+  if (!paycheck) return null;
+
+  const isDraft = paycheck.status === 'draft';
+  const lines = isDraft ? [] : listPaycheckLines(ledger, paycheck);
+  const openLines = lines.filter((line) => line.isOpen);
+  const setAsideLines = lines.filter((line) => line.isSetAside);
+  const shortObligations = lines.filter(isStillShort).map((line) => line.commitment);
+  const plannedAmount = sumBy(lines, 'planned');
+
+  return {
+    ...paycheck,
+    status: !isDraft && openLines.length === 0 ? 'closed' : paycheck.status,
+    lines: lines.filter((line) => line.planned > 0 || line.actual > 0),
+    plannedAmount,
+    confirmedAmount: sumBy(lines, 'actual'),
+    openAmount: sumBy(openLines, 'openAmount'),
+    setAsideAmount: sumBy(setAsideLines, 'openAmount'),
+    skippedAmount: sumBy(lines, 'skippedAmount'),
+    leftToAssign: paycheck.amount - plannedAmount,
+    shortObligations,
+    shortfall: sumBy(shortObligations, 'shortfall'),
+    confirmableCommitments: openLines.filter((line) => !line.isSetAside).map((line) => line.commitment),
+    duplicatePaycheckId: findDuplicatePaycheckId(ledger.planIndex, paycheck),
+  };
+}
+
+/** Lists the summaries of the saved plans that no longer balance, because a line released money. */
+export function listUnbalancedPaychecks(ledger) {
+  const releasedLines = ledger.unsettledCommitments
+    .flatMap((commitment) => commitment.lines)
+    .filter((line) => line.releasedAmount > 0);
+  const paycheckIds = new Set(releasedLines.map((line) => line.paycheckId));
+  return [...paycheckIds].map((paycheckId) => summarizePaycheck(ledger, paycheckId));
+}

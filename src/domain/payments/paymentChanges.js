@@ -1,0 +1,60 @@
+import { createUnplannedExtra } from '../ledger/commitments';
+
+/** Throws unless `amount` is a positive integer. Forms validate first, so this guards against defects. */
+export function assertPositiveAmount(amount) {
+  if (!Number.isInteger(amount) || amount <= 0) {
+    throw new RangeError(`amount must be a positive integer, received ${amount}`);
+  }
+}
+
+function buildEntryChanges(commitment, fields, createId) {
+  const commitmentFields = {
+    targetType: commitment.targetType,
+    targetId: commitment.targetId,
+    dueMonth: commitment.dueMonth,
+    obligationAmount: commitment.originalAmount,
+    commitmentId: commitment.id,
+    assignmentIds: commitment.lines.filter((line) => line.isOpen).map((line) => line.id),
+    seenIds: commitment.entryIds,
+  };
+  return [{ collection: 'confirmations', recordId: createId(), fields: { ...commitmentFields, ...fields } }];
+}
+
+/**
+ * Confirms a payment of `commitment`: in full, in part, its remainder, or with no paycheck. One payment
+ * serves every open line of the commitment.
+ */
+export function buildPaymentChanges(commitment, { amount, date, paidBy, note = '' }, { createId }) {
+  assertPositiveAmount(amount);
+  return buildEntryChanges(commitment, { kind: 'payment', amount, date, paidBy, note }, createId);
+}
+
+/** Confirms the open amount of each of `commitments`, as paid `today` by its paycheck's earner. */
+export function buildConfirmAsPlannedChanges(commitments, { today, createId }) {
+  return commitments.flatMap((commitment) => {
+    const values = { amount: commitment.openAmount, date: today, paidBy: commitment.earnerId };
+    return buildPaymentChanges(commitment, values, { createId });
+  });
+}
+
+/**
+ * "Already paid": pays the unpaid amount of `obligation`. A past-due one is dated on its due date, so that
+ * a lender balance entered since then is not lowered again.
+ */
+export function buildAlreadyPaidChanges(obligation, { paidBy }, { today, createId }) {
+  const date = obligation.isPastDue ? obligation.dueDate : today;
+  return buildPaymentChanges(obligation, { amount: obligation.unpaidAmount, date, paidBy }, { createId });
+}
+
+/** "Skip" and "Skip the rest": closes the open lines of `commitment`. */
+export function buildSkipChanges(commitment, { reason = '' }, { today, createId }) {
+  const fields = { kind: 'skip', amount: 0, date: today, paidBy: null, note: reason };
+  return buildEntryChanges(commitment, fields, createId);
+}
+
+/** Takes `amount` out of a savings or goal `bucket`. */
+export function buildWithdrawalChanges(bucket, { amount, date, note = '' }, { createId }) {
+  assertPositiveAmount(amount);
+  const fields = { kind: 'withdrawal', amount, date, paidBy: null, note };
+  return buildEntryChanges(createUnplannedExtra(bucket), fields, createId);
+}

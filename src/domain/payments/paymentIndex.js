@@ -1,0 +1,105 @@
+/**
+ * An entry is a confirmation of kind 'payment', 'skip' or 'withdrawal' with its revisions applied:
+ * `{ id, kind, targetType, targetId, dueMonth, commitmentId, assignmentIds, amount, date, paidBy, note,
+ * createdBy, createdAt, isPending }`. `dueMonth` is `null` for an extra. `paidBy` is a uid or `PAID_BY_BOTH`.
+ * A skip has `amount` 0, `paidBy` `null` and its reason in `note`.
+ *
+ * A conflict is `{ id, type, counted, other }`, where `counted` is the entry in force:
+ * - type 'payment': `other` is a second payment of the same commitment, which does not count yet.
+ * - type 'revision': `other` is a concurrent edit or undo of `counted` (see its `isUndone`), not applied.
+ */
+
+import { groupBy } from '../arrays';
+import { applyRevisions, sortByArrival } from './revisions';
+
+/** The `paidBy` of a payment that counts half for each member. */
+export const PAID_BY_BOTH = 'both';
+
+const REVISION_WINDOW_MILLISECONDS = 30 * 24 * 60 * 60 * 1000;
+
+function areConcurrent(left, right) {
+  return !left.seenIds.includes(right.id) && !right.seenIds.includes(left.id);
+}
+
+// A skip never conflicts: it closes only what the payments leave, so it overwrites nothing.
+function findPaymentConflicts(commitmentEntries) {
+  const payments = commitmentEntries.filter((entry) => entry.kind === 'payment' && !entry.isUndone);
+  const countedPayments = [];
+  const conflicts = [];
+
+  for (const payment of sortByArrival(payments)) {
+    const counted = countedPayments.find((candidate) => areConcurrent(candidate, payment));
+    if (counted && !payment.isSeparate) {
+      conflicts.push({ id: payment.id, type: 'payment', counted, other: payment });
+    } else {
+      countedPayments.push(payment);
+    }
+  }
+  return conflicts;
+}
+
+function createRevisionConflict(entry) {
+  const other = entry.conflictingRevision;
+  return { id: other.id, type: 'revision', counted: entry, other };
+}
+
+/**
+ * Derives the entries in force from the `confirmations` collection. `entries` and `entriesByCommitmentId`
+ * include undone and conflicting entries; `countedEntries` and `countedEntriesByTargetId` do not.
+ */
+export function indexPayments(confirmations) {
+  const revisions = confirmations.filter((confirmation) => confirmation.paymentId);
+  const revisionsByPaymentId = groupBy(revisions, (revision) => revision.paymentId);
+  const entries = confirmations
+    .filter((confirmation) => !confirmation.paymentId)
+    .map((entry) => {
+      const entryRevisions = revisionsByPaymentId.get(entry.id);
+      return entryRevisions ? applyRevisions(entry, entryRevisions) : entry;
+    });
+
+  const entriesByCommitmentId = groupBy(entries, (entry) => entry.commitmentId);
+  // Withdrawals and extras with no paycheck share no commitment, so they cannot conflict.
+  entriesByCommitmentId.delete(null);
+
+  const paymentConflicts = [...entriesByCommitmentId.values()]
+    .filter((commitmentEntries) => commitmentEntries.length > 1)
+    .flatMap(findPaymentConflicts);
+  const revisionConflicts = entries.filter((entry) => entry.conflictingRevision).map(createRevisionConflict);
+
+  const conflictingIds = new Set(paymentConflicts.map((conflict) => conflict.other.id));
+  const isCounted = (entry) => !entry.isUndone && !conflictingIds.has(entry.id);
+  const countedEntries = entries.filter(isCounted);
+
+  return {
+    entries,
+    entriesByCommitmentId,
+    revisionsByPaymentId,
+    countedEntries,
+    countedEntriesByTargetId: groupBy(countedEntries, (entry) => entry.targetId),
+    conflicts: [...paymentConflicts, ...revisionConflicts],
+    isCounted,
+  };
+}
+
+/** Lists the entries that count for one debt or bucket, in the order in which they were recorded. */
+export function listTargetEntries(paymentIndex, targetId) {
+  return paymentIndex.countedEntriesByTargetId.get(targetId) ?? [];
+}
+
+/**
+ * Returns the entry `paymentId` with `{ isUndone, isCounted, isEditable, revisions, conflicts }`, or `null`.
+ * `isEditable` covers both edit and undo, and ends 30 days after the entry was recorded.
+ */
+export function getPaymentDetail(paymentIndex, paymentId, currentTime) {
+  const entry = paymentIndex.entries.find(({ id }) => id === paymentId);
+  if (!entry) return null;
+
+  return {
+    ...entry,
+    isUndone: Boolean(entry.isUndone),
+    isCounted: paymentIndex.isCounted(entry),
+    isEditable: !entry.isUndone && currentTime - entry.createdAt <= REVISION_WINDOW_MILLISECONDS,
+    revisions: paymentIndex.revisionsByPaymentId.get(paymentId) ?? [],
+    conflicts: paymentIndex.conflicts.filter(({ counted, other }) => counted === entry || other === entry),
+  };
+}

@@ -1,0 +1,42 @@
+import { findPaycheckForPayday, listDuePaydays } from '../paydays';
+
+function pickPlannerValues({ id, earnerId, date, amount, nextPaydayOverride }) {
+  return { paycheckId: id, earnerId, date, amount, nextPaydayOverride };
+}
+
+function findDuePayday({ ledger, members, userId }, earnerId) {
+  const duePaydays = listDuePaydays(members, ledger.planIndex.plannedPaychecks, ledger.today);
+  if (earnerId) return duePaydays.find((payday) => payday.earnerId === earnerId);
+  return duePaydays.find((payday) => payday.earnerId === userId) ?? duePaydays[0];
+}
+
+/** Returns the expected amount of the earner's schedule, else their latest paycheck's amount, else `null`. */
+export function getDefaultPaycheckAmount({ ledger, members }, earnerId) {
+  const earner = members.find((member) => member.id === earnerId);
+  const latestPaycheck = ledger.planIndex.plannedPaychecks.findLast(
+    (paycheck) => paycheck.earnerId === earnerId,
+  );
+  return earner?.paySchedule?.expectedAmount ?? latestPaycheck?.amount ?? null;
+}
+
+/**
+ * Returns `{ paycheckId, earnerId, date, amount, nextPaydayOverride }` with which the planner opens, given
+ * any of `paycheckId`, `earnerId` and `date`. A new paycheck defaults to a payday that is due, else to the
+ * user and today. A draft for that payday is resumed; otherwise `paycheckId` is `null`.
+ */
+export function getPaycheckDefaults(context, { paycheckId, earnerId, date } = {}) {
+  const { planIndex, today } = context.ledger;
+  const savedPaycheck = planIndex.paychecksById.get(paycheckId);
+  if (savedPaycheck) return pickPlannerValues(savedPaycheck);
+
+  const duePayday = findDuePayday(context, earnerId);
+  const payday = {
+    earnerId: earnerId ?? duePayday?.earnerId ?? context.userId,
+    date: date ?? duePayday?.date ?? today,
+  };
+  const draft = findPaycheckForPayday(planIndex.drafts, payday);
+  if (draft) return pickPlannerValues(draft);
+
+  const amount = getDefaultPaycheckAmount(context, payday.earnerId);
+  return { paycheckId: null, ...payday, amount, nextPaydayOverride: null };
+}

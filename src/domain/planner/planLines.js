@@ -1,0 +1,103 @@
+/**
+ * A plan line is a row of the planner:
+ * - `key`: unique in its plan, and stable while the paycheck's date, earner and amount change.
+ * - `kind`: 'protected', 'setAside', 'recurring' or 'extra' (any other bucket line, or extra to a debt).
+ * - `targetType`, `targetId`, `name`, `target` (the debt or bucket summary).
+ * - `dueMonth`, `dueDate`, `obligationAmount`: `null` unless it serves an obligation.
+ * - `requiredAmount`: the part of that obligation that nothing else funds; 0 for other lines.
+ * - `isPastDue`; `isCarried`: an earlier paycheck left the obligation short or skipped it.
+ * - `occurrenceDate`: `null` unless it is recurring.
+ * - `defaultAmount`: its amount until the user enters one.
+ */
+
+import { sumBy } from '../arrays';
+import { listOccurrencesToPlan } from '../buckets/recurring';
+import { isDueInPayPeriod, listObligations } from '../ledger/obligations';
+import { describeTarget, getActivationDate, isActiveTarget } from '../ledger/targets';
+
+/** Accepts a plan line, a paycheck's line or an assignment. */
+export function getLineKey({ targetId, kind, dueMonth, occurrenceDate }) {
+  const period = dueMonth ?? occurrenceDate;
+  return period ? `${targetId}-${kind}-${period}` : `${targetId}-${kind}`;
+}
+
+export function createPlanLine(target, fields) {
+  const line = {
+    ...describeTarget(target),
+    dueMonth: null,
+    dueDate: null,
+    occurrenceDate: null,
+    obligationAmount: null,
+    requiredAmount: 0,
+    defaultAmount: 0,
+    isPastDue: false,
+    isCarried: false,
+    ...fields,
+  };
+  return { ...line, key: getLineKey(line) };
+}
+
+// Saving replaces the lines of `paycheckId`, so what they fund now counts as unfunded.
+function getRequiredAmount(obligation, paycheckId, kind) {
+  const ownLines = obligation.lines.filter((line) => line.paycheckId === paycheckId);
+  const replacedLine = ownLines.find((line) => line.kind === kind);
+  const ownPaidAmount = replacedLine ? Math.min(replacedLine.actual, replacedLine.planned) : 0;
+  const otherFunding = obligation.fundedAmount - sumBy(ownLines, 'openAmount') - ownPaidAmount;
+  return Math.max(0, obligation.amount - otherFunding);
+}
+
+function wasProtectedEarlier(obligation, planIndex, { paycheckId, date }) {
+  return obligation.lines.some(
+    (line) =>
+      line.kind === 'protected' &&
+      line.paycheckId !== paycheckId &&
+      planIndex.paychecksById.get(line.paycheckId).date <= date,
+  );
+}
+
+/**
+ * Returns a line for each obligation due by `period.endDate`, by priority: 'protected' when it is carried
+ * or due in the pay period, otherwise 'setAside'.
+ */
+export function listObligationLines(ledger, period) {
+  return listObligations(ledger, period.date, period.endDate).flatMap((obligation) => {
+    const isCarried = wasProtectedEarlier(obligation, ledger.planIndex, period);
+    const isProtected = isCarried || isDueInPayPeriod(obligation, period.date, period.nextPayday);
+    if (!isProtected && obligation.dueDate > period.endDate) return [];
+
+    const kind = isProtected ? 'protected' : 'setAside';
+    const requiredAmount = getRequiredAmount(obligation, period.paycheckId, kind);
+    return createPlanLine(obligation.target, {
+      kind,
+      dueMonth: obligation.dueMonth,
+      dueDate: obligation.dueDate,
+      obligationAmount: obligation.originalAmount,
+      requiredAmount,
+      defaultAmount: isProtected ? requiredAmount : 0,
+      isPastDue: obligation.isPastDue,
+      isCarried,
+    });
+  });
+}
+
+/** Returns a prefilled line for each recurring occurrence in `period` that no other paycheck has planned. */
+export function listRecurringLines({ targets, planIndex }, { paycheckId, date, nextPayday }) {
+  const otherAssignments = planIndex.plannedAssignments.filter(
+    (assignment) => assignment.kind === 'recurring' && assignment.paycheckId !== paycheckId,
+  );
+  const plannedKeys = new Set(otherAssignments.map(getLineKey));
+
+  return targets
+    .filter((target) => target.recurring && isActiveTarget(target))
+    .flatMap((bucket) =>
+      listOccurrencesToPlan(bucket.recurring, date, nextPayday).map((occurrenceDate) =>
+        createPlanLine(bucket, { kind: 'recurring', occurrenceDate, defaultAmount: bucket.recurring.amount }),
+      ),
+    )
+    .filter((line) => line.occurrenceDate >= getActivationDate(line.target) && !plannedKeys.has(line.key));
+}
+
+/** Returns an empty 'extra' line for each active bucket, then each active debt. */
+export function listExtraLines({ targets }) {
+  return targets.filter(isActiveTarget).map((target) => createPlanLine(target, { kind: 'extra' }));
+}

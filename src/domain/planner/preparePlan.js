@@ -1,0 +1,102 @@
+import { sumBy } from '../arrays';
+import { addDays } from '../dates';
+import { LOOKAHEAD_DAYS } from '../ledger/obligations';
+import { findDuplicatePaycheckId, listAssignments } from '../ledger/planIndex';
+import { getNextHouseholdPayday, listExpectedPaydays } from '../paydays';
+import { getLineKey, listExtraLines, listObligationLines, listRecurringLines } from './planLines';
+import { restoreSavedAmounts } from './savedLines';
+
+// The paydays that followed a saved paycheck have been recorded since, so a correction keeps its period.
+function canKeepSavedPeriod(savedPaycheck, { earnerId, date }) {
+  return (
+    savedPaycheck?.status === 'planned' &&
+    savedPaycheck.earnerId === earnerId &&
+    savedPaycheck.date === date &&
+    savedPaycheck.nextPaydayOverride === null
+  );
+}
+
+function getPayPeriod({ ledger, members }, { paycheckId, earnerId, date, nextPaydayOverride = null }) {
+  const { paychecksById, plannedPaychecks } = ledger.planIndex;
+  const savedPaycheck = paychecksById.get(paycheckId);
+  const paychecks = [...plannedPaychecks.filter(({ id }) => id !== paycheckId), { earnerId, date }];
+
+  const defaultNextPayday = canKeepSavedPeriod(savedPaycheck, { earnerId, date })
+    ? savedPaycheck.nextPayday
+    : getNextHouseholdPayday(members, paychecks, date)?.date;
+  const nextPayday = nextPaydayOverride ?? defaultNextPayday ?? null;
+
+  const lookaheadDate = addDays(date, LOOKAHEAD_DAYS);
+  const endDate = nextPayday !== null && nextPayday > lookaheadDate ? nextPayday : lookaheadDate;
+  const expectedPaydays = listExpectedPaydays(members, paychecks, date, endDate);
+  return { paycheckId, earnerId, date, nextPayday, nextPaydayOverride, endDate, expectedPaydays };
+}
+
+// An Essential bill is planned through its obligation, and a prefilled bucket through its recurring line.
+function removeUnneededLines(lines) {
+  const prefilledIds = new Set(
+    lines.filter((line) => line.kind === 'recurring').map((line) => line.targetId),
+  );
+  return lines.filter((line) => {
+    if (line.defaultAmount > 0 || line.kind === 'recurring') return true;
+    if (line.dueMonth) return line.requiredAmount > 0;
+    return !line.target.essential && !prefilledIds.has(line.targetId);
+  });
+}
+
+function findPreviousAmounts(planIndex, { paycheckId, earnerId, date }, lines) {
+  const earlierPaychecks = planIndex.plannedPaychecks.filter(
+    (paycheck) => paycheck.date <= date && paycheck.id !== paycheckId && !paycheck.isRescue,
+  );
+  const previousPaycheck =
+    earlierPaychecks.findLast((paycheck) => paycheck.earnerId === earnerId) ?? earlierPaychecks.at(-1);
+  if (!previousPaycheck) return null;
+
+  const extraKeys = new Set(lines.filter((line) => line.kind === 'extra').map((line) => line.key));
+  const amountEntries = listAssignments(previousPaycheck, planIndex.assignmentsById)
+    .map((assignment) => [getLineKey(assignment), assignment.planned])
+    .filter(([key]) => extraKeys.has(key));
+  return amountEntries.length > 0 ? Object.fromEntries(amountEntries) : null;
+}
+
+/**
+ * Derives everything about a plan that does not depend on typed amounts, so a keystroke need not call it.
+ * `context` is the result of `selectPlannerContext`. `values` is `{ paycheckId, earnerId, date,
+ * nextPaydayOverride? }`, where `paycheckId` is a new id, or that of a draft or paycheck to reopen.
+ *
+ * Returns `values` with:
+ * - `nextPayday`: `null` when none is known. `expectedPaydays`: the unrecorded paydays from `date` on.
+ * - `lines` (see planLines.js), also split into `protectedLines` (by priority), `setAsideLines` (candidates;
+ *   show those with an amount) and `flexibleLines` (recurring, buckets, then extra to each debt).
+ * - `essentialsTotal`: a smaller paycheck opens Debt Rescue.
+ * - `previousAmounts`: `null` when "Same as last time" has nothing to copy.
+ * - `isCorrection`: the paycheck is already planned, so it cannot be kept as a draft.
+ * - `duplicatePaycheckId`: another paycheck with the same earner and date, or `null`.
+ */
+export function preparePlan(context, values) {
+  const { ledger, isRecurringEnabled } = context;
+  const period = getPayPeriod(context, values);
+  const savedPaycheck = ledger.planIndex.paychecksById.get(period.paycheckId);
+
+  const newLines = [
+    ...listObligationLines(ledger, period),
+    ...(isRecurringEnabled ? listRecurringLines(ledger, period) : []),
+    ...listExtraLines(ledger),
+  ];
+  const lines = removeUnneededLines(
+    savedPaycheck ? restoreSavedAmounts(ledger, savedPaycheck, newLines) : newLines,
+  );
+  const protectedLines = lines.filter((line) => line.kind === 'protected');
+
+  return {
+    ...period,
+    lines,
+    protectedLines,
+    setAsideLines: lines.filter((line) => line.kind === 'setAside'),
+    flexibleLines: lines.filter((line) => line.dueMonth === null),
+    essentialsTotal: sumBy(protectedLines, 'requiredAmount'),
+    previousAmounts: findPreviousAmounts(ledger.planIndex, period, lines),
+    isCorrection: savedPaycheck?.status === 'planned',
+    duplicatePaycheckId: findDuplicatePaycheckId(ledger.planIndex, { ...period, id: period.paycheckId }),
+  };
+}

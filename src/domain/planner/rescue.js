@@ -1,0 +1,74 @@
+// `orderedLines` is `plan.protectedLines`, in their default order or as the user rearranged them.
+
+import { sumBy } from '../arrays';
+import { sumExpectedPay } from '../paydays';
+import { allocateInOrder, getLineAmount } from './planAmounts';
+
+/** Returns `amounts` that cover `orderedLines` greedily from `paycheckAmount` and clear every other line. */
+export function allocateRescueCoverage(plan, orderedLines, paycheckAmount) {
+  const clearedAmounts = Object.fromEntries(plan.lines.map((line) => [line.key, 0]));
+  return {
+    ...clearedAmounts,
+    ...allocateInOrder(orderedLines, paycheckAmount, (line) => line.requiredAmount),
+  };
+}
+
+function isCoveredByExpectedPay(shortItems, expectedPaydays) {
+  return shortItems.every(({ dueDate }) => {
+    const itemsDueByThen = shortItems.filter((item) => item.dueDate <= dueDate);
+    return sumBy(itemsDueByThen, 'shortfall') <= sumExpectedPay(expectedPaydays, dueDate);
+  });
+}
+
+/**
+ * Returns `{ items, coveredAmount, shortfall, coveringPayday }` for the entered `amounts`.
+ * - `items`: `orderedLines`, each with `coveredAmount`, `shortfall` and `expectedPayday`, which is the first
+ *   payday on or before a short item's due date, or `null`.
+ * - `coveringPayday`: the next expected payday when expected pay covers every shortfall in time, or `null`.
+ */
+export function summarizeRescue(plan, orderedLines, amounts) {
+  const items = orderedLines.map((line) => {
+    const coveredAmount = Math.min(line.requiredAmount, getLineAmount(line, amounts));
+    const shortfall = line.requiredAmount - coveredAmount;
+    const payday = plan.expectedPaydays.find(({ date }) => shortfall > 0 && date <= line.dueDate);
+    return { ...line, coveredAmount, shortfall, expectedPayday: payday ?? null };
+  });
+  const shortItems = items.filter((item) => item.shortfall > 0);
+  const isCovered = shortItems.length > 0 && isCoveredByExpectedPay(shortItems, plan.expectedPaydays);
+
+  return {
+    items,
+    coveredAmount: sumBy(items, 'coveredAmount'),
+    shortfall: sumBy(items, 'shortfall'),
+    coveringPayday: isCovered ? plan.expectedPaydays[0] : null,
+  };
+}
+
+/**
+ * Returns `plan.protectedLines` in the order of the `rescueOverrides` record `override`. A line of another
+ * month takes the position of its debt or bill, and items that `override` does not name come last.
+ */
+export function applyRescueOverride(plan, override) {
+  const getRank = ({ key, targetId }) => {
+    if (override.order.includes(key)) return override.order.indexOf(key);
+    if (override.targetIds.includes(targetId)) return override.targetIds.indexOf(targetId);
+    return override.order.length;
+  };
+  return [...plan.protectedLines].sort((left, right) => getRank(left) - getRank(right));
+}
+
+/**
+ * Logs `orderedLines` as an override; save it together with the plan. Returns no change when the order is
+ * the one in force: that of `savedOverride`, this paycheck's latest override, or else the default.
+ */
+export function buildRescueOverrideChanges(plan, { orderedLines, savedOverride }, { createId }) {
+  const currentLines = savedOverride ? applyRescueOverride(plan, savedOverride) : plan.protectedLines;
+  if (orderedLines.every((line, index) => line.key === currentLines[index].key)) return [];
+
+  const fields = {
+    paycheckId: plan.paycheckId,
+    order: orderedLines.map((line) => line.key),
+    targetIds: orderedLines.map((line) => line.targetId),
+  };
+  return [{ collection: 'rescueOverrides', recordId: createId(), fields }];
+}

@@ -1,0 +1,61 @@
+import { listPaycheckLines } from '../ledger/paycheckSummary';
+import { listAssignments } from '../ledger/planIndex';
+import { createPlanLine, getLineKey } from './planLines';
+
+function indexByLineKey(items) {
+  return new Map(items.map((item) => [getLineKey(item), item]));
+}
+
+// A draft funds nothing, so another paycheck may have changed what a line requires. Such a line starts anew.
+function restoreDraftAmounts(lines, assignments) {
+  const assignmentsByKey = indexByLineKey(assignments);
+  return lines.map((line) => {
+    const assignment = assignmentsByKey.get(line.key);
+    const isCurrent = assignment?.requiredAmount === line.requiredAmount;
+    return isCurrent ? { ...line, defaultAmount: assignment.planned } : line;
+  });
+}
+
+// A saved line that the planner no longer offers, such as one to a deleted debt, keeps its closed part.
+function createClosedLine({
+  target,
+  kind,
+  dueMonth,
+  dueDate,
+  occurrenceDate,
+  commitment,
+  planned,
+  openAmount,
+}) {
+  return createPlanLine(target, {
+    kind,
+    dueMonth,
+    dueDate,
+    occurrenceDate,
+    obligationAmount: commitment.originalAmount,
+    defaultAmount: planned - openAmount,
+  });
+}
+
+function restorePlannedAmounts(lines, savedLines) {
+  const savedLinesByKey = indexByLineKey(savedLines);
+  const offeredKeys = new Set(lines.map((line) => line.key));
+
+  const offeredLines = lines.map((line) => {
+    const savedAmount = savedLinesByKey.get(line.key)?.planned;
+    const newLineAmount = line.kind === 'protected' ? line.requiredAmount : 0;
+    return { ...line, defaultAmount: savedAmount ?? newLineAmount };
+  });
+  const closedLines = savedLines
+    .map(createClosedLine)
+    .filter((line) => !offeredKeys.has(line.key) && line.defaultAmount > 0);
+  return [...offeredLines, ...closedLines];
+}
+
+/** Returns the plan `lines` with the amounts of the draft or planned `paycheck` as their `defaultAmount`. */
+export function restoreSavedAmounts(ledger, paycheck, lines) {
+  if (paycheck.status === 'draft') {
+    return restoreDraftAmounts(lines, listAssignments(paycheck, ledger.planIndex.assignmentsById));
+  }
+  return restorePlannedAmounts(lines, listPaycheckLines(ledger, paycheck));
+}

@@ -1,0 +1,36 @@
+// `summarizeDebts` documents the shape of a debt summary.
+
+import { createSelector } from 'reselect';
+
+import { listDebtHistory } from '../../domain/debts/debtHistory';
+import { calculateDebtTotals, summarizeDebts } from '../../domain/debts/debtSummary';
+import { selectPaymentIndex } from './payments';
+
+const selectBalanceUpdates = (state) => state.records.balanceUpdates;
+
+/** Every debt summary, archived ones included, oldest first. */
+export const selectAllDebts = createSelector(
+  [(state) => state.records.debts, selectBalanceUpdates, selectPaymentIndex, (state) => state.today],
+  summarizeDebts,
+);
+
+/** The debts that are not archived, paid-off ones included. */
+export const selectDebts = createSelector([selectAllDebts], (debts) =>
+  debts.filter((debt) => !debt.archived),
+);
+
+export const selectArchivedDebts = createSelector([selectAllDebts], (debts) =>
+  debts.filter((debt) => debt.archived),
+);
+
+export const selectDebtTotals = createSelector([selectDebts], calculateDebtTotals);
+
+export function selectDebt(state, debtId) {
+  return selectAllDebts(state).find((debt) => debt.id === debtId) ?? null;
+}
+
+/** `(state, debtId)`: the rows of `listDebtHistory`. */
+export const selectDebtHistory = createSelector(
+  [selectBalanceUpdates, selectPaymentIndex, (state, debtId) => debtId],
+  listDebtHistory,
+);
