@@ -15,6 +15,7 @@ import { useFormat } from './useFormat';
  *       (fields) => z.object({ name: fields.name(), balance: fields.amount() }),
  *       { name: debt?.name ?? '', balance: format.formatAmountInput(debt?.balance) },
  *     );
+ *     const save = useAsyncAction(form.handleSubmit(saveDebt));
  */
 export function useSchemaForm(buildSchema, defaultValues, { disabled } = {}) {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ function InlinePicker({ initialValue, onConfirm, ...pickerProps }) {
   return (
     <>
       <DateTimePicker {...pickerProps} theme={theme} value={draftValue} onChange={setDraftValue} />
-      <Button label={t('forms.fields.done')} onPress={() => onConfirm(draftValue)} />
+      <Button label={t('common.actions.done')} onPress={() => onConfirm(draftValue)} />
     </>
   );
 }
