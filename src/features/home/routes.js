@@ -1,1 +1,3 @@
-export const homeRoutes = [];
+import HomeScreen from './screens/HomeScreen';
+
+export const homeRoutes = [{ name: 'Home', component: HomeScreen, tab: true }];

@@ -1,1 +1,3 @@
-export const syncStatusRoutes = [];
+import FirstSyncScreen from './screens/FirstSyncScreen';
+
+export const syncStatusRoutes = [{ name: 'FirstSync', component: FirstSyncScreen, stages: ['syncing'] }];

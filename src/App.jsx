@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import ErrorBoundary from './components/ErrorBoundary';
+import ThemeProvider from './components/ThemeProvider';
+import ToastProvider from './components/ToastProvider';
+import { useStartup } from './hooks/useStartup';
+import RootNavigator from './navigation/RootNavigator';
+import { AppContext } from './store/AppContext';
+import { createStores } from './store/createStores';
+
+/** `services` holds one adapter per outside system and is built by the entry point. */
+export default function App({ services, navigationRef }) {
+  const [stores] = useState(() => createStores(services));
+  const isStarted = useStartup(stores);
+
+  if (!isStarted) {
+    return null;
+  }
+
+  return (
+    <AppContext value={stores}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <ToastProvider>
+                  <RootNavigator navigationRef={navigationRef} />
+                </ToastProvider>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AppContext>
+  );
+}
