@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import * as SecureStore from 'expo-secure-store';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { storeBillingModule } from './modules/store-billing';
+import App from './src/App';
+import { createBillingService } from './src/services/billing';
+import { readFirebaseConfig } from './src/services/config';
+import { createCryptoService } from './src/services/crypto';
+import { createFilesService } from './src/services/files';
+import { createFirebaseServices, initializeFirebase } from './src/services/firebase';
+import { createKeyStoreService } from './src/services/keyStore';
+import NativeDateTimePicker from './src/services/NativeDateTimePicker';
+import { createNetworkService } from './src/services/network';
+import { createShareSheetService } from './src/services/shareSheet';
+
+const firebaseClients = initializeFirebase({
+  ...readFirebaseConfig(),
+  persistence: getReactNativePersistence(AsyncStorage),
+});
+
+const services = {
+  ...createFirebaseServices(firebaseClients),
+  billing: createBillingService(storeBillingModule),
+  clock: { now: Date.now },
+  crypto: createCryptoService(),
+  DateTimePicker: NativeDateTimePicker,
+  files: createFilesService(),
+  keyStore: createKeyStoreService(SecureStore),
+  network: createNetworkService(),
+  shareSheet: createShareSheetService(),
+  storage: AsyncStorage,
+};
+
+function ProductionApp() {
+  return <App services={services} />;
+}
+
+registerRootComponent(ProductionApp);

@@ -1,0 +1,27 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { initializeFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { createAuthService } from './auth';
+import { createDatabaseService } from './database';
+import { createFunctionsService } from './functions';
+
+/** Returns the SDK clients `{ auth, firestore, functions }`. `persistence` stores the signed-in user. */
+export function initializeFirebase({ appOptions, persistence, forceLongPolling = false }) {
+  const app = initializeApp(appOptions);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: initializeFirestore(app, { experimentalForceLongPolling: forceLongPolling }),
+    functions: getFunctions(app),
+  };
+}
+
+/** Builds the `auth`, `database` and `functions` services on the clients from `initializeFirebase`. */
+export function createFirebaseServices({ auth, firestore, functions }) {
+  return {
+    auth: createAuthService(auth),
+    database: createDatabaseService(firestore),
+    functions: createFunctionsService(functions),
+  };
+}

@@ -1,0 +1,139 @@
+import { createTaskQueue } from '../../sync/scheduling';
+import {
+  eraseHouseholdData,
+  hasSessionMarker,
+  readCachedAccount,
+  setSessionMarker,
+  writeCachedAccount,
+} from './accountStorage';
+import { createPlanLoader } from './planLoader';
+import { watchAccount } from './watchAccount';
+
+/**
+ * Moves `sessionStore` between stages as the user and their household change. Listener events and the
+ * actions that change membership share one task queue, so an event never sees an action half done, such as
+ * a joined household whose key is not stored yet.
+ */
+export function createSessionController({ services, sessionStore, planStore }) {
+  const { auth, database, storage } = services;
+  const { getState, setState } = sessionStore;
+  const enqueueTask = createTaskQueue();
+  const planLoader = createPlanLoader({ services, sessionStore, planStore, enqueueTask });
+  let stopCurrentWatcher = null;
+
+  /** Changes both stores in the same tick, so that no screen of stage 'ready' renders without a plan. */
+  function closeHousehold(stage) {
+    setState({ stage, loadErrorCode: null, isInviteStepPending: false });
+    planLoader.closePlan();
+  }
+
+  async function showHousehold(household) {
+    setState({ household });
+    if (household) await planLoader.openPlan();
+    else closeHousehold('noHousehold');
+  }
+
+  /** Applies a value that the server confirmed. Erases the data of a household that the user has left. */
+  async function applyHousehold(household) {
+    const { user, household: previousHousehold } = getState();
+    if (previousHousehold && previousHousehold.id !== household?.id) {
+      closeHousehold(household ? 'syncing' : 'noHousehold');
+      await eraseHouseholdData(services, user.id, previousHousehold.id);
+    }
+    await writeCachedAccount(storage, user.id, { household });
+
+    // Selectors are memoized on the household's identity.
+    const isUnchanged = JSON.stringify(household) === JSON.stringify(previousHousehold);
+    await showHousehold(isUnchanged ? previousHousehold : household);
+  }
+
+  function stopWatcher() {
+    stopCurrentWatcher?.();
+    stopCurrentWatcher = null;
+  }
+
+  /** Also discards the queued events of the previous watcher, which may predate the running task. */
+  function restartWatcher() {
+    stopWatcher();
+    const stopThisWatcher = watchAccount({
+      services,
+      userId: getState().user.id,
+      onHousehold(household) {
+        enqueueTask(async () => {
+          if (stopCurrentWatcher === stopThisWatcher) await applyHousehold(household);
+        });
+      },
+      onUnreachable() {
+        if (getState().stage === 'syncing') setState({ loadErrorCode: 'unreachable' });
+      },
+      onRevoked: () => auth.signOut(),
+    });
+    stopCurrentWatcher = stopThisWatcher;
+  }
+
+  function closeAccount({ hasSessionExpired }) {
+    stopWatcher();
+    closeHousehold('signedOut');
+    setState({ user: null, household: null, wasPasswordReplaced: false, hasSessionExpired });
+  }
+
+  async function openAccount(user) {
+    setState({ user, hasSessionExpired: false });
+    await setSessionMarker(storage);
+
+    const cachedAccount = await readCachedAccount(storage, user.id);
+    if (cachedAccount) await showHousehold(cachedAccount.household);
+    else setState({ stage: 'syncing' });
+    restartWatcher();
+  }
+
+  async function applyUser(user) {
+    if (!user) {
+      closeAccount({ hasSessionExpired: await hasSessionMarker(storage) });
+      return;
+    }
+    if (getState().user) closeAccount({ hasSessionExpired: false });
+    await openAccount(user);
+  }
+
+  /** Closes the plan and waits in stage 'syncing' for the server to report the user's household. */
+  function reloadHousehold() {
+    closeHousehold('syncing');
+    restartWatcher();
+  }
+
+  async function retryLoad() {
+    await database.reconnect();
+    await enqueueTask(() => {
+      if (getState().stage === 'syncing') reloadHousehold();
+    });
+  }
+
+  function releaseResources() {
+    stopWatcher();
+    planLoader.closePlan();
+  }
+
+  function start() {
+    const unsubscribeAuth = auth.subscribe((user) => enqueueTask(() => applyUser(user)));
+    return () => {
+      unsubscribeAuth();
+      releaseResources();
+      // A task that is still running can start a listener or open a plan.
+      enqueueTask(releaseResources);
+    };
+  }
+
+  return {
+    start,
+    retryLoad,
+    enqueueTask,
+    getHouseholdKey: planLoader.getHouseholdKey,
+    // Call these only from a task.
+    applyHousehold,
+    closeAccount,
+    openPlan: planLoader.openPlan,
+    reloadHousehold,
+    restartWatcher,
+  };
+}

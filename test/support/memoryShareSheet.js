@@ -1,0 +1,9 @@
+export function createMemoryShareSheet() {
+  const sharedMessages = [];
+  return {
+    sharedMessages,
+    shareText: async (message) => {
+      sharedMessages.push(message);
+    },
+  };
+}
