@@ -1,0 +1,57 @@
+import { dumpHousehold, readFields, seedRecord } from './support/documents';
+import { repeatCall } from './support/outcomes';
+import { createTestServer, createUser } from './support/testServer';
+
+const server = createTestServer();
+
+let creator;
+let partner;
+let householdPath;
+
+beforeEach(async () => {
+  ({ creator, partner, householdPath } = await server.createFullHousehold());
+});
+
+test('ends the membership of the caller', async () => {
+  await server.call('leaveHousehold', partner);
+
+  expect(await readFields(householdPath)).toMatchObject({ memberIds: [creator.uid] });
+  expect(await readFields(`users/${partner.uid}`)).toMatchObject({ householdId: null });
+});
+
+test('keeps the records of the caller for the remaining member', async () => {
+  const debtPath = await seedRecord(`${householdPath}/debts`, partner);
+
+  await server.call('leaveHousehold', partner);
+
+  expect(await readFields(debtPath)).toMatchObject({ payload: 'ciphertext' });
+});
+
+test('erases the wrapped key of an outstanding invite', async () => {
+  await server.issueInvite(partner);
+
+  await server.call('leaveHousehold', partner);
+
+  expect(await readFields(`${householdPath}/inviteKeys/current`)).toBeUndefined();
+});
+
+test('lets a new partner join afterwards', async () => {
+  const newPartner = await createUser();
+  await server.call('leaveHousehold', creator);
+
+  await server.call('joinHousehold', newPartner, { code: await server.issueInvite(partner) });
+
+  expect(await readFields(householdPath)).toMatchObject({ memberIds: [partner.uid, newPartner.uid] });
+});
+
+test('succeeds when repeated', async () => {
+  expect(await repeatCall(2, () => server.call('leaveHousehold', partner))).toEqual(['ok', 'ok']);
+});
+
+test('deletes the household when both members leave simultaneously', async () => {
+  await seedRecord(`${householdPath}/debts`, partner);
+
+  await Promise.all([server.call('leaveHousehold', creator), server.call('leaveHousehold', partner)]);
+
+  expect(await dumpHousehold(householdPath)).toEqual({});
+});

@@ -1,0 +1,105 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { arrayUnion, collection, deleteDoc, doc, getDocs, updateDoc } from 'firebase/firestore';
+
+import {
+  ACTIVE_PRO,
+  createClient,
+  createSignedOutClient,
+  getRecordPath,
+  readDocument,
+  seedHousehold,
+  writeAsServer,
+  writeDocument,
+  writeOwnRecord,
+} from './support/rulesEnvironment';
+
+let householdPath;
+let member;
+let partner;
+
+beforeEach(async () => {
+  ({ householdPath, member, partner } = await seedHousehold());
+});
+
+describe('users', () => {
+  test('allows a user to read their document before it exists', async () => {
+    await assertSucceeds(readDocument(member, `users/${member.uid}`));
+  });
+
+  test('denies a read by the partner', async () => {
+    await assertFails(readDocument(partner, `users/${member.uid}`));
+  });
+
+  test('denies a read by a signed-out client', async () => {
+    await assertFails(readDocument(createSignedOutClient(), `users/${member.uid}`));
+  });
+
+  test('denies creating the document with a householdId', async () => {
+    await assertFails(writeDocument(member, `users/${member.uid}`, { householdId: 'other' }));
+  });
+
+  test('denies updating householdId', async () => {
+    await writeAsServer(`users/${member.uid}`, { householdId: null });
+
+    await assertFails(writeDocument(member, `users/${member.uid}`, { householdId: 'other' }));
+  });
+});
+
+describe('households', () => {
+  test('allows a read by a member', async () => {
+    await assertSucceeds(readDocument(member, householdPath));
+  });
+
+  test('denies a read by an outsider', async () => {
+    await assertFails(readDocument(createClient(), householdPath));
+  });
+
+  test.each([
+    ['memberIds', []],
+    ['entitlement', 'pro'],
+    ['entitlementExpiresAt', ACTIVE_PRO.entitlementExpiresAt],
+    ['keyVersion', 2],
+  ])('denies a member an update of %s', async (field, value) => {
+    await assertFails(updateDoc(doc(member.firestore, householdPath), { [field]: value }));
+  });
+
+  test('denies an outsider adding themselves to memberIds', async () => {
+    const { firestore, uid } = createClient();
+
+    await assertFails(updateDoc(doc(firestore, householdPath), { memberIds: arrayUnion(uid) }));
+  });
+
+  test('denies a create', async () => {
+    const fields = { memberIds: [member.uid], ...ACTIVE_PRO };
+
+    await assertFails(writeDocument(member, `households/${member.uid}`, fields));
+  });
+
+  test('denies a delete', async () => {
+    await assertFails(deleteDoc(doc(member.firestore, householdPath)));
+  });
+});
+
+test.each(['users', 'households'])('denies listing %s', async (name) => {
+  await assertFails(getDocs(collection(member.firestore, name)));
+});
+
+describe.each(['invites', 'inviteKeys'])('%s', (name) => {
+  test('denies a read by a member', async () => {
+    await assertFails(readDocument(member, getRecordPath(`${householdPath}/${name}`, member)));
+  });
+
+  test('denies a write by a member', async () => {
+    await assertFails(writeOwnRecord(member, `${householdPath}/${name}`));
+  });
+});
+
+describe.each(['emailCodes', 'rateLimits', 'purchases'])('%s', (name) => {
+  test('denies a read', async () => {
+    await assertFails(readDocument(member, `${name}/${member.uid}`));
+  });
+
+  test('denies a write', async () => {
+    await assertFails(writeDocument(member, `${name}/${member.uid}`, { ownerId: member.uid }));
+  });
+});
