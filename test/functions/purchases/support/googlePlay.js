@@ -40,8 +40,9 @@ export async function startGooglePlay() {
     method === 'POST' ? { status: googlePlay.acknowledgeStatuses.shift() ?? 204 } : googlePlay.response,
   );
 
+  // The default transport loads node-fetch with a dynamic import, which Jest does not support.
+  const authClient = new OAuth2Client({ transporterOptions: { fetchImplementation: fetch } });
   // With an unexpired access token and no refresh token, the client never calls a token endpoint.
-  const authClient = new OAuth2Client();
   authClient.setCredentials({ access_token: 'access-token', expiry_date: EXPIRES_AT });
 
   return Object.assign(googlePlay, {
