@@ -5,6 +5,7 @@ import App from '../../src/App';
 import * as storeFactory from '../../src/store/createStores';
 import { createPreferencesStore } from '../../src/store/preferencesStore';
 import { emitAppState } from './appState';
+import { launchSession } from './sessionDevice';
 import {
   ALEX,
   createInviteAs,
@@ -23,13 +24,21 @@ function listSeededMembers(stage, hasPartner) {
   return hasPartner ? [ALEX, SAM] : [ALEX];
 }
 
-async function prepareDevice(backend, { stage, isOnline, preferences, serviceOverrides }) {
+/** Runs the first sync with no screens, so that App renders its final stage at once. */
+async function fillCache(services) {
+  const session = await launchSession(services);
+  session.stop();
+}
+
+async function prepareDevice(backend, { stage, preferences, serviceOverrides }) {
   const services = createTestServices(backend, stage === 'signedOut' ? null : ALEX);
-  if (stage === 'ready' || stage === 'signedOut') {
+  if (stage !== 'locked' && stage !== 'noHousehold') {
     await services.keyStore.saveKey(ALEX.id, HOUSEHOLD_ID, HOUSEHOLD_KEY);
   }
   if (preferences) createPreferencesStore(services.storage).setState(preferences);
-  services.network.setOnline(isOnline);
+
+  if (stage === 'syncing') services.network.setOnline(false);
+  else await fillCache(services);
   return { ...services, ...serviceOverrides };
 }
 
@@ -51,16 +60,15 @@ function mountApp(services, navigationRef) {
  * - `route`: `{ name, params }` to navigate to.
  * - `isPro`, `hasLapsed`, `hasPartner`, `currentTime` (ms), `preferences`.
  * - `services`: replaces services by key. To change one method, spy on the returned `services` instead.
- * - `stage`: 'signedOut' (the device has Alex's key), 'locked' (it has not), or 'noHousehold' (the seeded
- *   household is Sam's alone, for Alex to join).
- * - `isOnline`: false for a first launch with no connection and nothing cached.
+ * - `stage`: 'signedOut' (the device has Alex's key), 'locked' (it has not), 'noHousehold' (the seeded
+ *   household is Sam's alone, for Alex to join) or 'syncing' (a first launch, offline until `goOnline`).
  *
- * Every asynchronous method of the result resolves once the app has rendered the outcome.
+ * Resolves with `services`, the three stores, `backend` and the methods below. Each asynchronous method resolves
+ * once the app has rendered its outcome.
  */
 export async function renderApp({
   stage = 'ready',
   hasPartner = true,
-  isOnline = true,
   route,
   currentTime,
   preferences,
@@ -69,7 +77,7 @@ export async function renderApp({
 } = {}) {
   const backend = createTestBackend(currentTime);
   seedHousehold(backend, { ...householdOptions, members: listSeededMembers(stage, hasPartner) });
-  const services = await prepareDevice(backend, { stage, isOnline, preferences, serviceOverrides });
+  const services = await prepareDevice(backend, { stage, preferences, serviceOverrides });
   const navigationRef = createNavigationContainerRef();
   const app = { backend, navigationRef };
 
