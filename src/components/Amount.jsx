@@ -54,13 +54,14 @@ export default function Amount({
   const emWidth = estimateEmWidth(leading + trailing) + estimateEmWidth(fraction) * fractionRatio;
   const maxFontSize = Math.floor(availableWidth / emWidth);
   const fontSize = Math.min(typography[variant].fontSize, maxFontSize);
+  const letterSpacing = typography[variant].letterSpacing * (fontSize / typography[variant].fontSize);
   const maskProps = isMasked && { role: 'img', 'aria-label': t('common.amounts.hidden') };
 
   return (
     <AppText
       variant={variant}
       maxFontSizeMultiplier={maxFontSize / fontSize}
-      style={[styles.amount, { fontSize }, style]}
+      style={[styles.amount, { fontSize, letterSpacing }, style]}
       {...maskProps}
       {...textProps}
     >

@@ -7,14 +7,16 @@ import { selectMembers } from '../store/selectors/members';
 import InitialAvatar from './InitialAvatar';
 
 const RING_WIDTH = 2;
-const OVERLAP_SCALE = 0.12;
+// Small avatars barely overlap, so that both initials stay legible.
+const OVERLAP_SCALE = 0.25;
 
 /** The overlapping, decorative avatars of the current members. `ringColor` is the colour key of what is behind. */
 export default function AvatarPair({ size = sizes.avatar, ringColor = 'surface' }) {
   const { colors } = useTheme();
   const members = usePlan(selectMembers);
+  const overlap = (size - sizes.avatarSmall) * OVERLAP_SCALE + 1;
   const overlapStyle = {
-    marginLeft: -(size * OVERLAP_SCALE + RING_WIDTH),
+    marginLeft: -(overlap + RING_WIDTH),
     backgroundColor: colors[ringColor],
   };
 

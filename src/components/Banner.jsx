@@ -30,7 +30,8 @@ export default function Banner({
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[background] }];
-  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('\n') : null);
+  const textParts = [title, message].filter((part) => typeof part === 'string');
+  useAnnouncement(isAnnounced ? textParts.join('\n') : null);
 
   const content = (
     <View

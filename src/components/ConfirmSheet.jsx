@@ -22,18 +22,13 @@ export default function ConfirmSheet({
 }) {
   const { t } = useTranslation();
 
-  function handleConfirm() {
-    // The sheet stays mounted while it fades out, when a second tap must not confirm again.
-    if (isVisible) onConfirm();
-  }
-
   const footer = (
     <>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructiveFilled' : 'primary'}
         isLoading={isLoading}
-        onPress={handleConfirm}
+        onPress={() => onConfirm()}
       />
       <Button label={cancelLabel ?? t('common.actions.cancel')} variant="text" onPress={() => onCancel()} />
     </>

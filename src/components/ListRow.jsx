@@ -34,7 +34,14 @@ export default function ListRow({
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {leading && <View style={[styles.leading, children && styles.leadingTop]}>{leading}</View>}
-      <View style={[styles.body, hasDivider && styles.divider, { borderTopColor: colors.divider }]}>
+      <View
+        style={[
+          styles.body,
+          children && styles.tallBody,
+          hasDivider && styles.divider,
+          { borderTopColor: colors.divider },
+        ]}
+      >
         <View style={styles.summary}>
           <View style={styles.text}>
             <TextSlot variant="label" color={titleColor} numberOfLines={3}>
@@ -62,11 +69,12 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.cardPadding },
   leading: { justifyContent: 'center', paddingVertical: spacing.sm },
-  leadingTop: { alignSelf: 'flex-start', minHeight: size.row },
-  body: { flex: 1, justifyContent: 'center', minHeight: size.rowSingleLine, paddingVertical: 10 },
+  leadingTop: { justifyContent: 'flex-start', paddingTop: 18 },
+  body: { flex: 1, justifyContent: 'center', minHeight: size.rowSingleLine, paddingVertical: 9 },
+  tallBody: { paddingVertical: spacing.lg },
   divider: { borderTopWidth: size.divider },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, gap: 1 },
   trailing: { alignItems: 'flex-end', gap: 1, maxWidth: '58%' },
-  details: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 6 },
+  details: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { motion, radius, size } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -25,7 +25,8 @@ export default function ProgressBar({
 }) {
   const { colors } = useTheme();
   const { track, fill } = VARIANTS[variant];
-  const percent = clamp(progress, 0, 1) * 100;
+  // The comparison also maps NaN, from a total of zero, to 0.
+  const percent = progress > 0 ? Math.min(progress, 1) * 100 : 0;
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, TIMING) }));
 
   return (

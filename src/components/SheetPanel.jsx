@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -33,17 +33,17 @@ export default function SheetPanel({
   };
 
   return (
-    <View onAccessibilityEscape={() => onClose()} style={styles.overlay}>
+    <View onAccessibilityEscape={() => onClose()} style={[styles.overlay, !isOpen && styles.closing]}>
       <Animated.View
         aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
-      >
-        <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.overlay} />
-      </Animated.View>
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        pointerEvents="box-none"
+        pointerEvents={isOpen ? 'box-none' : 'none'}
         style={styles.container}
       >
         <Animated.View style={[styles.panel, surfaceStyle, panelStyle]}>
@@ -72,6 +72,8 @@ export default function SheetPanel({
 
 const styles = StyleSheet.create({
   overlay: { flex: 1 },
+  // The panel stays mounted during its exit, when a second tap must not repeat an action.
+  closing: { pointerEvents: 'none' },
   container: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   content: {
@@ -84,7 +86,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.screenHorizontal,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
 });

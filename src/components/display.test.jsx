@@ -79,6 +79,7 @@ describe('members', () => {
 
 test.each([
   [-0.2, 0],
+  [NaN, 0],
   [0.21, 21],
   [1.4, 100],
 ])('ProgressBar reports a progress of %d as %d percent', (progress, expectedPercent) => {

@@ -10,7 +10,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plane from 'lucide-react-native/icons/plane';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Shield from 'lucide-react-native/icons/shield';
 import Shirt from 'lucide-react-native/icons/shirt';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
@@ -36,7 +36,7 @@ export const BUCKET_ICONS = {
   internet: Wifi,
   phone: Smartphone,
   insurance: Shield,
-  bill: Receipt,
+  bill: ReceiptText,
   car: Car,
   repairs: Wrench,
   health: HeartPulse,
