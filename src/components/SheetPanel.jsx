@@ -33,13 +33,14 @@ export default function SheetPanel({
   };
 
   return (
-    <View onAccessibilityEscape={() => onClose()} style={[styles.overlay, !isOpen && styles.closing]}>
+    <View onAccessibilityEscape={() => onClose()} style={styles.overlay}>
       <Animated.View
         aria-hidden
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       />
+      {/* The panel stays mounted during its exit, when a second tap must not repeat an action. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -72,8 +73,6 @@ export default function SheetPanel({
 
 const styles = StyleSheet.create({
   overlay: { flex: 1 },
-  // The panel stays mounted during its exit, when a second tap must not repeat an action.
-  closing: { pointerEvents: 'none' },
   container: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   content: {

@@ -13,10 +13,10 @@ import ProgressBar from './ProgressBar';
 describe('Amount', () => {
   const getFontSize = (text) => StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
 
-  test('keeps its font size when it fits', () => {
-    renderComponent(<Amount amount={1860_25} variant="display" maxWidth={240} />);
+  test.each(Object.keys(typography))('keeps the font size of variant %s when it fits', (variant) => {
+    renderComponent(<Amount amount={1860_25} variant={variant} maxWidth={240} />);
 
-    expect(getFontSize('$1,860.25')).toBe(typography.display.fontSize);
+    expect(getFontSize('$1,860.25')).toBe(typography[variant].fontSize);
   });
 
   test('shrinks when it would overflow', () => {

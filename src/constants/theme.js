@@ -184,7 +184,7 @@ export const typography = {
 };
 
 /** Font size of the fraction digits of an amount, relative to its integer digits. */
-export const fractionScale = { large: 0.55, small: 0.8 };
+export const fractionScale = { large: 0.55, medium: 0.66, small: 0.8 };
 
 export const motion = {
   durationMs: { press: 100, fade: 180, transition: 280, progress: 600 },
