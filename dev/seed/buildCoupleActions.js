@@ -1,0 +1,47 @@
+import { buildStarterBucketChanges } from '../../src/domain/buckets/bucketChanges';
+import { addDays } from '../../src/domain/dates';
+import { PlanBuilder } from './planBuilder';
+
+const COLOR_KEYS = ['partnerA', 'partnerB'];
+const STARTER_BUCKET_NAMES = {
+  groceries: 'Groceries',
+  everydaySpending: 'Everyday spending',
+  emergencyFund: 'Emergency fund',
+};
+
+function addSetupRecords(builder, { currency, names }) {
+  const settings = { name: 'Our fresh start', currency, payoffPlan: null };
+  builder.applyChanges([
+    { collection: 'settings', recordId: 'plan', fields: settings },
+    ...buildStarterBucketChanges(STARTER_BUCKET_NAMES, builder.changeOptions),
+  ]);
+
+  builder.state.household.memberIds.forEach((userId, index) => {
+    const fields = {
+      displayName: names[index],
+      colorKey: COLOR_KEYS[index],
+      paySchedule: null,
+      recoveryKeySavedAt: null,
+    };
+    builder.applyChanges([{ collection: 'profiles', recordId: userId, fields }], { userId });
+  });
+}
+
+/** The builder's day starts at 08:00. Before then, its edits would be newer than the phone's next ones. */
+function shiftBefore(actions, currentTime) {
+  const excessMs = Math.max(0, actions.at(-1).time - currentTime);
+  return actions.map((action) => ({ ...action, time: action.time - excessMs }));
+}
+
+/** Returns the actions that set up a plan, followed by `changes` and by those of `buildPlan`. */
+export function buildCoupleActions(
+  couple,
+  household,
+  { currency = 'USD', names = ['Alex', 'Sam'], historyDayCount = 0, changes = [], buildPlan },
+) {
+  const builder = new PlanBuilder({ household, today: addDays(couple.today, -historyDayCount) });
+  addSetupRecords(builder, { currency, names });
+  for (const change of changes) builder.applyChanges([change]);
+  buildPlan?.(builder, couple);
+  return shiftBefore(builder.actions, couple.currentTime);
+}
