@@ -7,7 +7,7 @@ const LOOPBACK_ENV = {
   NODE_OPTIONS: `--require "${require.resolve('./disableLanProbe.cjs')}"`,
 };
 
-/** Runs the Expo CLI. Only with `isLan` can it discover this machine's network address. */
-export function runExpo(args, { isLan = false, signal }) {
-  return runCommand('expo', args, { env: isLan ? OFFLINE_ENV : LOOPBACK_ENV, signal });
+/** Runs the Expo CLI on the project in `cwd`. Only with `isLan` can it discover this machine's network address. */
+export function runExpo(args, { cwd, isLan = false, signal }) {
+  return runCommand('expo', args, { cwd, env: isLan ? OFFLINE_ENV : LOOPBACK_ENV, signal });
 }

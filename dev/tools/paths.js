@@ -1,4 +1,5 @@
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');

@@ -22,10 +22,10 @@ export async function runScript(main) {
 }
 
 /** Runs `command` in the foreground, and rejects unless it exits with code 0. `signal` interrupts it. */
-export async function runCommand(command, args, { env, signal }) {
+export async function runCommand(command, args, { cwd = ROOT_DIRECTORY, env, signal }) {
   signal.throwIfAborted();
   const child = spawn(command, args, {
-    cwd: ROOT_DIRECTORY,
+    cwd,
     env: { ...process.env, ...env },
     stdio: 'inherit',
   });

@@ -1,0 +1,37 @@
+import { DevSettings, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+
+import AppText from '../src/components/AppText';
+import Button from '../src/components/Button';
+import { lightTheme, spacing } from '../src/constants/theme';
+import BillingPanel from './BillingPanel';
+import { browserDevMenu } from './browser/browserDevMenu';
+
+const TITLE = 'Developer panel';
+const STATUS_BAR_CLEARANCE = 72;
+
+const useIsOpen = create(() => false);
+const closePanel = () => useIsOpen.setState(false);
+
+const devMenu = Platform.OS === 'web' ? browserDevMenu : DevSettings;
+devMenu.addMenuItem(TITLE, () => useIsOpen.setState(true));
+
+/** Controls the stand-ins. It opens from the phone's developer menu, or from a button beside the preview. */
+export default function DevPanel({ services }) {
+  return (
+    <Modal visible={useIsOpen()} aria-label={TITLE} onRequestClose={closePanel}>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+        <AppText variant="title" role="heading">
+          {TITLE}
+        </AppText>
+        <BillingPanel services={services} />
+        <Button label="Close" onPress={closePanel} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: lightTheme.colors.background },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: STATUS_BAR_CLEARANCE },
+});

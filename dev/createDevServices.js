@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import * as SecureStore from 'expo-secure-store';
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { createCryptoService } from '../src/services/crypto';
+import { createFilesService } from '../src/services/files';
+import { createKeyStoreService } from '../src/services/keyStore';
+import NativeDateTimePicker from '../src/services/NativeDateTimePicker';
+import { createNetworkService } from '../src/services/network';
+import { createShareSheetService } from '../src/services/shareSheet';
+import { browserClock } from './browser/browserClock';
+import BrowserDateTimePicker from './browser/BrowserDateTimePicker';
+import { browserFiles } from './browser/browserFiles';
+import { browserSecureStore } from './browser/browserSecureStore';
+import { browserShareSheet } from './browser/browserShareSheet';
+import { withDemoKey } from './demoHousehold';
+import { createEmulatorServices } from './emulatorServices';
+import { createFakeBilling } from './fakeBilling';
+
+function createBrowserServices() {
+  return {
+    ...createEmulatorServices({ bundleUrl: location.origin, persistence: browserLocalPersistence }),
+    clock: browserClock,
+    DateTimePicker: BrowserDateTimePicker,
+    files: browserFiles,
+    keyStore: createKeyStoreService(browserSecureStore),
+    shareSheet: browserShareSheet,
+  };
+}
+
+function createPhoneServices() {
+  return {
+    ...createEmulatorServices({
+      bundleUrl: `http://${Constants.expoConfig.hostUri}`,
+      persistence: getReactNativePersistence(AsyncStorage),
+    }),
+    clock: { now: Date.now },
+    DateTimePicker: NativeDateTimePicker,
+    files: createFilesService(),
+    keyStore: createKeyStoreService(SecureStore),
+    shareSheet: createShareSheetService(),
+  };
+}
+
+export function createDevServices() {
+  const platformServices = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+  return {
+    ...platformServices,
+    billing: createFakeBilling(platformServices.clock),
+    crypto: createCryptoService(),
+    keyStore: withDemoKey(platformServices.keyStore),
+    network: createNetworkService(),
+    storage: AsyncStorage,
+  };
+}
