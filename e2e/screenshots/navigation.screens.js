@@ -1,0 +1,11 @@
+import { DEMO_PLAN } from '../../dev/seed/demoPlan';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test('add menu', async ({ openPlan, t }) => {
+  const { page } = await openPlan(DEMO_PLAN);
+
+  await page.getByRole('button', { name: t('navigation.addMenu.title') }).click();
+
+  await captureScreen(page, 'navigation-add-menu');
+});

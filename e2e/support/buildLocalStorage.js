@@ -1,0 +1,20 @@
+import { CLOCK_OFFSET_KEY } from '../../dev/browser/browserClock';
+import { createKeyStoreService } from '../../src/services/keyStore';
+import { createPreferencesStore } from '../../src/store/preferencesStore';
+
+/** Resolves to the `{ name, value }` entries with which a phone starts, written by the app's own modules. */
+export async function buildLocalStorage({ user, couple, preferences = {}, time }) {
+  const entries = [];
+  const setItem = (name, value) => entries.push({ name, value });
+
+  createPreferencesStore({ setItem }).setState(preferences);
+
+  const clockOffsetMs = time ? new Date(time) - Date.now() : couple?.clockOffsetMs;
+  setItem(CLOCK_OFFSET_KEY, String(clockOffsetMs ?? 0));
+
+  if (couple) {
+    const keyStore = createKeyStoreService({ setItemAsync: setItem });
+    await keyStore.saveKey(user.id, couple.householdId, couple.householdKey);
+  }
+  return entries;
+}

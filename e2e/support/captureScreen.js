@@ -1,0 +1,56 @@
+import { test } from '@playwright/test';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../../dev/tools/paths';
+import { checkAccessibility } from './accessibility';
+import { waitForStableScreen } from './waitForStableScreen';
+
+// Light is last, so that the page is left as it was found.
+const COLOR_SCHEMES = ['dark', 'light'];
+// In points. A smaller overflow is only the list's bottom padding.
+const MIN_OVERFLOW_HEIGHT = 16;
+const MAX_VIEWPORT_HEIGHT = 4000;
+
+/** Returns the height in points that the frontmost scroll view hides. */
+function measureOverflow(page) {
+  return page.evaluate(() => {
+    const overflowHeights = [...document.querySelectorAll('div')]
+      .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
+      .filter((element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      })
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflowHeights);
+  });
+}
+
+async function writeImage(page, name, colorScheme) {
+  const { outputSubdirectory = '' } = test.info().project.metadata;
+  await page.emulateMedia({ colorScheme });
+  await waitForStableScreen(page);
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots', outputSubdirectory, `${name}-${colorScheme}.png`),
+    animations: 'disabled',
+  });
+}
+
+/**
+ * Writes the current screen to screenshots/`name`-light.png and -dark.png, and checks both with axe.
+ * A screen that scrolls is also written whole, as `name`-full-light.png and -full-dark.png.
+ */
+export async function captureScreen(page, name) {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await writeImage(page, name, colorScheme);
+    await checkAccessibility(page, `${name} (${colorScheme})`);
+  }
+
+  const overflowHeight = await measureOverflow(page);
+  if (overflowHeight < MIN_OVERFLOW_HEIGHT) return;
+
+  const viewport = page.viewportSize();
+  const fullHeight = Math.min(viewport.height + overflowHeight, MAX_VIEWPORT_HEIGHT);
+  await page.setViewportSize({ ...viewport, height: fullHeight });
+  for (const colorScheme of COLOR_SCHEMES) await writeImage(page, `${name}-full`, colorScheme);
+  await page.setViewportSize(viewport);
+}

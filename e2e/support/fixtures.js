@@ -1,0 +1,69 @@
+import { expect, test as baseTest } from '@playwright/test';
+
+import { LOOPBACK_HOST } from '../../dev/ports';
+import { seedCouple } from '../../dev/seed/seedCouple';
+import { i18n } from '../../src/i18n';
+import { checkAccessibility } from './accessibility';
+import { buildLocalStorage } from './buildLocalStorage';
+import { signIn, waitForApp, waitForRoute } from './phone';
+import { waitForStableScreen } from './waitForStableScreen';
+
+export const test = baseTest.extend({
+  hasLongContent: [false, { option: true }],
+
+  /** Translates into the project's locale, for locators that must work in every language. */
+  t: ({ locale }, use) => use(i18n.getFixedT(locale)),
+
+  /**
+   * `openPhone({ user, couple, time, preferences, path, ...contextOptions })` resolves to the page of a new
+   * phone. With `user` it is signed in. With `couple` too, it holds the household key and shows Home.
+   * When the test ends, no phone may have had an uncaught error or show a serious axe violation.
+   */
+  async openPhone({ browser, baseURL }, use) {
+    const pages = [];
+    const pageErrors = [];
+
+    await use(async ({ user, couple, time, preferences, path = '/', ...contextOptions } = {}) => {
+      const localStorage = await buildLocalStorage({ user, couple, time, preferences });
+      const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
+      const context = await browser.newContext({ storageState, ...contextOptions });
+      await context.route(
+        (url) => url.hostname !== LOOPBACK_HOST,
+        (route) => route.abort(),
+      );
+
+      const page = await context.newPage();
+      pages.push(page);
+      page.on('pageerror', (error) => pageErrors.push(error.stack));
+
+      await page.goto(path);
+      await waitForApp(page);
+      if (user) await signIn(page, user);
+      if (couple) await waitForRoute(page, 'Home');
+      return page;
+    });
+
+    expect.soft(pageErrors, 'Uncaught errors').toEqual([]);
+    for (const page of pages.filter((openedPage) => !openedPage.isClosed())) {
+      await waitForStableScreen(page);
+      await checkAccessibility(page, 'the last screen');
+      await page.context().close();
+    }
+  },
+
+  /** `openPlan(seedOptions, phoneOptions)` seeds a new couple and resolves to `{ couple, page }` for Alex. */
+  async openPlan({ openPhone, hasLongContent }, use) {
+    await use(async (seedOptions, phoneOptions) => {
+      const couple = await seedCouple({ hasLongContent, ...seedOptions });
+      return { couple, page: await openPhone({ couple, user: couple.alex, ...phoneOptions }) };
+    });
+  },
+
+  /** Like `openPlan` for both partners. Resolves to `{ couple, alexPage, samPage }`. */
+  async openCouple({ openPhone, openPlan }, use) {
+    await use(async (seedOptions, phoneOptions) => {
+      const { couple, page: alexPage } = await openPlan(seedOptions, phoneOptions);
+      return { couple, alexPage, samPage: await openPhone({ couple, user: couple.sam, ...phoneOptions }) };
+    });
+  },
+});

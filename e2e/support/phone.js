@@ -1,0 +1,61 @@
+// A phone is a Playwright page in its own browser context. `globalThis.zeroward` comes from dev/DevApp.jsx.
+import { expect } from '@playwright/test';
+
+import { CLOCK_OFFSET_KEY } from '../../dev/browser/browserClock';
+
+const TAB_ROUTE_NAMES = ['Home', 'Debts', 'Buckets', 'Together'];
+
+export async function waitForApp(page) {
+  await page.waitForFunction(() => globalThis.zeroward?.navigationRef.isReady());
+}
+
+export async function waitForRoute(page, routeName) {
+  const getRouteName = () => page.evaluate(() => globalThis.zeroward.navigationRef.getCurrentRoute()?.name);
+  await expect.poll(getRouteName, { intervals: [100] }).toBe(routeName);
+}
+
+/** Navigates straight to a tab, or to any route of the current session stage. */
+export async function openRoute(page, routeName, params) {
+  const navigateArgs = TAB_ROUTE_NAMES.includes(routeName)
+    ? ['Tabs', { screen: routeName, params }, { pop: true }]
+    : [routeName, params];
+
+  await page.evaluate(([name, ...otherArgs]) => {
+    const { navigationRef } = globalThis.zeroward;
+    const { routeNames } = navigationRef.getRootState();
+    if (!routeNames.includes(name))
+      throw new Error(`Route "${name}" is not one of: ${routeNames.join(', ')}`);
+    navigationRef.navigate(name, ...otherArgs);
+  }, navigateArgs);
+}
+
+/** Signs in without the sign-in screens. */
+export async function signIn(page, user) {
+  await page.evaluate(
+    ({ email, password }) => globalThis.zeroward.services.auth.signInWithPassword(email, password),
+    user,
+  );
+}
+
+/**
+ * Sets the app's clock, which keeps running, and brings the app to the foreground so that it reads it.
+ * `time` is in milliseconds, or a local time such as '2027-03-01T09:00'. The server keeps the real time.
+ */
+export async function setClock(page, time) {
+  await page.evaluate(
+    ([offsetKey, targetTime]) => {
+      localStorage.setItem(offsetKey, new Date(targetTime) - Date.now());
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    [CLOCK_OFFSET_KEY, time],
+  );
+}
+
+/** Restarts the app with its stored data. This also works after `page.context().setOffline(true)`. */
+export async function restartApp(page) {
+  // A phone has its bundle installed, so the test process, which is still online, fetches it.
+  await page.route('/**', async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.goto('/');
+  await waitForApp(page);
+  await page.unrouteAll({ behavior: 'wait' });
+}

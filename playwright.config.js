@@ -1,0 +1,51 @@
+import { defineConfig } from '@playwright/test';
+
+import { LOOPBACK_HOST, PORTS } from './dev/ports';
+import { getLaunchOptions } from './dev/tools/chromium';
+
+const baseURL = `http://${LOOPBACK_HOST}:${PORTS.web}`;
+const screenshotProject = { testDir: 'e2e/screenshots', testMatch: '*.screens.js', timeout: 300_000 };
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  // The Functions emulator starts a process on the first call of each function.
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    launchOptions: getLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.js' },
+    { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      ...screenshotProject,
+      name: 'screenshots-narrow',
+      grepInvert: /@regular-width-only/,
+      metadata: { outputSubdirectory: 'narrow' },
+      use: {
+        deviceScaleFactor: 2,
+        viewport: { width: 320, height: 693 },
+        locale: 'fr-FR',
+        hasLongContent: true,
+      },
+    },
+  ],
+  webServer: {
+    command: 'node --import tsx dev/scripts/serveWebExport.js',
+    url: `${baseURL}/phone-frame.css`,
+    // `npm run dev` serves the same entry on this port.
+    reuseExistingServer: true,
+    timeout: 600_000,
+  },
+});
