@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { size } from '../../constants/theme';
+import { useMemberName } from '../../hooks/useMemberName';
 import { usePlan } from '../../hooks/usePlan';
 import { selectMembers } from '../../store/selectors/members';
 import Avatar from '../Avatar';
@@ -12,16 +11,16 @@ import SegmentedField from './SegmentedField';
  * two together, whose value is `sharedValue`.
  */
 export default function MemberField({ sharedLabel, sharedValue = null, ...fieldProps }) {
-  const { t } = useTranslation();
+  const getMemberName = useMemberName();
   const members = usePlan(selectMembers);
 
   const options = members.map((member) => ({
     value: member.id,
-    label: member.displayName ?? t('common.members.partner'),
+    label: getMemberName(member.id),
     leading: <Avatar memberId={member.id} size={size.avatarSmall} />,
   }));
   if (sharedLabel) {
-    options.push({ value: sharedValue, label: sharedLabel, leading: <AvatarPair size={size.avatarSmall} /> });
+    options.push({ value: sharedValue, label: sharedLabel, leading: <AvatarPair size={size.avatarSmall} ringColor="disabled" /> });
   }
 
   return <SegmentedField options={options} {...fieldProps} />;
