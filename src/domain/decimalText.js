@@ -1,5 +1,6 @@
+import { removeInvisibleCharacters } from './pastedText';
+
 const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e\uffe0-\uffe6]/g;
-const INVISIBLE_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const APOSTROPHES = /[\u2018\u2019\u02bc]/g;
 
@@ -12,9 +13,8 @@ const GROUP_LENGTH = 3;
 
 /** Maps the typographic variants found in pasted numbers to ASCII and collapses whitespace. */
 export function normalizeNumberText(text) {
-  return text
+  return removeInvisibleCharacters(text)
     .replace(FULL_WIDTH_CHARACTERS, (character) => character.normalize('NFKC'))
-    .replace(INVISIBLE_CHARACTERS, '')
     .replace(DASHES, '-')
     .replace(APOSTROPHES, "'")
     .replace(/\s+/g, ' ')

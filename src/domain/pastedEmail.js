@@ -1,4 +1,5 @@
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+import { removeInvisibleCharacters } from './pastedText';
+
 const SURROUNDING_PUNCTUATION = /^[\s"'“‘(]+|[\s"'”’).,;]+$/g;
 
 /**
@@ -6,7 +7,7 @@ const SURROUNDING_PUNCTUATION = /^[\s"'“‘(]+|[\s"'”’).,;]+$/g;
  * brackets, a mailto: link, quotes, sentence punctuation and invisible characters. It does not validate.
  */
 export function extractEmailAddress(text) {
-  const normalizedText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').toLowerCase();
+  const normalizedText = removeInvisibleCharacters(text).normalize('NFKC').toLowerCase();
   const address = /^[^<]*<([^<>]+)>[^<]*$/.exec(normalizedText)?.[1] ?? normalizedText;
   return address.replace(SURROUNDING_PUNCTUATION, '').replace(/^mailto:([^?]*).*$/, '$1');
 }

@@ -2,9 +2,17 @@ import { createDateFormatter } from './dateFormatter';
 import { i18n } from './index';
 import { createNumberFormatter } from './numberFormatter';
 
-// The extension selects the Gregorian calendar and Latin digits, which stored dates and the parser use.
-function buildLocale(languageCode, regionCode) {
-  return [languageCode, regionCode, 'u-ca-gregory-nu-latn'].filter(Boolean).join('-');
+const GREGORIAN_CALENDAR_EXTENSION = 'u-ca-gregory';
+
+function buildLocale(...subtags) {
+  return subtags.filter(Boolean).join('-');
+}
+
+// The parser and the amount parts need Latin digits, so a locale with other digits yields to `language`.
+function resolveNumberLocale(region, language) {
+  const deviceLocale = buildLocale(region.languageCode ?? language, region.regionCode);
+  const hasLatinDigits = new Intl.NumberFormat(deviceLocale).format(1) === '1';
+  return hasLatinDigits ? deviceLocale : buildLocale(language, region.regionCode);
 }
 
 /**
@@ -13,8 +21,8 @@ function buildLocale(languageCode, regionCode) {
  */
 export function createFormatter({ currency, language, region, today, areAmountsHidden = false }) {
   const t = i18n.getFixedT(language);
-  const numberLocale = buildLocale(region.languageCode ?? language, region.regionCode);
-  const dateLocale = buildLocale(language, region.regionCode);
+  const numberLocale = resolveNumberLocale(region, language);
+  const dateLocale = buildLocale(language, region.regionCode, GREGORIAN_CALENDAR_EXTENSION);
 
   return {
     ...createNumberFormatter({ locale: numberLocale, currency, areAmountsHidden, t }),

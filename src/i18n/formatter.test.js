@@ -6,7 +6,7 @@ import { createFormatter } from './formatter';
 
 const LOCALES = [
   'en-US en-GB en-CA en-AU en-NZ en-IN en-ZA en-SG en-PH en-DE es-ES es-MX es-US es-AR fr-FR fr-CA fr-CH',
-  'de-DE de-AT de-CH it-IT nl-NL pt-BR pt-PT sv-SE nb-NO da-DK fi-FI pl-PL hi-IN ja-JP zh-CN ar-BH he-IL',
+  'de-DE de-AT de-CH it-IT nl-NL pt-BR pt-PT sv-SE nb-NO da-DK fi-FI pl-PL hi-IN ja-JP zh-CN ar-BH ar-AE',
 ].flatMap((line) => line.split(' '));
 
 function createTestFormatter({ locale = 'en-US', hourCycle, ...options } = {}) {

@@ -47,7 +47,7 @@ export default function AmountInput({
 
   function renderSymbol(symbol) {
     return needsSymbol && symbol !== '' ? (
-      <AppText {...textProps} color={symbolColor} style={styles.symbol}>
+      <AppText {...textProps} color={symbolColor} style={[styles.text, styles.symbol]}>
         {symbol}
       </AppText>
     ) : null;
@@ -63,13 +63,17 @@ export default function AmountInput({
       {renderSymbol(format.currencyPrefix)}
       <View style={[styles.valueContainer, isFullWidth && styles.fullWidth]}>
         {parts ? (
-          <AppText {...textProps} style={styles.digits}>
+          <AppText {...textProps} style={styles.text}>
             {parts.leading}
             <Text style={fractionStyle}>{parts.fraction}</Text>
             {parts.trailing}
           </AppText>
         ) : (
-          <AppText {...textProps} style={[styles.digits, styles.measuringText]}>
+          <AppText
+            {...textProps}
+            color="textSecondary"
+            style={[styles.text, value !== '' && styles.measuringText]}
+          >
             {value || PLACEHOLDER}
           </AppText>
         )}
@@ -77,7 +81,6 @@ export default function AmountInput({
           <TextInput
             ref={inputRef}
             value={value}
-            placeholder={PLACEHOLDER}
             inputMode="decimal"
             returnKeyType="done"
             autoComplete="off"
@@ -85,7 +88,7 @@ export default function AmountInput({
             maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={[
               getInputTextStyle(theme, variant),
-              styles.digits,
+              styles.text,
               styles.input,
               parts && inputStyles.invisible,
             ]}
@@ -106,7 +109,8 @@ const styles = StyleSheet.create({
   symbol: { flexShrink: 0 },
   valueContainer: { flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center' },
   fullWidth: { flexGrow: 1 },
-  digits: { fontVariant: ['tabular-nums'] },
+  text: { fontVariant: ['tabular-nums'] },
+  // Sizes the container to the typed text, which the input draws.
   measuringText: { opacity: 0, paddingRight: 2 },
   input: { flex: 1 },
 });

@@ -9,7 +9,9 @@ export default function ControlLabel({ label, hint }) {
   return (
     <View style={styles.container}>
       <AppText variant="label">{label}</AppText>
-      <TextSlot variant="footnote" color="textSecondary">{hint}</TextSlot>
+      <TextSlot variant="footnote" color="textSecondary">
+        {hint}
+      </TextSlot>
     </View>
   );
 }

@@ -1,15 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-
-const MAX_ROW_FONT_SCALE = 1.3;
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 /** Puts two fields side by side, or stacks them at large text sizes. `widthRatio` is first to second. */
 export default function FieldRow({ widthRatio = 1, children }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [firstField, secondField] = children;
 
-  if (fontScale > MAX_ROW_FONT_SCALE) {
+  if (isLargeText) {
     return <View style={styles.column}>{children}</View>;
   }
   return (

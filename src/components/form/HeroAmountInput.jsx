@@ -10,7 +10,17 @@ import FieldError from './FieldError';
 
 const MAX_FONT_SCALE = 1.2;
 const ICON_SLOT_WIDTH = 26;
-const DISPLAY_CHARACTER_WIDTH = typography.display.fontSize * 0.58;
+const AVERAGE_CHARACTER_WIDTH = typography.display.fontSize * 0.54;
+
+/** Estimates the width in points of the formatted `value` in the display variant. */
+function estimateDisplayWidth(value, format) {
+  const { amount, error } = format.parseAmountInput(value);
+  if (error) {
+    return value.length * AVERAGE_CHARACTER_WIDTH;
+  }
+  const { leading, fraction, trailing } = format.getUnmaskedAmountParts(amount);
+  return (leading.length + fraction.length * fractionScale.large + trailing.length) * AVERAGE_CHARACTER_WIDTH;
+}
 
 /**
  * The large centred amount of a screen. `value` is text: start from `formatAmountInput`, read it with
@@ -22,9 +32,7 @@ export default function HeroAmountInput({ label, value, error, onFocus, onBlur, 
   const { width, fontScale } = useWindowDimensions();
   const { isFocused, focusProps } = useFocusState({ onFocus, onBlur });
 
-  const { amount } = format.parseAmountInput(value);
-  const restingText = amount === undefined ? value : format.getUnmaskedAmountParts(amount).text;
-  const displayWidth = restingText.length * DISPLAY_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const displayWidth = estimateDisplayWidth(value, format) * Math.min(fontScale, MAX_FONT_SCALE);
   const availableWidth = width - 2 * (spacing.screenHorizontal + ICON_SLOT_WIDTH);
 
   return (

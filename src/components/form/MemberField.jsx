@@ -20,7 +20,11 @@ export default function MemberField({ sharedLabel, sharedValue = null, ...fieldP
     leading: <Avatar memberId={member.id} size={size.avatarSmall} />,
   }));
   if (sharedLabel) {
-    options.push({ value: sharedValue, label: sharedLabel, leading: <AvatarPair size={size.avatarSmall} ringColor="disabled" /> });
+    options.push({
+      value: sharedValue,
+      label: sharedLabel,
+      leading: <AvatarPair size={size.avatarSmall} ringColor="disabled" />,
+    });
   }
 
   return <SegmentedField options={options} {...fieldProps} />;

@@ -1,20 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, size, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 /**
  * A choice among two to four `options`, each `{ value, label, leading? }`, where `leading` is an element.
- * `label` names the group for screen readers.
+ * `label` names the group for screen readers. The options stack at large text sizes.
  */
 export default function SegmentedControl({ label, options, value, onChange, disabled }) {
   const { colors, shadows, isDark } = useTheme();
+  const isRow = !useIsLargeText();
   const selectedStyle = [{ backgroundColor: isDark ? colors.tabBarBorder : colors.surface }, shadows.card];
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.disabled }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isRow && styles.row, { backgroundColor: colors.disabled }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -25,7 +31,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isRow && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               {option.leading}
@@ -47,8 +53,10 @@ export default function SegmentedControl({ label, options, value, onChange, disa
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.md },
-  touchTarget: { flex: 1, minHeight: size.minTouchTarget, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
+  track: { paddingHorizontal: spacing.xs, borderRadius: radius.md },
+  touchTarget: { minHeight: size.minTouchTarget, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
