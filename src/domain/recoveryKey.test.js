@@ -45,3 +45,10 @@ test.each([
 ])('rejects %s', (_description, text, errorCode) => {
   expect(parseRecoveryKey(text, HOUSEHOLD_ID)).toEqual({ errorCode });
 });
+
+// Users keep recovery keys for years. Never regenerate this value.
+test('parses a key in the format of version 1', () => {
+  const text = 'ZWK1-000G-40R4-0M30-E209-185G-R38E-1W81-24GK-2GAH-C5RR-34D1-P70X-3RFT-5DZW-V1TD-QDN6';
+
+  expect(parseRecoveryKey(text, HOUSEHOLD_ID)).toEqual({ householdKey });
+});

@@ -22,11 +22,19 @@ async function readPickedFile() {
 
 /**
  * Shared files are plaintext. On Android the receiving app can still be reading one after the share sheet
- * has closed, so they are deleted here, at the next launch.
+ * has closed, so they are deleted at the next launch.
  */
+function deletePreviousExports(exportDirectory) {
+  try {
+    if (exportDirectory.exists) exportDirectory.delete();
+  } catch {
+    // A failure must not prevent the launch. The next launch tries again.
+  }
+}
+
 export function createFilesService() {
   const exportDirectory = new Directory(Paths.cache, 'exports');
-  if (exportDirectory.exists) exportDirectory.delete();
+  deletePreviousExports(exportDirectory);
 
   return {
     async shareFile({ fileName, mimeType, text }) {

@@ -7,8 +7,6 @@ import { eraseAccountData, eraseHouseholdData } from './accountStorage';
 import { unwrapHouseholdKey, wrapHouseholdKey } from './inviteKey';
 import { readPendingSetup, updatePendingSetup } from './pendingSetup';
 
-const SESSION_ERROR_CODES = ['sessionRevoked', 'unauthenticated'];
-
 // A member gets these refusals only for the invite of a household that is not theirs.
 const OTHER_HOUSEHOLD_ERROR_CODES = ['alreadyInHousehold', 'householdFull', 'soloHouseholdExists'];
 
@@ -31,7 +29,8 @@ export function createHouseholdActions({ services, sessionStore, controller }) {
     try {
       return await functions.call(name, data);
     } catch (error) {
-      if (SESSION_ERROR_CODES.includes(error.code)) await auth.signOut();
+      // 'unauthenticated' does not end the session: the SDK omits the token when its refresh is unreachable.
+      if (error.code === 'sessionRevoked') await auth.signOut();
       throw error;
     }
   }

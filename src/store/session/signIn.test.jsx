@@ -114,6 +114,14 @@ describe('ending a session', () => {
     expect(device.getSession()).toMatchObject({ stage: 'signedOut', hasSessionExpired: true });
   });
 
+  test('stays signed in when one call was sent without a token', async () => {
+    device.services.functions.refuseNextCall('createInvite', 'unauthenticated');
+
+    await expect(device.runAction('createInvite')).rejects.toMatchObject({ code: 'unauthenticated' });
+
+    expect(device.getSession().stage).toBe('ready');
+  });
+
   test('signs out when the server denies the user document', async () => {
     const watchUser = jest.spyOn(device.services.database, 'watchUser');
     device = await device.restart();
