@@ -11,9 +11,14 @@ export function buildAction(changes, { id, savedAt, replica }) {
   const stampedChanges = normalizeChanges(changes).map((change) => {
     const knownEdits = replica.listEdits(change);
     for (const edit of knownEdits) editTime = Math.max(editTime, edit.time + 1);
-
-    const isUnmerged = isCreateOnlyCollection(change.collection) || change.collection === ANSWERS_COLLECTION;
-    return { ...change, isCreation: isUnmerged || !knownEdits.some((edit) => edit.isCreation) };
+    return { ...change, isCreation: canCreateRecord(change, knownEdits) };
   });
   return { id, savedAt, editTime, changes: stampedChanges };
+}
+
+// A change that rewrites every field also qualifies, so it survives if the first creation is discarded.
+function canCreateRecord({ collection, fields }, knownEdits) {
+  if (isCreateOnlyCollection(collection) || collection === ANSWERS_COLLECTION) return true;
+  if (!knownEdits.some((edit) => edit.isCreation)) return true;
+  return knownEdits.every((edit) => Object.keys(edit.fields).every((name) => name in fields));
 }

@@ -1,6 +1,6 @@
 /**
  * An edit is one user action's effect on one record: `{ time, actionId, isCreation, fields }`.
- * `isCreation` is true if the record did not exist on the author's device.
+ * `isCreation` is true if the edit holds a whole record, and so needs no earlier edit.
  */
 
 /** Orders edits oldest first. The random `actionId` breaks ties identically on every device. */

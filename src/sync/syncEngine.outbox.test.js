@@ -112,6 +112,25 @@ describe('a refused entry', () => {
     expect(sam.records.debts).toMatchObject([{ name: 'Visa Gold', minimum: 50_00 }]);
   });
 
+  test('leaves no partial record when discarded before a later edit', async () => {
+    const { alex, sam, entryId } = await startWithRefusedEntry();
+    await alex.save(buildChange('debts', 'visa', { name: 'Visa Gold' }));
+
+    await alex.engine.discardEntry(entryId);
+    await flushPromises();
+
+    expect(sam.records.debts).toEqual([]);
+  });
+
+  test('leaves a later rewrite of every field when discarded', async () => {
+    const { alex, entryId } = await startWithRefusedEntry();
+    await alex.save(buildChange('debts', 'visa', { name: 'Visa Gold', minimum: 75_00 }));
+
+    await alex.engine.discardEntry(entryId);
+
+    expect(alex.records.debts).toMatchObject([{ name: 'Visa Gold', minimum: 75_00 }]);
+  });
+
   test('is removed permanently by discardEntry', async () => {
     const { alex, entryId } = await startWithRefusedEntry();
 
