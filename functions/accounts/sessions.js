@@ -8,12 +8,14 @@ export async function findAccount(auth, identifier) {
 
 /**
  * Ends every session of `uid`. ID tokens outlive their refresh token by up to an hour, so the rules
- * and the callables also compare `auth_time` with `minAuthTime` (both in seconds).
+ * and the callables also compare `auth_time` with `minAuthTime` (both in seconds). `minAuthTime` is the
+ * next whole second, to include sessions begun in the current one. Resolves to that time in ms.
  */
 export async function revokeSessions({ auth, firestore, clock }, uid) {
   await auth.revokeRefreshTokens(uid);
-  const minAuthTime = Math.floor(clock.now() / 1000);
+  const minAuthTime = Math.floor(clock.now() / 1000) + 1;
   await firestore.doc(`users/${uid}`).set({ minAuthTime }, { merge: true });
+  return minAuthTime * 1000;
 }
 
 export async function requireSession({ firestore }, caller) {

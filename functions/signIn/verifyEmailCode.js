@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { scheduler } from 'node:timers/promises';
 import { z } from 'zod';
 
 import { findAccount, revokeSessions } from '../accounts/sessions.js';
@@ -24,7 +25,7 @@ async function consumeEmailCode(dependencies, email, code) {
   const { firestore, clock } = dependencies;
   const emailCodeRef = getEmailCodeRef(dependencies, email);
 
-  const isMatch = await firestore.runTransaction(async (transaction) => {
+  async function checkCode(transaction) {
     const emailCode = (await transaction.get(emailCodeRef)).data();
     if (!emailCode || emailCode.expiresAt.toMillis() <= clock.now()) {
       throw new CallableError('codeExpired', 'email has no unexpired code');
@@ -39,8 +40,10 @@ async function consumeEmailCode(dependencies, email, code) {
     }
     transaction.delete(emailCodeRef);
     return true;
-  });
+  }
 
+  // A simultaneous guess can conflict with each of the counted attempts before it reads the final count.
+  const isMatch = await firestore.runTransaction(checkCode, { maxAttempts: MAX_ATTEMPT_COUNT + 1 });
   if (!isMatch) {
     throw new CallableError('codeMismatch', 'code does not match the latest code sent to email');
   }
@@ -51,9 +54,12 @@ async function consumeEmailCode(dependencies, email, code) {
  * invalidates it. `emailVerified` is set last, so that the next sign-in repeats an interrupted call.
  */
 async function secureUnverifiedAccount(dependencies, uid) {
-  await dependencies.auth.updateUser(uid, { password: randomBytes(32).toString('base64') });
-  await revokeSessions(dependencies, uid);
-  await dependencies.auth.updateUser(uid, { emailVerified: true });
+  const { auth, clock } = dependencies;
+  await auth.updateUser(uid, { password: randomBytes(32).toString('base64') });
+  const earliestSignInTime = await revokeSessions(dependencies, uid);
+  await auth.updateUser(uid, { emailVerified: true });
+  // At most one second. An earlier reply could start a session that is already revoked.
+  await scheduler.wait(Math.max(0, earliestSignInTime - clock.now()));
 }
 
 export async function verifyEmailCode(dependencies, caller, data) {
