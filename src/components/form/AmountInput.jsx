@@ -84,7 +84,8 @@ export default function AmountInput({
             inputMode="decimal"
             returnKeyType="done"
             autoComplete="off"
-            selectTextOnFocus
+            // Android selects at the first layout after focus. Without the overhang, that can follow a keystroke.
+            selectTextOnFocus={!isFullWidth}
             maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={[
               getInputTextStyle(theme, variant),

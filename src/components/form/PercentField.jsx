@@ -8,5 +8,5 @@ export default function PercentField(textFieldProps) {
       %
     </AppText>
   );
-  return <TextField inputMode="decimal" selectTextOnFocus trailing={percentSign} {...textFieldProps} />;
+  return <TextField inputMode="decimal" trailing={percentSign} {...textFieldProps} />;
 }
