@@ -2,7 +2,10 @@ import { compareStrings, indexById } from '../../src/domain/arrays';
 
 function applyChange(record, { recordId, fields }, { userId, time, receivedAt = time }) {
   return {
-    ...(record ?? { id: recordId, createdBy: userId, createdAt: time }),
+    id: recordId,
+    createdBy: userId,
+    createdAt: time,
+    ...record,
     ...fields,
     updatedBy: userId,
     updatedAt: time,

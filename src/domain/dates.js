@@ -14,6 +14,10 @@ export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
+export function getLaterDate(firstDate, secondDate) {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getDayOfWeek(date) {
   return new Date(date).getUTCDay();

@@ -70,6 +70,6 @@ export function buildArchiveBucketChanges(bucketId) {
   return buildFieldChanges('buckets', bucketId, { archived: true });
 }
 
-export function buildRestoreBucketChanges(bucketId, { today }) {
-  return buildFieldChanges('buckets', bucketId, { archived: false, resumedOn: today });
+export function buildRestoreBucketChanges(bucketId) {
+  return buildFieldChanges('buckets', bucketId, { archived: false });
 }

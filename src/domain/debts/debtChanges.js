@@ -31,9 +31,10 @@ export function buildCreateDebtChanges(values, { today, createId, debtId = creat
   ];
 }
 
-// A paid-off debt that gains a balance has no obligations for the time during which it was paid off.
+// A paid-off debt that gains a balance on a later date has no obligations before that date. A balance on
+// the same date only corrects a mistyped 0.
 function getResumeFields(debt, balance, date) {
-  return debt.isPaidOff && balance > 0 ? { resumedOn: date } : {};
+  return debt.isPaidOff && balance > 0 && date > debt.asOfDate ? { resumedOn: date } : {};
 }
 
 /** Records a lender balance for the debt summary `debt`. A `balance` of 0 marks it paid off. */
@@ -63,6 +64,6 @@ export function buildArchiveDebtChanges(debtId) {
   return buildFieldChanges('debts', debtId, { archived: true });
 }
 
-export function buildRestoreDebtChanges(debtId, { today }) {
-  return buildFieldChanges('debts', debtId, { archived: false, resumedOn: today });
+export function buildRestoreDebtChanges(debtId) {
+  return buildFieldChanges('debts', debtId, { archived: false });
 }

@@ -23,58 +23,81 @@ import { combineLines, deriveLines } from './lines';
 import { getObligationId } from './planIndex';
 import { describeTarget, getMonthlyAmount, isActiveTarget, isEssentialTarget } from './targets';
 
-/** Returns the commitment for an extra payment to `target` that no paycheck planned. */
-export function createUnplannedExtra(target) {
-  return {
-    id: null,
-    ...describeTarget(target),
-    ...combineLines([]),
-    dueMonth: null,
-    dueDate: null,
-    originalAmount: null,
-    lines: [],
-    entries: [],
-    entryIds: [],
-    conflicts: [],
-    assignmentId: null,
-    paycheckId: null,
-    earnerId: null,
-    suggestedAmount: null,
-    isPastDue: false,
-    isSetAside: false,
-    isPending: false,
-  };
-}
+const NO_RECORDS = { id: null, assignments: [], allEntries: [], entries: [], conflicts: [] };
+
+const NON_OBLIGATION_FIELDS = {
+  dueMonth: null,
+  dueDate: null,
+  originalAmount: null,
+  isPastDue: false,
+  isSetAside: false,
+};
 
 function findRecords({ planIndex, paymentIndex }, id) {
   const allEntries = paymentIndex.entriesByCommitmentId.get(id) ?? [];
-  const assignments = planIndex.assignmentsByCommitmentId.get(id) ?? [];
-  return { id, assignments, allEntries, entries: allEntries.filter(paymentIndex.isCounted) };
-}
-
-function createCommitment({ planIndex, paymentIndex }, target, { id, allEntries, entries }, lines) {
-  const openLines = lines.filter((line) => line.isOpen);
-  const currentLines = openLines.length > 0 ? openLines : lines;
-  const totals = combineLines(currentLines);
-  const latestLine = currentLines[currentLines.length - 1];
-
   return {
-    ...createUnplannedExtra(target),
-    ...totals,
     id,
-    lines,
-    entries,
-    entryIds: allEntries.map((entry) => entry.id),
+    assignments: planIndex.assignmentsByCommitmentId.get(id) ?? [],
+    paychecksById: planIndex.paychecksById,
+    allEntries,
+    entries: allEntries.filter(paymentIndex.isCounted),
     conflicts: paymentIndex.conflicts.filter((conflict) => conflict.counted.commitmentId === id),
-    assignmentId: latestLine?.id ?? null,
-    paycheckId: latestLine?.paycheckId ?? null,
-    earnerId: planIndex.paychecksById.get(latestLine?.paycheckId)?.earnerId ?? null,
-    suggestedAmount: totals.openAmount || null,
-    isPending: [...lines, ...allEntries].some((item) => item.isPending),
   };
 }
 
-function getFundingStatus({ isNotDue, unpaidAmount, fundedAmount, unfundedAmount, isSetAside }) {
+function createCommitment(target, records, lines, obligationFields = NON_OBLIGATION_FIELDS) {
+  const openLines = lines.filter((line) => line.isOpen);
+  const currentLines = openLines.length > 0 ? openLines : lines;
+  const totals = combineLines(currentLines);
+  const latestLine = currentLines.at(-1);
+
+  return {
+    id: records.id,
+    lines,
+    entries: records.entries,
+    entryIds: records.allEntries.map((entry) => entry.id),
+    conflicts: records.conflicts,
+    assignmentId: latestLine?.id ?? null,
+    paycheckId: latestLine?.paycheckId ?? null,
+    earnerId: latestLine ? records.paychecksById.get(latestLine.paycheckId).earnerId : null,
+    suggestedAmount: totals.openAmount || obligationFields.unpaidAmount || null,
+    isPending: [...lines, ...records.allEntries].some((item) => item.isPending),
+    ...describeTarget(target),
+    ...totals,
+    ...obligationFields,
+  };
+}
+
+/** Returns the commitment for an extra payment to `target` that no paycheck planned. */
+export function createUnplannedExtra(target) {
+  return createCommitment(target, NO_RECORDS, []);
+}
+
+function getObligationAmounts({ assignments, entries }, { adjustment, defaultAmount, isActive }) {
+  const fixedAmount = assignments[0]?.obligationAmount ?? entries[0]?.obligationAmount;
+  const originalAmount = fixedAmount ?? defaultAmount;
+  const isNotDue = Boolean(adjustment?.isNotDue);
+  const amount = isNotDue ? 0 : (adjustment?.amount ?? originalAmount);
+  const paidAmount = sumBy(entries, 'amount');
+  const unpaidAmount = isActive ? Math.max(0, amount - paidAmount) : 0;
+  return { originalAmount, isNotDue, amount, paidAmount, unpaidAmount };
+}
+
+function getFunding(lines, { paidAmount, unpaidAmount }, isDueLater) {
+  const openAmount = sumBy(lines, 'openAmount');
+  const setAsideLines = lines.filter((line) => line.kind === 'setAside');
+  const setAsideAmount = sumBy(setAsideLines, 'openAmount');
+  const unfundedAmount = Math.max(0, unpaidAmount - openAmount);
+  return {
+    fundedAmount: paidAmount + openAmount,
+    setAsideAmount,
+    unfundedAmount,
+    shortfall: lines.some((line) => line.kind === 'protected') ? unfundedAmount : 0,
+    isSetAside: isDueLater && setAsideAmount > 0 && setAsideAmount === openAmount,
+  };
+}
+
+function getFundingStatus({ isNotDue, unpaidAmount }, { fundedAmount, unfundedAmount, isSetAside }) {
   if (isNotDue) return 'notDue';
   if (unpaidAmount === 0) return 'paid';
   if (isSetAside) return 'setAside';
@@ -82,58 +105,27 @@ function getFundingStatus({ isNotDue, unpaidAmount, fundedAmount, unfundedAmount
   return fundedAmount > 0 ? 'partlyFunded' : 'unfunded';
 }
 
-function getObligationAmounts(target, { assignments, entries }, adjustment, defaultAmount) {
-  const fixedAmount = assignments[0]?.obligationAmount ?? entries[0]?.obligationAmount;
-  const originalAmount = fixedAmount ?? defaultAmount;
-  const isNotDue = Boolean(adjustment?.isNotDue);
-  const amount = isNotDue ? 0 : (adjustment?.amount ?? originalAmount);
-  const paidAmount = sumBy(entries, 'amount');
-  const unpaidAmount = isEssentialTarget(target) ? Math.max(0, amount - paidAmount) : 0;
-  return { originalAmount, isNotDue, amount, paidAmount, unpaidAmount };
-}
-
-function getFunding({ lines, openAmount }, { paidAmount, unpaidAmount }) {
-  const unfundedAmount = Math.max(0, unpaidAmount - openAmount);
-  const setAsideLines = lines.filter((line) => line.kind === 'setAside');
-  return {
-    fundedAmount: paidAmount + openAmount,
-    setAsideAmount: sumBy(setAsideLines, 'openAmount'),
-    unfundedAmount,
-    shortfall: lines.some((line) => line.kind === 'protected') ? unfundedAmount : 0,
-  };
-}
-
 /** Returns the obligation of `target` in `dueMonth`. `defaultAmount` applies until a record fixes it. */
 export function getObligation(ledger, target, dueMonth, defaultAmount = getMonthlyAmount(target)) {
-  const records = findRecords(ledger, getObligationId(target.id, dueMonth));
-  const amounts = getObligationAmounts(
-    target,
-    records,
-    ledger.adjustmentsById.get(records.id),
-    defaultAmount,
-  );
-  const { unpaidAmount } = amounts;
-  const isActive = isEssentialTarget(target);
-  const lines = deriveLines(records.assignments, records.entries, { unpaidAmount, isActive });
-  const commitment = createCommitment(ledger, target, records, lines);
-  const funding = getFunding(commitment, amounts);
-
   // A bucket that is no longer a bill has no `dueDay`, but its past lines remain.
   const dueDate = target.dueDay ? getDueDate(dueMonth, target.dueDay) : null;
-  const isOnlySetAside = funding.setAsideAmount > 0 && funding.setAsideAmount === commitment.openAmount;
-  const isSetAside = isOnlySetAside && dueDate > ledger.today;
+  const isActive = isEssentialTarget(target) && (!target.resumedOn || dueDate >= target.resumedOn);
 
-  return {
-    ...commitment,
-    ...amounts,
-    ...funding,
+  const records = findRecords(ledger, getObligationId(target.id, dueMonth));
+  const adjustment = ledger.adjustmentsById.get(records.id);
+  const amounts = getObligationAmounts(records, { adjustment, defaultAmount, isActive });
+  const limits = { unpaidAmount: amounts.unpaidAmount, isActive };
+  const lines = deriveLines(records.assignments, records.entries, limits);
+  const funding = getFunding(lines, amounts, dueDate > ledger.today);
+
+  return createCommitment(target, records, lines, {
     dueMonth,
     dueDate,
-    isSetAside,
-    isPastDue: unpaidAmount > 0 && dueDate < ledger.today,
-    suggestedAmount: commitment.openAmount || unpaidAmount || null,
-    fundingStatus: getFundingStatus({ ...amounts, ...funding, isSetAside }),
-  };
+    isPastDue: amounts.unpaidAmount > 0 && dueDate < ledger.today,
+    fundingStatus: getFundingStatus(amounts, funding),
+    ...amounts,
+    ...funding,
+  });
 }
 
 /** Returns the commitment that `assignment` belongs to, or `null` while its target has not synced. */
@@ -144,7 +136,7 @@ export function getAssignmentCommitment(ledger, assignment) {
 
   const records = findRecords(ledger, assignment.id);
   const limits = { unpaidAmount: assignment.planned, isActive: isActiveTarget(target) };
-  return createCommitment(ledger, target, records, deriveLines(records.assignments, records.entries, limits));
+  return createCommitment(target, records, deriveLines(records.assignments, records.entries, limits));
 }
 
 /**

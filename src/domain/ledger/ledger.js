@@ -1,21 +1,26 @@
-import { indexById } from '../arrays';
+import { indexById, sumBy } from '../arrays';
 import { getAssignmentCommitment } from './commitments';
 import { compareByPriority } from './obligations';
 
-// True when one entry closed every line and left nothing to release or carry forward. Nearly all history
-// passes this allocation-free check, which keeps `createLedger` fast; the rest is derived in full.
-function isClosedByOneEntry({ paymentIndex, adjustmentsById }, commitmentId, assignments) {
-  const entries = paymentIndex.entriesByCommitmentId.get(commitmentId);
-  if (entries?.length !== 1 || entries[0].isUndone || adjustmentsById.has(commitmentId)) return false;
+function namesEveryLine(entry, assignments) {
+  return assignments.every(({ id, planned }) => planned === 0 || entry.assignmentIds.includes(id));
+}
 
-  const { kind, amount, assignmentIds } = entries[0];
-  let plannedTotal = 0;
-  for (const assignment of assignments) {
-    if (assignment.planned > 0 && !assignmentIds.includes(assignment.id)) return false;
-    plannedTotal += assignment.planned;
+// A sufficient condition for a commitment to have nothing open, unpaid or released. Nearly all history
+// meets it, and it costs a small fraction of deriving the commitment.
+function isTriviallySettled({ paymentIndex, adjustmentsById }, commitmentId, assignments) {
+  const entries = paymentIndex.entriesByCommitmentId.get(commitmentId);
+  if (!entries || adjustmentsById.has(commitmentId)) return false;
+
+  let paidAmount = 0;
+  let isSkipped = false;
+  for (const entry of entries) {
+    if (!paymentIndex.isCounted(entry) || !namesEveryLine(entry, assignments)) return false;
+    paidAmount += entry.amount;
+    isSkipped ||= entry.kind === 'skip';
   }
   const obligationAmount = assignments[0].obligationAmount ?? 0;
-  return amount >= obligationAmount && (kind === 'skip' || amount >= plannedTotal);
+  return paidAmount >= obligationAmount && (isSkipped || paidAmount >= sumBy(assignments, 'planned'));
 }
 
 function isUnsettled({ openAmount, unpaidAmount, lines }) {
@@ -40,7 +45,7 @@ export function createLedger({ debts, buckets, planIndex, paymentIndex, adjustme
 
   const unsettledCommitments = [];
   planIndex.assignmentsByCommitmentId.forEach((assignments, commitmentId) => {
-    if (isClosedByOneEntry(indexes, commitmentId, assignments)) return;
+    if (isTriviallySettled(indexes, commitmentId, assignments)) return;
 
     const commitment = getAssignmentCommitment(indexes, assignments[0]);
     if (commitment && isUnsettled(commitment)) unsettledCommitments.push(commitment);

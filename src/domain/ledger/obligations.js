@@ -1,7 +1,7 @@
 // An obligation is one debt minimum or Essential bill in one month. commitments.js documents its shape.
 
 import { compareStrings, groupBy } from '../arrays';
-import { addDays, addMonths, getMonth, listMonths } from '../dates';
+import { addDays, addMonths, getLaterDate, getMonth, listMonths } from '../dates';
 import { getDueDate } from '../dueDates';
 import { getObligation } from './commitments';
 import { getActivationDate, getMonthlyAmount, getTargetType, isEssentialTarget } from './targets';
@@ -75,9 +75,7 @@ export function listObligations(ledger, startDate, endDate) {
  */
 export function isDueInPayPeriod({ target, dueDate, dueMonth }, date, nextPayday) {
   if (nextPayday) return dueDate < nextPayday;
-
-  const firstDate = getActivationDate(target);
-  return dueMonth <= getFirstDueMonth(target, date > firstDate ? date : firstDate);
+  return dueMonth <= getFirstDueMonth(target, getLaterDate(date, getActivationDate(target)));
 }
 
 /** Filters `obligations` to the shortfalls and to those that lack funding before `nextPayday`. */

@@ -38,6 +38,18 @@ export function checkPlan(plan, input) {
   return { leftToAssign, isRescue, belowMinimumKeys, canSave };
 }
 
+/**
+ * Returns `amounts` with every protected line raised to its minimum, unless the plan is in Debt Rescue. Call
+ * it when the paycheck's amount changes, since a larger amount can end Debt Rescue.
+ */
+export function restoreMinimums(plan, input) {
+  const { belowMinimumKeys } = checkPlan(plan, input);
+  const minimumEntries = plan.protectedLines
+    .filter((line) => belowMinimumKeys.includes(line.key))
+    .map((line) => [line.key, line.requiredAmount]);
+  return { ...input.amounts, ...Object.fromEntries(minimumEntries) };
+}
+
 /** "Put the rest here": returns `amounts` with what is left added to `line`, or what is over taken from it. */
 export function assignRestToLine(plan, input, line) {
   const amount = getLineAmount(line, input.amounts) + getLeftToAssign(plan, input);

@@ -1,5 +1,5 @@
 import { sumBy } from '../arrays';
-import { addDays } from '../dates';
+import { addDays, getLaterDate } from '../dates';
 import { LOOKAHEAD_DAYS } from '../ledger/obligations';
 import { findDuplicatePaycheckId, listAssignments } from '../ledger/planIndex';
 import { getNextHouseholdPayday, listExpectedPaydays } from '../paydays';
@@ -16,6 +16,13 @@ function canKeepSavedPeriod(savedPaycheck, { earnerId, date }) {
   );
 }
 
+// Returns the latest due date for which a paycheck on `date` can have a line.
+function getLastDueDate(date, nextPayday, today) {
+  // An Essential that was added after `date` has its first obligation within a month of `today`.
+  if (nextPayday === null) return addDays(getLaterDate(date, today), LOOKAHEAD_DAYS);
+  return getLaterDate(addDays(date, LOOKAHEAD_DAYS), addDays(nextPayday, -1));
+}
+
 function getPayPeriod({ ledger, members }, { paycheckId, earnerId, date, nextPaydayOverride = null }) {
   const { paychecksById, plannedPaychecks } = ledger.planIndex;
   const savedPaycheck = paychecksById.get(paycheckId);
@@ -26,8 +33,7 @@ function getPayPeriod({ ledger, members }, { paycheckId, earnerId, date, nextPay
     : getNextHouseholdPayday(members, paychecks, date)?.date;
   const nextPayday = nextPaydayOverride ?? defaultNextPayday ?? null;
 
-  const lookaheadDate = addDays(date, LOOKAHEAD_DAYS);
-  const endDate = nextPayday !== null && nextPayday > lookaheadDate ? nextPayday : lookaheadDate;
+  const endDate = getLastDueDate(date, nextPayday, ledger.today);
   const expectedPaydays = listExpectedPaydays(members, paychecks, date, endDate);
   return { paycheckId, earnerId, date, nextPayday, nextPaydayOverride, endDate, expectedPaydays };
 }

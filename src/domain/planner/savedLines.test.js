@@ -1,0 +1,115 @@
+import { createTestPlan } from '../../../test/support/testPlan';
+import { selectOpenCommitments } from '../../store/selectors/commitments';
+import { selectDebt } from '../../store/selectors/debts';
+import { selectPaycheckSummary } from '../../store/selectors/paychecks';
+import { buildArchiveDebtChanges } from '../debts/debtChanges';
+import { checkPlan, restoreMinimums } from './planAmounts';
+import { buildSaveDraftChanges, buildSavePlanChanges } from './planChanges';
+
+const MINIMUM = { targetId: 'visa', dueMonth: '2027-03' };
+
+let builder;
+
+beforeEach(() => {
+  builder = createTestPlan({ today: '2027-03-01' });
+  builder.addDebt({ id: 'visa', balance: 500_00, minimum: 100_00, dueDay: 10 });
+});
+
+describe('a draft', () => {
+  let paycheckId;
+
+  beforeEach(() => {
+    const input = { paycheckAmount: 900_00, amounts: { 'groceries-extra': 250_00 } };
+    paycheckId = builder.applyChanges(buildSaveDraftChanges(builder.openPlanner(), input));
+  });
+
+  test('funds nothing', () => {
+    expect(selectOpenCommitments(builder.state)).toEqual([]);
+  });
+
+  test('is resumed with its amounts', () => {
+    const plan = builder.openPlanner();
+
+    expect(plan).toMatchObject({ paycheckId, amount: 900_00, isCorrection: false });
+    expect(plan.flexibleLines[0].defaultAmount).toBe(250_00);
+  });
+
+  test('loses a protected line that another paycheck has funded since', () => {
+    builder.recordPaycheck({ earnerId: 'sam', amount: 100_00 });
+
+    expect(builder.openPlanner({ paycheckId }).protectedLines).toEqual([]);
+  });
+});
+
+describe('correcting a saved paycheck', () => {
+  test('keeps a confirmed line confirmed', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00 });
+    builder.confirmPayment(MINIMUM);
+
+    builder.recordPaycheck({ paycheckId, amount: 800_00 });
+
+    expect(selectPaycheckSummary(builder.state, paycheckId).lines).toMatchObject([
+      { planned: 100_00, status: 'confirmed' },
+      { planned: 700_00, status: 'assigned' },
+    ]);
+  });
+
+  test('counts a payment whose line left the plan', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00, extraAmounts: { visa: 70_00 } });
+    builder.confirmPayment({ assignmentId: `${paycheckId}-visa-extra` });
+
+    builder.recordPaycheck({ paycheckId, extraAmounts: { visa: 0 } });
+
+    expect(selectDebt(builder.state, 'visa').balance).toBe(430_00);
+  });
+
+  test('offers only the released part of a line to a deleted debt', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00 });
+    builder.confirmPayment(MINIMUM, { amount: 60_00 });
+    builder.applyChanges(buildArchiveDebtChanges('visa'));
+
+    const plan = builder.openPlanner({ paycheckId });
+
+    expect(checkPlan(plan, { paycheckAmount: 900_00, amounts: {} }).leftToAssign).toBe(40_00);
+  });
+
+  test('keeps its next payday after that payday was recorded', () => {
+    builder.setPaySchedule('alex', { frequency: 'weekly', anchorDate: '2027-03-01', expectedAmount: 900_00 });
+    const paycheckId = builder.recordPaycheck({ date: '2027-03-01' });
+    builder.recordPaycheck({ date: '2027-03-08' });
+
+    expect(builder.openPlanner({ paycheckId }).nextPayday).toBe('2027-03-08');
+  });
+
+  test('funds the short lines when a larger amount ends Debt Rescue', () => {
+    const plan = builder.openPlanner({ paycheckId: builder.recordPaycheck({ amount: 90_00 }) });
+
+    const amounts = restoreMinimums(plan, { paycheckAmount: 900_00, amounts: {} });
+
+    expect(amounts).toEqual({ 'visa-protected-2027-03': 100_00 });
+  });
+
+  test('cannot turn it into a draft', () => {
+    const plan = builder.openPlanner({ paycheckId: builder.recordPaycheck({ amount: 900_00 }) });
+
+    expect(() => buildSaveDraftChanges(plan, { paycheckAmount: 900_00, amounts: {} })).toThrow(
+      'cannot become a draft',
+    );
+  });
+
+  test('on both phones at once leaves the later plan whole', () => {
+    const plan = builder.openPlanner({ paycheckId: builder.recordPaycheck({ amount: 900_00 }) });
+
+    builder.applyChanges(
+      buildSavePlanChanges(plan, { paycheckAmount: 950_00, amounts: { 'visa-extra': 50_00 } }),
+    );
+    builder.applyChanges(
+      buildSavePlanChanges(plan, { paycheckAmount: 400_00, amounts: { 'groceries-extra': 300_00 } }),
+    );
+
+    expect(selectPaycheckSummary(builder.state, plan.paycheckId)).toMatchObject({
+      amount: 400_00,
+      leftToAssign: 0,
+    });
+  });
+});
