@@ -30,11 +30,12 @@ function getLeftToAssign(plan, { paycheckAmount, amounts }) {
  */
 export function checkPlan(plan, input) {
   const leftToAssign = getLeftToAssign(plan, input);
-  const isRescue = input.paycheckAmount < plan.essentialsTotal;
+  const hasAmount = input.paycheckAmount > 0;
+  const isRescue = hasAmount && input.paycheckAmount < plan.essentialsTotal;
   const belowMinimumKeys = plan.protectedLines
     .filter((line) => !isRescue && getLineAmount(line, input.amounts) < line.requiredAmount)
     .map((line) => line.key);
-  const canSave = input.paycheckAmount > 0 && leftToAssign === 0 && belowMinimumKeys.length === 0;
+  const canSave = hasAmount && leftToAssign === 0 && belowMinimumKeys.length === 0;
   return { leftToAssign, isRescue, belowMinimumKeys, canSave };
 }
 

@@ -42,6 +42,10 @@ describe('checkPlan', () => {
     expect(result).toMatchObject({ isRescue: true, canSave: true });
   });
 
+  test('does not open Debt Rescue before an amount is entered', () => {
+    expect(checkAmounts(null, {})).toMatchObject({ isRescue: false, canSave: false });
+  });
+
   test('does not open Debt Rescue for a paycheck equal to the Essentials', () => {
     expect(checkAmounts(50_00, {})).toMatchObject({ isRescue: false, canSave: true });
   });
