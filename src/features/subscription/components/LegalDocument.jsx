@@ -13,7 +13,7 @@ export default function LegalDocument({ icon, title, summary, sections }) {
   const { t } = useTranslation();
 
   return (
-    <Screen header={<ScreenHeader title={title} />} contentStyle={styles.content} tabIndex={0}>
+    <Screen header={<ScreenHeader title={title} />} contentStyle={styles.content}>
       <Card style={styles.summary}>
         <IconTile icon={icon} />
         <AppText variant="subheading">{summary}</AppText>

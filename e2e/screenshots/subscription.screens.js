@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+
+import { setBillingSettings, suspendBillingMethod } from '../support/billing';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openRoute } from '../support/phone';
+
+test('paywall', async ({ openPlan, t }) => {
+  const { page } = await openPlan();
+  const trialButton = page.getByRole('button', {
+    name: t('subscription.paywall.startDayTrial', { count: 7 }),
+  });
+
+  await openRoute(page, 'Paywall');
+  await expect(trialButton).toBeVisible();
+  await captureScreen(page, 'paywall');
+
+  await openRoute(page, 'Paywall', { feature: 'buckets' });
+  await captureScreen(page, 'paywall-feature');
+
+  await setBillingSettings(page, { purchaseErrorCode: 'purchaseFailed' });
+  await trialButton.click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'paywall-failed');
+
+  await suspendBillingMethod(page, 'purchase');
+  await trialButton.click();
+  await captureScreen(page, 'paywall-purchasing');
+});
+
+test('paywall without prices', { tag: '@regular-width-only' }, async ({ openPlan, t }) => {
+  const { page } = await openPlan();
+
+  await setBillingSettings(page, { isAvailable: false });
+  await openRoute(page, 'Paywall');
+  await captureScreen(page, 'paywall-unavailable');
+
+  await suspendBillingMethod(page, 'getPlans');
+  await page.getByRole('button', { name: t('common.actions.retry') }).click();
+  await captureScreen(page, 'paywall-loading');
+});
+
+test('active subscription', async ({ openCouple }) => {
+  const { alexPage, samPage } = await openCouple({ isPro: true });
+
+  await openRoute(alexPage, 'Subscription');
+  await captureScreen(alexPage, 'subscription-subscriber');
+
+  await openRoute(samPage, 'Subscription');
+  await captureScreen(samPage, 'subscription-partner');
+
+  await openRoute(samPage, 'Paywall');
+  await captureScreen(samPage, 'paywall-already-pro');
+});
+
+test('lapsed subscription', async ({ openPlan }) => {
+  const { page } = await openPlan({ hasLapsed: true });
+
+  await openRoute(page, 'Subscription');
+  await captureScreen(page, 'subscription-lapsed');
+});
+
+test('free tier and legal texts', { tag: '@regular-width-only' }, async ({ openPlan }) => {
+  const { page } = await openPlan();
+
+  await openRoute(page, 'Subscription');
+  await captureScreen(page, 'subscription-free');
+
+  await openRoute(page, 'Terms');
+  await captureScreen(page, 'legal-terms');
+
+  await openRoute(page, 'Privacy');
+  await captureScreen(page, 'legal-privacy');
+});
