@@ -2,16 +2,18 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDocs, query, where } from 'firebase/firestore';
 
 import {
-  ACTIVE_PRO,
   buildRecordDocument,
-  createClient,
-  EXPIRED_PRO,
   getRecordPath,
   readDocument,
-  seedHousehold,
-  writeAsServer,
   writeDocument,
   writeOwnRecord,
+} from './support/requests';
+import {
+  ACTIVE_PRO,
+  createClient,
+  EXPIRED_PRO,
+  seedHousehold,
+  writeAsServer,
 } from './support/rulesEnvironment';
 
 let householdPath;

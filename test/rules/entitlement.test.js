@@ -2,14 +2,8 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, getDocs } from 'firebase/firestore';
 
 import { RECORD_COLLECTIONS } from '../../src/domain/collections';
-import {
-  ACTIVE_PRO,
-  EXPIRED_PRO,
-  FREE,
-  seedHousehold,
-  writeAsServer,
-  writeOwnRecord,
-} from './support/rulesEnvironment';
+import { writeOwnRecord } from './support/requests';
+import { ACTIVE_PRO, EXPIRED_PRO, FREE, seedHousehold, writeAsServer } from './support/rulesEnvironment';
 
 const PRO_COLLECTIONS = ['agreements', 'agreementResponses', 'questions', 'scenarios'];
 const FREE_COLLECTIONS = RECORD_COLLECTIONS.filter((name) => !PRO_COLLECTIONS.includes(name));

@@ -7,25 +7,28 @@ import {
   RECORD_COLLECTIONS,
 } from '../../src/domain/collections';
 import {
-  ACTIVE_PRO,
   buildRecordDocument,
-  createClient,
-  createSignedOutClient,
   getRecordPath,
   readDocument,
-  seedHousehold,
-  writeAsServer,
   writeDocument,
   writeOwnRecord,
+} from './support/requests';
+import {
+  ACTIVE_PRO,
+  createClient,
+  createSignedOutClient,
+  seedHousehold,
+  writeAsServer,
 } from './support/rulesEnvironment';
 
 let householdPath;
 let debtsPath;
 let member;
 let partner;
+let outsider;
 
 beforeEach(async () => {
-  ({ householdPath, member, partner } = await seedHousehold(ACTIVE_PRO));
+  ({ householdPath, member, partner, outsider } = await seedHousehold(ACTIVE_PRO));
   debtsPath = `${householdPath}/debts`;
 });
 
@@ -39,7 +42,7 @@ describe.each(RECORD_COLLECTIONS)('%s', (name) => {
   });
 
   test('denies a query by an outsider', async () => {
-    await assertFails(getDocs(collection(createClient().firestore, householdPath, name)));
+    await assertFails(getDocs(collection(outsider.firestore, householdPath, name)));
   });
 
   test('denies creating a document as the partner', async () => {
@@ -123,7 +126,7 @@ describe('creating', () => {
   });
 
   test('denies an outsider', async () => {
-    await assertFails(writeOwnRecord(createClient(), debtsPath));
+    await assertFails(writeOwnRecord(outsider, debtsPath));
   });
 
   test('denies an unknown collection', async () => {

@@ -1,47 +1,50 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { arrayUnion, collection, deleteDoc, doc, getDocs, updateDoc } from 'firebase/firestore';
 
+import { getRecordPath, readDocument, writeDocument, writeOwnRecord } from './support/requests';
 import {
   ACTIVE_PRO,
   createClient,
   createSignedOutClient,
-  getRecordPath,
-  readDocument,
   seedHousehold,
   writeAsServer,
-  writeDocument,
-  writeOwnRecord,
 } from './support/rulesEnvironment';
 
 let householdPath;
 let member;
-let partner;
+let outsider;
 
 beforeEach(async () => {
-  ({ householdPath, member, partner } = await seedHousehold());
+  ({ householdPath, member, outsider } = await seedHousehold());
 });
 
 describe('users', () => {
-  test('allows a user to read their document before it exists', async () => {
-    await assertSucceeds(readDocument(member, `users/${member.uid}`));
+  let user;
+
+  beforeEach(() => {
+    user = createClient();
   });
 
-  test('denies a read by the partner', async () => {
-    await assertFails(readDocument(partner, `users/${member.uid}`));
+  test('allows a user to read their document before it exists', async () => {
+    await assertSucceeds(readDocument(user, `users/${user.uid}`));
+  });
+
+  test('denies a read by another user', async () => {
+    await assertFails(readDocument(member, `users/${user.uid}`));
   });
 
   test('denies a read by a signed-out client', async () => {
-    await assertFails(readDocument(createSignedOutClient(), `users/${member.uid}`));
+    await assertFails(readDocument(createSignedOutClient(), `users/${user.uid}`));
   });
 
   test('denies creating the document with a householdId', async () => {
-    await assertFails(writeDocument(member, `users/${member.uid}`, { householdId: 'other' }));
+    await assertFails(writeDocument(user, `users/${user.uid}`, { householdId: 'other' }));
   });
 
   test('denies updating householdId', async () => {
-    await writeAsServer(`users/${member.uid}`, { householdId: null });
+    await writeAsServer(`users/${user.uid}`, { householdId: null });
 
-    await assertFails(writeDocument(member, `users/${member.uid}`, { householdId: 'other' }));
+    await assertFails(writeDocument(user, `users/${user.uid}`, { householdId: 'other' }));
   });
 });
 
@@ -51,7 +54,7 @@ describe('households', () => {
   });
 
   test('denies a read by an outsider', async () => {
-    await assertFails(readDocument(createClient(), householdPath));
+    await assertFails(readDocument(outsider, householdPath));
   });
 
   test.each([
@@ -64,7 +67,7 @@ describe('households', () => {
   });
 
   test('denies an outsider adding themselves to memberIds', async () => {
-    const { firestore, uid } = createClient();
+    const { firestore, uid } = outsider;
 
     await assertFails(updateDoc(doc(firestore, householdPath), { memberIds: arrayUnion(uid) }));
   });

@@ -1,13 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import {
-  createClient,
-  getRecordPath,
-  readDocument,
-  seedHousehold,
-  writeAsServer,
-  writeOwnRecord,
-} from './support/rulesEnvironment';
+import { getRecordPath, readDocument, writeOwnRecord } from './support/requests';
+import { createClient, seedHousehold, writeAsServer } from './support/rulesEnvironment';
 
 let householdPath;
 let member;

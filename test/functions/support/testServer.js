@@ -9,6 +9,13 @@ import { DAY_MS } from '../../../functions/shared/durations';
 
 export const WRAPPED_KEY = Buffer.from('wrapped household key').toString('base64');
 
+// Zero is not in the invite alphabet.
+export const UNKNOWN_CODE = '000000';
+
+export function getWrongCode(emailCode) {
+  return emailCode === '000000' ? '111111' : '000000';
+}
+
 export function createEmailAddress() {
   return `${randomUUID()}@example.com`;
 }

@@ -1,5 +1,5 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, getDoc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { adminFirestore } from '../../../dev/backend/admin';
@@ -11,6 +11,8 @@ export const EXPIRED_PRO = { entitlement: 'pro', entitlementExpiresAt: new Date(
 export const FREE = { entitlement: 'free', entitlementExpiresAt: null };
 
 let environment;
+// Shared by the tests of a file, because each client opens its own connection.
+let sharedClients;
 
 beforeAll(async () => {
   // The SDK logs a warning for every denied write.
@@ -19,6 +21,7 @@ beforeAll(async () => {
     projectId: PROJECT_ID,
     firestore: { host: LOOPBACK_HOST, port: PORTS.firestore },
   });
+  sharedClients = { member: createClient(), partner: createClient(), outsider: createClient() };
 });
 
 afterAll(() => environment.cleanup());
@@ -36,37 +39,9 @@ export function writeAsServer(path, fields) {
   return adminFirestore.doc(path).set(fields, { merge: true });
 }
 
-export function readDocument(client, path) {
-  return getDoc(doc(client.firestore, path));
-}
-
-export function writeDocument(client, path, fields) {
-  return setDoc(doc(client.firestore, path), fields);
-}
-
 export async function seedHousehold(tier = FREE) {
-  const member = createClient();
-  const partner = createClient();
+  const { member, partner } = sharedClients;
   const householdPath = `households/${randomUUID()}`;
   await writeAsServer(householdPath, { memberIds: [member.uid, partner.uid], keyVersion: 1, ...tier });
-  return { householdPath, member, partner };
-}
-
-export function buildRecordDocument(owner, overrides) {
-  return {
-    recordId: 'record-1',
-    ownerId: owner.uid,
-    keyVersion: 1,
-    updatedAt: serverTimestamp(),
-    payload: 'ciphertext',
-    ...overrides,
-  };
-}
-
-export function getRecordPath(collectionPath, owner) {
-  return `${collectionPath}/record-1_${owner.uid}`;
-}
-
-export function writeOwnRecord(client, collectionPath, overrides) {
-  return writeDocument(client, getRecordPath(collectionPath, client), buildRecordDocument(client, overrides));
+  return { householdPath, ...sharedClients };
 }
