@@ -51,7 +51,7 @@ export function restoreMinimums(plan, input) {
   return { ...input.amounts, ...Object.fromEntries(minimumEntries) };
 }
 
-/** "Put the rest here": returns `amounts` with what is left added to `line`, or what is over taken from it. */
+/** "Put the rest here": returns `amounts` with `line` raised or lowered so that the plan balances. */
 export function assignRestToLine(plan, input, line) {
   const amount = getLineAmount(line, input.amounts) + getLeftToAssign(plan, input);
   return { ...input.amounts, [line.key]: Math.max(0, amount) };
