@@ -1,0 +1,75 @@
+import { sumBy } from './arrays';
+import { addMonths } from './dates';
+import { createAccounts, simulateMonth } from './payoff/simulation';
+
+/** The strategies that a couple can choose. `forecastPayoff` also accepts 'minimumsOnly'. */
+export const STRATEGIES = ['avalanche', 'snowball'];
+
+export const HORIZON_MONTH_COUNT = 600;
+
+function sumLumpSumsByMonth(lumpSums) {
+  const totalsByMonth = new Map();
+  for (const { month, amount } of lumpSums) {
+    totalsByMonth.set(month, (totalsByMonth.get(month) ?? 0) + amount);
+  }
+  return totalsByMonth;
+}
+
+/**
+ * Simulates paying `debts` (`{ id, balance, aprMilliPercent, minimum, promotion? }`), with the first payment
+ * in `startMonth`. `lumpSums` are `{ month, amount }`. Amounts are in minor units. Returns:
+ * - `outcome`: 'paidOff', 'nonAmortizing' (the total did not fall in the last month) or 'exceedsHorizon'.
+ * - `monthCount`, `debtFreeMonth`, `totalInterest`: `null` unless the outcome is 'paidOff'.
+ * - `payoffMonthByDebtId`: has an entry for each debt that the run pays off.
+ * - `balances`: the total before `startMonth`, then the total at the end of each month.
+ *
+ * `onMonthEnd(month, accounts)` observes the accounts of payoff/simulation.js.
+ */
+export function forecastPayoff(
+  { debts, strategy, extraMonthly = 0, startMonth, lumpSums = [] },
+  { maxMonthCount = HORIZON_MONTH_COUNT, onMonthEnd } = {},
+) {
+  const openDebts = debts.filter((debt) => debt.balance > 0);
+  const monthlyBudget = sumBy(openDebts, 'minimum') + extraMonthly;
+  const lumpSumsByMonth = sumLumpSumsByMonth(lumpSums);
+  const balances = [sumBy(openDebts, 'balance')];
+  const payoffMonthByDebtId = {};
+  let accounts = createAccounts(openDebts, startMonth);
+  let monthCount = 0;
+  let totalInterest = 0;
+  let principalPaid = 0;
+
+  while (accounts.length > 0 && monthCount < maxMonthCount) {
+    const month = addMonths(startMonth, monthCount);
+    const budget = monthlyBudget + (lumpSumsByMonth.get(month) ?? 0);
+    const { interest, payment } = simulateMonth(accounts, strategy, month, budget);
+    onMonthEnd?.(month, accounts);
+
+    principalPaid = payment - interest;
+    totalInterest += interest;
+    balances.push(balances[monthCount] - principalPaid);
+    monthCount += 1;
+
+    const openAccounts = [];
+    for (const account of accounts) {
+      if (account.balance > 0) openAccounts.push(account);
+      else payoffMonthByDebtId[account.debt.id] = month;
+    }
+    accounts = openAccounts;
+  }
+
+  if (accounts.length > 0) {
+    // A balance that is never repaid can pass 2^53, where two totals no longer compare exactly.
+    const outcome = principalPaid > 0 ? 'exceedsHorizon' : 'nonAmortizing';
+    return {
+      outcome,
+      monthCount: null,
+      debtFreeMonth: null,
+      totalInterest: null,
+      payoffMonthByDebtId,
+      balances,
+    };
+  }
+  const debtFreeMonth = addMonths(startMonth, monthCount - 1);
+  return { outcome: 'paidOff', monthCount, debtFreeMonth, totalInterest, payoffMonthByDebtId, balances };
+}

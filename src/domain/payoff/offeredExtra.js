@@ -1,0 +1,70 @@
+import { sumBy } from '../arrays';
+import { getMonth } from '../dates';
+import { summarizePaycheck } from '../ledger/paycheckSummary';
+import { getTargetType } from '../ledger/targets';
+import { listTargetEntries } from '../payments/paymentIndex';
+import { listFreedMinimums } from './payoffPlan';
+import { rankDebts } from './simulation';
+
+// In the month of a debt's payoff, only the part of its minimum that was not paid to it is free.
+function calculateMonthlyExtra(ledger, payoffPlan, debts, month) {
+  const lumpSums = payoffPlan.lumpSums.filter((lumpSum) => lumpSum.month === month);
+  let total = payoffPlan.extraMonthly + sumBy(lumpSums, 'amount');
+
+  for (const { id, minimum } of listFreedMinimums(payoffPlan, debts)) {
+    const payments = listTargetEntries(ledger.paymentIndex, id).filter((entry) => entry.dueMonth === month);
+    total += Math.max(0, minimum - sumBy(payments, 'amount'));
+  }
+  return total;
+}
+
+/** Sums what the other paychecks of `month` have paid or still assign to debts beyond their minimums. */
+function sumAssignedExtra(ledger, month, paycheckId) {
+  return ledger.planIndex.plannedPaychecks
+    .filter((paycheck) => getMonth(paycheck.date) === month && paycheck.id !== paycheckId)
+    .flatMap((paycheck) => summarizePaycheck(ledger, paycheck.id).lines)
+    .filter((line) => line.targetType === 'debt')
+    .reduce((total, line) => total + Math.max(0, line.actual + line.openAmount - line.requiredAmount), 0);
+}
+
+function sumExtraWithoutPaycheck(ledger, month) {
+  const payments = ledger.paymentIndex.countedEntries.filter(
+    (entry) => entry.commitmentId === null && entry.targetType === 'debt' && getMonth(entry.date) === month,
+  );
+  return sumBy(payments, 'amount');
+}
+
+/** Returns the balance of `debt` beyond the open lines of other paychecks and the minimums of `plan`. */
+function calculateUnassignedBalance(ledger, plan, debt) {
+  const otherLines = ledger.unsettledCommitments
+    .filter((commitment) => commitment.targetId === debt.id)
+    .flatMap((commitment) => commitment.lines)
+    .filter((line) => line.paycheckId !== plan.paycheckId);
+  const protectedLines = plan.protectedLines.filter((line) => line.targetId === debt.id);
+  return debt.balance - sumBy(otherLines, 'openAmount') - sumBy(protectedLines, 'requiredAmount');
+}
+
+/**
+ * Returns the `{ debtId, amount }` that `payoffPlan` asks of one paycheck, or `null`. `plan` is the result of
+ * `preparePlan`. `amount` is what is left of the month's extra, divided by the paychecks still expected in
+ * that month, this one included, and at most what the debt still needs.
+ */
+export function getOfferedExtra(ledger, payoffPlan, plan) {
+  const month = getMonth(plan.date);
+  const debts = ledger.targets.filter((target) => getTargetType(target) === 'debt');
+  const remainingExtra =
+    calculateMonthlyExtra(ledger, payoffPlan, debts, month) -
+    sumAssignedExtra(ledger, month, plan.paycheckId) -
+    sumExtraWithoutPaycheck(ledger, month);
+  if (remainingExtra <= 0) return null;
+
+  const laterPaydays = plan.expectedPaydays.filter((payday) => getMonth(payday.date) === month);
+  const share = Math.ceil(remainingExtra / (laterPaydays.length + 1));
+  const activeDebts = debts.filter((debt) => !debt.archived);
+
+  for (const debt of rankDebts(activeDebts, payoffPlan.strategy, month)) {
+    const amount = Math.min(share, calculateUnassignedBalance(ledger, plan, debt));
+    if (amount > 0) return { debtId: debt.id, amount };
+  }
+  return null;
+}
