@@ -1,0 +1,17 @@
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Returns the View props with which a screen reader's swipes call `onAdjust(1)` and `onAdjust(-1)`. */
+export function getAdjustableProps({ label, value, max, valueText, onAdjust }) {
+  return {
+    accessible: true,
+    // `role="slider"` does not set the adjustable trait on iOS.
+    accessibilityRole: 'adjustable',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': max,
+    'aria-valuenow': value,
+    'aria-valuetext': valueText,
+    accessibilityActions: ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) => onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}
