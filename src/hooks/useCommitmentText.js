@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from './useFormat';
+import { usePlan } from './usePlan';
+
+/** Returns the functions that describe a commitment, an obligation or a paycheck's line. */
+export function useCommitmentText() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const today = usePlan((state) => state.today);
+
+  /** "Extra to Visa card" for a debt payment that serves no obligation, otherwise `name`. */
+  function getTitle({ targetType, dueMonth, name }) {
+    return targetType === 'debt' && !dueMonth ? t('payments.rows.extraTo', { name }) : name;
+  }
+
+  /** "Was due Jan 18", "Due today" or "Due Jan 22". */
+  function describeDueDate({ dueDate, isPastDue }) {
+    if (dueDate === today) return t('payments.rows.dueToday');
+    const date = formatDate(dueDate);
+    return isPastDue ? t('payments.rows.wasDue', { date }) : t('payments.rows.due', { date });
+  }
+
+  return { getTitle, describeDueDate };
+}
