@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../constants/theme';
+import AppText from './AppText';
+
+/** The large headline at the top of a screen's content, with the sentence `message` below it. */
+export default function ScreenTitle({ title, message, align }) {
+  return (
+    <View style={styles.container}>
+      <AppText role="heading" variant="title" align={align} maxFontSizeMultiplier={1.5}>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align={align}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingBottom: spacing.sm },
+});

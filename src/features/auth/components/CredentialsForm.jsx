@@ -1,0 +1,36 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import TextField from '../../../components/form/TextField';
+import RefusalBanner from '../../../components/RefusalBanner';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import EmailField from './EmailField';
+
+/** The `email` and `password` fields of `form`, and the button that passes their values to `onSubmit`. */
+export default function CredentialsForm({ form, passwordType, passwordHint, submitLabel, onSubmit }) {
+  const { t } = useTranslation();
+  const submit = useAsyncAction(form.handleSubmit(onSubmit));
+
+  return (
+    <>
+      <EmailField
+        control={form.control}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        type={passwordType}
+        icon={Lock}
+        label={t('auth.fields.password')}
+        hint={passwordHint}
+        returnKeyType="go"
+        onSubmitEditing={() => submit.run()}
+      />
+      <RefusalBanner error={submit.error} keyPrefix="auth.errors" onRetry={submit.run} />
+      <Button label={submitLabel} isLoading={submit.isRunning} onPress={() => submit.run()} />
+    </>
+  );
+}

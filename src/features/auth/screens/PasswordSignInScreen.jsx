@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import Button from '../../../components/Button';
+import PromptLink from '../../../components/PromptLink';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenTitle from '../../../components/ScreenTitle';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSession } from '../../../hooks/useSession';
+import CredentialsForm from '../components/CredentialsForm';
+import { SUBMIT_BUTTON_CLEARANCE } from '../keyboardClearance';
+
+export default function PasswordSignInScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const signInWithPassword = useSession((state) => state.signInWithPassword);
+  const form = useSchemaForm(
+    (fields) =>
+      z.object({ email: fields.email(), password: z.string().min(1, t('auth.fields.passwordEmpty')) }),
+    { email: route.params.email, password: '' },
+  );
+
+  function navigateWithEmail(routeName) {
+    navigation.navigate(routeName, { email: form.getValues('email') });
+  }
+
+  return (
+    <Screen header={<ScreenHeader />} bottomOffset={SUBMIT_BUTTON_CLEARANCE}>
+      <ScreenTitle title={t('auth.signIn.title')} message={t('auth.signIn.message')} />
+      <CredentialsForm
+        form={form}
+        passwordType="password"
+        submitLabel={t('auth.signIn.submit')}
+        onSubmit={signInWithPassword}
+      />
+      <View style={styles.links}>
+        <Button
+          variant="text"
+          label={t('auth.signIn.forgotPassword')}
+          onPress={() => navigateWithEmail('PasswordReset')}
+        />
+        <PromptLink
+          prompt={t('auth.signIn.signUpPrompt')}
+          label={t('auth.signIn.signUp')}
+          onPress={() => navigateWithEmail('PasswordSignUp')}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexGrow: 1, justifyContent: 'space-between' },
+});

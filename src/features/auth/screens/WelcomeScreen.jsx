@@ -1,0 +1,65 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import LegalLinks from '../../../components/LegalLinks';
+import RefusalBanner from '../../../components/RefusalBanner';
+import ScreenTitle from '../../../components/ScreenTitle';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSession } from '../../../hooks/useSession';
+import EmailField from '../components/EmailField';
+import WelcomeLayout from '../components/WelcomeLayout';
+
+export default function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const hasSessionExpired = useSession((state) => state.hasSessionExpired);
+  const hasPendingInvite = useSession((state) => state.pendingInviteCode !== null);
+  const requestEmailCode = useSession((state) => state.requestEmailCode);
+  const form = useSchemaForm((fields) => z.object({ email: fields.email() }), { email: '' });
+
+  const requestCode = useAsyncAction(
+    form.handleSubmit(async ({ email }) => {
+      await requestEmailCode({ email });
+      navigation.navigate('EmailCode', { email });
+    }),
+  );
+
+  return (
+    <WelcomeLayout>
+      <ScreenTitle align="center" title={t('auth.welcome.title')} message={t('auth.welcome.message')} />
+      {hasSessionExpired && (
+        <Banner
+          isAnnounced
+          title={t('auth.welcome.expiredTitle')}
+          message={t('auth.welcome.expiredMessage')}
+        />
+      )}
+      {hasPendingInvite && (
+        <Banner
+          icon={HeartHandshake}
+          title={t('auth.welcome.invitedTitle')}
+          message={t('auth.welcome.invitedMessage')}
+        />
+      )}
+      <EmailField control={form.control} returnKeyType="send" onSubmitEditing={() => requestCode.run()} />
+      <RefusalBanner error={requestCode.error} keyPrefix="auth.errors" onRetry={requestCode.run} />
+      <Button
+        label={t('auth.welcome.requestCode')}
+        isLoading={requestCode.isRunning}
+        onPress={() => requestCode.run()}
+      />
+      <View>
+        <Button
+          variant="text"
+          label={t('auth.welcome.usePassword')}
+          onPress={() => navigation.navigate('PasswordSignIn', { email: form.getValues('email') })}
+        />
+        <LegalLinks />
+      </View>
+    </WelcomeLayout>
+  );
+}
