@@ -1,9 +1,15 @@
+import PasswordReplacedNotice from '../features/auth/components/PasswordReplacedNotice';
+import PendingInviteRedirect from '../features/household/components/PendingInviteRedirect';
+import UsedInviteCleanup from '../features/household/components/UsedInviteCleanup';
 import EntitlementRecheck from '../features/subscription/components/EntitlementRecheck';
 
-/** Components that render nothing and run effects whichever screen is open. */
+/** Components that run effects, or raise a sheet, whichever screen is open. */
 export default function BackgroundTasks() {
   return (
     <>
+      <PasswordReplacedNotice />
+      <PendingInviteRedirect />
+      <UsedInviteCleanup />
       <EntitlementRecheck />
     </>
   );

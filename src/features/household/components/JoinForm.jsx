@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import RefusalBanner from '../../../components/RefusalBanner';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenTitle from '../../../components/ScreenTitle';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePlan } from '../../../hooks/usePlan';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSession } from '../../../hooks/useSession';
+import { playSuccessHaptic } from '../../../services/haptics';
+import { selectInvite } from '../../../store/selectors/invite';
+import { selectPlanName } from '../../../store/selectors/settings';
+import { createInviteCodeSchema } from '../inviteCodeInput';
+import DisplayNameField from './DisplayNameField';
+import InviteCodeField from './InviteCodeField';
+
+/** Join Plan for someone with no partner. `linkCode` is the code of the latest invite link, if any. */
+export default function JoinForm({ linkCode, defaultDisplayName }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const joinHousehold = useSession((state) => state.joinHousehold);
+  const ownInvite = usePlan(selectInvite);
+  const planName = usePlan(selectPlanName);
+
+  const form = useSchemaForm(
+    (fields) =>
+      z.object({
+        // The server would accept a member's own code as an unlock, and use it up.
+        code: createInviteCodeSchema(t).refine(
+          (code) => code !== ownInvite?.code,
+          t('household.join.ownCode'),
+        ),
+        displayName: fields.name({ emptyMessage: t('household.fields.displayNameEmpty') }),
+      }),
+    { code: '', displayName: defaultDisplayName },
+  );
+
+  const join = useAsyncAction(({ replaceSoloHousehold = false } = {}) => {
+    const submitForm = form.handleSubmit(async (values) => {
+      Keyboard.dismiss();
+      await joinHousehold({ ...values, replaceSoloHousehold });
+      playSuccessHaptic();
+    });
+    return submitForm();
+  });
+  const needsReplacement = join.error?.code === 'soloHouseholdExists';
+
+  function openExport() {
+    join.clearError();
+    navigation.navigate('CsvExport', { isFree: true });
+  }
+
+  const footer = (
+    <>
+      {!needsReplacement && (
+        <RefusalBanner error={join.error} keyPrefix="household.errors" onRetry={join.run} />
+      )}
+      <Button label={t('household.join.submit')} isLoading={join.isRunning} onPress={() => join.run()} />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader />} footer={footer}>
+      <ScreenTitle
+        title={t('household.join.title')}
+        message={linkCode ? t('household.join.linkMessage') : t('household.join.message')}
+      />
+      <InviteCodeField
+        form={form}
+        label={t('household.join.code')}
+        linkCode={linkCode}
+        onComplete={() => form.setFocus('displayName')}
+      />
+      <DisplayNameField
+        control={form.control}
+        colorKey="partnerB"
+        returnKeyType="go"
+        onSubmitEditing={() => join.run()}
+      />
+      <ConfirmSheet
+        isDestructive
+        isVisible={needsReplacement}
+        title={t('household.join.replaceTitle')}
+        message={t('household.join.replaceMessage', { planName })}
+        confirmLabel={t('household.join.replaceConfirm')}
+        cancelLabel={t('household.join.replaceCancel')}
+        onConfirm={() => join.run({ replaceSoloHousehold: true })}
+        onCancel={join.clearError}
+      >
+        <Button
+          variant="secondary"
+          icon={Download}
+          label={t('household.join.exportFirst')}
+          onPress={openExport}
+        />
+      </ConfirmSheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import ScreenHeader from '../../../components/ScreenHeader';
+import StepIndicator from '../../../components/StepIndicator';
+
+const STEP_COUNT = 2;
+
+/** The header of Household Setup (`step` 1) and of the invitation that follows it (`step` 2). */
+export default function SetupStepHeader({ step }) {
+  const { t } = useTranslation();
+
+  return (
+    <ScreenHeader
+      leading="none"
+      title={<StepIndicator step={step} stepCount={STEP_COUNT} segmentWidth={40} />}
+      trailing={t('household.step', { step, stepCount: STEP_COUNT })}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { useLocales } from 'expo-localization';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import CurrencyField from '../../../components/form/CurrencyField';
+import TextField from '../../../components/form/TextField';
+import PromptLink from '../../../components/PromptLink';
+import RefusalBanner from '../../../components/RefusalBanner';
+import Screen from '../../../components/Screen';
+import ScreenTitle from '../../../components/ScreenTitle';
+import { buildStarterBucketChanges } from '../../../domain/buckets/bucketChanges';
+import { getDefaultCurrency } from '../../../domain/currencies';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePlan } from '../../../hooks/usePlan';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSession } from '../../../hooks/useSession';
+import AccountLinks from '../components/AccountLinks';
+import DisplayNameField from '../components/DisplayNameField';
+import SetupStepHeader from '../components/SetupStepHeader';
+
+export default function HouseholdSetupScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [deviceLocale] = useLocales();
+  const today = usePlan((state) => state.today);
+  const createHousehold = useSession((state) => state.createHousehold);
+
+  const form = useSchemaForm(
+    (fields) =>
+      z.object({
+        displayName: fields.name({ emptyMessage: t('household.fields.displayNameEmpty') }),
+        planName: fields.name({ emptyMessage: t('household.fields.planNameEmpty') }),
+        currency: z.string(),
+      }),
+    {
+      displayName: '',
+      planName: t('household.setup.defaultPlanName'),
+      currency: getDefaultCurrency(deviceLocale),
+    },
+  );
+
+  const create = useAsyncAction(
+    form.handleSubmit(async (values) => {
+      const bucketNames = t('household.setup.starterBuckets', { returnObjects: true });
+      await createHousehold({ ...values, initialChanges: buildStarterBucketChanges(bucketNames, { today }) });
+    }),
+  );
+
+  const footer = (
+    <>
+      <RefusalBanner error={create.error} keyPrefix="household.errors" onRetry={create.run} />
+      <Button label={t('household.setup.create')} isLoading={create.isRunning} onPress={() => create.run()} />
+      <PromptLink
+        prompt={t('household.setup.joinPrompt')}
+        label={t('household.setup.join')}
+        onPress={() => navigation.navigate('JoinPlan', { displayName: form.getValues('displayName') })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<SetupStepHeader step={1} />} footer={footer}>
+      <ScreenTitle title={t('household.setup.title')} message={t('household.setup.message')} />
+      <DisplayNameField
+        control={form.control}
+        colorKey="partnerA"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('planName')}
+      />
+      <TextField
+        control={form.control}
+        name="planName"
+        label={t('household.fields.planName')}
+        selectTextOnFocus
+      />
+      <CurrencyField
+        control={form.control}
+        name="currency"
+        label={t('household.fields.currency')}
+        hint={t('household.setup.currencyHint')}
+      />
+      <Banner
+        icon={KeyRound}
+        title={t('household.setup.keyTitle')}
+        message={t('household.setup.keyMessage')}
+      />
+      <AccountLinks />
+    </Screen>
+  );
+}

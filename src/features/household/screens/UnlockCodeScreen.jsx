@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import ErrorBanner from '../../../components/ErrorBanner';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { buildInviteChanges } from '../../../domain/householdChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePlan } from '../../../hooks/usePlan';
+import { useSession } from '../../../hooks/useSession';
+import { selectActiveInvite } from '../../../store/selectors/invite';
+import CodeCard from '../components/CodeCard';
+import IllustratedTitle from '../components/IllustratedTitle';
+
+/** Shows a code for a member's new phone. It revokes the household's previous code, so it waits for a tap. */
+export default function UnlockCodeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const createInvite = useSession((state) => state.createInvite);
+  const saveChanges = usePlan((state) => state.saveChanges);
+  const partnerInvite = usePlan(selectActiveInvite);
+  const [unlockInvite, setUnlockInvite] = useState(null);
+
+  const createCode = useAsyncAction(async () => {
+    setUnlockInvite(await createInvite());
+    if (partnerInvite) await saveChanges(buildInviteChanges(null));
+  });
+
+  const footer = unlockInvite ? (
+    <Button label={t('common.actions.done')} onPress={() => navigation.goBack()} />
+  ) : (
+    <>
+      <ErrorBanner error={createCode.error} title={t('household.code.failed')} onRetry={createCode.run} />
+      <Button
+        label={t('household.unlockCode.create')}
+        isLoading={createCode.isRunning}
+        onPress={createCode.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader />} footer={footer}>
+      <IllustratedTitle
+        illustration="lock"
+        heightRatio={unlockInvite ? 0.15 : 0.25}
+        title={t('household.unlockCode.title')}
+        message={t('household.unlockCode.message')}
+      />
+      {partnerInvite && (
+        <Banner
+          tone="warning"
+          title={t('household.unlockCode.inviteWarningTitle')}
+          message={t('household.unlockCode.inviteWarningMessage', { code: partnerInvite.code })}
+        />
+      )}
+      {unlockInvite && <CodeCard invite={unlockInvite} />}
+      <AppText variant="footnote" color="textSecondary" align="center">
+        {t('household.unlockCode.note')}
+      </AppText>
+    </Screen>
+  );
+}

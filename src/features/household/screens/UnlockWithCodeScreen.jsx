@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import Button from '../../../components/Button';
+import RefusalBanner from '../../../components/RefusalBanner';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenTitle from '../../../components/ScreenTitle';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSession } from '../../../hooks/useSession';
+import InviteCodeField from '../components/InviteCodeField';
+import { createInviteCodeSchema } from '../inviteCodeInput';
+
+/** The optional param `code` comes from an invite link. */
+export default function UnlockWithCodeScreen({ route }) {
+  const { t } = useTranslation();
+  const unlockWithCode = useSession((state) => state.unlockWithCode);
+  const form = useSchemaForm(() => z.object({ code: createInviteCodeSchema(t) }), { code: '' });
+  const unlock = useAsyncAction(form.handleSubmit(({ code }) => unlockWithCode(code)));
+
+  const footer = (
+    <>
+      <RefusalBanner error={unlock.error} keyPrefix="household.errors" onRetry={unlock.run} />
+      <Button
+        label={t('household.unlock.submit')}
+        isLoading={unlock.isRunning}
+        onPress={() => unlock.run()}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader />} footer={footer}>
+      <ScreenTitle
+        title={t('household.unlock.withCode.title')}
+        message={t('household.unlock.withCode.message')}
+      />
+      <InviteCodeField
+        form={form}
+        label={t('household.unlock.withCode.label')}
+        linkCode={route.params?.code}
+        onComplete={unlock.run}
+      />
+    </Screen>
+  );
+}

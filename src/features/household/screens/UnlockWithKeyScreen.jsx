@@ -1,0 +1,96 @@
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import TextField from '../../../components/form/TextField';
+import RefusalBanner from '../../../components/RefusalBanner';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenTitle from '../../../components/ScreenTitle';
+import { spacing } from '../../../constants/theme';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useServices } from '../../../hooks/useServices';
+import { useSession } from '../../../hooks/useSession';
+
+export default function UnlockWithKeyScreen() {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const unlockWithRecoveryKey = useSession((state) => state.unlockWithRecoveryKey);
+  const form = useSchemaForm(
+    () => z.object({ keyText: z.string().trim().min(1, t('household.unlock.withKey.empty')) }),
+    { keyText: '' },
+  );
+  const { promptProps } = useDiscardPrompt(form.formState.isDirty);
+
+  const unlockFromField = form.handleSubmit(({ keyText }) => unlockWithRecoveryKey(keyText));
+
+  async function unlockFromClipboard() {
+    await unlockWithRecoveryKey(await getStringAsync());
+  }
+
+  async function unlockFromFile() {
+    const fileText = await files.pickTextFile();
+    if (fileText !== null) await unlockWithRecoveryKey(fileText);
+  }
+
+  // One action runs all three sources, so the banner always describes the latest attempt.
+  const unlock = useAsyncAction((unlockFromSource) => unlockFromSource());
+
+  const footer = (
+    <>
+      <RefusalBanner error={unlock.error} keyPrefix="household.errors" />
+      <Button
+        label={t('household.unlock.submit')}
+        isLoading={unlock.isRunning}
+        onPress={() => unlock.run(unlockFromField)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader />} footer={footer}>
+      <ScreenTitle
+        title={t('household.unlock.withKey.title')}
+        message={t('household.unlock.withKey.message')}
+      />
+      <TextField
+        multiline
+        control={form.control}
+        name="keyText"
+        label={t('household.unlock.withKey.label')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        spellCheck={false}
+      />
+      <View style={styles.sources}>
+        <Button
+          variant="secondary"
+          icon={ClipboardPaste}
+          label={t('household.unlock.withKey.paste')}
+          onPress={() => unlock.run(unlockFromClipboard)}
+          style={styles.source}
+        />
+        <Button
+          variant="secondary"
+          icon={FileText}
+          label={t('household.unlock.withKey.pickFile')}
+          onPress={() => unlock.run(unlockFromFile)}
+          style={styles.source}
+        />
+      </View>
+      <ConfirmSheet {...promptProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  source: { flexGrow: 1 },
+});
