@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import PreparationSection from './PreparationSection';
+
+/**
+ * The frame of Leave Household and Delete Account; `children` explain the action. The button `actionLabel` opens
+ * a `ConfirmSheet` with the props in `confirmation`, which runs the async function `onConfirm`.
+ */
+export default function DepartureLayout({ actionLabel, confirmation, onConfirm, children }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const departure = useAsyncAction(onConfirm);
+
+  function cancelConfirmation() {
+    // A request that has been sent cannot be cancelled, so the sheet stays to show its outcome.
+    if (departure.isRunning) return;
+    departure.clearError();
+    setIsConfirming(false);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <Button variant="destructiveFilled" label={actionLabel} onPress={() => setIsConfirming(true)} />
+      }
+    >
+      {children}
+      <PreparationSection />
+      <ConfirmSheet
+        isDestructive
+        isVisible={isConfirming}
+        isLoading={departure.isRunning}
+        onConfirm={departure.run}
+        onCancel={cancelConfirmation}
+        {...confirmation}
+      >
+        <ErrorBanner error={departure.error} />
+      </ConfirmSheet>
+    </Screen>
+  );
+}
