@@ -1,4 +1,4 @@
-import { addDays } from '../../../src/domain/dates';
+import { addDays, getDayOfMonth } from '../../../src/domain/dates';
 
 // `dueInDays` counts from today, so the same lines are past due and upcoming on any date.
 const DEBTS = [
@@ -50,13 +50,13 @@ const BILLS = [
 /** Adds the debts, buckets and pay schedules. */
 export function addDemoRecords(builder, couple) {
   const { alex, sam, today } = couple;
-  const getDayOfMonth = (dayOffset) => Number(addDays(today, dayOffset).slice(-2));
+  const getShiftedDay = (dayOffset) => getDayOfMonth(addDays(today, dayOffset));
 
   for (const { dueInDays, borrower, ...debt } of DEBTS) {
-    builder.addDebt({ ...debt, dueDay: getDayOfMonth(dueInDays), borrowerId: couple[borrower]?.id ?? null });
+    builder.addDebt({ ...debt, dueDay: getShiftedDay(dueInDays), borrowerId: couple[borrower]?.id ?? null });
   }
   for (const { dueInDays, ...bill } of BILLS) {
-    builder.addBucket({ ...bill, kind: 'bill', dueDay: getDayOfMonth(dueInDays) });
+    builder.addBucket({ ...bill, kind: 'bill', dueDay: getShiftedDay(dueInDays) });
   }
   builder.addBucket({
     id: 'weekend-away',
@@ -75,7 +75,7 @@ export function addDemoRecords(builder, couple) {
   builder.setUser(sam.id);
   builder.setPaySchedule(sam.id, {
     frequency: 'monthly',
-    daysOfMonth: [getDayOfMonth(10)],
+    daysOfMonth: [getShiftedDay(10)],
     expectedAmount: 1900_00,
   });
   builder.setUser(alex.id);
