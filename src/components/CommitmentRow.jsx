@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../constants/theme';
 import { isSavingsKind } from '../domain/buckets/bucketKinds';
 import { findSolePayerId } from '../domain/payments/payers';
 import { useCommitmentText } from '../hooks/useCommitmentText';
@@ -51,6 +53,24 @@ function ProgressText({ item }) {
   );
 }
 
+function LineAmount({ line }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View style={styles.amount}>
+        <Amount amount={line.openAmount} />
+        {line.status === 'partial' && (
+          <AppText variant="footnote" color="textSecondary">
+            {t('payments.rows.left')}
+          </AppText>
+        )}
+      </View>
+      <StatusLabel status={line.status} />
+    </>
+  );
+}
+
 /**
  * An open `commitment`, which opens Confirm Action. With `line`, it shows only that paycheck's part, and its
  * status. `children`, such as buttons, go below the row.
@@ -71,12 +91,7 @@ export default function CommitmentRow({ commitment, line, children }) {
           {isPartial && <ProgressText item={item} />}
         </>
       }
-      trailing={
-        <>
-          <Amount amount={item.openAmount} />
-          {line && <StatusLabel status={line.status} />}
-        </>
-      }
+      trailing={line ? <LineAmount line={line} /> : <Amount amount={commitment.openAmount} />}
       isPending={item.isPending}
       hasConflict={commitment.conflicts.length > 0}
       onPress={() => navigation.navigate('ConfirmAction', { assignmentId: commitment.assignmentId })}
@@ -85,3 +100,7 @@ export default function CommitmentRow({ commitment, line, children }) {
     </LedgerRow>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});

@@ -6,7 +6,7 @@ import { usePlan } from './usePlan';
 /** Returns the functions that describe a commitment, an obligation or a paycheck's line. */
 export function useCommitmentText() {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, formatMonth } = useFormat();
   const today = usePlan((state) => state.today);
 
   /** "Extra to Visa card" for a debt payment that serves no obligation, otherwise `name`. */
@@ -21,5 +21,13 @@ export function useCommitmentText() {
     return isPastDue ? t('payments.rows.wasDue', { date }) : t('payments.rows.due', { date });
   }
 
-  return { getTitle, describeDueDate };
+  /** "January minimum" or "January bill". */
+  function describeObligation({ targetType, dueMonth }) {
+    const month = formatMonth(dueMonth, 'name');
+    return targetType === 'debt'
+      ? t('payments.purpose.minimum', { month })
+      : t('payments.purpose.bill', { month });
+  }
+
+  return { getTitle, describeDueDate, describeObligation };
 }

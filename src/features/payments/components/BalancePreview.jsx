@@ -1,0 +1,77 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import Banner from '../../../components/Banner';
+import Icon from '../../../components/Icon';
+import { fontFamily, spacing } from '../../../constants/theme';
+import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
+import { previewDeposit } from '../../../domain/buckets/depositPreview';
+import { useFormat } from '../../../hooks/useFormat';
+
+function AmountChange({ label, before, after }) {
+  return (
+    <View accessible style={styles.row}>
+      <AppText variant="footnote" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.row}>
+        <Amount amount={before} color="textSecondary" style={styles.before} />
+        <Icon icon={ArrowRight} color="textSecondary" size={14} />
+        <Amount amount={after} />
+      </View>
+    </View>
+  );
+}
+
+/** What a payment of `amount`, described by `preview`, does to a debt's balance or to a bucket's savings. */
+export default function BalancePreview({ target, amount, preview }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormat();
+
+  if (preview.isIncludedInBalance) {
+    return (
+      <Banner
+        isAnnounced
+        title={t('payments.confirm.includedTitle')}
+        message={t('payments.confirm.includedMessage', {
+          date: formatDate(target.asOfDate),
+          balance: formatAmount(target.balance),
+        })}
+      />
+    );
+  }
+  if (preview.balanceAfter !== null) {
+    return (
+      <AmountChange
+        label={t('payments.confirm.balanceAfter')}
+        before={target.balance}
+        after={preview.balanceAfter}
+      />
+    );
+  }
+  if (!isSavingsKind(target.kind)) return null;
+
+  return (
+    <AmountChange
+      label={t('payments.confirm.savedAfter')}
+      before={target.savedAmount}
+      after={previewDeposit(target, amount)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: spacing.xxs,
+    maxWidth: '100%',
+  },
+  label: { flexGrow: 1 },
+  before: { fontFamily: fontFamily.regular },
+});

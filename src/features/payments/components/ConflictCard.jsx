@@ -1,0 +1,163 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import ErrorBanner from '../../../components/ErrorBanner';
+import OptionSheet from '../../../components/form/OptionSheet';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import { spacing } from '../../../constants/theme';
+import {
+  buildBothPaidChanges,
+  buildKeepVersionChanges,
+  buildSamePaymentChanges,
+} from '../../../domain/payments/revisionChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePayerName } from '../hooks/usePayerName';
+import { usePaymentActions } from '../hooks/usePaymentActions';
+
+function VersionRow({ version, authorId, isCounted, children }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const getPayerName = usePayerName();
+  const date = formatDate(version.date);
+  const details = [
+    version.paidBy ? t('payments.conflict.paidBy', { name: getPayerName(version.paidBy), date }) : date,
+    version.note && t('payments.conflict.note', { note: version.note }),
+  ];
+
+  return (
+    <ListRow
+      leading={<Avatar memberId={authorId} />}
+      title={t('payments.conflict.versionOf', { name: getPayerName(authorId) })}
+      subtitle={version.isUndone ? t('payments.detail.undone') : details.filter(Boolean).join('\n')}
+      trailing={
+        <>
+          {!version.isUndone && version.amount > 0 && <Amount amount={version.amount} />}
+          <AppText variant="caption" color={isCounted ? 'success' : 'textSecondary'}>
+            {isCounted ? t('payments.conflict.counted') : t('payments.conflict.notCounted')}
+          </AppText>
+        </>
+      }
+    >
+      {children}
+    </ListRow>
+  );
+}
+
+function PaymentConflict({ conflict, onResolve }) {
+  const { t } = useTranslation();
+  const { formatUnmaskedAmount } = useFormat();
+  const getMemberName = useMemberName();
+  const { changeOptions } = usePaymentActions();
+  const [isChoosingAmount, setIsChoosingAmount] = useState(false);
+  const { counted, other } = conflict;
+
+  const resolveAsSame = (amount) => onResolve(buildSamePaymentChanges(conflict, { amount }, changeOptions));
+
+  function chooseSamePayment() {
+    if (counted.amount === other.amount) resolveAsSame(counted.amount);
+    else setIsChoosingAmount(true);
+  }
+
+  return (
+    <>
+      <Banner
+        tone="warning"
+        title={t('payments.conflict.paymentTitle')}
+        message={t('payments.conflict.paymentQuestion')}
+      />
+      <RowGroup variant="plain">
+        <VersionRow version={counted} authorId={counted.createdBy} isCounted />
+        <VersionRow version={other} authorId={other.createdBy} />
+      </RowGroup>
+      <View style={styles.actions}>
+        <Button
+          label={t('payments.conflict.samePayment')}
+          onPress={chooseSamePayment}
+          style={styles.action}
+        />
+        <Button
+          label={t('payments.conflict.bothPaid')}
+          variant="secondary"
+          onPress={() => onResolve(buildBothPaidChanges(conflict, changeOptions))}
+          style={styles.action}
+        />
+      </View>
+      <OptionSheet
+        isVisible={isChoosingAmount}
+        title={t('payments.conflict.whichAmount')}
+        options={[counted, other].map(({ amount, createdBy }) => ({
+          value: amount,
+          label: formatUnmaskedAmount(amount),
+          hint: t('payments.conflict.versionOf', { name: getMemberName(createdBy) }),
+          leading: <Avatar memberId={createdBy} />,
+        }))}
+        onChange={resolveAsSame}
+        onClose={() => setIsChoosingAmount(false)}
+      />
+    </>
+  );
+}
+
+function RevisionConflict({ conflict, onResolve }) {
+  const { t } = useTranslation();
+  const getMemberName = useMemberName();
+  const { changeOptions } = usePaymentActions();
+
+  return (
+    <>
+      <Banner
+        tone="warning"
+        title={t('payments.conflict.revisionTitle')}
+        message={t('payments.conflict.revisionQuestion')}
+      />
+      <RowGroup variant="plain">
+        {[conflict.counted, conflict.other].map((version) => (
+          <VersionRow
+            key={version.id}
+            version={version}
+            authorId={version.updatedBy}
+            isCounted={version === conflict.counted}
+          >
+            <Button
+              label={t('payments.conflict.keepVersion', { name: getMemberName(version.updatedBy) })}
+              variant="secondary"
+              size="small"
+              onPress={() => onResolve(buildKeepVersionChanges(conflict, version, changeOptions))}
+            />
+          </VersionRow>
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+/** Shows both sides of `conflict` and resolves it. */
+export default function ConflictCard({ conflict }) {
+  const { t } = useTranslation();
+  const { saveWithToast } = usePaymentActions();
+  const resolve = useAsyncAction((changes) => saveWithToast(changes, t('payments.toasts.resolved')));
+  const Content = conflict.type === 'payment' ? PaymentConflict : RevisionConflict;
+
+  return (
+    <Card style={styles.card}>
+      <Content conflict={conflict} onResolve={resolve.run} />
+      <ErrorBanner error={resolve.error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import AppText from '../../../components/AppText';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import { buildCorrectObligationChanges } from '../../../domain/ledger/obligationChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { usePaymentActions } from '../hooks/usePaymentActions';
+import HeroAmountField from './HeroAmountField';
+
+/** Corrects the amount of `obligation` for its month. Entering the original amount removes the correction. */
+export default function CorrectAmountSheet({ obligation, isVisible, onClose }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatAmountInput, formatMonth } = useFormat();
+  const { saveWithToast } = usePaymentActions();
+  const month = formatMonth(obligation.dueMonth, 'name');
+  const form = useSchemaForm(
+    (fields) =>
+      z.object({ amount: fields.amount().refine((amount) => amount > 0, t('payments.correction.zero')) }),
+    { amount: formatAmountInput(obligation.amount) },
+  );
+
+  async function saveCorrection({ amount }) {
+    const correctedAmount = amount === obligation.originalAmount ? null : amount;
+    const message = t('payments.toasts.corrected', {
+      name: obligation.name,
+      amount: formatAmount(amount),
+      month,
+    });
+    await saveWithToast(buildCorrectObligationChanges(obligation, correctedAmount), message);
+    onClose();
+  }
+  const save = useAsyncAction(form.handleSubmit(saveCorrection));
+
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      title={t('payments.correction.title')}
+      confirmLabel={t('payments.correction.save')}
+      isLoading={save.isRunning}
+      onConfirm={save.run}
+      onCancel={onClose}
+    >
+      <HeroAmountField control={form.control} label={t('payments.correction.question', { month })} />
+      <AppText variant="footnote" color="textSecondary" align="center">
+        {t('payments.correction.hint')}
+      </AppText>
+      <ErrorBanner error={save.error} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import MemberDot from '../../../components/MemberDot';
+import { PAID_BY_BOTH } from '../../../domain/payments/paymentIndex';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePayerName } from '../hooks/usePayerName';
+
+/** Who paid `entry` and when, or who skipped it and why. */
+export default function EntryCaption({ entry }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const getPayerName = usePayerName();
+  const memberId = entry.paidBy ?? entry.createdBy;
+  const name = getPayerName(memberId);
+
+  const caption = (
+    <AppText variant="footnote" color="textSecondary" numberOfLines={2} style={styles.caption}>
+      {entry.kind === 'skip' && entry.note
+        ? t('payments.rows.memberReason', { name, reason: entry.note })
+        : t('payments.rows.memberDate', { name, date: formatDate(entry.date) })}
+    </AppText>
+  );
+  return memberId === PAID_BY_BOTH ? caption : <MemberDot memberId={memberId} label={caption} />;
+}
+
+const styles = StyleSheet.create({
+  caption: { flexShrink: 1 },
+});

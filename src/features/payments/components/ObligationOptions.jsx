@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import { radius, spacing } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../hooks/useTheme';
+import CorrectAmountSheet from './CorrectAmountSheet';
+
+/** The secondary actions on an `obligation` that is due. */
+export default function ObligationOptions({ obligation, onMarkNotDue }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { formatAmount } = useFormat();
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const { targetType, targetId, dueMonth, amount, originalAmount } = obligation;
+  const isUnpaid = obligation.unpaidAmount > 0;
+
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.background }]}>
+      <RowGroup variant="plain">
+        {isUnpaid && (
+          <ListRow
+            leading={<Icon icon={Banknote} color="primaryText" />}
+            title={t('payments.obligation.recordPayment')}
+            subtitle={t('payments.obligation.recordPaymentHint')}
+            hasChevron
+            onPress={() => navigation.replace('ConfirmAction', { targetType, targetId, dueMonth })}
+          />
+        )}
+        <ListRow
+          leading={<Icon icon={Pencil} color="primaryText" />}
+          title={t('payments.correction.title')}
+          subtitle={
+            amount === originalAmount
+              ? t('payments.correction.rowHint')
+              : t('payments.correction.changed', {
+                  original: formatAmount(originalAmount),
+                  amount: formatAmount(amount),
+                })
+          }
+          hasChevron
+          onPress={() => setIsCorrecting(true)}
+        />
+        {isUnpaid && (
+          <ListRow
+            leading={<Icon icon={CalendarOff} color="primaryText" />}
+            title={t('payments.obligation.notDue')}
+            subtitle={t('payments.obligation.notDueHint')}
+            onPress={onMarkNotDue}
+          />
+        )}
+      </RowGroup>
+      <CorrectAmountSheet
+        obligation={obligation}
+        isVisible={isCorrecting}
+        onClose={() => setIsCorrecting(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: radius.md, paddingHorizontal: spacing.cardPadding },
+});

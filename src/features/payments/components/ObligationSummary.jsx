@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import { spacing } from '../../../constants/theme';
+import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import AmountBreakdown from './AmountBreakdown';
+
+function describeHeadline(obligation, t) {
+  if (obligation.isNotDue) return { label: t('payments.obligation.notDue'), amount: 0 };
+  if (obligation.unpaidAmount === 0 && obligation.paidAmount > 0) {
+    return { label: t('payments.obligation.paid'), amount: obligation.paidAmount };
+  }
+  return { label: t('payments.obligation.stillToPay'), amount: obligation.unpaidAmount };
+}
+
+/** What is left to pay on `obligation`, and how much of it is confirmed, planned and unfunded. */
+export default function ObligationSummary({ obligation }) {
+  const { t } = useTranslation();
+  const { describeDueDate } = useCommitmentText();
+  const { label, amount } = describeHeadline(obligation, t);
+  const openPart = obligation.isSetAside ? 'setAside' : 'open';
+  const unfundedPart = obligation.shortfall > 0 ? 'short' : 'unfunded';
+
+  return (
+    <>
+      <View style={styles.headline}>
+        <AppText variant="footnote" color="textSecondary" align="center">
+          {label}
+        </AppText>
+        <Amount amount={amount} variant="display" />
+        {obligation.unpaidAmount > 0 && (
+          <Badge tone={obligation.isPastDue ? 'warning' : 'neutral'} label={describeDueDate(obligation)} />
+        )}
+      </View>
+      {obligation.fundedAmount > 0 && (
+        <AmountBreakdown
+          amounts={{
+            confirmed: obligation.paidAmount,
+            [openPart]: obligation.openAmount,
+            [unfundedPart]: obligation.unfundedAmount,
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+});

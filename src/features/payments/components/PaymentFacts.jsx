@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import User from 'lucide-react-native/icons/user';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+
+import Icon from '../../../components/Icon';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectPlanIndex } from '../../../store/selectors/ledger';
+import { usePayerName } from '../hooks/usePayerName';
+
+function FactRow({ icon, ...rowProps }) {
+  return <ListRow leading={<Icon icon={icon} color="primaryText" />} {...rowProps} />;
+}
+
+/** The date, payer, purpose, paychecks and note of `entry`. `lines` are those that it pays or skips. */
+export default function PaymentFacts({ entry, lines }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatRelativeDate } = useFormat();
+  const { describeObligation } = useCommitmentText();
+  const getPayerName = usePayerName();
+  const { paychecksById } = usePlan(selectPlanIndex);
+
+  return (
+    <RowGroup>
+      <FactRow icon={Calendar} title={t('payments.detail.date')} trailing={formatRelativeDate(entry.date)} />
+      {entry.paidBy && (
+        <FactRow icon={User} title={t('payments.detail.paidBy')} trailing={getPayerName(entry.paidBy)} />
+      )}
+      {entry.dueMonth && (
+        <FactRow
+          icon={ShieldCheck}
+          title={t('payments.detail.purpose')}
+          trailing={describeObligation(entry)}
+        />
+      )}
+      {lines.map(({ id, paycheckId }) => {
+        const { earnerId, date } = paychecksById.get(paycheckId);
+        return (
+          <FactRow
+            key={id}
+            icon={Wallet}
+            title={t('payments.detail.paycheck')}
+            trailing={t('payments.rows.memberDate', { name: getPayerName(earnerId), date: formatDate(date) })}
+            hasChevron
+            onPress={() => navigation.navigate('PaydayPromise', { paycheckId }, { pop: true })}
+          />
+        );
+      })}
+      {entry.note !== '' && (
+        <FactRow
+          icon={MessageSquareText}
+          title={entry.kind === 'skip' ? t('payments.skip.reason') : t('payments.detail.note')}
+          subtitle={entry.note}
+        />
+      )}
+    </RowGroup>
+  );
+}

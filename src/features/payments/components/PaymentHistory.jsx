@@ -1,0 +1,46 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { useTranslation } from 'react-i18next';
+
+import Amount from '../../../components/Amount';
+import Avatar from '../../../components/Avatar';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+
+const REVISION_TITLE_KEYS = {
+  edit: 'payments.history.edited',
+  undo: 'payments.history.undid',
+  resolution: 'payments.history.resolved',
+};
+
+/** Who recorded `entry` and each of its revisions, oldest first. */
+export default function PaymentHistory({ entry }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormat();
+  const getMemberName = useMemberName();
+  const original = usePlan((state) => state.records.confirmations.find(({ id }) => id === entry.id));
+
+  return (
+    <Section title={t('payments.history.title')}>
+      <RowGroup>
+        {[original, ...entry.revisions].map(({ id, kind, amount, isUndone, createdBy, createdAt }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar memberId={createdBy} size={28} />}
+            title={t(REVISION_TITLE_KEYS[kind] ?? 'payments.history.recorded', {
+              name: getMemberName(createdBy),
+            })}
+            subtitle={t('payments.history.time', {
+              date: formatDate(lightFormat(createdAt, 'yyyy-MM-dd')),
+              time: formatTime(lightFormat(createdAt, 'HH:mm')),
+            })}
+            trailing={amount > 0 && !isUndone && <Amount amount={amount} color="textSecondary" />}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

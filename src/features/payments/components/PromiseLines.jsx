@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import CommitmentRow from '../../../components/CommitmentRow';
+import ObligationRow from '../../../components/ObligationRow';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import RescueSection from './RescueSection';
+import SettledRow from './SettledRow';
+
+function OpenLineGroup({ lines }) {
+  return (
+    <RowGroup variant="dashed">
+      {lines.map((line) => (
+        <CommitmentRow key={line.id} commitment={line.commitment} line={line} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function SettledLineRow({ line }) {
+  const navigation = useNavigation();
+  const { getTitle } = useCommitmentText();
+  const latestEntry = line.entries.at(-1);
+
+  return (
+    <SettledRow
+      entry={latestEntry}
+      title={getTitle(line)}
+      status={line.status}
+      amount={line.status === 'skipped' ? line.skippedAmount : line.actual}
+      isPending={line.isPending}
+      hasConflict={line.commitment.conflicts.length > 0}
+      onPress={() => navigation.push('PaymentDetail', { paymentId: latestEntry.id })}
+    />
+  );
+}
+
+/** The sections of lines of a result of `selectPaydayPromise`. An empty section is omitted. */
+export default function PromiseLines({ paycheck }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openLines, setAsideLines, settledLines, notDueObligations } = paycheck;
+
+  return (
+    <>
+      {openLines.length > 0 && (
+        <Section title={t('payments.promise.openTitle')} trailing={t('payments.promise.openHint')}>
+          <OpenLineGroup lines={openLines} />
+          {openLines.length > 1 && (
+            <Button
+              label={t('payments.several.open')}
+              icon={CheckCheck}
+              variant="secondary"
+              size="pill"
+              onPress={() => navigation.navigate('ConfirmSeveral', { paycheckId: paycheck.id })}
+            />
+          )}
+        </Section>
+      )}
+      <RescueSection paycheck={paycheck} />
+      {setAsideLines.length > 0 && (
+        <Section title={t('payments.promise.setAsideTitle')}>
+          <OpenLineGroup lines={setAsideLines} />
+          <AppText variant="footnote" color="textSecondary">
+            {t('payments.promise.setAsideNote')}
+          </AppText>
+        </Section>
+      )}
+      {settledLines.length > 0 && (
+        <Section title={t('payments.promise.settledTitle')}>
+          <RowGroup>
+            {settledLines.map((line) => (
+              <SettledLineRow key={line.id} line={line} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {notDueObligations.length > 0 && (
+        <Section title={t('payments.obligation.notDue')}>
+          <RowGroup>
+            {notDueObligations.map((obligation) => (
+              <ObligationRow key={obligation.id} obligation={obligation} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import Amount from '../../../components/Amount';
+import LedgerRow from '../../../components/LedgerRow';
+import StatusIcon from '../../../components/StatusIcon';
+import StatusLabel from '../../../components/StatusLabel';
+import EntryCaption from './EntryCaption';
+
+/** Confirmed or skipped money. `entry` is the payment or skip that settled it; an `amount` of 0 is omitted. */
+export default function SettledRow({ entry, status, amount, ...rowProps }) {
+  return (
+    <LedgerRow
+      leading={<StatusIcon status={status} />}
+      subtitle={<EntryCaption entry={entry} />}
+      trailing={
+        <>
+          {amount > 0 && (
+            <Amount amount={amount} color={status === 'skipped' ? 'textSecondary' : 'success'} />
+          )}
+          <StatusLabel status={status} />
+        </>
+      }
+      {...rowProps}
+    />
+  );
+}

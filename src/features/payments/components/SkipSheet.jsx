@@ -1,0 +1,85 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import Chip from '../../../components/Chip';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import TextField from '../../../components/form/TextField';
+import { spacing } from '../../../constants/theme';
+import { buildSkipChanges } from '../../../domain/payments/paymentChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { usePaymentActions } from '../hooks/usePaymentActions';
+
+/** Asks why, then skips what is open on `commitment` and calls `onSkipped`. */
+export default function SkipSheet({ commitment, isVisible, onSkipped, onCancel }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const { getTitle } = useCommitmentText();
+  const { changeOptions, saveEntries } = usePaymentActions();
+  const form = useSchemaForm(
+    (fields) => z.object({ reason: fields.note().min(1, t('payments.skip.reasonEmpty')) }),
+    { reason: '' },
+  );
+  const reason = useWatch({ control: form.control, name: 'reason' });
+  const name = getTitle(commitment);
+  const suggestions = [
+    t('payments.skip.nextPayday'),
+    t('payments.skip.moneyTight'),
+    t('payments.skip.notNeeded'),
+  ];
+
+  const skip = useAsyncAction(
+    form.handleSubmit(async (values) => {
+      await saveEntries(
+        buildSkipChanges(commitment, values, changeOptions),
+        t('payments.toasts.skipped', { name }),
+      );
+      onSkipped();
+    }),
+  );
+
+  return (
+    <ConfirmSheet
+      isVisible={isVisible}
+      title={
+        commitment.status === 'partial'
+          ? t('payments.skip.restTitle', { name })
+          : t('payments.skip.title', { name })
+      }
+      message={
+        commitment.unpaidAmount > 0 ? t('payments.skip.carriesForward') : t('payments.skip.closesLine')
+      }
+      confirmLabel={t('payments.skip.confirm', { amount: formatAmount(commitment.openAmount) })}
+      isLoading={skip.isRunning}
+      onConfirm={skip.run}
+      onCancel={onCancel}
+    >
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('payments.skip.reason')}
+        placeholder={t('payments.skip.reasonPlaceholder')}
+      />
+      <View role="radiogroup" aria-label={t('payments.skip.suggestions')} style={styles.suggestions}>
+        {suggestions.map((suggestion) => (
+          <Chip
+            key={suggestion}
+            label={suggestion}
+            isSelected={reason === suggestion}
+            onPress={() => form.setValue('reason', suggestion, { shouldValidate: true })}
+          />
+        ))}
+      </View>
+      <ErrorBanner error={skip.error} />
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import SheetScreen from '../../../components/SheetScreen';
+
+/** Replaces a sheet route whose record is not on this device. */
+export default function UnavailableSheet() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <SheetScreen
+      title={t('payments.unavailable.title')}
+      footer={<Button label={t('payments.unavailable.action')} onPress={() => navigation.goBack()} />}
+    >
+      <AppText color="textSecondary">{t('payments.unavailable.message')}</AppText>
+    </SheetScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { isSavingsKind } from '../../domain/buckets/bucketKinds';
+
+const PAYMENT_KEYS = {
+  title: 'payments.wording.payment.title',
+  question: 'payments.wording.payment.question',
+  dateLabel: 'payments.wording.payment.dateLabel',
+  confirm: 'payments.wording.payment.confirm',
+  unplanned: 'payments.wording.payment.unplanned',
+  noun: 'payments.wording.payment.noun',
+};
+
+const DEPOSIT_KEYS = {
+  title: 'payments.wording.deposit.title',
+  question: 'payments.wording.deposit.question',
+  dateLabel: 'payments.wording.deposit.dateLabel',
+  confirm: 'payments.wording.deposit.confirm',
+  unplanned: 'payments.wording.deposit.unplanned',
+  noun: 'payments.wording.deposit.noun',
+};
+
+const SPENDING_KEYS = {
+  title: 'payments.wording.spending.title',
+  question: 'payments.wording.spending.question',
+  dateLabel: 'payments.wording.spending.dateLabel',
+  confirm: 'payments.wording.spending.confirm',
+  unplanned: 'payments.wording.spending.unplanned',
+  noun: 'payments.wording.spending.noun',
+};
+
+/** Returns the translation keys for confirming money to `target`: paid, moved to savings, or spent. */
+export function getWordingKeys(target) {
+  if (isSavingsKind(target.kind)) return DEPOSIT_KEYS;
+  return target.kind === 'spending' ? SPENDING_KEYS : PAYMENT_KEYS;
+}
+
+/** Returns the translation key of what `entry` is called, such as "Payment" or "Withdrawal". */
+export function getEntryNounKey(entry, target) {
+  if (entry.kind === 'skip') return 'payments.detail.skip';
+  return entry.kind === 'withdrawal' ? 'payments.detail.withdrawal' : getWordingKeys(target).noun;
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ErrorBanner from '../../../components/ErrorBanner';
+import CheckIndicator from '../../../components/form/CheckIndicator';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import SheetScreen from '../../../components/SheetScreen';
+import { sumBy } from '../../../domain/arrays';
+import { buildConfirmAsPlannedChanges } from '../../../domain/payments/paymentChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectPaycheckSummary } from '../../../store/selectors/paychecks';
+import UnavailableSheet from '../components/UnavailableSheet';
+import { usePaymentActions } from '../hooks/usePaymentActions';
+
+/** Confirms the chosen open lines of the paycheck `paycheckId` at their planned amounts. */
+export default function ConfirmSeveralScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const { getTitle, describeDueDate } = useCommitmentText();
+  const getMemberName = useMemberName();
+  const { changeOptions, saveEntries, closeSheet } = usePaymentActions();
+  const paycheck = usePlan((state) => selectPaycheckSummary(state, route.params.paycheckId));
+  const commitments = paycheck?.confirmableCommitments ?? [];
+  const [selectedIds, setSelectedIds] = useState(commitments.map(({ id }) => id));
+
+  const selectedCommitments = commitments.filter(({ id }) => selectedIds.includes(id));
+  const count = selectedCommitments.length;
+  const amount = formatAmount(sumBy(selectedCommitments, 'openAmount'));
+
+  const confirm = useAsyncAction(async () => {
+    const changes = buildConfirmAsPlannedChanges(selectedCommitments, changeOptions);
+    await saveEntries(changes, t('payments.toasts.confirmedSeveral', { count, amount }));
+    closeSheet(changes);
+  });
+
+  function toggleSelection(id) {
+    const otherIds = selectedIds.filter((selectedId) => selectedId !== id);
+    setSelectedIds(selectedIds.includes(id) ? otherIds : [...otherIds, id]);
+  }
+
+  if (!paycheck) return <UnavailableSheet />;
+
+  const footer = (
+    <>
+      <ErrorBanner error={confirm.error} />
+      <Button
+        label={count > 0 ? t('payments.several.confirm', { count, amount }) : t('payments.confirm.submit')}
+        disabled={count === 0}
+        isLoading={confirm.isRunning}
+        onPress={confirm.run}
+      />
+    </>
+  );
+
+  return (
+    <SheetScreen
+      title={t('payments.several.title')}
+      subtitle={t('payments.several.subtitle')}
+      footer={footer}
+    >
+      <RowGroup variant="plain">
+        {commitments.map((commitment) => (
+          <ListRow
+            key={commitment.id}
+            role="checkbox"
+            aria-checked={selectedIds.includes(commitment.id)}
+            leading={<CheckIndicator shape="square" isChecked={selectedIds.includes(commitment.id)} />}
+            title={getTitle(commitment)}
+            subtitle={commitment.dueDate && describeDueDate(commitment)}
+            subtitleColor={commitment.isPastDue ? 'warning' : 'textSecondary'}
+            trailing={<Amount amount={commitment.openAmount} />}
+            onPress={() => toggleSelection(commitment.id)}
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="footnote" color="textSecondary">
+        {commitments.length > 0
+          ? t('payments.several.note', { name: getMemberName(paycheck.earnerId) })
+          : t('payments.several.empty')}
+      </AppText>
+    </SheetScreen>
+  );
+}

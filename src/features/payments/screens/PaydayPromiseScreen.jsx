@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../../components/EmptyState';
+import HideAmountsButton from '../../../components/HideAmountsButton';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectPaydayPromise } from '../../../store/selectors/paydayPromise';
+import PromiseLines from '../components/PromiseLines';
+import PromiseNotices from '../components/PromiseNotices';
+import PromiseSummary from '../components/PromiseSummary';
+
+export default function PaydayPromiseScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { paycheckId } = route.params;
+  const paycheck = usePlan((state) => selectPaydayPromise(state, paycheckId));
+  const openPlanner = () => navigation.navigate('PaycheckPlanner', { paycheckId });
+
+  function renderContent() {
+    if (!paycheck) {
+      return (
+        <EmptyState
+          illustration="paychecks"
+          title={t('payments.promise.deletedTitle')}
+          message={t('payments.promise.deletedMessage')}
+          action={{ label: t('payments.unavailable.action'), onPress: () => navigation.goBack() }}
+        />
+      );
+    }
+    if (paycheck.status === 'draft') {
+      return (
+        <EmptyState
+          illustration="paychecks"
+          title={t('payments.promise.draftTitle')}
+          message={t('payments.promise.draftMessage')}
+          action={{ label: t('payments.promise.draftAction'), onPress: openPlanner }}
+        />
+      );
+    }
+    return (
+      <>
+        <PromiseSummary paycheck={paycheck} onEdit={openPlanner} />
+        <PromiseNotices paycheck={paycheck} onEdit={openPlanner} />
+        <PromiseLines paycheck={paycheck} />
+      </>
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('payments.promise.title')} trailing={<HideAmountsButton />} />}>
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import HideAmountsButton from '../../../components/HideAmountsButton';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import Section from '../../../components/Section';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectEntryCommitment } from '../../../store/selectors/paymentOptions';
+import { selectPaymentDetail } from '../../../store/selectors/payments';
+import ConflictCard from '../components/ConflictCard';
+import EntryRows from '../components/EntryRows';
+import PaymentFacts from '../components/PaymentFacts';
+import PaymentHero from '../components/PaymentHero';
+import PaymentHistory from '../components/PaymentHistory';
+import UndoSheet from '../components/UndoSheet';
+import { getEntryNounKey } from '../paymentWording';
+
+/** One payment, skip or withdrawal, `paymentId`, with its conflicts and corrections. */
+export default function PaymentDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { paymentId } = route.params;
+  const entry = usePlan((state) => selectPaymentDetail(state, paymentId));
+  const commitment = usePlan((state) => entry && selectEntryCommitment(state, entry));
+  const [isUndoing, setIsUndoing] = useState(false);
+
+  if (!commitment) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <EmptyState
+          illustration="error"
+          title={t('payments.unavailable.title')}
+          message={t('payments.unavailable.message')}
+          action={{ label: t('payments.unavailable.action'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  const lines = commitment.lines.filter((line) => entry.assignmentIds.includes(line.id));
+  const otherEntries = commitment.entries.filter(({ id }) => id !== paymentId);
+  const canRevise = entry.isEditable && entry.conflicts.length === 0;
+  const header = (
+    <ScreenHeader title={t(getEntryNounKey(entry, commitment.target))} trailing={<HideAmountsButton />} />
+  );
+  const footer = canRevise && (
+    <>
+      <Button
+        label={t('common.actions.edit')}
+        icon={Pencil}
+        onPress={() => navigation.navigate('PaymentEditor', { paymentId })}
+      />
+      <Button label={t('payments.undo.open')} variant="destructive" onPress={() => setIsUndoing(true)} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <PaymentHero entry={entry} commitment={commitment} lines={lines} />
+      {entry.conflicts.map((conflict) => (
+        <ConflictCard key={conflict.id} conflict={conflict} />
+      ))}
+      <PaymentFacts entry={entry} lines={lines} />
+      {otherEntries.length > 0 && (
+        <Section title={t('payments.detail.otherEntries')}>
+          <RowGroup>
+            <EntryRows
+              commitment={commitment}
+              entries={otherEntries}
+              onOpen={(otherId) => navigation.replace('PaymentDetail', { paymentId: otherId })}
+            />
+          </RowGroup>
+        </Section>
+      )}
+      <PaymentHistory entry={entry} />
+      {canRevise && (
+        <AppText variant="footnote" color="textSecondary" align="center">
+          {t('payments.detail.editable')}
+        </AppText>
+      )}
+      {!entry.isEditable && !entry.isUndone && (
+        <Banner tone="neutral" icon={Lock} message={t('payments.detail.locked')} />
+      )}
+      <UndoSheet
+        entry={entry}
+        name={commitment.name}
+        isVisible={isUndoing}
+        onCancel={() => setIsUndoing(false)}
+      />
+    </Screen>
+  );
+}

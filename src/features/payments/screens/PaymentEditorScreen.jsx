@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import TextField from '../../../components/form/TextField';
+import SheetScreen from '../../../components/SheetScreen';
+import { previewDeposit } from '../../../domain/buckets/depositPreview';
+import { getLaterDate } from '../../../domain/dates';
+import { buildEditPaymentChanges } from '../../../domain/payments/revisionChanges';
+import { pickChangedFields } from '../../../domain/recordChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { selectTarget } from '../../../store/selectors/ledger';
+import { selectPaymentDetail } from '../../../store/selectors/payments';
+import HeroAmountField from '../components/HeroAmountField';
+import PaymentFields from '../components/PaymentFields';
+import TargetTile from '../components/TargetTile';
+import UnavailableSheet from '../components/UnavailableSheet';
+import { usePaymentActions } from '../hooks/usePaymentActions';
+import { getWordingKeys } from '../paymentWording';
+
+function buildSchema(fields, { entry, target, today, t }) {
+  if (entry.kind === 'skip') return z.object({ note: fields.note().min(1, t('payments.skip.reasonEmpty')) });
+
+  // A partner in a later time zone may have dated the entry after `today`.
+  const sharedShape = { date: fields.date({ max: getLaterDate(today, entry.date) }), note: fields.note() };
+  if (entry.kind === 'withdrawal') {
+    // At most what the bucket would hold with this withdrawal put back.
+    const max = previewDeposit(target, entry.amount);
+    return z.object({ ...sharedShape, amount: fields.amount({ isPositive: true, max }) });
+  }
+  return z.object({ ...sharedShape, amount: fields.amount({ isPositive: true }), paidBy: z.string() });
+}
+
+function EditorFields({ control, entry, target }) {
+  const { t } = useTranslation();
+
+  if (entry.kind === 'skip')
+    return <TextField control={control} name="note" label={t('payments.skip.reason')} />;
+
+  const isPayment = entry.kind === 'payment';
+  const { question, dateLabel } = getWordingKeys(target);
+  return (
+    <>
+      <HeroAmountField
+        control={control}
+        label={isPayment ? t(question) : t('payments.editor.withdrawalQuestion')}
+      />
+      <PaymentFields
+        control={control}
+        dateLabel={isPayment ? t(dateLabel) : t('payments.detail.date')}
+        hasPayer={isPayment}
+      />
+    </>
+  );
+}
+
+function PaymentEditor({ entry, target }) {
+  const { t } = useTranslation();
+  const { formatAmountInput } = useFormat();
+  const { changeOptions, saveWithToast, closeSheet } = usePaymentActions();
+  const [initialEntry] = useState(entry);
+  const form = useSchemaForm(
+    (fields) => buildSchema(fields, { entry, target, today: changeOptions.today, t }),
+    {
+      amount: formatAmountInput(initialEntry.amount),
+      date: initialEntry.date,
+      paidBy: initialEntry.paidBy,
+      note: initialEntry.note,
+    },
+  );
+  const { promptProps, skipPrompt } = useDiscardPrompt(form.formState.isDirty && entry.isEditable);
+
+  async function saveEdit(values) {
+    // Only what the user changed is applied, so an edit that the partner made meanwhile survives.
+    const changes = buildEditPaymentChanges(entry, pickChangedFields(initialEntry, values), changeOptions);
+    if (changes.length > 0) await saveWithToast(changes, t('payments.toasts.edited'));
+    skipPrompt();
+    closeSheet(changes);
+  }
+  const save = useAsyncAction(form.handleSubmit(saveEdit));
+
+  const footer = (
+    <>
+      <ErrorBanner error={save.error} />
+      <Button
+        label={t('common.actions.saveChanges')}
+        disabled={!entry.isEditable}
+        isLoading={save.isRunning}
+        onPress={() => save.run()}
+      />
+    </>
+  );
+
+  return (
+    <SheetScreen
+      title={t('payments.editor.title')}
+      subtitle={target.name}
+      leading={<TargetTile target={target} />}
+      footer={footer}
+    >
+      {!entry.isEditable && (
+        <Banner
+          tone="warning"
+          isAnnounced
+          message={entry.isUndone ? t('payments.editor.undone') : t('payments.detail.locked')}
+        />
+      )}
+      <EditorFields control={form.control} entry={entry} target={target} />
+      <ConfirmSheet {...promptProps} />
+    </SheetScreen>
+  );
+}
+
+/** Edits the payment, skip or withdrawal `paymentId`. */
+export default function PaymentEditorScreen({ route }) {
+  const entry = usePlan((state) => selectPaymentDetail(state, route.params.paymentId));
+  const target = usePlan((state) => entry && selectTarget(state, entry.targetId));
+  return target ? <PaymentEditor entry={entry} target={target} /> : <UnavailableSheet />;
+}
