@@ -1,6 +1,6 @@
 // `choices` are `{ strategy, extraMonthly, lumpSums }`: the part of a forecast's input that a couple decides.
 
-import { indexById, sumBy } from '../arrays';
+import { compareStrings, indexById, sumBy } from '../arrays';
 import { SETTINGS_RECORD_ID } from '../collections';
 import { addMonths, getMonth } from '../dates';
 import { buildFieldChanges } from '../recordChanges';
@@ -13,6 +13,29 @@ export function getForecastStartMonth(today) {
 /** Returns the choices of a plan or scenario, without the lump sums before `startMonth`. */
 export function getChoices({ strategy, extraMonthly, lumpSums }, startMonth) {
   return { strategy, extraMonthly, lumpSums: lumpSums.filter(({ month }) => month >= startMonth) };
+}
+
+/** Returns `lumpSums` with one more, ordered by month and with one entry per month. */
+export function addLumpSum(lumpSums, { month, amount }) {
+  const earlierAmount = lumpSums.find((lumpSum) => lumpSum.month === month)?.amount ?? 0;
+  const otherLumpSums = lumpSums.filter((lumpSum) => lumpSum.month !== month);
+  return [...otherLumpSums, { month, amount: earlierAmount + amount }].sort((left, right) =>
+    compareStrings(left.month, right.month),
+  );
+}
+
+export function areLumpSumsEqual(left, right) {
+  const isEqualAt = ({ month, amount }, index) =>
+    month === right[index].month && amount === right[index].amount;
+  return left.length === right.length && left.every(isEqualAt);
+}
+
+export function areChoicesEqual(left, right) {
+  return (
+    left.strategy === right.strategy &&
+    left.extraMonthly === right.extraMonthly &&
+    areLumpSumsEqual(left.lumpSums, right.lumpSums)
+  );
 }
 
 /**

@@ -1,6 +1,9 @@
 import { sumBy } from '../arrays';
 import { forecastPayoff } from '../forecast';
 
+/** A schedule that does not pay off lists only this many years. */
+export const UNPAID_SCHEDULE_YEAR_COUNT = 5;
+
 /**
  * Returns `{ forecast, months }` for an `input` of `forecastPayoff`. A month is `{ month, payment, interest,
  * balance, lines }`, with a line `{ debt, payment, interest, balance }` for each debt that it pays.
@@ -25,5 +28,5 @@ export function buildPayoffSchedule(input) {
   }
 
   const forecast = forecastPayoff(input, { onMonthEnd: recordMonth });
-  return { forecast, months };
+  return { forecast, months: months.slice(0, forecast.monthCount ?? UNPAID_SCHEDULE_YEAR_COUNT * 12) };
 }

@@ -1,5 +1,5 @@
 import { sumBy } from '../arrays';
-import { countMonthsBetween } from '../dates';
+import { addMonths, countMonthsBetween } from '../dates';
 import { forecastPayoff } from '../forecast';
 
 /**
@@ -22,4 +22,10 @@ export function findRequiredExtra(input, targetMonth) {
     else lowerBound = extraMonthly + 1;
   }
   return upperBound;
+}
+
+/** Returns the extra that pays `input` off within `monthCount` months, rounded up to a multiple of `unit`. */
+export function findRoundedExtra(input, { monthCount, unit }) {
+  const requiredExtra = findRequiredExtra(input, addMonths(input.startMonth, monthCount - 1));
+  return Math.ceil(requiredExtra / unit) * unit;
 }

@@ -4,7 +4,7 @@ import { createSelector } from 'reselect';
 
 import { forecastPayoff } from '../../domain/forecast';
 import { getOfferedExtra } from '../../domain/payoff/offeredExtra';
-import { getCurrentChoices, getForecastStartMonth } from '../../domain/payoff/payoffPlan';
+import { getChoices, getCurrentChoices, getForecastStartMonth } from '../../domain/payoff/payoffPlan';
 import { preparePlan } from '../../domain/planner/preparePlan';
 import { selectAllDebts, selectDebts } from './debts';
 import { selectIsPro } from './entitlement';
@@ -57,4 +57,27 @@ export const selectOfferedExtra = createSelector(
     const plan = preparePlan(context, { paycheckId, earnerId, date, nextPaydayOverride });
     return getOfferedExtra(context.ledger, payoffPlan, plan);
   },
+);
+
+/** The saved scenarios, oldest first, each with its `choices` from next month on. */
+export const selectScenarios = createSelector(
+  [(state) => state.records.scenarios, selectForecastStartMonth],
+  (scenarios, startMonth) =>
+    scenarios
+      .filter((scenario) => !scenario.deleted)
+      .map((scenario) => ({ ...scenario, choices: getChoices(scenario, startMonth) })),
+);
+
+export function selectScenario(state, scenarioId) {
+  return selectScenarios(state).find(({ id }) => id === scenarioId) ?? null;
+}
+
+/** The scenarios, each with its `forecast` from today's balances. */
+export const selectScenarioForecasts = createSelector(
+  [selectScenarios, selectForecastDebts, selectForecastStartMonth],
+  (scenarios, debts, startMonth) =>
+    scenarios.map((scenario) => ({
+      ...scenario,
+      forecast: forecastPayoff({ ...scenario.choices, debts, startMonth }),
+    })),
 );

@@ -1,0 +1,33 @@
+import { compareStrings } from '../arrays';
+import { forecastPayoff } from '../forecast';
+import { rankDebts } from './simulation';
+
+/**
+ * Runs `input` of `forecastPayoff` under every strategy. Returns `forecasts` by strategy, and `areIdentical`:
+ * whether avalanche and snowball have the same totals in every month and pay off each debt in the same month.
+ */
+export function compareStrategies(input) {
+  const avalanche = forecastPayoff({ ...input, strategy: 'avalanche' });
+  const snowball = forecastPayoff({ ...input, strategy: 'snowball' });
+  const minimumsOnly = forecastPayoff({ ...input, strategy: 'minimumsOnly' });
+
+  const areIdentical =
+    avalanche.balances.every((balance, index) => balance === snowball.balances[index]) &&
+    input.debts.every(({ id }) => avalanche.payoffMonthByDebtId[id] === snowball.payoffMonthByDebtId[id]);
+  return { forecasts: { avalanche, snowball, minimumsOnly }, areIdentical };
+}
+
+/** Returns the debt that gets the first month's extra under `strategy`. */
+export function getFirstTarget({ debts, startMonth }, strategy) {
+  return rankDebts(debts, strategy, startMonth)[0];
+}
+
+/** Lists `{ debt, month }` in the order of payoff. Debts that `forecast` leaves unpaid are last, with `null`. */
+export function listPayoffOrder(debts, forecast) {
+  const entries = debts.map((debt) => ({ debt, month: forecast.payoffMonthByDebtId[debt.id] ?? null }));
+  const paidEntries = entries.filter(({ month }) => month !== null);
+  return [
+    ...paidEntries.sort((left, right) => compareStrings(left.month, right.month)),
+    ...entries.filter(({ month }) => month === null),
+  ];
+}

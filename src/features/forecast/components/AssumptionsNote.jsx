@@ -1,0 +1,17 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '../../../components/Banner';
+import { useFormat } from '../../../hooks/useFormat';
+
+export default function AssumptionsNote({ startMonth }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormat();
+  return (
+    <Banner
+      tone="neutral"
+      icon={Info}
+      message={t('forecast.assumptions', { month: formatMonth(startMonth) })}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import ErrorBanner from '../../../components/ErrorBanner';
+import {
+  areChoicesEqual,
+  buildChoosePayoffPlanChanges,
+  buildSetPayoffPlanChanges,
+} from '../../../domain/payoff/payoffPlan';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePlan } from '../../../hooks/usePlan';
+import { useProAccess } from '../../../hooks/useProAccess';
+import { useToast } from '../../../hooks/useToast';
+import { playSuccessHaptic } from '../../../services/haptics';
+import { selectForecastDebts, selectPayoffPlan, selectPlanChoices } from '../../../store/selectors/forecast';
+import { selectUserId } from '../../../store/selectors/members';
+import ChosenPlanCard from './ChosenPlanCard';
+
+/** Makes `choices` the couple's plan, and shows the plan in use. `onChange(choices)` returns to that plan. */
+export default function PlanControls({ choices, onChange }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { isPro } = useProAccess();
+  const saveChanges = usePlan((state) => state.saveChanges);
+  const today = usePlan((state) => state.today);
+  const userId = usePlan(selectUserId);
+  const debts = usePlan(selectForecastDebts);
+  const payoffPlan = usePlan(selectPayoffPlan);
+  const planChoices = usePlan(selectPlanChoices);
+  const isPlanShown = planChoices !== null && areChoicesEqual(planChoices, choices);
+
+  const restore = useAsyncAction(() => saveChanges(buildSetPayoffPlanChanges(payoffPlan)));
+  const replace = useAsyncAction(async (changes, message) => {
+    await saveChanges(changes);
+    playSuccessHaptic();
+    showToast(message, { action: { label: t('common.actions.undo'), onPress: restore.run } });
+  });
+
+  function choosePlan() {
+    replace.run(buildChoosePayoffPlanChanges(choices, debts, { today, userId }), t('forecast.plan.chosen'));
+  }
+
+  function stopPlan() {
+    // Until they are edited, the choices follow the plan and would reset with it.
+    onChange(choices);
+    replace.run(buildSetPayoffPlanChanges(null), t('forecast.plan.stopped'));
+  }
+
+  return (
+    <>
+      <ErrorBanner error={replace.error ?? restore.error} />
+      {isPro && !isPlanShown && (
+        <Button label={t('forecast.plan.use')} isLoading={replace.isRunning} onPress={choosePlan} />
+      )}
+      {planChoices && (
+        <ChosenPlanCard
+          payoffPlan={payoffPlan}
+          planChoices={planChoices}
+          onShow={isPlanShown ? undefined : () => onChange(planChoices)}
+          onStop={stopPlan}
+        />
+      )}
+    </>
+  );
+}

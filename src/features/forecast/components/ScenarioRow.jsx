@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
+import ListRow from '../../../components/ListRow';
+import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import { spacing } from '../../../constants/theme';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+import { useProAccess } from '../../../hooks/useProAccess';
+import { selectPartner } from '../../../store/selectors/members';
+import { useForecastText } from '../hooks/useForecastText';
+
+/** A scenario of `selectScenarioForecasts`. Pass `onCompare` unless the chart already shows it. */
+export default function ScenarioRow({ scenario, onCompare }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isPro } = useProAccess();
+  const { describeChoices, describeDate, describeInterest } = useForecastText();
+  const getMemberName = useMemberName();
+  const partner = usePlan(selectPartner);
+  const { id: scenarioId, name, choices, forecast, result, createdBy } = scenario;
+  // A former partner's scenario is editable, since nobody else could remove it.
+  const isEditable = isPro && createdBy !== partner?.id;
+  const hasDateChanged = result.debtFreeMonth !== null && result.debtFreeMonth !== forecast.debtFreeMonth;
+  const author = getMemberName(createdBy);
+
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      variant="muted"
+      label={t('forecast.scenarios.editNamed', { name })}
+      onPress={() => navigation.navigate('ScenarioEditor', { scenarioId, choices })}
+    />
+  );
+
+  return (
+    <ListRow
+      leading={<Avatar memberId={createdBy} />}
+      title={name}
+      subtitle={describeChoices(choices)}
+      trailing={isEditable && editButton}
+    >
+      <View accessible>
+        <AppText variant="footnoteStrong">
+          {[describeDate(forecast), describeInterest(forecast)].filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {hasDateChanged
+            ? t('forecast.scenarios.savedByWithDate', { name: author, date: describeDate(result) })
+            : t('forecast.scenarios.savedBy', { name: author })}
+        </AppText>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('forecast.scenarios.open')}
+          aria-label={t('forecast.scenarios.openNamed', { name })}
+          onPress={() => navigation.navigate('StrategyCompare', { scenarioId })}
+        />
+        {onCompare && (
+          <Button
+            size="small"
+            variant="outline"
+            label={t('forecast.scenarios.compare')}
+            aria-label={t('forecast.scenarios.compareNamed', { name })}
+            onPress={onCompare}
+          />
+        )}
+        {scenario.isPending && <NotSyncedBadge />}
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,84 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import ListRow from '../../../components/ListRow';
+import { radius, spacing } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../hooks/useTheme';
+
+/** One month of `buildPayoffSchedule`. Expanded, it shows what each debt gets. */
+export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatAmount, formatMonth } = useFormat();
+  const { month, payment, interest, balance, lines } = scheduleMonth;
+  const describeBalance = (amount) => t('forecast.schedule.left', { amount: formatAmount(amount) });
+
+  const badges = lines
+    .filter((line) => line.balance === 0)
+    .map(({ debt }) => (
+      <Badge
+        key={debt.id}
+        icon={Flag}
+        label={t('forecast.schedule.paidOff', { name: debt.name })}
+        style={styles.badge}
+      />
+    ));
+
+  function renderLine(line) {
+    return (
+      <View key={line.debt.id} style={styles.line}>
+        <View style={styles.lineText}>
+          <AppText variant="footnoteStrong">{line.debt.name}</AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {describeBalance(line.balance)}
+          </AppText>
+        </View>
+        <Amount
+          amount={line.payment}
+          variant="footnoteStrong"
+          color={line.payment > line.debt.minimum ? 'primaryText' : 'textPrimary'}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <ListRow
+      title={formatMonth(month, 'name')}
+      subtitle={describeBalance(balance)}
+      trailing={
+        <>
+          <Amount amount={payment} />
+          <AppText variant="footnote" color="textSecondary" align="right">
+            {t('forecast.interest', { amount: formatAmount(interest) })}
+          </AppText>
+        </>
+      }
+      aria-expanded={isExpanded}
+      onPress={onPress}
+    >
+      {(isExpanded || badges.length > 0) && (
+        <>
+          {badges}
+          {isExpanded && (
+            <View style={[styles.lines, { backgroundColor: colors.background }]}>
+              {lines.map(renderLine)}
+            </View>
+          )}
+        </>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-start' },
+  lines: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lineText: { flex: 1 },
+});

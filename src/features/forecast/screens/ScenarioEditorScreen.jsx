@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import TextField from '../../../components/form/TextField';
+import SheetScreen from '../../../components/SheetScreen';
+import { buildCreateScenarioChanges, buildEditScenarioChanges } from '../../../domain/payoff/scenarioChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { usePlan } from '../../../hooks/usePlan';
+import { useProAccess } from '../../../hooks/useProAccess';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useServices } from '../../../hooks/useServices';
+import { useToast } from '../../../hooks/useToast';
+import { selectScenario } from '../../../store/selectors/forecast';
+import { useForecastInput } from '../hooks/useForecastInput';
+import { useForecastText } from '../hooks/useForecastText';
+
+/** Saves `route.params.choices` under a name. With `scenarioId` too, it renames or deletes that scenario. */
+export default function ScenarioEditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { crypto } = useServices();
+  const { showToast } = useToast();
+  const { runProAction } = useProAccess();
+  const { describeChoices } = useForecastText();
+  const { scenarioId, choices } = route.params;
+  const saveChanges = usePlan((state) => state.saveChanges);
+  const scenario = usePlan((state) => selectScenario(state, scenarioId));
+  const input = useForecastInput(choices);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const form = useSchemaForm((fields) => z.object({ name: fields.name() }), { name: scenario?.name ?? '' });
+  const { promptProps, skipPrompt } = useDiscardPrompt(form.formState.isDirty);
+
+  const commit = useAsyncAction(async (changes, message) => {
+    await saveChanges(changes);
+    skipPrompt();
+    navigation.goBack();
+    showToast(message);
+  });
+
+  function saveScenario({ name }) {
+    const changes = scenarioId
+      ? buildEditScenarioChanges(scenarioId, { name })
+      : buildCreateScenarioChanges(name, input, { createId: crypto.createId });
+    return commit.run(changes, t('forecast.scenarios.saved'));
+  }
+
+  function deleteScenario() {
+    setIsConfirmingDelete(false);
+    commit.run(buildEditScenarioChanges(scenarioId, { deleted: true }), t('forecast.scenarios.deleted'));
+  }
+
+  const submitForm = () => runProAction('forecast', form.handleSubmit(saveScenario));
+  const footer = (
+    <>
+      <Button label={t('forecast.scenarios.save')} isLoading={commit.isRunning} onPress={submitForm} />
+      {scenarioId && (
+        <Button
+          variant="destructive"
+          label={t('forecast.scenarios.delete')}
+          onPress={() => runProAction('forecast', () => setIsConfirmingDelete(true))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <SheetScreen
+      title={scenarioId ? t('forecast.scenarios.edit') : t('forecast.scenarios.saveAs')}
+      subtitle={describeChoices(choices)}
+      footer={footer}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('forecast.scenarios.name')}
+        placeholder={t('forecast.scenarios.namePlaceholder')}
+        autoFocus={!scenarioId}
+        onSubmitEditing={submitForm}
+      />
+      <ErrorBanner error={commit.error} />
+      <ConfirmSheet {...promptProps} />
+      <ConfirmSheet
+        isVisible={isConfirmingDelete}
+        title={t('forecast.scenarios.deleteTitle')}
+        message={t('forecast.scenarios.deleteMessage')}
+        confirmLabel={t('common.actions.delete')}
+        isDestructive
+        onConfirm={deleteScenario}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+    </SheetScreen>
+  );
+}
