@@ -1,5 +1,5 @@
 import { sumBy } from './arrays';
-import { addMonths } from './dates';
+import { addMonths, countMonthsBetween } from './dates';
 import { createAccounts, simulateMonth } from './payoff/simulation';
 
 /** The strategies that a couple can choose. `forecastPayoff` also accepts 'minimumsOnly'. */
@@ -7,12 +7,13 @@ export const STRATEGIES = ['avalanche', 'snowball'];
 
 export const HORIZON_MONTH_COUNT = 600;
 
-function sumLumpSumsByMonth(lumpSums) {
-  const totalsByMonth = new Map();
+function sumLumpSumsByMonthIndex(lumpSums, startMonth) {
+  const totals = new Map();
   for (const { month, amount } of lumpSums) {
-    totalsByMonth.set(month, (totalsByMonth.get(month) ?? 0) + amount);
+    const monthIndex = countMonthsBetween(startMonth, month);
+    totals.set(monthIndex, (totals.get(monthIndex) ?? 0) + amount);
   }
-  return totalsByMonth;
+  return totals;
 }
 
 /**
@@ -31,7 +32,7 @@ export function forecastPayoff(
 ) {
   const openDebts = debts.filter((debt) => debt.balance > 0);
   const monthlyBudget = sumBy(openDebts, 'minimum') + extraMonthly;
-  const lumpSumsByMonth = sumLumpSumsByMonth(lumpSums);
+  const lumpSumsByMonthIndex = sumLumpSumsByMonthIndex(lumpSums, startMonth);
   const balances = [sumBy(openDebts, 'balance')];
   const payoffMonthByDebtId = {};
   let accounts = createAccounts(openDebts, startMonth);
@@ -40,22 +41,19 @@ export function forecastPayoff(
   let principalPaid = 0;
 
   while (accounts.length > 0 && monthCount < maxMonthCount) {
-    const month = addMonths(startMonth, monthCount);
-    const budget = monthlyBudget + (lumpSumsByMonth.get(month) ?? 0);
-    const { interest, payment } = simulateMonth(accounts, strategy, month, budget);
-    onMonthEnd?.(month, accounts);
+    const budget = monthlyBudget + (lumpSumsByMonthIndex.get(monthCount) ?? 0);
+    const { interest, payment, hasPayoff } = simulateMonth(accounts, strategy, monthCount, budget);
+    onMonthEnd?.(addMonths(startMonth, monthCount), accounts);
 
+    if (hasPayoff) {
+      const closedAccounts = accounts.filter((account) => account.balance === 0);
+      for (const { debt } of closedAccounts) payoffMonthByDebtId[debt.id] = addMonths(startMonth, monthCount);
+      accounts = accounts.filter((account) => account.balance > 0);
+    }
     principalPaid = payment - interest;
     totalInterest += interest;
     balances.push(balances[monthCount] - principalPaid);
     monthCount += 1;
-
-    const openAccounts = [];
-    for (const account of accounts) {
-      if (account.balance > 0) openAccounts.push(account);
-      else payoffMonthByDebtId[account.debt.id] = month;
-    }
-    accounts = openAccounts;
   }
 
   if (accounts.length > 0) {

@@ -6,25 +6,17 @@ export const UNPAID_SCHEDULE_YEAR_COUNT = 5;
 
 /**
  * Returns `{ forecast, months }` for an `input` of `forecastPayoff`. A month is `{ month, payment, interest,
- * balance, lines }`, with a line `{ debt, payment, interest, balance }` for each debt that it pays.
+ * balance, lines }`, with a line `{ debt, payment, balance }` for each debt that it pays.
  */
 export function buildPayoffSchedule(input) {
   const months = [];
 
   function recordMonth(month, accounts) {
-    const lines = accounts.map(({ debt, payment, interest, balance }) => ({
-      debt,
-      payment,
-      interest,
-      balance,
-    }));
-    months.push({
-      month,
-      payment: sumBy(lines, 'payment'),
-      interest: sumBy(lines, 'interest'),
-      balance: sumBy(lines, 'balance'),
-      lines,
-    });
+    const lines = accounts.map(({ debt, payment, balance }) => ({ debt, payment, balance }));
+    const payment = sumBy(accounts, 'payment');
+    const balance = sumBy(accounts, 'balance');
+    const interest = balance + payment - sumBy(accounts, 'openingBalance');
+    months.push({ month, payment, interest, balance, lines });
   }
 
   const forecast = forecastPayoff(input, { onMonthEnd: recordMonth });

@@ -7,6 +7,7 @@ import { sumBy } from '../../../domain/arrays';
 import { compareStrategies } from '../../../domain/payoff/comparison';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useProAccess } from '../../../hooks/useProAccess';
+import { useForecastInput } from '../hooks/useForecastInput';
 import { useWhatIf } from '../hooks/useWhatIf';
 import AssumptionsNote from './AssumptionsNote';
 import DebtFreeHero from './DebtFreeHero';
