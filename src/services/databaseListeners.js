@@ -22,18 +22,20 @@ export function watchDocument(firestore, path, onValue, onError) {
 }
 
 /**
- * Listens to each collection in `startTimes` (name to milliseconds) from that time on. Calls
- * `onDocuments` once the server has confirmed all of them, so a transaction arrives as one batch.
+ * Listens to each collection in `startTimes` (name to milliseconds) from that time on. `onDocuments` is
+ * called once all listeners have reported and are in sync, so a transaction arrives as one batch. A
+ * collection's documents are withheld while its result is unconfirmed, since it may have gaps.
  */
 export function watchCollections(firestore, { householdId, startTimes }, onDocuments, onError) {
-  const unconfirmedCollections = new Set(Object.keys(startTimes));
+  const collectionCount = Object.keys(startTimes).length;
+  const isConfirmedByCollection = new Map();
   let bufferedDocuments = [];
-  let hasNewSnapshot = false;
+  let hasServerSnapshot = false;
 
   function bufferSnapshot(collectionName, snapshot) {
-    hasNewSnapshot = true;
-    if (snapshot.metadata.fromCache) unconfirmedCollections.add(collectionName);
-    else unconfirmedCollections.delete(collectionName);
+    const isConfirmed = !snapshot.metadata.fromCache;
+    isConfirmedByCollection.set(collectionName, isConfirmed);
+    if (isConfirmed) hasServerSnapshot = true;
 
     for (const change of snapshot.docChanges()) {
       if (change.type !== 'removed') bufferedDocuments.push(convertRecordSnapshot(change.doc));
@@ -41,11 +43,12 @@ export function watchCollections(firestore, { householdId, startTimes }, onDocum
   }
 
   function flushBuffer() {
-    if (!hasNewSnapshot || unconfirmedCollections.size > 0) return;
-    const documents = bufferedDocuments;
-    bufferedDocuments = [];
-    hasNewSnapshot = false;
-    onDocuments(documents);
+    if (!hasServerSnapshot || isConfirmedByCollection.size < collectionCount) return;
+    const isConfirmed = (document) => isConfirmedByCollection.get(document.collection);
+    const confirmedDocuments = bufferedDocuments.filter(isConfirmed);
+    bufferedDocuments = bufferedDocuments.filter((document) => !isConfirmed(document));
+    hasServerSnapshot = false;
+    onDocuments(confirmedDocuments);
   }
 
   const unsubscribeFunctions = Object.entries(startTimes).map(([collectionName, startTime]) =>
