@@ -16,6 +16,8 @@ const LOG_PATH = path.join(WORKING_DIRECTORY, 'emulators.log');
 const CLI_ARGS = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
 const CLI_ENV = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The optimizing compiler would compete with the tests for CPU during the emulator's first minutes.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   // A private configuration store holds neither the developer's login nor a telemetry opt-in.

@@ -4,6 +4,8 @@ import { expect } from '@playwright/test';
 import { CLOCK_OFFSET_KEY } from '../../dev/browser/browserClock';
 
 const TAB_ROUTE_NAMES = ['Home', 'Debts', 'Buckets', 'Together'];
+// Covers a sign-in and a first sync on an emulator that has just started.
+const ROUTE_TIMEOUT_MS = 90_000;
 
 export async function waitForApp(page) {
   await page.waitForFunction(() => globalThis.zeroward?.navigationRef.isReady());
@@ -11,7 +13,7 @@ export async function waitForApp(page) {
 
 export async function waitForRoute(page, routeName) {
   const getRouteName = () => page.evaluate(() => globalThis.zeroward.navigationRef.getCurrentRoute()?.name);
-  await expect.poll(getRouteName, { intervals: [100] }).toBe(routeName);
+  await expect.poll(getRouteName, { intervals: [100], timeout: ROUTE_TIMEOUT_MS }).toBe(routeName);
 }
 
 /** Navigates straight to a tab, or to any route of the current session stage. */
