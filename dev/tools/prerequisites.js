@@ -6,7 +6,8 @@ import path from 'node:path';
 import { LOOPBACK_HOST } from '../ports';
 import { ScriptError } from './processes';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a browser context in less than half the time.
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findExecutable(command, env) {
   const directories = env.PATH.split(path.delimiter);
