@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import AppText from './AppText';
+import EmptyState from './EmptyState';
+import ListScreen from './ListScreen';
+import Screen from './Screen';
+import ScreenHeader from './ScreenHeader';
+
+/** Lists archived debts or buckets. `renderRow(target)` returns an `ArchivedRow`. */
+export default function ArchiveScreen({ title, description, targets, renderRow }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const header = <ScreenHeader title={title} />;
+
+  if (targets.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="allClear"
+          title={t('debts.targets.archive.emptyTitle')}
+          message={t('debts.targets.archive.emptyMessage')}
+          action={{ label: t('common.actions.done'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <ListScreen
+      header={header}
+      ListHeaderComponent={
+        <AppText variant="bodySmall" color="textSecondary">
+          {description}
+        </AppText>
+      }
+      data={targets}
+      renderRow={renderRow}
+    />
+  );
+}

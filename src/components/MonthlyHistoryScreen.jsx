@@ -1,0 +1,14 @@
+import { groupBy } from '../domain/arrays';
+import { getMonth } from '../domain/dates';
+import { useFormat } from '../hooks/useFormat';
+import ListScreen from './ListScreen';
+import ScreenHeader from './ScreenHeader';
+
+/** A virtualized list of `rows` with a section for each month of their `date`. */
+export default function MonthlyHistoryScreen({ title, rows, renderRow }) {
+  const { formatMonth } = useFormat();
+  const rowsByMonth = groupBy(rows, (row) => getMonth(row.date));
+  const sections = [...rowsByMonth].map(([month, data]) => ({ key: month, title: formatMonth(month), data }));
+
+  return <ListScreen header={<ScreenHeader title={title} />} sections={sections} renderRow={renderRow} />;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { PAID_BY_BOTH } from '../domain/payments/paymentIndex';
+import { useFormat } from '../hooks/useFormat';
+import { useMemberName } from '../hooks/useMemberName';
+import Amount from './Amount';
+import Avatar from './Avatar';
+import ListRow from './ListRow';
+import NotSyncedBadge from './NotSyncedBadge';
+import TextSlot from './TextSlot';
+
+/** A `payment` in the history of a debt or bucket, which opens its detail. `caption` goes below the amount. */
+export default function PaymentHistoryRow({ payment, title, caption }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const getMemberName = useMemberName();
+  const isPaidByBoth = payment.paidBy === PAID_BY_BOTH;
+  const payerName = isPaidByBoth ? t('debts.targets.history.both') : getMemberName(payment.paidBy);
+
+  return (
+    <ListRow
+      leading={isPaidByBoth ? <Avatar memberId={null} size={20} /> : <Avatar memberId={payment.paidBy} />}
+      title={title}
+      subtitle={t('debts.targets.history.memberAndDate', { name: payerName, date: formatDate(payment.date) })}
+      trailing={
+        <>
+          <Amount amount={payment.amount} color="success" />
+          <TextSlot variant="caption" color="textSecondary" align="right">
+            {caption}
+          </TextSlot>
+          {payment.isPending && <NotSyncedBadge />}
+        </>
+      }
+      onPress={() => navigation.navigate('PaymentDetail', { paymentId: payment.id })}
+    />
+  );
+}

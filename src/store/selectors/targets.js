@@ -1,0 +1,15 @@
+import { createSelector } from 'reselect';
+
+import { selectTargetCommitments } from './commitments';
+import { selectPlanIndex } from './ledger';
+
+/** `(state, targetId)`: the open lines of a debt or bucket, each with its `paycheck` record and `dueDate`. */
+export const selectOpenTargetLines = createSelector(
+  [selectTargetCommitments, selectPlanIndex],
+  (commitments, { paychecksById }) =>
+    commitments.flatMap(({ lines, dueDate }) =>
+      lines
+        .filter((line) => line.isOpen)
+        .map((line) => ({ ...line, dueDate, paycheck: paychecksById.get(line.paycheckId) })),
+    ),
+);
