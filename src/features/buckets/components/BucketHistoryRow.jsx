@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Minus from 'lucide-react-native/icons/minus';
+import { useTranslation } from 'react-i18next';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import PaymentHistoryRow from '../../../components/PaymentHistoryRow';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { KIND_TEXT_KEYS } from '../kindTextKeys';
+
+/** Shows an `entry` (payment, withdrawal or skip) of a bucket of `bucketKind`. */
+export default function BucketHistoryRow({ entry, bucketKind }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const getMemberName = useMemberName();
+
+  if (entry.kind === 'payment') {
+    return <PaymentHistoryRow payment={entry} title={t(KIND_TEXT_KEYS[bucketKind].payment)} />;
+  }
+
+  const isWithdrawal = entry.kind === 'withdrawal';
+  const details = { name: getMemberName(entry.createdBy), date: formatDate(entry.date), note: entry.note };
+
+  return (
+    <ListRow
+      leading={<IconTile icon={isWithdrawal ? ArrowUpRight : Minus} tone="neutral" isRound />}
+      title={isWithdrawal ? t('buckets.history.withdrawal') : t('common.statuses.skipped')}
+      subtitle={
+        <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+          {entry.note
+            ? t('buckets.history.withNote', details)
+            : t('debts.targets.history.memberAndDate', details)}
+        </AppText>
+      }
+      trailing={
+        <>
+          {isWithdrawal && <Amount amount={-entry.amount} />}
+          {entry.isPending && <NotSyncedBadge />}
+        </>
+      }
+      onPress={() => navigation.navigate('PaymentDetail', { paymentId: entry.id })}
+    />
+  );
+}

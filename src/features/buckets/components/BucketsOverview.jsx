@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import LapseBanner from '../../../components/LapseBanner';
+import TabTotal from '../../../components/TabTotal';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';
+import { selectBucketPlan } from '../../../store/selectors/paychecks';
+
+/** What the latest paycheck assigned to buckets, and why some are read-only after a lapse. */
+export default function BucketsOverview() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const bucketPlan = usePlan(selectBucketPlan);
+  const readOnlyCount = usePlan((state) => selectReadOnlyBucketIds(state).size);
+
+  const caption = bucketPlan
+    ? t('buckets.list.plannedFrom', { date: formatDate(bucketPlan.paycheck.date) })
+    : t('buckets.list.noPaycheck');
+
+  return (
+    <>
+      <TabTotal amount={bucketPlan?.plannedTotal ?? 0} caption={caption} />
+      {readOnlyCount > 0 && (
+        <LapseBanner feature="buckets" message={t('buckets.readOnly.summary', { count: readOnlyCount })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '../../../components/Banner';
+import EmptyState from '../../../components/EmptyState';
+import HistoryPreview from '../../../components/HistoryPreview';
+import IconButton from '../../../components/IconButton';
+import MissingTargetScreen from '../../../components/MissingTargetScreen';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import TargetOpenItems from '../../../components/TargetOpenItems';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectBucket, selectBucketHistory } from '../../../store/selectors/buckets';
+import { selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';
+import BillCard from '../components/BillCard';
+import BucketActions from '../components/BucketActions';
+import BucketHistoryRow from '../components/BucketHistoryRow';
+import BucketTotal from '../components/BucketTotal';
+import ReadOnlyBanner from '../components/ReadOnlyBanner';
+import RecurringSummary from '../components/RecurringSummary';
+import SavingsCard from '../components/SavingsCard';
+
+export default function BucketDetailScreen({ navigation, route }) {
+  const { bucketId } = route.params;
+  const { t } = useTranslation();
+  const bucket = usePlan((state) => selectBucket(state, bucketId));
+  const entries = usePlan((state) => selectBucketHistory(state, bucketId));
+  const isReadOnly = usePlan((state) => selectReadOnlyBucketIds(state).has(bucketId));
+  if (!bucket) return <MissingTargetScreen />;
+
+  const editButton = !bucket.archived && !isReadOnly && (
+    <IconButton
+      icon={Pencil}
+      label={t('buckets.edit')}
+      onPress={() => navigation.navigate('BucketEditor', { bucketId })}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={bucket.name} trailing={editButton} />}>
+      <BucketTotal bucket={bucket} />
+      {isReadOnly && <ReadOnlyBanner bucket={bucket} />}
+      {bucket.archived && (
+        <Banner
+          tone="neutral"
+          icon={Archive}
+          title={t('buckets.detail.archivedTitle')}
+          message={t('buckets.detail.archivedMessage')}
+        />
+      )}
+      {bucket.kind === 'bill' && <BillCard bill={bucket} />}
+      {bucket.progressRatio !== null && <SavingsCard bucket={bucket} />}
+      {bucket.recurring && <RecurringSummary recurring={bucket.recurring} />}
+      <BucketActions bucket={bucket} isReadOnly={isReadOnly} />
+      <TargetOpenItems targetId={bucketId} />
+      {entries.length > 0 ? (
+        <HistoryPreview
+          title={t('buckets.history.title')}
+          rows={entries}
+          renderRow={(entry) => <BucketHistoryRow entry={entry} bucketKind={bucket.kind} />}
+          onSeeAll={() => navigation.navigate('BucketHistory', { bucketId })}
+        />
+      ) : (
+        <EmptyState
+          isCompact
+          illustration="buckets"
+          title={t('buckets.history.emptyTitle')}
+          message={t('buckets.history.emptyMessage')}
+        />
+      )}
+    </Screen>
+  );
+}

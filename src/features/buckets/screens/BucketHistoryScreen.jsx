@@ -1,0 +1,19 @@
+import MissingTargetScreen from '../../../components/MissingTargetScreen';
+import MonthlyHistoryScreen from '../../../components/MonthlyHistoryScreen';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectBucket, selectBucketHistory } from '../../../store/selectors/buckets';
+import BucketHistoryRow from '../components/BucketHistoryRow';
+
+export default function BucketHistoryScreen({ route }) {
+  const bucket = usePlan((state) => selectBucket(state, route.params.bucketId));
+  const entries = usePlan((state) => selectBucketHistory(state, route.params.bucketId));
+  if (!bucket) return <MissingTargetScreen />;
+
+  return (
+    <MonthlyHistoryScreen
+      title={bucket.name}
+      rows={entries}
+      renderRow={(entry) => <BucketHistoryRow entry={entry} bucketKind={bucket.kind} />}
+    />
+  );
+}
