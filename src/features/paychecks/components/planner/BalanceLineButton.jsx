@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../../components/AppText';
+import Touchable from '../../../../components/Touchable';
+import { size, typography } from '../../../../constants/theme';
+import { checkPlan, getLineAmount } from '../../../../domain/planner/planAmounts';
+import { balanceOnLine } from '../../../../domain/planner/plannerEdits';
+import { playSelectionHaptic } from '../../../../services/haptics';
+import { usePlanner, usePlannerInput } from '../../hooks/usePlanner';
+
+const TOUCH_PADDING = (size.minTouchTarget - typography.footnoteStrong.lineHeight) / 2;
+
+/** Adds what is left to `line`, or takes what is over from it. Renders nothing when neither applies. */
+export default function BalanceLineButton({ line, title }) {
+  const { t } = useTranslation();
+  const { plan, actions } = usePlanner();
+  const hasRest = usePlannerInput((input) => checkPlan(plan, input).leftToAssign > 0);
+  const canGiveBack = usePlannerInput(
+    (input) => checkPlan(plan, input).leftToAssign < 0 && getLineAmount(line, input.amounts) > 0,
+  );
+  if (!hasRest && !canGiveBack) return null;
+
+  function balancePlan() {
+    playSelectionHaptic();
+    actions.updateEdits((edits) => balanceOnLine(plan, edits, line));
+  }
+
+  return (
+    <Touchable accessibilityHint={title} onPress={balancePlan} style={styles.button}>
+      <AppText variant="footnoteStrong" color="primaryText">
+        {hasRest ? t('paychecks.lines.putRestHere') : t('paychecks.lines.takeFromHere')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the touch target from adding to the row's height.
+  button: { alignSelf: 'flex-start', paddingVertical: TOUCH_PADDING, marginVertical: -TOUCH_PADDING },
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../../components/AppText';
+import RowGroup from '../../../../components/RowGroup';
+import Section from '../../../../components/Section';
+import { usePlanner } from '../../hooks/usePlanner';
+import { useVisibleLines } from '../../hooks/useVisibleLines';
+import AddLineButtons from './AddLineButtons';
+import LineRow from './LineRow';
+import LinesTotal from './LinesTotal';
+import QuickFillChips from './QuickFillChips';
+
+/** The lines that the user splits the rest across. Debt Rescue offers buckets only. */
+export default function BucketsSection() {
+  const { t } = useTranslation();
+  const { plan, isRescue } = usePlanner();
+  const lines = useVisibleLines(plan.flexibleLines);
+  const addableDebtLines = isRescue ? [] : plan.flexibleLines.filter((line) => !lines.includes(line));
+
+  return (
+    <Section
+      title={isRescue ? t('paychecks.rescue.keptTitle') : t('paychecks.lines.title')}
+      trailing={<LinesTotal lines={lines} />}
+    >
+      {!isRescue && <QuickFillChips />}
+      {lines.length > 0 && (
+        <RowGroup>
+          {lines.map((line, index) => (
+            <LineRow key={line.key} line={line} isActiveByDefault={index === 0} />
+          ))}
+        </RowGroup>
+      )}
+      <AddLineButtons debtLines={addableDebtLines} />
+      {plan.readOnlyBucketCount > 0 && (
+        <AppText variant="footnote" color="textSecondary" align="center">
+          {t('paychecks.lines.readOnly', { count: plan.readOnlyBucketCount })}
+        </AppText>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useTranslation } from 'react-i18next';
+
+import IconTile from '../../../../components/IconTile';
+import ListRow from '../../../../components/ListRow';
+import RowGroup from '../../../../components/RowGroup';
+import Sheet from '../../../../components/Sheet';
+import { checkPlan } from '../../../../domain/planner/planAmounts';
+import { balanceOnLine, moveRescueLine } from '../../../../domain/planner/plannerEdits';
+import { useFormat } from '../../../../hooks/useFormat';
+import { usePlanner, usePlannerInput, usePlannerState } from '../../hooks/usePlanner';
+import { describeEssential } from '../../lineText';
+import EssentialAmountForm from './EssentialAmountForm';
+
+function EssentialOptions({ line }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatUnmaskedAmount } = useFormat();
+  const { plan, isRescue, actions } = usePlanner();
+  const leftToAssign = usePlannerInput((input) => checkPlan(plan, input).leftToAssign);
+  const isShort = usePlannerInput(({ amounts }) => amounts[line.key] < line.requiredAmount);
+
+  function applyEdit(getEdits) {
+    actions.updateEdits(getEdits);
+    actions.closeEssentialSheet();
+  }
+
+  function openObligation() {
+    actions.closeEssentialSheet();
+    navigation.navigate('Obligation', { targetId: line.targetId, dueMonth: line.dueMonth });
+  }
+
+  return (
+    <RowGroup variant="plain">
+      {leftToAssign > 0 && (
+        <ListRow
+          leading={<IconTile icon={ArrowDownToLine} />}
+          title={t('paychecks.lines.putRestHere')}
+          subtitle={t('paychecks.leftToAssign', { amount: formatUnmaskedAmount(leftToAssign) })}
+          onPress={() => applyEdit((edits) => balanceOnLine(plan, edits, line))}
+        />
+      )}
+      {isRescue && isShort && (
+        <ListRow
+          leading={<IconTile icon={ArrowUpToLine} />}
+          title={t('paychecks.rescue.coverFirst')}
+          subtitle={t('paychecks.rescue.coverFirstHint')}
+          onPress={() => applyEdit((edits) => moveRescueLine(plan, edits, line, 0))}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon={CalendarCheck} />}
+        title={t('paychecks.essentials.adjust')}
+        subtitle={t('paychecks.essentials.adjustHint')}
+        hasChevron
+        onPress={openObligation}
+      />
+    </RowGroup>
+  );
+}
+
+/** Edits the protected line that the user tapped, in the planner or in Debt Rescue. */
+export default function EssentialSheet() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { plan, actions } = usePlanner();
+  const { isVisible, lineKey } = usePlannerState((state) => state.essentialSheet);
+
+  // The line disappears if the partner pays it or deletes its debt while the sheet is open.
+  const line = plan.protectedLines.find(({ key }) => key === lineKey);
+  if (!line) return null;
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={line.name}
+      subtitle={describeEssential(line, { t, format })}
+      onClose={actions.closeEssentialSheet}
+    >
+      <EssentialAmountForm key={line.key} line={line} />
+      <EssentialOptions line={line} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import FieldError from '../../../../components/form/FieldError';
+import InlineAmountInput from '../../../../components/form/InlineAmountInput';
+import Icon from '../../../../components/Icon';
+import ListRow from '../../../../components/ListRow';
+import TextSlot from '../../../../components/TextSlot';
+import { getBucketIcon } from '../../../../constants/bucketIcons';
+import { spacing } from '../../../../constants/theme';
+import { getLineAmount } from '../../../../domain/planner/planAmounts';
+import { setLineAmount } from '../../../../domain/planner/plannerEdits';
+import { useFocusState } from '../../../../hooks/useFocusState';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useAmountText } from '../../hooks/useAmountText';
+import { usePlanner, usePlannerInput, usePlannerState } from '../../hooks/usePlanner';
+import { describeLine, getLineTitle } from '../../lineText';
+import BalanceLineButton from './BalanceLineButton';
+
+function getLineIcon({ kind, targetType, target }) {
+  if (kind === 'setAside') return CalendarClock;
+  return targetType === 'debt' ? TrendingDown : getBucketIcon(target);
+}
+
+/**
+ * A plan line with its amount input. The active row, which is the one visited last, offers to balance the
+ * plan. `isActiveByDefault` makes this row the active one until any is visited.
+ */
+export default function LineRow({ line, isActiveByDefault = false }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { plan, actions } = usePlanner();
+  const amount = usePlannerInput(({ amounts }) => getLineAmount(line, amounts));
+  const isActive = usePlannerState(({ visitedKeys }) =>
+    visitedKeys.length > 0 ? visitedKeys.at(-1) === line.key : isActiveByDefault,
+  );
+  const { isFocused, focusProps } = useFocusState({ onFocus: () => actions.visitLine(line.key) });
+  const { text, errorMessage, changeText } = useAmountText(amount, (typedAmount) =>
+    actions.updateEdits((edits) => setLineAmount(plan, edits, line, typedAmount)),
+  );
+
+  const title = getLineTitle(line, t);
+  const isInvalid = Boolean(errorMessage);
+  const visibleError = isFocused ? undefined : errorMessage;
+
+  useEffect(() => (isInvalid ? actions.registerInvalidLine() : undefined), [isInvalid, actions]);
+
+  return (
+    <ListRow
+      leading={<Icon icon={getLineIcon(line)} color="primaryText" />}
+      title={title}
+      subtitle={
+        <>
+          <TextSlot variant="footnote" color="textSecondary">
+            {describeLine(line, { t, format })}
+          </TextSlot>
+          <FieldError message={visibleError} />
+          {isActive && !visibleError && <BalanceLineButton line={line} title={title} />}
+        </>
+      }
+      trailing={
+        <View style={styles.input}>
+          <InlineAmountInput
+            label={title}
+            value={text}
+            error={visibleError}
+            onChangeText={changeText}
+            {...focusProps}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target overlaps the row's padding, and the digits align with the other amounts.
+  input: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+});

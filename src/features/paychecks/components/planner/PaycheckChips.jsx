@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import Avatar from '../../../../components/Avatar';
+import Button from '../../../../components/Button';
+import Chip from '../../../../components/Chip';
+import DateTimeSheet from '../../../../components/form/DateTimeSheet';
+import OptionSheet from '../../../../components/form/OptionSheet';
+import { size, spacing } from '../../../../constants/theme';
+import { addDays } from '../../../../domain/dates';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useMemberName } from '../../../../hooks/useMemberName';
+import { usePlan } from '../../../../hooks/usePlan';
+import { selectMembers } from '../../../../store/selectors/members';
+import { usePlanner } from '../../hooks/usePlanner';
+import ChipRow from '../ChipRow';
+
+// Allows quarterly pay, and keeps a mistyped year from protecting years of Essentials.
+const MAX_DAYS_AHEAD = 93;
+
+/** The paycheck's earner, date and next payday, and the offer to set a pay schedule. */
+export default function PaycheckChips() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const getMemberName = useMemberName();
+  const members = usePlan(selectMembers);
+  const today = usePlan((state) => state.today);
+  const { plan, actions } = usePlanner();
+  const [openValueName, setOpenValueName] = useState(null);
+
+  const earnerName = getMemberName(plan.earnerId);
+  const canAddSchedule = members.some((member) => member.id === plan.earnerId && !member.paySchedule);
+  const earnerOptions = members.map(({ id }) => ({
+    value: id,
+    label: getMemberName(id),
+    leading: <Avatar memberId={id} />,
+  }));
+
+  function openSheet(valueName) {
+    Keyboard.dismiss();
+    setOpenValueName(valueName);
+  }
+
+  function getSheetProps(valueName) {
+    return {
+      isVisible: openValueName === valueName,
+      onChange: (value) => actions.changeValues({ [valueName]: value }),
+      onClose: () => setOpenValueName(null),
+    };
+  }
+
+  return (
+    <View>
+      <ChipRow>
+        <Chip
+          aria-label={t('paychecks.planner.earnerLabel', { name: earnerName })}
+          leading={<Avatar memberId={plan.earnerId} size={size.avatarSmall} />}
+          label={earnerName}
+          onPress={() => openSheet('earnerId')}
+          style={styles.chip}
+        />
+        <Chip
+          caption={t('paychecks.planner.date')}
+          label={formatDate(plan.date)}
+          onPress={() => openSheet('date')}
+          style={styles.chip}
+        />
+        <Chip
+          caption={t('paychecks.planner.nextPayday')}
+          label={plan.nextPayday ? formatDate(plan.nextPayday) : t('common.actions.add')}
+          onPress={() => openSheet('nextPaydayOverride')}
+          style={styles.chip}
+        />
+      </ChipRow>
+      {canAddSchedule && !plan.isCorrection && (
+        <Button
+          variant="text"
+          size="small"
+          icon={CalendarPlus}
+          label={t('paychecks.planner.addSchedule')}
+          onPress={() => navigation.navigate('PaySchedule', { memberId: plan.earnerId })}
+          style={styles.scheduleButton}
+        />
+      )}
+      <OptionSheet
+        title={t('paychecks.planner.earnerTitle')}
+        options={earnerOptions}
+        value={plan.earnerId}
+        {...getSheetProps('earnerId')}
+      />
+      <DateTimeSheet
+        title={t('paychecks.planner.dateTitle')}
+        value={plan.date}
+        max={addDays(today, MAX_DAYS_AHEAD)}
+        {...getSheetProps('date')}
+      />
+      <DateTimeSheet
+        title={t('paychecks.planner.nextPaydayTitle')}
+        value={plan.nextPayday}
+        min={addDays(plan.date, 1)}
+        max={addDays(plan.date, MAX_DAYS_AHEAD)}
+        {...getSheetProps('nextPaydayOverride')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  scheduleButton: { alignSelf: 'center', marginTop: spacing.xs, marginBottom: -spacing.md },
+});

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import Amount from '../../../../components/Amount';
+import AppText from '../../../../components/AppText';
+import { typography } from '../../../../constants/theme';
+import { useFormat } from '../../../../hooks/useFormat';
+
+// Lets the screen reader echo a run of keystrokes before the total interrupts it.
+const ANNOUNCEMENT_DELAY_MS = 500;
+const MIN_WIDTH = 150;
+
+const LEFT_KEYS = { labelKey: 'paychecks.counter.left', spokenKey: 'paychecks.leftToAssign' };
+const APPEARANCES_BY_STATUS = {
+  empty: { ...LEFT_KEYS, color: 'textSecondary', hintKey: 'paychecks.counter.emptyHint' },
+  under: { ...LEFT_KEYS, color: 'primaryText', hintKey: 'paychecks.counter.unbalancedHint' },
+  invalid: { ...LEFT_KEYS, color: 'primaryText', hintKey: 'paychecks.counter.invalidHint' },
+  balanced: { ...LEFT_KEYS, color: 'textPrimary', hintKey: 'paychecks.counter.balancedHint' },
+  over: {
+    labelKey: 'paychecks.counter.over',
+    spokenKey: 'paychecks.counter.overSpoken',
+    color: 'warning',
+    hintKey: 'paychecks.counter.unbalancedHint',
+  },
+  short: {
+    labelKey: 'paychecks.counter.short',
+    spokenKey: 'paychecks.counter.shortSpoken',
+    color: 'warning',
+    hintKey: 'paychecks.counter.shortHint',
+  },
+};
+
+/** The left-to-assign counter, announced to screen readers. `status` and `amount` come from `usePlanStatus`. */
+export default function PlanCounter({ status, amount }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { labelKey, spokenKey, hintKey, color } = APPEARANCES_BY_STATUS[status];
+  const spokenText = t(spokenKey, { amount: format.getUnmaskedAmountParts(amount).text });
+  const hint = t(hintKey, { zero: format.formatUnmaskedAmount(0) });
+  const amountElement = (
+    <Amount amount={amount} variant="heading" color={color} maxWidth={MIN_WIDTH} isAlwaysVisible />
+  );
+
+  useEffect(() => {
+    const announceTotal = () => AccessibilityInfo.announceForAccessibility(spokenText);
+    const timerId = setTimeout(announceTotal, ANNOUNCEMENT_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [spokenText]);
+
+  return (
+    <View accessible role="status" aria-label={spokenText} accessibilityHint={hint} style={styles.counter}>
+      <AppText variant="footnoteStrong" style={styles.total}>
+        <Trans i18nKey={labelKey} components={{ amount: amountElement }} />
+      </AppText>
+      <AppText variant="footnote" color={status === 'invalid' ? 'error' : 'textSecondary'}>
+        {hint}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { flexGrow: 3, flexShrink: 1, flexBasis: MIN_WIDTH },
+  total: { lineHeight: typography.heading.lineHeight },
+});

@@ -1,0 +1,46 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../../components/AppText';
+import MemberDot from '../../../../components/MemberDot';
+import { spacing } from '../../../../constants/theme';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useMemberName } from '../../../../hooks/useMemberName';
+import { usePlan } from '../../../../hooks/usePlan';
+import { selectPartner } from '../../../../store/selectors/members';
+import { selectPaycheckOverride } from '../../../../store/selectors/paychecks';
+import { usePlanner } from '../../hooks/usePlanner';
+
+/** Who last overrode this paycheck's order, and what follows from an override and from a shortfall. */
+export default function RescueNotes() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const getMemberName = useMemberName();
+  const { paycheckId } = usePlanner().plan;
+  const override = usePlan((state) => selectPaycheckOverride(state, paycheckId));
+  const partner = usePlan(selectPartner);
+
+  return (
+    <View style={styles.notes}>
+      {override && (
+        <MemberDot
+          memberId={override.createdBy}
+          label={t('paychecks.rescue.overrideLog', {
+            name: getMemberName(override.createdBy),
+            date: formatDate(lightFormat(override.createdAt, 'yyyy-MM-dd')),
+          })}
+        />
+      )}
+      <AppText variant="footnote" color="textSecondary" align="center">
+        {partner
+          ? t('paychecks.rescue.noteWithPartner', { name: getMemberName(partner.id) })
+          : t('paychecks.rescue.note')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,70 @@
+import { createStore } from 'zustand/vanilla';
+
+import { selectMembers } from '../../store/selectors/members';
+import { selectInitialPlannerState } from '../../store/selectors/planner';
+
+/**
+ * The state of one open planner. Each component subscribes to the values that it shows, which confines a
+ * keystroke's render to its row and the totals. `params` are those of the route.
+ */
+export function createPlannerStore({ planStore, services }, params = {}) {
+  const planState = planStore.getState();
+  const initialState = selectInitialPlannerState(planState, params, services.crypto.createId());
+  const earner = selectMembers(planState).find((member) => member.id === initialState.values.earnerId);
+
+  return createStore((set, get) => ({
+    ...initialState,
+    isDirty: false,
+    // Without a pay schedule the amount is at best a guess, so the planner starts by asking for it.
+    isEditingAmount: initialState.edits.paycheckAmount === null && !earner?.paySchedule,
+    isRescueDismissed: false,
+    // The keys of the lines that the user has focused or added, latest last.
+    visitedKeys: [],
+    invalidLineCount: 0,
+    essentialSheet: { isVisible: false, lineKey: null },
+
+    actions: {
+      /** `getEdits` maps the current `edits` (see plannerEdits.js) to the next. */
+      updateEdits: (getEdits) => set({ edits: getEdits(get().edits), isDirty: true }),
+
+      setPaycheckAmount(paycheckAmount) {
+        const edits = { ...get().edits, paycheckAmount, coveredAmounts: null };
+        set({ edits, isEditingAmount: true, isRescueDismissed: false, isDirty: true });
+      },
+
+      /** `changedValues` holds any of `earnerId`, `date` and `nextPaydayOverride`. */
+      changeValues(changedValues) {
+        const values = { ...get().values, ...changedValues };
+        if (values.nextPaydayOverride && values.nextPaydayOverride <= values.date) {
+          values.nextPaydayOverride = null;
+        }
+        set({ values, edits: { ...get().edits, coveredAmounts: null }, isDirty: true });
+      },
+
+      setIsEditingAmount: (isEditingAmount) => set({ isEditingAmount }),
+      openRescue: () => set({ isEditingAmount: false, isRescueDismissed: false }),
+      dismissRescue: () => set({ isRescueDismissed: true }),
+      visitLine: (lineKey) => set({ visitedKeys: [...get().visitedKeys, lineKey] }),
+      openEssentialSheet: (lineKey) => set({ essentialSheet: { isVisible: true, lineKey } }),
+      closeEssentialSheet: () => set({ essentialSheet: { ...get().essentialSheet, isVisible: false } }),
+
+      /** Blocks saving until the returned function is called. */
+      registerInvalidLine() {
+        set({ invalidLineCount: get().invalidLineCount + 1 });
+        return () => set({ invalidLineCount: get().invalidLineCount - 1 });
+      },
+
+      /** Clears `isDirty` before the write, so that no draft is saved over `changes` while it is pending. */
+      async commitChanges(changes) {
+        const wasDirty = get().isDirty;
+        set({ isDirty: false });
+        try {
+          await planStore.getState().saveChanges(changes);
+        } catch (error) {
+          if (wasDirty) set({ isDirty: true });
+          throw error;
+        }
+      },
+    },
+  }));
+}

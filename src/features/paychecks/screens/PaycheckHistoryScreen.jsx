@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import HideAmountsButton from '../../../components/HideAmountsButton';
+import ListScreen from '../../../components/ListScreen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectPaycheckHistory } from '../../../store/selectors/paycheckHistory';
+import PaycheckRow from '../components/PaycheckRow';
+
+export default function PaycheckHistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatMonth } = useFormat();
+  const { drafts, months, plannedCount, plannedTotal } = usePlan(selectPaycheckHistory);
+
+  const draftSection = { key: 'drafts', title: t('paychecks.history.drafts'), data: drafts };
+  const monthSections = months.map(({ month, paychecks, total }) => ({
+    key: month,
+    title: formatMonth(month),
+    trailing: formatAmount(total),
+    data: paychecks,
+  }));
+  const sections = drafts.length > 0 ? [draftSection, ...monthSections] : monthSections;
+  const recordAction = {
+    label: t('paychecks.history.record'),
+    onPress: () => navigation.navigate('PaycheckPlanner'),
+  };
+
+  const summary = (
+    <View accessible>
+      <Amount amount={plannedTotal} variant="display" />
+      <AppText variant="bodySmall" color="textSecondary">
+        {t('paychecks.history.summary', { count: plannedCount })}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <ListScreen
+      header={<ScreenHeader title={t('paychecks.history.title')} trailing={<HideAmountsButton />} />}
+      footer={sections.length > 0 && <Button {...recordAction} />}
+      sections={sections}
+      renderRow={(paycheck) => <PaycheckRow paycheckId={paycheck.id} />}
+      ListHeaderComponent={plannedCount > 0 ? summary : null}
+      ListEmptyComponent={
+        <EmptyState
+          illustration="paychecks"
+          title={t('paychecks.history.emptyTitle')}
+          message={t('paychecks.history.emptyMessage')}
+          action={recordAction}
+        />
+      }
+    />
+  );
+}
