@@ -18,13 +18,13 @@ const PAYCHECK_KEYS = {
   done: 'paychecks.delete.done',
 };
 const DRAFT_KEYS = {
-  action: 'paychecks.draft.discard',
-  title: 'paychecks.draft.discardTitle',
-  message: 'paychecks.draft.discardMessage',
-  done: 'paychecks.draft.discarded',
+  action: 'paychecks.draft.delete',
+  title: 'paychecks.draft.deleteTitle',
+  message: 'paychecks.draft.deleteMessage',
+  done: 'paychecks.draft.deleted',
 };
 
-/** Deletes the open paycheck, or discards the open draft, after asking. */
+/** Deletes the open paycheck or draft after asking. */
 export default function DeletePaycheckButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -51,7 +51,7 @@ export default function DeletePaycheckButton() {
         isVisible={isConfirming}
         title={t(textKeys.title)}
         message={t(textKeys.message)}
-        confirmLabel={t(textKeys.action)}
+        confirmLabel={t('common.actions.delete')}
         isDestructive
         isLoading={deletion.isRunning}
         onConfirm={deletion.run}

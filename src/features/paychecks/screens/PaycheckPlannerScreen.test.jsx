@@ -1,0 +1,203 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
+import { enterText, pressButton } from '../../../../test/support/screenActions';
+import { buildChoosePayoffPlanChanges } from '../../../domain/payoff/payoffPlan';
+import { selectDebts } from '../../../store/selectors/debts';
+
+const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-01-19', expectedAmount: 1000_00 };
+
+const getCounter = () => screen.getByRole('status');
+const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
+
+/** Opens a scheduled paycheck of 1,000 that protects a minimum of 50. */
+function renderPayday(buildPlan, appOptions) {
+  return renderPlanner((builder) => {
+    builder.addDebt({ id: 'visa', minimum: 50_00, dueDay: 25 });
+    builder.setPaySchedule('alex', BIWEEKLY);
+    buildPlan?.(builder);
+  }, appOptions);
+}
+
+test('prefills the amount, earner and dates from the pay schedule', async () => {
+  await renderPlanner((builder) => builder.setPaySchedule('sam', { ...BIWEEKLY, anchorDate: '2027-01-15' }));
+
+  expect(screen.getByLabelText('Paycheck amount')).toHaveDisplayValue('1000');
+  expect(screen.getByRole('button', { name: 'Earned by Sam' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Date/ })).toHaveTextContent(/Jan 15/);
+  expect(screen.getByRole('button', { name: /^Next payday/ })).toHaveTextContent(/Jan 29/);
+});
+
+test('protects what is due before a changed next payday', async () => {
+  const app = await renderPayday((builder) => builder.addBill({ amount: 200_00, dueDay: 5 }));
+
+  await pressButton(app, /^Next payday/);
+  await enterText(app, 'date picker', '2027-02-10');
+  await pressButton(app, 'Done');
+
+  expect(getCounter()).toHaveAccessibleName('$750.00 left to assign');
+});
+
+test('disables Save while 10 is left to assign', async () => {
+  await renderPayday();
+
+  fillAmount('Groceries', '940');
+
+  expect(getCounter()).toHaveTextContent(/\$10\.00 left to assign/);
+  expect(getSaveButton()).toBeDisabled();
+});
+
+test('announces an excess of 0.02', async () => {
+  await renderPayday();
+
+  fillAmount('Groceries', '950.02');
+
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('$0.02 over'));
+});
+
+test('keeps invalid text, explains it and blocks Save', async () => {
+  await renderPayday((builder) => builder.addBucket({ name: 'Fun' }));
+  fillAmount('Groceries', '950');
+
+  fillAmount('Fun', '€20');
+
+  expect(screen.getByLabelText('Fun')).toHaveDisplayValue('€20');
+  expect(screen.getByRole('alert')).toHaveTextContent(/another currency/);
+  expect(getSaveButton()).toBeDisabled();
+});
+
+test('re-renders only the edited row and the totals on a keystroke', async () => {
+  await renderPayday((builder) => builder.addBucket({ name: 'Fun' }));
+  fillAmount('Fun', '7');
+  fireEvent(screen.getByLabelText('Groceries'), 'focus');
+  // A host element has a new props object after each render of its component.
+  const texts = screen.getAllByText(/\S/, { includeHiddenElements: false });
+  const previousProps = texts.map((text) => text.props);
+
+  fireEvent.changeText(screen.getByLabelText('Groceries'), '5');
+
+  const renderedTexts = texts.filter((text, index) => text.props !== previousProps[index]);
+  const expectedTexts = screen.getAllByText(
+    /^(Groceries|Put the rest here|\$12\.00|\$938\.00.*|Get to .*|\.00)$/,
+  );
+  expect(renderedTexts).toContain(screen.getByText('Groceries'));
+  expect(
+    renderedTexts.filter((text) => !expectedTexts.includes(text)).map((text) => text.props.children),
+  ).toEqual([]);
+});
+
+test('saves once on a double tap and shows the Payday Promise', async () => {
+  const app = await renderPayday();
+  await pressButton(app, 'Put the rest here');
+  const saveButton = getSaveButton();
+
+  await app.runAction(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(app.getRecords('paychecks')).toMatchObject([{ amount: 1000_00, status: 'planned' }]);
+  expect(app.getCurrentRoute().name).toBe('PaydayPromise');
+});
+
+test('raises a protected line', async () => {
+  const app = await renderPayday();
+
+  await pressButton(app, /Visa card/);
+  await enterText(app, 'From this paycheck', '80');
+  await pressButton(app, 'Done');
+
+  expect(screen.getByText('Raised by $30')).toBeVisible();
+});
+
+test('refuses to lower a protected line', async () => {
+  const app = await renderPayday();
+
+  await pressButton(app, /Visa card/);
+  await enterText(app, 'From this paycheck', '49.99');
+  await pressButton(app, 'Done');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter $50 or more.');
+});
+
+test('opens the obligation of a protected line', async () => {
+  const app = await renderPayday();
+
+  await pressButton(app, /Visa card/);
+  await pressButton(app, /Already paid, or not due/);
+
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'Obligation',
+    params: { targetId: 'visa', dueMonth: '2027-01' },
+  });
+});
+
+test('sets aside what the next paycheck cannot cover in one tap', async () => {
+  const app = await renderPayday((builder) => builder.addBill({ name: 'Rent', amount: 1265_00, dueDay: 3 }));
+
+  await pressButton(app, 'Set aside');
+
+  expect(screen.getByLabelText('Toward Rent')).toHaveDisplayValue('265');
+});
+
+test('adds extra to a chosen debt', async () => {
+  const app = await renderPayday();
+
+  await pressButton(app, 'Extra to a debt');
+  await pressButton(app, /0% APR/);
+  await pressButton(app, 'Put the rest here');
+
+  expect(screen.getByLabelText('Extra to Visa card')).toHaveDisplayValue('950');
+});
+
+test('repeats the previous plan', async () => {
+  const app = await renderPayday((builder) =>
+    builder.recordPaycheck({ date: '2027-01-05', amount: 700_00, extraAmounts: { visa: 300_00 } }),
+  );
+
+  await pressButton(app, 'Same as last time');
+
+  expect(screen.getByLabelText('Groceries')).toHaveDisplayValue('400');
+  expect(screen.getByLabelText('Extra to Visa card')).toHaveDisplayValue('300');
+});
+
+test('prefills a recurring bucket on Pro', async () => {
+  const recurring = { interval: 'monthly', amount: 45_00, startDate: '2027-01-22' };
+
+  await renderPayday((builder) => builder.addBucket({ name: 'Gym', recurring }), { isPro: true });
+
+  expect(screen.getByLabelText('Gym')).toHaveDisplayValue('45');
+});
+
+test('offers the extra of the chosen payoff plan', async () => {
+  const choices = { strategy: 'avalanche', extraMonthly: 120_00, lumpSums: [] };
+  const choosePlan = (builder) =>
+    builder.applyChanges(buildChoosePayoffPlanChanges(choices, selectDebts(builder.state), builder.state));
+  const app = await renderPayday(choosePlan, { isPro: true });
+
+  await pressButton(app, 'Payoff plan: $120 to Visa card');
+
+  expect(screen.getByLabelText('Extra to Visa card')).toHaveDisplayValue('120');
+});
+
+test('omits a goal that is read-only after a lapse', async () => {
+  const addGoals = (builder) => ['Trip', 'Sofa'].forEach((name) => builder.addBucket({ name, kind: 'goal' }));
+
+  await renderPayday(addGoals, { hasLapsed: true });
+
+  expect(screen.queryByLabelText('Sofa')).toBeNull();
+  expect(screen.getByText(/1 bucket is read-only/)).toBeVisible();
+});
+
+test('keeps the entered amounts while a bucket is added', async () => {
+  const app = await renderPayday();
+  fillAmount('Groceries', '400');
+
+  await pressButton(app, 'New bucket');
+  await enterText(app, 'Name', 'Pets');
+  await pressButton(app, 'Add bucket');
+
+  expect(screen.getByLabelText('Pets')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Groceries')).toHaveDisplayValue('400');
+});
