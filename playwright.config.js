@@ -27,14 +27,14 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.js' },
-    { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 2 } },
+    { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 1.25 } },
     {
       ...screenshotProject,
       name: 'screenshots-narrow',
       grepInvert: /@regular-width-only/,
-      metadata: { outputSubdirectory: 'narrow' },
+      metadata: { outputSubdirectory: 'narrow', isLightOnly: true },
       use: {
-        deviceScaleFactor: 2,
+        deviceScaleFactor: 1.25,
         viewport: { width: 320, height: 693 },
         locale: 'fr-FR',
         hasLongContent: true,

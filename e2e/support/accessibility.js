@@ -11,7 +11,8 @@ const AXE_OPTIONS = {
 
 /** Fails the test, without stopping it, if axe finds a serious violation on the current screen. */
 export async function checkAccessibility(page, screenName = 'the current screen') {
-  await page.evaluate(axe.source);
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  if (!isAxeLoaded) await page.evaluate(axe.source);
   const violations = await page.evaluate(
     async (options) => (await window.axe.run(options)).violations,
     AXE_OPTIONS,
