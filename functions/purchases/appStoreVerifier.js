@@ -76,10 +76,10 @@ export function createAppStoreVerifier(getSettings) {
     }
     const settings = getSettings();
     const subscriptions = await fetchSubscriptions(settings, transactionId);
-    const subscription = subscriptions.find(
-      ({ transaction }) =>
-        transaction.bundleId === settings.bundleId && PLAN_IDS_BY_PRODUCT_ID.has(transaction.productId),
-    );
+    const [subscription] = subscriptions
+      .filter(({ transaction }) => transaction.bundleId === settings.bundleId)
+      .filter(({ transaction }) => PLAN_IDS_BY_PRODUCT_ID.has(transaction.productId))
+      .sort((left, right) => right.transaction.expiresDate - left.transaction.expiresDate);
     return subscription ? buildVerifiedPurchase(subscription) : null;
   }
 

@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { requireHouseholdRef } from '../households/membership.js';
 import { CallableError } from '../shared/CallableError.js';
 import { buildPurchasesQuery, claimPurchase, getAccountToken } from './purchaseDocuments.js';
 import { refreshEntitlement } from './refreshEntitlement.js';
@@ -11,12 +12,11 @@ export const setEntitlementSchema = z.strictObject({
     .nullish(),
 });
 
-async function requireHousehold(firestore, uid) {
-  const user = await firestore.doc(`users/${uid}`).get();
-  if (!user.get('householdId')) {
-    throw new CallableError('notMember', 'The caller has no household');
-  }
-  return firestore.doc(`households/${user.get('householdId')}`).get();
+function requireHousehold(firestore, uid) {
+  return firestore.runTransaction(
+    async (transaction) => transaction.get(await requireHouseholdRef(firestore, transaction, uid)),
+    { readOnly: true },
+  );
 }
 
 async function verifyPurchase({ purchaseVerifiers }, { store, reference }) {

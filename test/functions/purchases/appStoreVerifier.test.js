@@ -103,6 +103,14 @@ test.each([
   expect(await verifySubscription({ status })).toMatchObject({ state: 'inactive' });
 });
 
+test('reports the last to expire of a customer’s subscriptions', async () => {
+  const response = buildStatusResponse({ status: 2, transaction: { expiresDate: 1000 } });
+  response.body.data.push(...buildStatusResponse({ transaction: { expiresDate: 8000 } }).body.data);
+  const { verifyPurchase } = await startAppStore(response);
+
+  expect(await verifyPurchase('1001')).toMatchObject({ state: 'active', expiresAt: 8000 });
+});
+
 test('ends a revoked subscription at its revocation date', async () => {
   const purchase = await verifySubscription({ status: 5, transaction: { revocationDate: 2000 } });
 

@@ -16,7 +16,7 @@ export default function LegalDocument({ icon, title, summary, sections }) {
     <Screen header={<ScreenHeader title={title} />} contentStyle={styles.content}>
       <Card style={styles.summary}>
         <IconTile icon={icon} />
-        <AppText variant="subheading">{summary}</AppText>
+        <AppText>{summary}</AppText>
         <AppText variant="footnote" color="textSecondary">
           {t('legal.updated')}
         </AppText>

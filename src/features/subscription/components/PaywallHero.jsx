@@ -9,22 +9,26 @@ import { useTheme } from '../../../hooks/useTheme';
 import { listBenefits } from '../benefits';
 
 /** The name and benefits of Pro, led by the `feature` that opened the Paywall. */
-export default function PaywallHero({ feature }) {
+export default function PaywallHero({ feature, hasLogo }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
     <View style={styles.hero}>
       <View style={styles.heading}>
-        <Logo size={58} />
-        <AppText role="heading" variant="title" color="onHero" align="center" style={styles.title}>
+        {hasLogo && (
+          <View style={styles.logo}>
+            <Logo size={56} />
+          </View>
+        )}
+        <AppText role="heading" variant="title" color="onHero" align="center">
           {t('subscription.productName')}
         </AppText>
         <AppText variant="bodySmall" color="onHeroSecondary" align="center">
           {t('subscription.tagline')}
         </AppText>
       </View>
-      <View role="list">
+      <View role="list" style={styles.benefits}>
         {listBenefits(t, feature).map(({ id, icon, title, detail, isHighlighted }) => (
           <View
             key={id}
@@ -51,20 +55,20 @@ export default function PaywallHero({ feature }) {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xl,
+    gap: spacing.lg,
     paddingHorizontal: spacing.screenHorizontal,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.md,
   },
   heading: { alignItems: 'center', gap: spacing.xs },
-  title: { marginTop: spacing.md },
+  logo: { marginBottom: spacing.sm },
+  benefits: { flexGrow: 1, justifyContent: 'center' },
   benefit: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     borderRadius: radius.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: 9,
+    paddingVertical: spacing.sm,
   },
   benefitText: { flex: 1 },
 });

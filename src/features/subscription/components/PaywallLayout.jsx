@@ -11,8 +11,9 @@ import { radius, size, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
 import PaywallHero from './PaywallHero';
 
-// Window height in points at the default text size. Below it, a pinned footer would hide the plans.
-const MIN_HEIGHT_FOR_PINNED_FOOTER = 600;
+// Window heights in points, at the default text size. A shorter window needs the room for the benefits.
+const MIN_HEIGHT_FOR_LOGO = 780;
+const MIN_HEIGHT_FOR_PINNED_PANEL = 640;
 
 // Concentric zeros behind the logo. `top` is relative to the safe area.
 const RINGS = [
@@ -21,21 +22,20 @@ const RINGS = [
   { width: 312, height: 336, top: -82, opacity: 0.02 },
 ];
 
-/** The Paywall's gradient hero over a panel that holds `children` and then `footer`. */
-export default function PaywallLayout({ feature, headerAction, footer, children }) {
+/** The Paywall's gradient hero over a panel that holds `children`. */
+export default function PaywallLayout({ feature, headerAction, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const scaledHeight = height / fontScale;
+  const isPanelPinned = scaledHeight >= MIN_HEIGHT_FOR_PINNED_PANEL;
 
-  const panelColorStyle = { backgroundColor: colors.background };
-  const footerPanel = (
-    <View style={[styles.footer, panelColorStyle, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      {footer}
-    </View>
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const panel = (
+    <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom }]}>{children}</View>
   );
 
   return (
@@ -58,11 +58,10 @@ export default function PaywallLayout({ feature, headerAction, footer, children 
         {headerAction}
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <PaywallHero feature={feature} />
-        <View style={[styles.panel, panelColorStyle]}>{children}</View>
-        {!isFooterPinned && footerPanel}
+        <PaywallHero feature={feature} hasLogo={scaledHeight >= MIN_HEIGHT_FOR_LOGO} />
+        {!isPanelPinned && panel}
       </ScrollView>
-      {isFooterPinned && footerPanel}
+      {isPanelPinned && panel}
     </View>
   );
 }
@@ -84,13 +83,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     paddingHorizontal: spacing.screenHorizontal,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.xs,
-  },
-  // The overlap hides the gradient that pixel rounding would show between the panel and the footer.
-  footer: {
-    marginTop: -1,
     gap: spacing.md,
-    paddingHorizontal: spacing.screenHorizontal,
-    paddingTop: spacing.md,
   },
 });

@@ -38,16 +38,6 @@ export default function PaywallOffer({ feature }) {
           onPress={restorePurchase}
         />
       }
-      footer={
-        <PurchaseFooter
-          status={status}
-          plan={selectedPlan}
-          error={purchaseAction.error}
-          isPurchasing={purchaseAction.isRunning}
-          onPurchase={purchaseAction.run}
-          onReload={reloadPlans}
-        />
-      }
     >
       <PlanPicker
         status={status}
@@ -55,6 +45,14 @@ export default function PaywallOffer({ feature }) {
         selectedPlanId={selectedPlan?.id}
         onSelect={selectPlan}
         disabled={purchaseAction.isRunning}
+      />
+      <PurchaseFooter
+        status={status}
+        plan={selectedPlan}
+        error={purchaseAction.error}
+        isPurchasing={purchaseAction.isRunning}
+        onPurchase={purchaseAction.run}
+        onReload={reloadPlans}
       />
     </PaywallLayout>
   );

@@ -28,19 +28,19 @@ export default function SubscriptionDetails({ subscription, expiresAt }) {
         accessible
         leading={<Avatar memberId={subscriberId} />}
         title={t('subscription.status.subscriber')}
-        trailing={getMemberName(subscriberId)}
+        subtitle={getMemberName(subscriberId)}
       />
       <ListRow
         accessible
         leading={<IconTile icon={Receipt} />}
         title={t('subscription.status.billing')}
-        trailing={planId === 'annual' ? t('subscription.plans.annual') : t('subscription.plans.monthly')}
+        subtitle={planId === 'annual' ? t('subscription.plans.annual') : t('subscription.plans.monthly')}
       />
       <ListRow
         accessible
         leading={<IconTile icon={CalendarClock} />}
         title={getExpiryLabel(t, subscription)}
-        trailing={formatDate(lightFormat(expiresAt, 'yyyy-MM-dd'))}
+        subtitle={formatDate(lightFormat(expiresAt, 'yyyy-MM-dd'))}
       />
     </RowGroup>
   );

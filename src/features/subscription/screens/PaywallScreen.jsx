@@ -45,16 +45,14 @@ export default function PaywallScreen({ navigation, route }) {
   if (!isPro) return <PaywallOffer feature={feature} />;
 
   return (
-    <PaywallLayout
-      feature={feature}
-      footer={<Button label={t('common.actions.continue')} onPress={openDestination} />}
-    >
+    <PaywallLayout feature={feature}>
       <Banner
         tone="success"
         isAnnounced={false}
         title={t('subscription.paywall.activeTitle')}
         message={t('subscription.paywall.activeMessage')}
       />
+      <Button label={t('common.actions.continue')} onPress={openDestination} />
     </PaywallLayout>
   );
 }
