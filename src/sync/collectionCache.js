@@ -19,6 +19,8 @@ export function createCollectionCache(localStore, collection) {
   const pageStore = createPageStore(localStore, collection, getDocuments);
   // The newest server timestamp received; null until the collection has been downloaded in full.
   let cursor = null;
+  let changeCount = 0;
+  let flushedChangeCount = 0;
 
   function getDocument({ recordId, ownerId }) {
     return getDocuments(recordId).find((document) => document.ownerId === ownerId);
@@ -40,7 +42,13 @@ export function createCollectionCache(localStore, collection) {
     listSkippedDocuments,
     listRecordIds: () => documentsByRecordId.keys(),
     isComplete: () => cursor !== null,
-    flush: () => pageStore.flush(cursor),
+    needsFlush: () => flushedChangeCount < changeCount,
+
+    async flush() {
+      const includedChangeCount = changeCount;
+      await pageStore.flush(cursor);
+      flushedChangeCount = includedChangeCount;
+    },
 
     async load() {
       const storedCache = await pageStore.load();
@@ -59,10 +67,12 @@ export function createCollectionCache(localStore, collection) {
       const cached = getDocument(document);
       setDocument(mergeVersions(cached, document), cached);
       pageStore.markDirty(document.recordId);
+      changeCount += 1;
     },
 
     advanceCursor(serverTime) {
       cursor = Math.max(cursor ?? 0, serverTime);
+      changeCount += 1;
     },
 
     /** Includes documents in a newer format, so that they are read after the app is updated. */

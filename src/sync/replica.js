@@ -58,7 +58,9 @@ export function createReplica(localStore, userId) {
     },
 
     async flush() {
-      for (const cache of caches.values()) await cache.flush();
+      for (const cache of caches.values()) {
+        if (cache.needsFlush()) await cache.flush();
+      }
     },
 
     putDocument(document) {
@@ -88,8 +90,8 @@ export function createReplica(localStore, userId) {
     },
 
     getRecords() {
-      for (const [collection, recordList] of recordLists) {
-        const snapshot = recordList.getSnapshot();
+      for (const collection of RECORD_COLLECTIONS) {
+        const snapshot = recordLists.get(collection).getSnapshot();
         if (records[collection] !== snapshot) records = { ...records, [collection]: snapshot };
       }
       return records;

@@ -105,7 +105,7 @@ function createSimulation(backend, latenciesMs) {
       device.stepsUntilKill = Infinity;
       device.commitFaults.length = 0;
       device.storage.setFull(false);
-      if (!device.network.isOnline()) device.network.setOnline(true);
+      device.network.setOnline(true);
       await ensureAppIsRunning(device);
     }
     await waitUntil(function areOutboxesEmpty() {
