@@ -1,3 +1,9 @@
+import CommitmentsScreen from './screens/CommitmentsScreen';
 import HomeScreen from './screens/HomeScreen';
+import UpcomingScreen from './screens/UpcomingScreen';
 
-export const homeRoutes = [{ name: 'Home', component: HomeScreen, tab: true }];
+export const homeRoutes = [
+  { name: 'Home', component: HomeScreen, tab: true },
+  { name: 'Commitments', component: CommitmentsScreen },
+  { name: 'Upcoming', component: UpcomingScreen },
+];

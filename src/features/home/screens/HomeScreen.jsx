@@ -1,9 +1,17 @@
 import Screen from '../../../components/Screen';
-import TabHeader from '../../../components/TabHeader';
 import { usePlan } from '../../../hooks/usePlan';
-import { selectPlanName } from '../../../store/selectors/settings';
+import { selectIsFirstRun } from '../../../store/selectors/home';
+import Dashboard from '../components/Dashboard';
+import FirstRun from '../components/firstRun/FirstRun';
+import HomeHeader from '../components/HomeHeader';
 
 export default function HomeScreen() {
-  const planName = usePlan(selectPlanName);
-  return <Screen header={<TabHeader title={planName} />} />;
+  const isFirstRun = usePlan(selectIsFirstRun);
+
+  // The key resets the scroll offset when the dashboard replaces the checklist.
+  return (
+    <Screen key={String(isFirstRun)} header={<HomeHeader isFirstRun={isFirstRun} />}>
+      {isFirstRun ? <FirstRun /> : <Dashboard />}
+    </Screen>
+  );
 }

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import RecoveryKeyNotice from '../../../components/RecoveryKeyNotice';
+import DebtHero from './DebtHero';
+import FirstConflictNotice from './FirstConflictNotice';
+import NextDatesCard from './NextDatesCard';
+import OpenCommitmentsSection from './OpenCommitmentsSection';
+import PastDueSection from './PastDueSection';
+import PaycheckPrompts from './PaycheckPrompts';
+import PlanLinks from './PlanLinks';
+
+/** The content of Home after the first run. Notices and sections render nothing while they are empty. */
+export default function Dashboard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <DebtHero />
+      <ButtonRow>
+        <Button label={t('home.recordPaycheck')} onPress={() => navigation.navigate('PaycheckPlanner')} />
+        <Button
+          variant="secondary"
+          label={t('home.startMeeting')}
+          onPress={() => navigation.navigate('MoneyMeeting')}
+        />
+      </ButtonRow>
+      <PaycheckPrompts />
+      <NextDatesCard />
+      <FirstConflictNotice />
+      <PastDueSection />
+      <OpenCommitmentsSection />
+      <RecoveryKeyNotice />
+      <PlanLinks />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AvatarPair from '../../../components/AvatarPair';
+import HideAmountsButton from '../../../components/HideAmountsButton';
+import TabHeader from '../../../components/TabHeader';
+import Touchable from '../../../components/Touchable';
+import { size } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectMembers } from '../../../store/selectors/members';
+import { selectPlanName } from '../../../store/selectors/settings';
+
+// In characters, for all names together. A longer greeting would be truncated on a narrow phone.
+const MAX_NAMES_LENGTH = 18;
+
+export default function HomeHeader({ isFirstRun }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const members = usePlan(selectMembers);
+  const planName = usePlan(selectPlanName);
+  const today = usePlan((state) => state.today);
+
+  function getGreeting() {
+    const names = members.map((member) => member.displayName);
+    const [name, otherName] = names;
+    const canShowNames = names.every(Boolean) && names.join('').length <= MAX_NAMES_LENGTH;
+
+    if (members.length > 1) {
+      if (isFirstRun) return t('home.greeting.welcomeBoth');
+      return canShowNames ? t('home.greeting.helloNames', { name, otherName }) : t('home.greeting.helloBoth');
+    }
+    if (!canShowNames) return t('home.greeting.welcome');
+    return isFirstRun ? t('home.greeting.welcomeName', { name }) : t('home.greeting.helloName', { name });
+  }
+
+  return (
+    <TabHeader
+      overline={isFirstRun ? planName : formatDate(today, 'long')}
+      title={getGreeting()}
+      trailing={
+        <>
+          {!isFirstRun && <HideAmountsButton />}
+          <Touchable
+            aria-label={t('home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+            style={styles.avatars}
+          >
+            <AvatarPair ringColor="background" />
+          </Touchable>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  avatars: {
+    minWidth: size.minTouchTarget,
+    minHeight: size.minTouchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Amount from '../../../components/Amount';
+import CommitmentRow from '../../../components/CommitmentRow';
+import Icon from '../../../components/Icon';
+import { LEDGER_ICON_SIZE } from '../../../components/LedgerRow';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import StatusIcon from '../../../components/StatusIcon';
+import Touchable from '../../../components/Touchable';
+import { size, spacing } from '../../../constants/theme';
+import { listPreviewCommitments } from '../../../domain/home/commitmentGroups';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectOpenCommitments, selectOpenTotal } from '../../../store/selectors/commitments';
+
+function TotalLink({ onPress }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const openTotal = usePlan(selectOpenTotal);
+
+  return (
+    <Touchable
+      aria-label={t('home.commitments.seeAll', { amount: formatAmount(openTotal) })}
+      onPress={onPress}
+      style={styles.totalLink}
+    >
+      <Amount amount={openTotal} color="primaryText" />
+      <Icon icon={ChevronRight} color="primaryText" size={size.iconSmall} />
+    </Touchable>
+  );
+}
+
+export default function OpenCommitmentsSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const commitments = usePlan(selectOpenCommitments);
+  const previewCommitments = listPreviewCommitments(commitments);
+  const remainingCount = commitments.length - previewCommitments.length;
+  const isEmpty = commitments.length === 0;
+  const openFullList = () => navigation.navigate('Commitments');
+
+  return (
+    <Section title={t('home.commitments.title')} trailing={!isEmpty && <TotalLink onPress={openFullList} />}>
+      <RowGroup>
+        {isEmpty && (
+          <ListRow
+            leading={<StatusIcon status="confirmed" />}
+            title={t('home.commitments.empty.title')}
+            subtitle={t('home.commitments.empty.message')}
+          />
+        )}
+        {previewCommitments.map((commitment) => (
+          <CommitmentRow key={commitment.id} commitment={commitment} />
+        ))}
+        {remainingCount > 0 && (
+          <ListRow
+            title={t('home.seeMore', { count: remainingCount })}
+            titleColor="primaryText"
+            hasChevron
+            onPress={openFullList}
+            style={styles.moreRow}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the touch target from adding to the header's height.
+  totalLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.minTouchTarget,
+    marginVertical: -spacing.md,
+  },
+  moreRow: { paddingLeft: spacing.cardPadding + LEDGER_ICON_SIZE + spacing.md },
+});

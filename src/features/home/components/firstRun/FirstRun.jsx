@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../../components/Button';
+import ErrorBanner from '../../../../components/ErrorBanner';
+import RecoveryKeyNotice from '../../../../components/RecoveryKeyNotice';
+import { buildSkipChecklistChanges } from '../../../../domain/home/checklist';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { usePlan } from '../../../../hooks/usePlan';
+import { selectChecklistSteps } from '../../../../store/selectors/home';
+import { selectUserId } from '../../../../store/selectors/members';
+import FirstConflictNotice from '../FirstConflictNotice';
+import PastDueSection from '../PastDueSection';
+import PaycheckPrompts from '../PaycheckPrompts';
+import Checklist from './Checklist';
+import ChecklistHero from './ChecklistHero';
+import OptionalSteps from './OptionalSteps';
+
+/** The content of Home until the first paycheck is planned or the member skips the checklist. */
+export default function FirstRun() {
+  const { t } = useTranslation();
+  const steps = usePlan(selectChecklistSteps);
+  const userId = usePlan(selectUserId);
+  const saveChanges = usePlan((state) => state.saveChanges);
+  const skipAction = useAsyncAction(() => saveChanges(buildSkipChecklistChanges(userId)));
+
+  return (
+    <>
+      <ChecklistHero steps={steps} />
+      <Checklist steps={steps} />
+      <PaycheckPrompts />
+      <FirstConflictNotice />
+      <PastDueSection />
+      <OptionalSteps />
+      <RecoveryKeyNotice />
+      <ErrorBanner error={skipAction.error} />
+      <Button
+        variant="text"
+        label={t('home.checklist.skip')}
+        isLoading={skipAction.isRunning}
+        onPress={() => skipAction.run()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { createSelector } from 'reselect';
+
+import { listChecklistSteps } from '../../domain/home/checklist';
+import { groupCommitments } from '../../domain/home/commitmentGroups';
+import { listPaycheckPrompts } from '../../domain/home/paycheckPrompts';
+import { summarizeUpcoming } from '../../domain/home/payPeriods';
+import { getNextHouseholdPayday } from '../../domain/paydays';
+import { selectOpenCommitments, selectPastDueObligations, selectUpcomingEvents } from './commitments';
+import { selectDebts } from './debts';
+import { selectActiveInvite } from './invite';
+import { selectPlanIndex } from './ledger';
+import { selectMembers, selectPartner } from './members';
+import { selectDraftPaychecks, selectUnbalancedPaychecks } from './paychecks';
+import { selectDuePaydays } from './paydays';
+
+const selectToday = (state) => state.today;
+
+/** True until the member skips the checklist or a paycheck is planned, even one that is deleted later. */
+export function selectIsFirstRun({ records, userId }) {
+  const profile = records.profiles.find(({ id }) => id === userId);
+  return !profile?.isChecklistSkipped && !records.paychecks.some(({ status }) => status === 'planned');
+}
+
+export const selectChecklistSteps = createSelector(
+  [
+    (state) => selectPartner(state) !== null,
+    (state) => selectActiveInvite(state) !== null,
+    (state) => selectDebts(state).length > 0,
+  ],
+  (hasPartner, hasActiveInvite, hasDebts) => listChecklistSteps({ hasPartner, hasActiveInvite, hasDebts }),
+);
+
+export const selectPaycheckPrompts = createSelector(
+  [selectDuePaydays, selectDraftPaychecks, selectUnbalancedPaychecks],
+  listPaycheckPrompts,
+);
+
+/** Like `selectNextPayday`, but after today, because today's payday is one of `selectPaycheckPrompts`. */
+export const selectPaydayAfterToday = createSelector(
+  [selectMembers, (state) => selectPlanIndex(state).plannedPaychecks, selectToday],
+  getNextHouseholdPayday,
+);
+
+/** The past-due obligations that open commitments do not cover in full. */
+export const selectUnfundedPastDue = createSelector([selectPastDueObligations], (obligations) =>
+  obligations.filter((obligation) => obligation.unfundedAmount > 0),
+);
+
+export const selectCommitmentGroups = createSelector([selectOpenCommitments], groupCommitments);
+
+export const selectUpcomingSummary = createSelector([selectUpcomingEvents, selectToday], summarizeUpcoming);
