@@ -10,7 +10,7 @@ export default function ScreenTitle({ title, message, align }) {
       <AppText role="heading" variant="title" align={align} maxFontSizeMultiplier={1.5}>
         {title}
       </AppText>
-      <AppText color="textSecondary" align={align}>
+      <AppText color="textSecondary" align={align} style={align === 'center' && styles.centeredMessage}>
         {message}
       </AppText>
     </View>
@@ -19,4 +19,5 @@ export default function ScreenTitle({ title, message, align }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingBottom: spacing.sm },
+  centeredMessage: { alignSelf: 'center', maxWidth: 310 },
 });

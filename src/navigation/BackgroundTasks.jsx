@@ -1,5 +1,5 @@
 import PasswordReplacedNotice from '../features/auth/components/PasswordReplacedNotice';
-import PendingInviteRedirect from '../features/household/components/PendingInviteRedirect';
+import InviteLinkHandler from '../features/household/components/InviteLinkHandler';
 import UsedInviteCleanup from '../features/household/components/UsedInviteCleanup';
 import EntitlementRecheck from '../features/subscription/components/EntitlementRecheck';
 
@@ -8,7 +8,7 @@ export default function BackgroundTasks() {
   return (
     <>
       <PasswordReplacedNotice />
-      <PendingInviteRedirect />
+      <InviteLinkHandler />
       <UsedInviteCleanup />
       <EntitlementRecheck />
     </>

@@ -4,14 +4,15 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
-function describePlanData(t, household) {
-  if (household.memberIds.length > 1) {
-    return {
-      icon: UsersRound,
-      title: t('account.consequences.sharedPlan.title'),
-      message: t('account.consequences.sharedPlan.message'),
-    };
-  }
+function describeSharedPlan(t) {
+  return {
+    icon: UsersRound,
+    title: t('account.consequences.sharedPlan.title'),
+    message: t('account.consequences.sharedPlan.message'),
+  };
+}
+
+function describeSoloPlan(t) {
   return {
     icon: Trash2,
     tone: 'error',
@@ -73,5 +74,6 @@ function describeSubscription(t, subscription, userId) {
 export function listConsequences(t, { userId, household, unsentCount }) {
   const subscriptionConsequence = describeSubscription(t, household?.subscription, userId);
   if (!household) return [subscriptionConsequence];
-  return [describePlanData(t, household), describeUnsentEdits(t, unsentCount), subscriptionConsequence];
+  if (household.memberIds.length === 1) return [describeSoloPlan(t), subscriptionConsequence];
+  return [describeSharedPlan(t), describeUnsentEdits(t, unsentCount), subscriptionConsequence];
 }

@@ -8,12 +8,11 @@ import ErrorBanner from '../../../components/ErrorBanner';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
 
-/** The account actions of Settings, at the end of a screen whose stage has no Settings. */
+/** The account actions of Settings, for a locked phone, which cannot open Settings. */
 export default function AccountLinks() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const email = useSession((state) => state.user?.email);
-  const hasHousehold = useSession((state) => state.household !== null);
   const signOut = useAsyncAction(useSession((state) => state.signOut));
 
   return (
@@ -28,14 +27,13 @@ export default function AccountLinks() {
           label={t('household.accountLinks.signOut')}
           onPress={signOut.run}
         />
-        {hasHousehold && (
-          <Button
-            variant="text"
-            size="small"
-            label={t('household.accountLinks.leave')}
-            onPress={() => navigate('LeaveHousehold')}
-          />
-        )}
+
+        <Button
+          variant="text"
+          size="small"
+          label={t('household.accountLinks.leave')}
+          onPress={() => navigate('LeaveHousehold')}
+        />
         <Button
           variant="text"
           size="small"

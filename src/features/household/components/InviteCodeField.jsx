@@ -3,11 +3,11 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import Chip from '../../../components/Chip';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import CodeInput from '../../../components/form/CodeInput';
-import Field from '../../../components/form/Field';
 import { spacing } from '../../../constants/theme';
 import { parseInviteCode } from '../../../domain/inviteCode';
 import { extractInviteCode } from '../inviteCodeInput';
@@ -42,7 +42,17 @@ export default function InviteCodeField({ form, label, linkCode, onComplete }) {
   }
 
   return (
-    <Field label={label}>
+    <View>
+      <View style={styles.labelRow}>
+        <AppText variant="footnoteStrong">{label}</AppText>
+        <Button
+          variant="text"
+          size="small"
+          icon={ClipboardPaste}
+          label={t('household.code.paste')}
+          onPress={pasteCode}
+        />
+      </View>
       <CodeInput
         type="alphanumeric"
         label={label}
@@ -53,16 +63,17 @@ export default function InviteCodeField({ form, label, linkCode, onComplete }) {
         onChangeText={changeCode}
         onComplete={() => onComplete()}
       />
-      <Chip
-        icon={ClipboardPaste}
-        label={t('household.code.paste')}
-        onPress={pasteCode}
-        style={styles.paste}
-      />
-    </Field>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  paste: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  // The negative margin offsets the button's touch target.
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.md,
+  },
 });

@@ -58,12 +58,7 @@ export default function JoinForm({ linkCode, defaultDisplayName }) {
   }
 
   const footer = (
-    <>
-      {!needsReplacement && (
-        <RefusalBanner error={join.error} keyPrefix="household.errors" onRetry={join.run} />
-      )}
-      <Button label={t('household.join.submit')} isLoading={join.isRunning} onPress={() => join.run()} />
-    </>
+    <Button label={t('household.join.submit')} isLoading={join.isRunning} onPress={() => join.run()} />
   );
 
   return (
@@ -78,6 +73,9 @@ export default function JoinForm({ linkCode, defaultDisplayName }) {
         linkCode={linkCode}
         onComplete={() => form.setFocus('displayName')}
       />
+      {!needsReplacement && (
+        <RefusalBanner error={join.error} keyPrefix="household.errors" onRetry={join.run} />
+      )}
       <DisplayNameField
         control={form.control}
         colorKey="partnerB"

@@ -31,11 +31,10 @@ const styles = StyleSheet.create({
   groups: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     rowGap: spacing.sm,
     borderRadius: radius.md,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
-  group: { minWidth: 50, paddingHorizontal: spacing.xxs, fontVariant: ['tabular-nums'] },
+  group: { minWidth: '20%', paddingHorizontal: spacing.xxs, fontVariant: ['tabular-nums'] },
 });

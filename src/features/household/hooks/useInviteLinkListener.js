@@ -1,24 +1,27 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 
-import { useSession } from '../../../hooks/useSession';
+import { AppContext } from '../../../store/AppContext';
 import { parseInviteLink } from '../inviteLink';
 
-/**
- * Stores the code of each opened invite link as the session's `pendingInviteCode`. The launch URL never
- * changes, so call this from a component that stays mounted across session stages.
- */
+// The listener remounts at each session stage, and `getInitialURL` returns the launch URL every time.
+const storesWithLaunchUrlRead = new WeakSet();
+
+/** Stores the code of each opened invite link as the session's `pendingInviteCode`. */
 export function useInviteLinkListener() {
-  const setPendingInviteCode = useSession((state) => state.setPendingInviteCode);
+  const { sessionStore } = useContext(AppContext);
 
   useEffect(() => {
     function handleUrl(url) {
       const code = url && parseInviteLink(url);
-      if (code) setPendingInviteCode(code);
+      if (code) sessionStore.getState().setPendingInviteCode(code);
     }
 
-    getInitialURL().then(handleUrl);
+    if (!storesWithLaunchUrlRead.has(sessionStore)) {
+      storesWithLaunchUrlRead.add(sessionStore);
+      getInitialURL().then(handleUrl);
+    }
     const subscription = addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
-  }, [setPendingInviteCode]);
+  }, [sessionStore]);
 }

@@ -1,6 +1,8 @@
 import { useLocales } from 'expo-localization';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import Banner from '../../../components/Banner';
@@ -17,15 +19,16 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
-import AccountLinks from '../components/AccountLinks';
 import DisplayNameField from '../components/DisplayNameField';
 import SetupStepHeader from '../components/SetupStepHeader';
+import SignOutSheet from '../components/SignOutSheet';
 
 export default function HouseholdSetupScreen({ navigation }) {
   const { t } = useTranslation();
   const [deviceLocale] = useLocales();
   const today = usePlan((state) => state.today);
   const createHousehold = useSession((state) => state.createHousehold);
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   const form = useSchemaForm(
     (fields) =>
@@ -48,6 +51,11 @@ export default function HouseholdSetupScreen({ navigation }) {
     }),
   );
 
+  function offerSignOut() {
+    Keyboard.dismiss();
+    setIsSignOutVisible(true);
+  }
+
   const footer = (
     <>
       <RefusalBanner error={create.error} keyPrefix="household.errors" onRetry={create.run} />
@@ -61,7 +69,7 @@ export default function HouseholdSetupScreen({ navigation }) {
   );
 
   return (
-    <Screen header={<SetupStepHeader step={1} />} footer={footer}>
+    <Screen header={<SetupStepHeader step={1} onBack={offerSignOut} />} footer={footer}>
       <ScreenTitle title={t('household.setup.title')} message={t('household.setup.message')} />
       <DisplayNameField
         control={form.control}
@@ -86,7 +94,7 @@ export default function HouseholdSetupScreen({ navigation }) {
         title={t('household.setup.keyTitle')}
         message={t('household.setup.keyMessage')}
       />
-      <AccountLinks />
+      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
@@ -42,7 +43,7 @@ export default function UnlockCodeScreen({ navigation }) {
   );
 
   return (
-    <Screen header={<ScreenHeader />} footer={footer}>
+    <Screen header={<ScreenHeader />} footer={footer} contentStyle={styles.content}>
       <IllustratedTitle
         illustration="lock"
         heightRatio={unlockInvite ? 0.15 : 0.25}
@@ -63,3 +64,7 @@ export default function UnlockCodeScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
@@ -17,17 +18,15 @@ export default function UnlockWithCodeScreen({ route }) {
   const { t } = useTranslation();
   const unlockWithCode = useSession((state) => state.unlockWithCode);
   const form = useSchemaForm(() => z.object({ code: createInviteCodeSchema(t) }), { code: '' });
-  const unlock = useAsyncAction(form.handleSubmit(({ code }) => unlockWithCode(code)));
+  const unlock = useAsyncAction(
+    form.handleSubmit(({ code }) => {
+      Keyboard.dismiss();
+      return unlockWithCode(code);
+    }),
+  );
 
   const footer = (
-    <>
-      <RefusalBanner error={unlock.error} keyPrefix="household.errors" onRetry={unlock.run} />
-      <Button
-        label={t('household.unlock.submit')}
-        isLoading={unlock.isRunning}
-        onPress={() => unlock.run()}
-      />
-    </>
+    <Button label={t('household.unlock.submit')} isLoading={unlock.isRunning} onPress={() => unlock.run()} />
   );
 
   return (
@@ -42,6 +41,7 @@ export default function UnlockWithCodeScreen({ route }) {
         linkCode={route.params?.code}
         onComplete={unlock.run}
       />
+      <RefusalBanner error={unlock.error} keyPrefix="household.errors" onRetry={unlock.run} />
     </Screen>
   );
 }

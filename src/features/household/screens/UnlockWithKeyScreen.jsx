@@ -2,7 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
@@ -41,17 +41,17 @@ export default function UnlockWithKeyScreen() {
   }
 
   // One action runs all three sources, so the banner always describes the latest attempt.
-  const unlock = useAsyncAction((unlockFromSource) => unlockFromSource());
+  const unlock = useAsyncAction((unlockFromSource) => {
+    Keyboard.dismiss();
+    return unlockFromSource();
+  });
 
   const footer = (
-    <>
-      <RefusalBanner error={unlock.error} keyPrefix="household.errors" />
-      <Button
-        label={t('household.unlock.submit')}
-        isLoading={unlock.isRunning}
-        onPress={() => unlock.run(unlockFromField)}
-      />
-    </>
+    <Button
+      label={t('household.unlock.submit')}
+      isLoading={unlock.isRunning}
+      onPress={() => unlock.run(unlockFromField)}
+    />
   );
 
   return (
@@ -69,6 +69,7 @@ export default function UnlockWithKeyScreen() {
         autoCorrect={false}
         spellCheck={false}
       />
+      <RefusalBanner error={unlock.error} keyPrefix="household.errors" />
       <View style={styles.sources}>
         <Button
           variant="secondary"

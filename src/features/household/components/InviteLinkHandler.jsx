@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useSession } from '../../../hooks/useSession';
+import { useInviteLinkListener } from '../hooks/useInviteLinkListener';
 
 const ROUTE_NAMES_BY_STAGE = { noHousehold: 'JoinPlan', ready: 'JoinPlan', locked: 'UnlockWithCode' };
 
-/** Opens the screen that takes `pendingInviteCode`, as soon as the session reaches a stage that has one. */
-export default function PendingInviteRedirect() {
+/** Opens the screen that takes an invite link's code, as soon as the session reaches a stage that has one. */
+export default function InviteLinkHandler() {
   const navigation = useNavigation();
   const routeName = useSession((state) => ROUTE_NAMES_BY_STAGE[state.stage]);
   const code = useSession((state) => state.pendingInviteCode);
   const setPendingInviteCode = useSession((state) => state.setPendingInviteCode);
+  useInviteLinkListener();
 
   useEffect(() => {
     if (!code || !routeName) return;
