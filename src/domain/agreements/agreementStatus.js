@@ -1,0 +1,82 @@
+import { groupBy } from '../arrays';
+import { sortByArrival } from '../payments/revisions';
+
+// A response's only trustworthy author is its `createdBy`, which the security rules enforce.
+function isAuthorized(response, agreement) {
+  const isByProposer = response.createdBy === agreement.createdBy;
+  if (response.decision === 'withdrawn') return isByProposer;
+  return !isByProposer && response.createdBy in agreement.shares;
+}
+
+function isAccepted(agreement) {
+  return agreement.response?.decision === 'accepted';
+}
+
+function isBetweenMembers(agreement, memberIds) {
+  return Object.keys(agreement.shares).every((memberId) => memberIds.includes(memberId));
+}
+
+function getStatus(agreement, laterAgreements, { memberIds, today }) {
+  if (agreement.response && !isAccepted(agreement)) return agreement.response.decision;
+  if (!isBetweenMembers(agreement, memberIds)) return 'ended';
+
+  const successors = laterAgreements.filter(
+    (later) => later.debtId === agreement.debtId && isBetweenMembers(later, memberIds),
+  );
+  if (!agreement.response) return successors.length > 0 ? 'superseded' : 'proposed';
+  if (successors.some(isAccepted)) return 'replaced';
+  return today > agreement.reviewBy ? 'stale' : 'active';
+}
+
+/**
+ * Returns each agreement record, in the order in which they reached the server, with:
+ * - `response`: the first authorized `agreementResponses` record to reach the server, or `null`.
+ * - `status`: 'proposed' or 'superseded' (by a later proposal) without a response; 'declined' or 'withdrawn';
+ *   'active', 'stale' (past `reviewBy`, still in force) or 'replaced' once accepted; 'ended' if a party left.
+ * - `isPending`: the agreement or its response is unsent.
+ */
+export function resolveAgreements(agreements, responses, { memberIds, today }) {
+  const responsesByAgreementId = groupBy(sortByArrival(responses), (response) => response.agreementId);
+
+  const resolvedAgreements = sortByArrival(agreements).map((agreement) => {
+    const candidates = responsesByAgreementId.get(agreement.id) ?? [];
+    const response = candidates.find((candidate) => isAuthorized(candidate, agreement)) ?? null;
+    return { ...agreement, response, isPending: agreement.isPending || Boolean(response?.isPending) };
+  });
+  return resolvedAgreements.map((agreement, index) => ({
+    ...agreement,
+    status: getStatus(agreement, resolvedAgreements.slice(index + 1), { memberIds, today }),
+  }));
+}
+
+export function isInForce(agreement) {
+  return agreement.status === 'active' || agreement.status === 'stale';
+}
+
+/**
+ * Returns `{ id, debt, agreement, proposal, history, isAwaitingUser, isStale, isNewDebt }` for each of `debts`.
+ * `id` is the debt's. `agreement` is the one in force and `proposal` the open one; either may be `null`.
+ * `history` is newest first. `isNewDebt`: it has no agreement and was added after the latest one in force.
+ * The three flags are false for a paid-off or deleted debt.
+ */
+export function summarizeDebtAgreements(debts, agreements, userId) {
+  const agreementsByDebtId = groupBy(agreements, (agreement) => agreement.debtId);
+  const latestAgreementTime = agreements.findLast(isInForce)?.createdAt ?? Infinity;
+
+  return debts.map((debt) => {
+    const history = [...(agreementsByDebtId.get(debt.id) ?? [])].reverse();
+    const agreement = history.find(isInForce) ?? null;
+    const isOpen = !debt.isPaidOff && !debt.archived;
+    const proposal = history.find(({ status }) => isOpen && status === 'proposed') ?? null;
+    return {
+      id: debt.id,
+      debt,
+      agreement,
+      proposal,
+      history,
+      isAwaitingUser: proposal !== null && proposal.createdBy !== userId,
+      isStale: isOpen && agreement?.status === 'stale',
+      isNewDebt: isOpen && agreement === null && debt.createdAt > latestAgreementTime,
+    };
+  });
+}

@@ -1,0 +1,20 @@
+// `resolveQuestions` documents the shape of a question. Show its wording with `useQuestionText`.
+
+import { createSelector } from 'reselect';
+
+import { resolveQuestions } from '../../domain/questions/questionStatus';
+import { selectUserId } from './members';
+
+/** The user's questions in every status, newest first. */
+export const selectQuestions = createSelector(
+  [(state) => state.records.questions, selectUserId, (state) => state.household?.memberIds],
+  (questions, userId, memberIds = []) => resolveQuestions(questions, { userId, memberIds }),
+);
+
+export const selectQuestionsAwaitingUser = createSelector([selectQuestions], (questions) =>
+  questions.filter((question) => question.status === 'yourTurn'),
+);
+
+export function selectQuestion(state, questionId) {
+  return selectQuestions(state).find((question) => question.id === questionId) ?? null;
+}
