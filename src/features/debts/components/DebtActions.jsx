@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import { useRestoreDebt } from '../hooks/useRestoreDebt';
+import ArchiveDebtButton from './ArchiveDebtButton';
+
+export default function DebtActions({ debt }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const restoreDebt = useRestoreDebt();
+
+  if (debt.archived) {
+    return (
+      <Button icon={ArchiveRestore} label={t('debts.detail.restore')} onPress={() => restoreDebt(debt)} />
+    );
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        label={t('debts.balance.title')}
+        onPress={() => navigation.navigate('UpdateBalance', { debtId: debt.id })}
+      />
+      {debt.isPaidOff ? (
+        <ArchiveDebtButton debt={debt} variant="secondary" />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('debts.detail.recordPayment')}
+          onPress={() => navigation.navigate('ConfirmAction', { targetType: 'debt', targetId: debt.id })}
+        />
+      )}
+    </ButtonRow>
+  );
+}

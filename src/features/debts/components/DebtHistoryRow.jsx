@@ -1,0 +1,58 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+
+import Amount from '../../../components/Amount';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import PaymentHistoryRow from '../../../components/PaymentHistoryRow';
+import TextSlot from '../../../components/TextSlot';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMemberName } from '../../../hooks/useMemberName';
+
+/** Shows a `row` of `listDebtHistory`: a payment or a lender balance. */
+export default function DebtHistoryRow({ row }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatDate } = useFormat();
+  const getMemberName = useMemberName();
+
+  function describeChange(change) {
+    if (change === null) return null;
+    if (change === 0) return t('debts.history.unchanged');
+    const amount = formatAmount(Math.abs(change));
+    return change > 0 ? t('debts.history.up', { amount }) : t('debts.history.down', { amount });
+  }
+
+  if (row.kind === 'payment') {
+    return (
+      <PaymentHistoryRow
+        payment={row}
+        title={row.dueMonth ? t('debts.history.minimum') : t('debts.history.extra')}
+        caption={
+          row.balanceAfter !== null && t('debts.balanceLeft', { amount: formatAmount(row.balanceAfter) })
+        }
+      />
+    );
+  }
+
+  return (
+    <ListRow
+      accessible
+      leading={<IconTile icon={RefreshCw} tone="neutral" isRound />}
+      title={row.change === null ? t('debts.history.startingBalance') : t('debts.history.balanceUpdated')}
+      subtitle={t('debts.targets.history.memberAndDate', {
+        name: getMemberName(row.createdBy),
+        date: formatDate(row.date),
+      })}
+      trailing={
+        <>
+          <Amount amount={row.balance} />
+          <TextSlot variant="caption" color="textSecondary" align="right">
+            {describeChange(row.change)}
+          </TextSlot>
+          {row.isPending && <NotSyncedBadge />}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import MonthField from '../../../components/form/MonthField';
+import PercentField from '../../../components/form/PercentField';
+import ProSwitchField from '../../../components/form/ProSwitchField';
+import { getMonth } from '../../../domain/dates';
+import { usePlan } from '../../../hooks/usePlan';
+
+/** The promotion fields, behind "More options" unless the debt already has a promotion. */
+export default function DebtOptions({ form }) {
+  const { t } = useTranslation();
+  const { control, getValues } = form;
+  const today = usePlan((state) => state.today);
+  const [isExpanded, setIsExpanded] = useState(getValues('hasPromotion'));
+
+  if (!isExpanded) {
+    return (
+      <Button
+        variant="text"
+        icon={ChevronDown}
+        label={t('debts.editor.moreOptions')}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
+
+  return (
+    <ProSwitchField
+      control={control}
+      name="hasPromotion"
+      feature="forecast"
+      label={t('debts.editor.promotion')}
+      hint={t('debts.editor.promotionHint')}
+    >
+      <PercentField
+        control={control}
+        name="promotion.aprMilliPercent"
+        label={t('debts.editor.promotionApr')}
+      />
+      <MonthField
+        control={control}
+        name="promotion.endMonth"
+        label={t('debts.editor.promotionEndMonth')}
+        hint={t('debts.editor.promotionEndMonthHint')}
+        min={getMonth(today)}
+      />
+    </ProSwitchField>
+  );
+}

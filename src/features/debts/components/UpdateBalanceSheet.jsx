@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import DateField from '../../../components/form/DateField';
+import HeroAmountField from '../../../components/form/HeroAmountField';
+import IconTile from '../../../components/IconTile';
+import SheetScreen from '../../../components/SheetScreen';
+import { DEBT_ICONS } from '../../../constants/debtIcons';
+import { getLaterDate } from '../../../domain/dates';
+import { buildUpdateBalanceChanges } from '../../../domain/debts/debtChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useChangeOptions } from '../../../hooks/useChangeOptions';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useToast } from '../../../hooks/useToast';
+import { playSuccessHaptic } from '../../../services/haptics';
+
+/** Records the lender's figure for `debt`. A figure of 0 pays the debt off and opens the celebration. */
+export default function UpdateBalanceSheet({ debt }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { showToast } = useToast();
+  const changeOptions = useChangeOptions();
+  const saveChanges = usePlan((state) => state.saveChanges);
+
+  // An earlier figure would not change the balance. `asOfDate` can be tomorrow in the partner's time zone.
+  const dateRange = { min: debt.asOfDate, max: getLaterDate(changeOptions.today, debt.asOfDate) };
+  const { control, formState, handleSubmit } = useSchemaForm(
+    (fields) => z.object({ balance: fields.amount(), asOfDate: fields.date(dateRange) }),
+    { balance: format.formatAmountInput(debt.balance), asOfDate: dateRange.max },
+  );
+  const { promptProps, skipPrompt } = useDiscardPrompt(formState.isDirty);
+  const balanceText = useWatch({ control, name: 'balance' });
+  const { amount: typedBalance = null } = format.parseAmountInput(balanceText);
+  const isPayoff = typedBalance === 0 && !debt.isPaidOff;
+
+  async function saveBalance(values) {
+    await saveChanges(buildUpdateBalanceChanges(debt, values, changeOptions));
+    skipPrompt();
+    if (isPayoff) {
+      navigation.replace('DebtPaidOff', { debtId: debt.id });
+      return;
+    }
+    playSuccessHaptic();
+    showToast(t('debts.balance.saved'));
+    navigation.goBack();
+  }
+  const saveAction = useAsyncAction(handleSubmit(saveBalance));
+
+  function describeDifference() {
+    if (typedBalance === null || typedBalance === debt.balance) return t('debts.balance.hint');
+    const amount = format.formatAmount(Math.abs(typedBalance - debt.balance));
+    return typedBalance > debt.balance
+      ? t('debts.balance.higher', { amount })
+      : t('debts.balance.lower', { amount });
+  }
+
+  return (
+    <SheetScreen
+      leading={<IconTile icon={DEBT_ICONS[debt.type]} size={44} />}
+      title={t('debts.balance.title')}
+      subtitle={debt.name}
+      footer={
+        <Button
+          label={isPayoff ? t('debts.balance.markPaidOff') : t('debts.balance.save')}
+          isLoading={saveAction.isRunning}
+          onPress={() => saveAction.run()}
+        />
+      }
+    >
+      <ErrorBanner error={saveAction.error} />
+      {debt.needsLenderBalance && (
+        <Banner tone="success" title={t('debts.zero.title')} message={t('debts.zero.message')} />
+      )}
+      <HeroAmountField
+        control={control}
+        name="balance"
+        label={t('debts.balance.label')}
+        hint={describeDifference()}
+        autoFocus={!debt.needsLenderBalance}
+      />
+      <DateField
+        control={control}
+        name="asOfDate"
+        label={t('debts.balance.date')}
+        hint={t('debts.balance.dateHint')}
+        {...dateRange}
+      />
+      <ConfirmSheet {...promptProps} />
+    </SheetScreen>
+  );
+}

@@ -1,0 +1,153 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderPlan } from '../../../test/support/renderPlan';
+import { enterText, pressButton } from '../../../test/support/screenActions';
+import { buildArchiveDebtChanges } from '../../domain/debts/debtChanges';
+
+const TAB_ROUTE = { name: 'Debts' };
+const DETAIL_ROUTE = { name: 'DebtDetail', params: { debtId: 'visa' } };
+const UPDATE_ROUTE = { name: 'UpdateBalance', params: { debtId: 'visa' } };
+
+/** Renders a plan with one debt, after an extra payment of each of `paymentAmounts`. */
+function renderVisa({ paymentAmounts = [], ...values }, options) {
+  return renderPlan((builder) => {
+    builder.addDebt({ id: 'visa', ...values });
+    for (const amount of paymentAmounts) builder.confirmPayment({ targetId: 'visa' }, { amount });
+  }, options);
+}
+
+const getVisaRow = () => screen.getByRole('button', { name: /^Visa card/ });
+
+describe('the Debts tab', () => {
+  test('offers to add the first debt', async () => {
+    const app = await renderPlan(() => {}, { route: TAB_ROUTE });
+
+    await pressButton(app, 'Add debt');
+
+    expect(app.getCurrentRoute().name).toBe('DebtEditor');
+  });
+
+  test('shows the balance, terms, owner and confirmation date', async () => {
+    const values = { balance: 8420_50, aprMilliPercent: 24_990, minimum: 245_00, dueDay: 16 };
+
+    await renderVisa(values, { route: TAB_ROUTE, startDate: '2027-01-12' });
+
+    expect(getVisaRow()).toHaveTextContent(
+      /\$8,420\.5024\.99% APR · \$245 min · due 16th.*Joint · confirmed Jan 12$/,
+    );
+  });
+
+  test('asks to recheck a balance older than 45 days', async () => {
+    await renderVisa({}, { route: TAB_ROUTE, startDate: '2026-11-28' });
+
+    expect(getVisaRow()).toHaveTextContent(/Recheck/);
+  });
+
+  test('marks an offline edit as not synced', async () => {
+    const app = await renderVisa({}, { route: TAB_ROUTE });
+    await app.goOffline();
+
+    await app.saveChanges([{ collection: 'debts', recordId: 'visa', fields: { dueDay: 3 } }]);
+
+    expect(getVisaRow()).toHaveTextContent(/Not synced/);
+  });
+
+  test('masks every amount on request', async () => {
+    const app = await renderVisa({}, { route: TAB_ROUTE });
+
+    await pressButton(app, 'Hide amounts');
+
+    expect(screen.queryByText(/\$\d/)).toBeNull();
+  });
+
+  test('puts the Paywall before the debt-free date on the free tier', async () => {
+    const app = await renderVisa({}, { route: TAB_ROUTE });
+
+    await pressButton(app, /See your debt-free date/);
+
+    expect(app.getCurrentRoute()).toMatchObject({
+      name: 'Paywall',
+      params: { returnTo: { name: 'StrategyCompare' } },
+    });
+  });
+
+  test('restores an archived debt', async () => {
+    const app = await renderVisa({}, { route: TAB_ROUTE });
+    await app.saveChanges(buildArchiveDebtChanges('visa'));
+
+    await pressButton(app, /Archived debts/);
+    await pressButton(app, 'Restore Visa card');
+
+    expect(app.getRecords('debts')[0].archived).toBe(false);
+  });
+});
+
+describe('Debt detail', () => {
+  test('shows estimated interest apart from the balance', async () => {
+    await renderVisa(
+      { balance: 1000_00, aprMilliPercent: 12_000 },
+      { route: DETAIL_ROUTE, startDate: '2026-12-18' },
+    );
+
+    expect(screen.getByText('Estimated interest')).toBeVisible();
+    expect(screen.getByText('$10.00')).toBeVisible();
+  });
+
+  test('says when a promotional rate ends', async () => {
+    const promotion = { aprMilliPercent: 0, endMonth: '2027-06' };
+
+    await renderVisa({ aprMilliPercent: 24_990, promotion }, { route: DETAIL_ROUTE });
+
+    expect(screen.getByText('Promotional rate through June 2027, then 24.99% APR.')).toBeVisible();
+  });
+
+  test('keeps older rows for the full history', async () => {
+    const app = await renderVisa({ paymentAmounts: Array(5).fill(10_00) }, { route: DETAIL_ROUTE });
+    expect(screen.queryByText('Starting balance')).toBeNull();
+
+    await pressButton(app, 'See all');
+
+    expect(screen.getByText('Starting balance')).toBeVisible();
+  });
+
+  test('offers to restore a debt that the partner deletes meanwhile', async () => {
+    const app = await renderVisa({}, { route: DETAIL_ROUTE });
+
+    await app.savePartnerChanges(buildArchiveDebtChanges('visa'));
+
+    expect(screen.getByRole('button', { name: 'Restore debt' })).toBeVisible();
+  });
+
+  test('explains an unknown debt', async () => {
+    await renderPlan(() => {}, { route: DETAIL_ROUTE });
+
+    expect(screen.getByRole('heading', { name: 'We can’t find that here' })).toBeVisible();
+  });
+});
+
+describe('Update balance', () => {
+  test('adds the lender’s figure and its difference to the history', async () => {
+    const app = await renderVisa({ balance: 900_00 }, { route: DETAIL_ROUTE });
+    await pressButton(app, 'Update balance');
+
+    await enterText(app, 'Lender balance', '918.50');
+    await pressButton(app, 'Confirm balance');
+
+    expect(screen.getByText('Up $18.50')).toBeVisible();
+  });
+
+  test('asks for the lender’s figure once payments reach 0', async () => {
+    await renderVisa({ balance: 500_00, paymentAmounts: [500_00] }, { route: UPDATE_ROUTE });
+
+    expect(screen.getByText('Your payments reached zero')).toBeVisible();
+  });
+
+  test('celebrates a confirmed 0 on the last debt', async () => {
+    const app = await renderVisa({}, { route: UPDATE_ROUTE });
+
+    await enterText(app, 'Lender balance', '0');
+    await pressButton(app, 'Mark as paid off');
+
+    expect(screen.getByText('That was the last one. You’re debt-free!')).toBeVisible();
+  });
+});

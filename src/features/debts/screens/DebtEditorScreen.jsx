@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { buildCreateDebtChanges, buildEditDebtChanges } from '../../../domain/debts/debtChanges';
+import { MAX_DEBT_COUNT } from '../../../domain/limits';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useChangeOptions } from '../../../hooks/useChangeOptions';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { usePlan } from '../../../hooks/usePlan';
+import { useToast } from '../../../hooks/useToast';
+import { playSuccessHaptic } from '../../../services/haptics';
+import { selectDebt } from '../../../store/selectors/debts';
+import { selectIsPro } from '../../../store/selectors/entitlement';
+import { selectIsDebtLimitReached } from '../../../store/selectors/limits';
+import DebtFields from '../components/DebtFields';
+import DebtOptions from '../components/DebtOptions';
+import { useDebtForm } from '../hooks/useDebtForm';
+
+/** Edits the debt of the route param `debtId`, or adds one without it. */
+export default function DebtEditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const changeOptions = useChangeOptions();
+  const saveChanges = usePlan((state) => state.saveChanges);
+  const isPro = usePlan(selectIsPro);
+  const isLimitReached = usePlan(selectIsDebtLimitReached);
+  const currentDebt = usePlan((state) => selectDebt(state, route.params?.debtId));
+  // Edits are compared with this snapshot, so a field that the partner changes meanwhile is not reverted.
+  const [initialDebt] = useState(currentDebt);
+  const form = useDebtForm(initialDebt);
+  const { promptProps, skipPrompt } = useDiscardPrompt(form.formState.isDirty);
+  const isNew = initialDebt === null;
+  const isBlocked = isNew && isLimitReached;
+
+  async function saveDebt(values) {
+    const changes = isNew
+      ? buildCreateDebtChanges(values, changeOptions)
+      : buildEditDebtChanges(initialDebt, values, changeOptions);
+    if (!isPro && changes.some(({ fields }) => fields.promotion)) {
+      navigation.navigate('Paywall', { feature: 'forecast' });
+      return;
+    }
+
+    await saveChanges(changes);
+    skipPrompt();
+    if (values.balance === 0 && initialDebt?.balance > 0) {
+      navigation.replace('DebtPaidOff', { debtId: initialDebt.id });
+      return;
+    }
+    playSuccessHaptic();
+    showToast(t('debts.editor.saved', { name: values.name }));
+    navigation.goBack();
+  }
+  const saveAction = useAsyncAction(form.handleSubmit(saveDebt));
+
+  const footer = (
+    <>
+      {isBlocked && <Banner tone="error" message={t('debts.limitReached', { max: MAX_DEBT_COUNT })} />}
+      <ErrorBanner error={saveAction.error} />
+      <Button
+        label={isNew ? t('debts.editor.save') : t('common.actions.saveChanges')}
+        disabled={isBlocked}
+        isLoading={saveAction.isRunning}
+        onPress={() => saveAction.run()}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader leading="close" title={isNew ? t('debts.add') : t('debts.edit')} />}
+      footer={footer}
+    >
+      {currentDebt?.archived && <Banner message={t('debts.targets.archive.editorNotice')} />}
+      <DebtFields form={form} isNew={isNew} />
+      <DebtOptions form={form} />
+      {!isNew && (
+        <ArchiveTargetButton
+          target={initialDebt}
+          variant="destructive"
+          label={t('debts.delete.action')}
+          question={t('debts.delete.question', { name: initialDebt.name })}
+          message={t('debts.delete.message')}
+          onArchived={skipPrompt}
+        />
+      )}
+      <ConfirmSheet {...promptProps} />
+    </Screen>
+  );
+}
