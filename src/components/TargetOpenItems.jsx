@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePlan } from '../hooks/usePlan';
-import { selectPayableObligations, selectTargetCommitments } from '../store/selectors/commitments';
+import { selectPastDueObligations, selectTargetCommitments } from '../store/selectors/commitments';
 import { selectConflicts } from '../store/selectors/payments';
 import CommitmentRow from './CommitmentRow';
 import ObligationRow from './ObligationRow';
@@ -9,15 +9,15 @@ import PaymentConflictNotice from './PaymentConflictNotice';
 import RowGroup from './RowGroup';
 import Section from './Section';
 
-/** The conflicts, payable obligations and other open lines of the debt or bucket `targetId`. */
+/** The conflicts, past-due obligations and other open lines of the debt or bucket `targetId`. */
 export default function TargetOpenItems({ targetId }) {
   const { t } = useTranslation();
   const conflicts = usePlan(selectConflicts).filter((conflict) => conflict.counted.targetId === targetId);
-  const obligations = usePlan((state) => selectPayableObligations(state, targetId));
-  const commitments = usePlan((state) => selectTargetCommitments(state, targetId));
-  const otherCommitments = commitments.filter(
-    ({ id }) => !obligations.some((obligation) => obligation.id === id),
+  const obligations = usePlan(selectPastDueObligations).filter(
+    (obligation) => obligation.targetId === targetId,
   );
+  const commitments = usePlan((state) => selectTargetCommitments(state, targetId));
+  const otherCommitments = commitments.filter((commitment) => !commitment.isPastDue);
 
   return (
     <>

@@ -98,12 +98,13 @@ describe('restoring a second goal', () => {
 });
 
 describe('Bucket detail', () => {
-  test('shows a bill’s next obligation', async () => {
+  test('opens a bill’s next obligation', async () => {
     const route = { name: 'BucketDetail', params: { bucketId: 'rent' } };
+    const app = await renderPlan((builder) => builder.addBill({ id: 'rent', dueDay: 1 }), { route });
 
-    await renderPlan((builder) => builder.addBill({ id: 'rent', amount: 900_00, dueDay: 1 }), { route });
+    await pressButton(app, /^February’s bill/);
 
-    expect(getRow('Rent')).toHaveTextContent('RentDue Feb 1$900.00Unfunded');
+    expect(app.getCurrentRoute()).toMatchObject({ name: 'Obligation', params: { dueMonth: '2027-02' } });
   });
 
   test('keeps older entries for the full history', async () => {

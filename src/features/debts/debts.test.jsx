@@ -101,6 +101,22 @@ describe('Debt detail', () => {
     expect(screen.getByText('Promotional rate through June 2027, then 24.99% APR.')).toBeVisible();
   });
 
+  test('opens Confirm Action for a payment with no paycheck', async () => {
+    const app = await renderVisa({}, { route: DETAIL_ROUTE });
+
+    await pressButton(app, 'Record payment');
+
+    expect(app.getCurrentRoute()).toMatchObject({ name: 'ConfirmAction', params: { targetId: 'visa' } });
+  });
+
+  test('opens a payment from its history row', async () => {
+    const app = await renderVisa({ paymentAmounts: [60_00] }, { route: DETAIL_ROUTE });
+
+    await pressButton(app, /Extra payment/);
+
+    expect(app.getCurrentRoute().name).toBe('PaymentDetail');
+  });
+
   test('keeps older rows for the full history', async () => {
     const app = await renderVisa({ paymentAmounts: Array(5).fill(10_00) }, { route: DETAIL_ROUTE });
     expect(screen.queryByText('Starting balance')).toBeNull();

@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Amount from '../../../components/Amount';
 import FactsCard from '../../../components/FactsCard';
+import ListRow from '../../../components/ListRow';
+import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectNextObligation } from '../../../store/selectors/commitments';
@@ -9,13 +13,16 @@ import { selectNextObligation } from '../../../store/selectors/commitments';
 /** The next obligation of `bill` and its funding. A bill without obligations shows its terms. */
 export default function BillCard({ bill }) {
   const { t } = useTranslation();
-  const { formatDate, formatDueDay } = useFormat();
+  const navigation = useNavigation();
+  const { formatDate, formatDueDay, formatMonth } = useFormat();
   const obligation = usePlan((state) => selectNextObligation(state, bill.id));
 
   if (!obligation) {
     const dueDay = t('forms.fields.dueDayValue', { day: formatDueDay(bill.dueDay) });
     return <FactsCard facts={[{ label: t('buckets.editor.dueDay'), value: dueDay }]} />;
   }
+
+  const { targetId, dueMonth } = obligation;
 
   return (
     <FactsCard
@@ -24,6 +31,19 @@ export default function BillCard({ bill }) {
         { label: t('buckets.detail.funded'), value: <Amount amount={obligation.fundedAmount} /> },
         { label: t('buckets.detail.unfunded'), value: <Amount amount={obligation.unfundedAmount} /> },
       ]}
+      footer={
+        <ListRow
+          title={t('buckets.detail.obligation', { month: formatMonth(dueMonth, 'name') })}
+          subtitle={t('buckets.detail.obligationHint')}
+          hasChevron
+          style={styles.link}
+          onPress={() => navigation.navigate('Obligation', { targetId, dueMonth })}
+        />
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  link: { paddingHorizontal: 0, marginVertical: -spacing.md },
+});
