@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Amount from '../../../components/Amount';
+import AmountProgress from '../../../components/AmountProgress';
 import AppText from '../../../components/AppText';
 import FactsCard from '../../../components/FactsCard';
 import { spacing } from '../../../constants/theme';
@@ -10,18 +11,25 @@ import { getAprInForce } from '../../../domain/interest';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectNextObligation } from '../../../store/selectors/commitments';
-import DebtProgress from './DebtProgress';
 
 /** The payoff progress and terms of `debt`, with its promotion and estimated interest when it has them. */
 export default function DebtTermsCard({ debt }) {
   const { t } = useTranslation();
-  const { formatDate, formatDueDay, formatMonth, formatPercent } = useFormat();
+  const { formatAmount, formatDate, formatDueDay, formatMonth, formatPercent } = useFormat();
   const today = usePlan((state) => state.today);
   const nextObligation = usePlan((state) => selectNextObligation(state, debt.id));
   const aprInForce = getAprInForce(debt, getMonth(today));
   const hasPromotion = aprInForce !== debt.aprMilliPercent;
   const hasInterest = debt.estimatedInterest > 0 && !debt.archived;
 
+  const progress = (
+    <AmountProgress
+      amount={debt.paidOffAmount}
+      caption={t('debts.detail.paidOffOf', { total: formatAmount(debt.highestBalance) })}
+      ratio={debt.paidOffRatio}
+      label={t('debts.detail.progress')}
+    />
+  );
   const facts = [
     { label: t('debts.editor.apr'), value: formatPercent(aprInForce) },
     { label: t('debts.detail.minimum'), value: <Amount amount={debt.minimum} /> },
@@ -53,13 +61,7 @@ export default function DebtTermsCard({ debt }) {
     </>
   );
 
-  return (
-    <FactsCard
-      header={<DebtProgress debt={debt} />}
-      facts={facts}
-      footer={(hasPromotion || hasInterest) && notes}
-    />
-  );
+  return <FactsCard header={progress} facts={facts} footer={(hasPromotion || hasInterest) && notes} />;
 }
 
 const styles = StyleSheet.create({
