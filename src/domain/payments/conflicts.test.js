@@ -69,6 +69,19 @@ describe('concurrent payments of one line, on a balance of 500', () => {
     expect(getConflicts()).toEqual([]);
   });
 
+  test('keep a later part counted after "We both paid"', () => {
+    const samChanges = buildPayment(90_00);
+    builder.applyChanges(buildPayment(60_00));
+    const remainderChanges = buildPayment(40_00);
+    builder.applyChanges(samChanges, { userId: 'sam' });
+    builder.applyChanges(remainderChanges);
+
+    builder.applyChanges(buildBothPaidChanges(getConflicts()[0], builder.changeOptions));
+
+    expect(getBalance()).toBe(310_00);
+    expect(getConflicts()).toEqual([]);
+  });
+
   test('both count with "We both paid"', () => {
     applyConcurrently(buildPayment(100_00), buildPayment(90_00));
 

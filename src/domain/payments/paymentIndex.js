@@ -22,14 +22,18 @@ function areConcurrent(left, right) {
 }
 
 // A skip never conflicts: it closes only what the payments leave, so it overwrites nothing.
+function canConflict(entry) {
+  return entry.kind === 'payment' && !entry.isUndone && !entry.isSeparate;
+}
+
 function findPaymentConflicts(commitmentEntries) {
-  const payments = commitmentEntries.filter((entry) => entry.kind === 'payment' && !entry.isUndone);
+  const payments = commitmentEntries.filter(canConflict);
   const countedPayments = [];
   const conflicts = [];
 
   for (const payment of sortByArrival(payments)) {
     const counted = countedPayments.find((candidate) => areConcurrent(candidate, payment));
-    if (counted && !payment.isSeparate) {
+    if (counted) {
       conflicts.push({ id: payment.id, type: 'payment', counted, other: payment });
     } else {
       countedPayments.push(payment);
