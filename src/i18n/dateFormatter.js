@@ -6,6 +6,9 @@ const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
 };
 
+// A date this close to today needs no year, even across New Year.
+const NEARBY_DAY_COUNT = 120;
+
 const MONTH_STYLES = {
   long: { month: 'long', year: 'numeric' },
   short: { month: 'short', year: 'numeric' },
@@ -28,10 +31,11 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     return formatsByOptions.get(cacheKey).format(new Date(isoText));
   }
 
-  /** 'short' is "Jan 19", 'weekday' "Tue, Jan 19", 'long' "Tuesday, January 19". Other years are named. */
+  /** 'short' is "Jan 19", 'weekday' "Tue, Jan 19", 'long' "Tuesday, January 19". Distant years are named. */
   function formatDate(date, style = 'short') {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    const options = isCurrentYear ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
+    const isNearby = Math.abs(countDaysBetween(today, date)) <= NEARBY_DAY_COUNT;
+    const options = isCurrentYear || isNearby ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
     return formatIsoText(date, options);
   }
 

@@ -84,8 +84,12 @@ describe('dates', () => {
     expect(format.formatDate('2027-01-19', style)).toBe(expected);
   });
 
-  test('names the year of a date outside the current year', () => {
-    expect(format.formatDate('2026-12-31')).toBe('Dec 31, 2026');
+  test('names the year of a distant date outside the current year', () => {
+    expect(format.formatDate('2026-06-30')).toBe('Jun 30, 2026');
+  });
+
+  test('omits the year of a recent date in the previous year', () => {
+    expect(format.formatDate('2026-12-31')).toBe('Dec 31');
   });
 
   test('uses the app language on a device in another language', () => {
