@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import RecoveryKeyNotice from '../../../components/RecoveryKeyNotice';
+import ProCards from './cards/ProCards';
 import DebtHero from './DebtHero';
 import FirstConflictNotice from './FirstConflictNotice';
 import NextDatesCard from './NextDatesCard';
@@ -34,6 +35,7 @@ export default function Dashboard() {
       <PastDueSection />
       <OpenCommitmentsSection />
       <RecoveryKeyNotice />
+      <ProCards />
       <PlanLinks />
     </>
   );

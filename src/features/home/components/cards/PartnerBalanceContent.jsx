@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import CaptionedAmount from '../../../../components/CaptionedAmount';
+import MemberDot from '../../../../components/MemberDot';
+import SegmentedBar from '../../../../components/SegmentedBar';
+import { spacing } from '../../../../constants/theme';
+import { getMonth } from '../../../../domain/dates';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useMemberName } from '../../../../hooks/useMemberName';
+import { usePlan } from '../../../../hooks/usePlan';
+import { selectPartnerBalance } from '../../../../store/selectors/partnerBalance';
+import CardMessage from './CardMessage';
+
+/** What each member has paid toward debt this month, with or without an agreement. */
+export default function PartnerBalanceContent() {
+  const { t } = useTranslation();
+  const { formatAmount, formatMonth } = useFormat();
+  const getMemberName = useMemberName();
+  const month = usePlan((state) => getMonth(state.today));
+  const balance = usePlan((state) => selectPartnerBalance(state, month));
+  const monthName = formatMonth(month, 'name');
+
+  if (!balance) {
+    return (
+      <CardMessage
+        title={t('home.cards.partnerBalance.noPartner')}
+        message={t('home.cards.partnerBalance.noPartnerHint')}
+      />
+    );
+  }
+  if (balance.total === 0) {
+    return (
+      <CardMessage
+        title={t('home.cards.partnerBalance.none', { month: monthName })}
+        message={t('home.cards.partnerBalance.noneHint')}
+      />
+    );
+  }
+
+  const contributions = balance.agreed.members.map(({ id, colorKey, confirmedAmount }, index) => ({
+    id,
+    colorKey,
+    amount: confirmedAmount + balance.unagreed.members[index].confirmedAmount,
+  }));
+
+  return (
+    <>
+      <CaptionedAmount
+        amount={balance.total}
+        caption={t('home.cards.partnerBalance.total', { month: monthName })}
+      />
+      <SegmentedBar
+        segments={contributions.map(({ colorKey, amount }) => ({ variant: colorKey, value: amount }))}
+        height={spacing.sm}
+      />
+      <View style={styles.legend}>
+        {contributions.map(({ id, amount }) => (
+          <View key={id} style={styles.legendItem}>
+            <MemberDot
+              memberId={id}
+              label={t('home.cards.partnerBalance.member', {
+                name: getMemberName(id),
+                amount: formatAmount(amount),
+              })}
+            />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingTop: spacing.xxs,
+  },
+  legendItem: { maxWidth: '100%' },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../../components/Button';
+import IconTile from '../../../../components/IconTile';
+import ListRow from '../../../../components/ListRow';
+import ProBadge from '../../../../components/ProBadge';
+import RowGroup from '../../../../components/RowGroup';
+import Section from '../../../../components/Section';
+import { listHomeCards } from '../../../../domain/home/homeCards';
+import { usePlan } from '../../../../hooks/usePlan';
+import { usePreferences } from '../../../../hooks/usePreferences';
+import { selectDebtTotals } from '../../../../store/selectors/debts';
+import { selectIsPro } from '../../../../store/selectors/entitlement';
+import HomeCard from './HomeCard';
+
+function PaywallLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon={Sparkles} />}
+        title={t('home.cards.locked.title')}
+        subtitle={t('home.cards.locked.hint')}
+        trailing={<ProBadge />}
+        hasChevron
+        onPress={() => navigation.navigate('Paywall', { feature: 'progress' })}
+      />
+    </RowGroup>
+  );
+}
+
+/** The visible Pro cards in the user's order, or one link to the Paywall. Every card is about debts. */
+export default function ProCards() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPro = usePlan(selectIsPro);
+  const { highestBalance } = usePlan(selectDebtTotals);
+  const storedCards = usePreferences((state) => state.homeCardSettings);
+  if (highestBalance === 0) return null;
+  if (!isPro) return <PaywallLink />;
+
+  const visibleCards = listHomeCards(storedCards).filter((card) => card.isVisible);
+  const openEditor = () => navigation.navigate('HomeCards');
+  if (visibleCards.length === 0) {
+    return <Button variant="text" icon={LayoutGrid} label={t('home.cards.choose')} onPress={openEditor} />;
+  }
+
+  return (
+    <Section title={t('home.cards.section')} action={{ label: t('home.cards.edit'), onPress: openEditor }}>
+      {visibleCards.map(({ key }) => (
+        <HomeCard key={key} cardKey={key} />
+      ))}
+    </Section>
+  );
+}

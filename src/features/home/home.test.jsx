@@ -1,0 +1,141 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
+import { renderApp } from '../../../test/support/renderApp';
+import { renderPlan } from '../../../test/support/renderPlan';
+import { pressButton } from '../../../test/support/screenActions';
+
+const getButton = (name) => screen.getByRole('button', { name });
+const queryButton = (name) => screen.queryByRole('button', { name });
+
+/** The app's date is 2027-01-19. The paycheck leaves 310 open for the loan and 690 for groceries. */
+function addPlannedPaycheck(builder) {
+  builder.addDebt({ id: 'car', name: 'Car loan', balance: 3100_00, minimum: 310_00, dueDay: 22 });
+  builder.recordPaycheck({ amount: 1000_00 });
+}
+
+function renderWithSamPayday(anchorDate, options) {
+  const paySchedule = { frequency: 'biweekly', anchorDate, expectedAmount: 1900_00 };
+  const partnerChanges = [{ collection: 'profiles', recordId: 'sam', fields: { paySchedule } }];
+  return renderPlan(addPlannedPaycheck, { partnerChanges, ...options });
+}
+
+describe('first run', () => {
+  test('offers Record Paycheck once a debt is added', async () => {
+    await renderPlan((builder) => builder.addDebt());
+
+    expect(screen.getByText('2 of 3 done')).toBeOnTheScreen();
+    expect(getButton('Record Paycheck')).toBeOnTheScreen();
+  });
+
+  test('opens the planner for someone with no partner and no debts', async () => {
+    const app = await renderApp({ hasPartner: false });
+
+    await pressButton(app, /Plan your first paycheck/);
+
+    expect(app.getCurrentRoute().name).toBe('PaycheckPlanner');
+  });
+
+  test('shows the normal Home after skipping', async () => {
+    const app = await renderApp({ hasPartner: false });
+
+    await pressButton(app, 'Skip these steps');
+
+    expect(screen.getByRole('heading', { name: 'Hello, Alex' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'No debts in your plan' })).toBeOnTheScreen();
+  });
+});
+
+describe('dashboard', () => {
+  test('shows whose payday is next and the debt that is due within 7 days', async () => {
+    await renderWithSamPayday('2027-01-25');
+
+    expect(getButton(/Next payday/)).toHaveTextContent(/Mon, Jan 25Sam · in 6 days/);
+    expect(getButton(/Due in 3 days/)).toHaveTextContent(/Car loan\$310 · Fri, Jan 22/);
+  });
+
+  test('opens the planner for the earner from the payday prompt', async () => {
+    const app = await renderWithSamPayday('2027-01-19');
+
+    await pressButton(app, /It’s payday/);
+
+    expect(app.getCurrentRoute().params).toEqual({ earnerId: 'sam', date: '2027-01-19' });
+  });
+
+  test('lists a past-due minimum that no paycheck planned', async () => {
+    await renderPlan((builder) => builder.addDebt({ dueDay: 15 }), { startDate: '2027-01-10' });
+
+    expect(getButton(/Was due Jan 15/)).toHaveTextContent(/Visa card/);
+  });
+
+  test('masks every amount when amounts are hidden', async () => {
+    const app = await renderWithSamPayday('2027-01-19', { isPro: true });
+
+    await pressButton(app, 'Hide amounts');
+
+    expect(screen.queryAllByText(/\$\d/)).toHaveLength(0);
+    expect(screen.queryAllByLabelText(/\$\d/)).toHaveLength(0);
+  });
+
+  test('opens the grouped commitments from their total', async () => {
+    const app = await renderPlan(addPlannedPaycheck);
+
+    await pressButton(app, 'See all open commitments, $1,000 in total');
+
+    expect(screen.getByRole('heading', { name: 'Coming due' })).toBeOnTheScreen();
+    expect(getButton(/Groceries/)).toHaveTextContent(/\$690\.00/);
+  });
+});
+
+test('marks each due date on Upcoming with its funding', async () => {
+  await renderWithSamPayday('2027-01-25', { route: { name: 'Upcoming' } });
+
+  expect(getButton(/Due Jan 22/)).toHaveTextContent(/Funded/);
+  expect(getButton(/Mon, Jan 25/)).toHaveTextContent(/Payday for Sam/);
+});
+
+describe('Pro cards', () => {
+  const renderEditor = () => renderPlan(addPlannedPaycheck, { isPro: true, route: { name: 'HomeCards' } });
+
+  test('are one link to the Paywall on Free', async () => {
+    const app = await renderPlan(addPlannedPaycheck);
+    expect(queryButton(/Debt-free countdown/)).toBeNull();
+
+    await pressButton(app, /Count down to zero/);
+
+    expect(app.getCurrentRoute().name).toBe('Paywall');
+  });
+
+  test('count down to the debt-free month of the chosen plan', async () => {
+    function buildPlan(builder) {
+      addPlannedPaycheck(builder);
+      choosePayoffPlan(builder);
+    }
+
+    await renderPlan(buildPlan, { isPro: true });
+
+    expect(getButton(/Debt-free countdown/)).toHaveTextContent(/November 2027.*10months/);
+  });
+
+  test('can be hidden', async () => {
+    const app = await renderEditor();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Insights' }));
+    await pressButton(app, 'Done');
+
+    expect(getButton(/^Shared progress/)).toBeOnTheScreen();
+    expect(queryButton(/^Insights/)).toBeNull();
+  });
+
+  test('can be moved with an accessibility action', async () => {
+    const app = await renderEditor();
+
+    fireEvent(getButton('Reorder Shared progress'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveUp' },
+    });
+    await pressButton(app, 'Done');
+
+    const [firstCard] = screen.getAllByRole('button', { name: /^(Shared progress|Debt-free countdown)/ });
+    expect(firstCard).toHaveTextContent(/^Shared progress/);
+  });
+});

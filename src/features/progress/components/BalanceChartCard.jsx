@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import LineSwatch from '../../../components/chart/LineSwatch';
+import LineChart from '../../../components/LineChart';
+import { size, spacing } from '../../../constants/theme';
+import { addMonths, countMonthsBetween, getMonth } from '../../../domain/dates';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { useTheme } from '../../../hooks/useTheme';
+import { selectPayoffPlan, selectPlanBaseline } from '../../../store/selectors/forecast';
+import { selectBalanceHistory, selectPlanStanding } from '../../../store/selectors/progress';
+
+// A longer projection would squeeze the months that have actually passed.
+const PROJECTED_MONTH_COUNT = 6;
+
+/** Returns `{ startMonth, amounts }` of the chosen plan's baseline, or `null` when none applies. */
+function usePlannedBalances() {
+  const payoffPlan = usePlan(selectPayoffPlan);
+  const baseline = usePlan(selectPlanBaseline);
+  const standing = usePlan(selectPlanStanding);
+  const today = usePlan((state) => state.today);
+  if (!standing || standing.status === 'outdated') return null;
+
+  const startMonth = getMonth(payoffPlan.chosenOn);
+  const elapsedMonthCount = Math.max(0, countMonthsBetween(startMonth, getMonth(today)));
+  return { startMonth, amounts: baseline.balances.slice(0, elapsedMonthCount + PROJECTED_MONTH_COUNT + 1) };
+}
+
+export default function BalanceChartCard() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatAmount, formatMonth } = useFormat();
+  const history = usePlan(selectBalanceHistory);
+  const plannedBalances = usePlannedBalances();
+
+  const series = [
+    {
+      ...history,
+      key: 'actual',
+      label: t('progress.chart.balance'),
+      color: 'chartPrimary',
+      isEmphasized: true,
+    },
+  ];
+  if (plannedBalances) {
+    series.push({
+      ...plannedBalances,
+      key: 'plan',
+      label: t('progress.chart.plan'),
+      color: 'chartBaseline',
+      isDashed: true,
+    });
+  }
+  const summary = t('progress.chart.summary', {
+    startAmount: formatAmount(history.amounts[0]),
+    startMonth: formatMonth(addMonths(history.startMonth, 1)),
+    amount: formatAmount(history.amounts.at(-1)),
+  });
+
+  return (
+    <Card style={styles.card}>
+      {/* The last series is drawn on top. */}
+      <LineChart label={summary} series={[...series].reverse()} />
+      <View style={[styles.legend, { borderTopColor: colors.divider }]}>
+        {series.map(({ key, label, color, isDashed }) => (
+          <View key={key} style={styles.legendItem}>
+            <LineSwatch color={color} isDashed={isDashed} />
+            <AppText variant="footnote" color="textSecondary">
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: size.divider,
+  },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

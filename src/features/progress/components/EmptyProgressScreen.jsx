@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../../components/EmptyState';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useProAccess } from '../../../hooks/useProAccess';
+
+/** Describes the Pro `feature`. It offers the Paywall while that is locked, and otherwise a first debt. */
+export default function EmptyProgressScreen({ feature, headerTitle, title, message }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isFeatureLocked } = useProAccess();
+
+  const action = isFeatureLocked(feature)
+    ? { label: t('progress.seePro'), onPress: () => navigation.navigate('Paywall', { feature }) }
+    : { label: t('progress.addDebt'), icon: Plus, onPress: () => navigation.navigate('DebtEditor') };
+
+  return (
+    <Screen header={<ScreenHeader title={headerTitle} />}>
+      <EmptyState illustration="chart" title={title} message={message} action={action} />
+    </Screen>
+  );
+}

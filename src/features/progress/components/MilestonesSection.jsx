@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import ProgressBar from '../../../components/ProgressBar';
+import RowGroup from '../../../components/RowGroup';
+import Section from '../../../components/Section';
+import { MILESTONE_TITLE_KEYS } from '../../../constants/progress';
+import { spacing } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectMilestones } from '../../../store/selectors/progress';
+
+function MilestoneRow({ milestone, isNext }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatMonth } = useFormat();
+  const { percent, amount, remainingAmount, reachedMonth } = milestone;
+  const title = t(MILESTONE_TITLE_KEYS[percent]);
+  const isFinal = percent === 100;
+
+  if (reachedMonth) {
+    return (
+      <ListRow
+        leading={<IconTile icon={isFinal ? Trophy : Check} tone="success" isRound />}
+        title={title}
+        subtitle={t('progress.milestones.reached', { month: formatMonth(reachedMonth) })}
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={<IconTile icon={isFinal ? Trophy : Flag} tone={isNext ? 'info' : 'neutral'} isRound />}
+      title={title}
+      titleColor={isNext ? 'textPrimary' : 'textSecondary'}
+      subtitle={t('progress.amountToGo', { amount: formatAmount(remainingAmount) })}
+    >
+      {isNext && <ProgressBar progress={1 - remainingAmount / amount} label={title} height={spacing.sm} />}
+    </ListRow>
+  );
+}
+
+export default function MilestonesSection() {
+  const { t } = useTranslation();
+  const milestones = usePlan(selectMilestones);
+  const reachedCount = milestones.filter((milestone) => milestone.reachedMonth).length;
+
+  return (
+    <Section
+      title={t('progress.milestones.title')}
+      trailing={t('progress.milestones.reachedCount', { reachedCount, total: milestones.length })}
+    >
+      <RowGroup>
+        {milestones.map((milestone, index) => (
+          <MilestoneRow key={milestone.percent} milestone={milestone} isNext={index === reachedCount} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

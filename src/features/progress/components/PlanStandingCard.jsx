@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import ErrorBanner from '../../../components/ErrorBanner';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import { STANDING_APPEARANCES } from '../../../constants/progress';
+import { spacing } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectPayoffPlan } from '../../../store/selectors/forecast';
+import { selectPlanStanding } from '../../../store/selectors/progress';
+import { useRestartPlan } from '../hooks/useRestartPlan';
+
+const MESSAGE_KEYS = {
+  ahead: 'progress.standing.ahead.message',
+  onTrack: 'progress.standing.onTrack.message',
+  behind: 'progress.standing.behind.message',
+  outdated: 'progress.standing.outdated.message',
+};
+
+/** How the total compares with the chosen plan, or an invitation to choose one. */
+export default function PlanStandingCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAmount, formatDate } = useFormat();
+  const payoffPlan = usePlan(selectPayoffPlan);
+  const standing = usePlan(selectPlanStanding);
+  const restartAction = useRestartPlan();
+  const openForecast = () => navigation.navigate('StrategyCompare');
+
+  if (!standing) {
+    return (
+      <Banner
+        icon={Route}
+        title={t('progress.standing.none.title')}
+        message={t('progress.standing.none.message')}
+        onPress={openForecast}
+      />
+    );
+  }
+
+  const { icon, tone, titleKey } = STANDING_APPEARANCES[standing.status];
+  const needsAttention = standing.status === 'behind' || standing.status === 'outdated';
+
+  return (
+    <>
+      <ErrorBanner error={restartAction.error} />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={t(titleKey, { amount: formatAmount(standing.amount) })}
+          subtitle={t(MESSAGE_KEYS[standing.status], { date: formatDate(payoffPlan.chosenOn) })}
+          hasChevron={!needsAttention}
+          onPress={needsAttention ? undefined : openForecast}
+          style={!needsAttention && styles.linkRow}
+        >
+          {needsAttention && (
+            <View style={styles.actions}>
+              <Button
+                variant="secondary"
+                size="small"
+                label={t('progress.standing.restart')}
+                isLoading={restartAction.isRunning}
+                onPress={() => restartAction.run()}
+              />
+              <Button
+                variant="outline"
+                size="small"
+                label={t('progress.standing.adjust')}
+                onPress={openForecast}
+              />
+            </View>
+          )}
+        </ListRow>
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  linkRow: { paddingVertical: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+});

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
+import { renderApp } from '../../../test/support/renderApp';
+import { renderPlan } from '../../../test/support/renderPlan';
+import { pressButton } from '../../../test/support/screenActions';
+
+const renderProRoute = (name, buildPlan) => renderPlan(buildPlan, { isPro: true, route: { name } });
+
+function addPaidDownDebt(builder) {
+  builder.addDebt({ id: 'visa', balance: 1000_00 });
+  choosePayoffPlan(builder);
+  builder.confirmPayment({ targetId: 'visa' }, { amount: 200_00 });
+}
+
+test.each(['DebtProgress', 'Insights'])('%s offers the Paywall on Free', async (name) => {
+  await renderPlan(addPaidDownDebt, { route: { name } });
+
+  expect(screen.getByRole('button', { name: 'See Pro plans' })).toBeOnTheScreen();
+});
+
+describe('Shared progress', () => {
+  test('offers a first debt when there is none', async () => {
+    await renderApp({ isPro: true, route: { name: 'DebtProgress' } });
+
+    expect(screen.getByRole('button', { name: 'Add debt' })).toBeOnTheScreen();
+  });
+
+  test('reflects a payment in the chart, the standing, the milestones and its debt', async () => {
+    await renderProRoute('DebtProgress', addPaidDownDebt);
+
+    expect(screen.getByLabelText(/from \$1,000 in January 2027 to \$800 today/)).toBeOnTheScreen();
+    expect(screen.getByText('$200 ahead of plan')).toBeOnTheScreen();
+    expect(screen.getByText('Reached in January 2027')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Visa card/ })).toHaveTextContent(/\$200\.00of \$1,00020%/);
+  });
+
+  test('restarts a plan that was made for other debts', async () => {
+    const app = await renderProRoute('DebtProgress', (builder) => {
+      addPaidDownDebt(builder);
+      builder.addDebt({ name: 'Store card' });
+    });
+
+    await pressButton(app, 'Restart from today');
+
+    expect(screen.getByText('Right on plan')).toBeOnTheScreen();
+  });
+});
+
+describe('Insights', () => {
+  test('leads with the month’s interest', async () => {
+    await renderProRoute('Insights', (builder) =>
+      builder.addDebt({ balance: 1000_00, aprMilliPercent: 24_000 }),
+    );
+
+    expect(screen.getByText('Visa card costs the most, at $20.')).toBeOnTheScreen();
+  });
+
+  test('gives the payment that clears an ending promotion', async () => {
+    const promotion = { aprMilliPercent: 0, endMonth: '2027-04' };
+    await renderProRoute('Insights', (builder) =>
+      builder.addDebt({ balance: 1000_00, aprMilliPercent: 24_000, promotion }),
+    );
+
+    expect(screen.getByText('$250.00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Make it a next move' })).toBeOnTheScreen();
+  });
+});

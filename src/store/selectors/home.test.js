@@ -1,0 +1,133 @@
+import { createTestPlan } from '../../../test/support/testPlan';
+import { buildSkipChecklistChanges, listChecklistSteps } from '../../domain/home/checklist';
+import { listPreviewCommitments } from '../../domain/home/commitmentGroups';
+import { listHomeCards } from '../../domain/home/homeCards';
+import { buildDeletePaycheckChanges, buildSaveDraftChanges } from '../../domain/planner/planChanges';
+import {
+  selectIsFirstRun,
+  selectPaycheckPrompts,
+  selectPaydayAfterToday,
+  selectUnfundedPastDue,
+  selectUpcomingSummary,
+} from './home';
+
+const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-03-01', expectedAmount: 1000_00 };
+
+function createPlanOnPayday() {
+  const builder = createTestPlan({ today: '2027-03-01' });
+  builder.setPaySchedule('alex', BIWEEKLY);
+  return builder;
+}
+
+describe('first run', () => {
+  test.each([
+    [{}, ['current', 'later', 'later']],
+    [{ hasActiveInvite: true }, ['later', 'current', 'later']],
+    [{ hasPartner: true, hasDebts: true }, ['done', 'done', 'current']],
+  ])('gives %j the step statuses %j', (progress, expectedStatuses) => {
+    expect(listChecklistSteps(progress).map((step) => step.status)).toEqual(expectedStatuses);
+  });
+
+  test('does not return when the only paycheck is deleted', () => {
+    const builder = createTestPlan();
+
+    builder.applyChanges(buildDeletePaycheckChanges(builder.recordPaycheck({ amount: 100_00 })));
+
+    expect(selectIsFirstRun(builder.state)).toBe(false);
+  });
+
+  test('continues for the partner of a member who skips it', () => {
+    const builder = createTestPlan();
+    builder.applyChanges(buildSkipChecklistChanges('alex'));
+
+    builder.setUser('sam');
+
+    expect(selectIsFirstRun(builder.state)).toBe(true);
+  });
+});
+
+describe('paycheck prompts', () => {
+  test('replaces the prompt of a payday with its draft', () => {
+    const builder = createPlanOnPayday();
+
+    builder.applyChanges(
+      buildSaveDraftChanges(builder.openPlanner(), { paycheckAmount: 900_00, amounts: {} }),
+    );
+
+    expect(selectPaycheckPrompts(builder.state)).toMatchObject([{ type: 'draft' }]);
+  });
+
+  test('prompts for the money that a paid-off debt releases', () => {
+    const builder = createTestPlan();
+    builder.addDebt({ id: 'visa', minimum: 50_00 });
+    builder.recordPaycheck({ amount: 1000_00 });
+
+    builder.updateBalance('visa', 0);
+
+    expect(selectPaycheckPrompts(builder.state)).toMatchObject([{ type: 'unbalanced', amount: 50_00 }]);
+  });
+
+  test('does not repeat a prompted payday as the next payday', () => {
+    expect(selectPaydayAfterToday(createPlanOnPayday().state).date).toBe('2027-03-15');
+  });
+});
+
+describe('past due', () => {
+  test('leaves a funded obligation to the open commitments', () => {
+    const builder = createTestPlan({ today: '2027-03-01' });
+    builder.addDebt({ id: 'funded', dueDay: 5 });
+    builder.recordPaycheck({ amount: 1000_00 });
+    builder.addDebt({ id: 'unfunded', dueDay: 6 });
+
+    builder.setToday('2027-03-07');
+
+    expect(selectUnfundedPastDue(builder.state)).toMatchObject([{ targetId: 'unfunded' }]);
+  });
+
+  test.each([
+    [0, 4],
+    [6, 6],
+  ])('with %i of 8 commitments past due, previews %i', (pastDueCount, expectedCount) => {
+    const commitments = Array.from({ length: 8 }, (_, index) => ({ isPastDue: index < pastDueCount }));
+
+    expect(listPreviewCommitments(commitments)).toHaveLength(expectedCount);
+  });
+});
+
+describe('upcoming', () => {
+  test('starts a period on each payday', () => {
+    const builder = createPlanOnPayday();
+    builder.addDebt({ minimum: 50_00, dueDay: 14 });
+    builder.addBill({ amount: 900_00, dueDay: 15 });
+
+    expect(selectUpcomingSummary(builder.state).periods).toMatchObject([
+      { startDate: '2027-03-01', endDate: '2027-03-14', dueAmount: 50_00 },
+      { startDate: '2027-03-15', endDate: '2027-03-28', dueAmount: 900_00 },
+      { startDate: '2027-03-29', endDate: '2027-04-05', dueAmount: 0 },
+    ]);
+  });
+
+  test('splits the amount due into funded, set aside and unfunded', () => {
+    const builder = createPlanOnPayday();
+    builder.addDebt({ minimum: 50_00, dueDay: 10 });
+    builder.addBill({ amount: 1400_00, dueDay: 20 });
+
+    builder.recordPaycheck();
+
+    expect(selectUpcomingSummary(builder.state)).toMatchObject({
+      dueAmount: 1450_00,
+      fundedAmount: 50_00,
+      setAsideAmount: 400_00,
+      unfundedAmount: 1000_00,
+    });
+  });
+});
+
+test('completes stored Home cards with the missing ones and drops unknown ones', () => {
+  const cards = listHomeCards([
+    { key: 'insights', isVisible: false },
+    { key: 'removed', isVisible: true },
+  ]);
+
+  expect(cards.map((card) => card.key)).toEqual(['insights', 'countdown', 'progress', 'partnerBalance']);
+});

@@ -1,0 +1,30 @@
+import { createSelector } from 'reselect';
+
+import { buildBalanceHistory } from '../../domain/progress/balanceHistory';
+import { listInsights } from '../../domain/progress/insights';
+import { findNextMilestone, listMilestones } from '../../domain/progress/milestones';
+import { getPlanStanding } from '../../domain/progress/planStanding';
+import { selectAllDebts, selectDebts, selectDebtTotals } from './debts';
+import { selectPayoffPlan, selectPlanBaseline } from './forecast';
+import { selectLedger } from './ledger';
+import { selectPaymentIndex } from './payments';
+
+const selectToday = (state) => state.today;
+
+export const selectBalanceHistory = createSelector(
+  [selectDebts, (state) => state.records.balanceUpdates, selectPaymentIndex, selectToday],
+  buildBalanceHistory,
+);
+
+export const selectMilestones = createSelector([selectDebtTotals, selectBalanceHistory], listMilestones);
+
+export const selectNextMilestone = createSelector([selectDebtTotals], findNextMilestone);
+
+/** The result of `getPlanStanding`, or `null` without a chosen plan. */
+export const selectPlanStanding = createSelector(
+  [selectPayoffPlan, selectPlanBaseline, selectAllDebts, selectToday],
+  (payoffPlan, baseline, debts, today) =>
+    payoffPlan && getPlanStanding({ payoffPlan, baseline, debts, today }),
+);
+
+export const selectInsights = createSelector([selectLedger, selectPayoffPlan], listInsights);
