@@ -7,6 +7,7 @@ import { storeBillingModule } from './modules/store-billing';
 import App from './src/App';
 import { createBillingService } from './src/services/billing';
 import { readFirebaseConfig } from './src/services/config';
+import { createCrashReportService } from './src/services/crashReports';
 import { createCryptoService } from './src/services/crypto';
 import { createFilesService } from './src/services/files';
 import { createFirebaseServices, initializeFirebase } from './src/services/firebase';
@@ -24,6 +25,7 @@ const services = {
   ...createFirebaseServices(firebaseClients),
   billing: createBillingService(storeBillingModule),
   clock: { now: Date.now },
+  crashReports: createCrashReportService({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
   crypto: createCryptoService(),
   DateTimePicker: NativeDateTimePicker,
   files: createFilesService(),

@@ -49,6 +49,7 @@ export function createDevServices() {
   return {
     ...platformServices,
     billing: createFakeBilling(platformServices.clock),
+    crashReports: { reportError: console.error },
     crypto: createCryptoService(),
     keyStore: withDemoKey(platformServices.keyStore),
     network: createNetworkService(),

@@ -26,7 +26,7 @@ export default function App({ services, navigationRef }) {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ThemeProvider>
-              <ErrorBoundary>
+              <ErrorBoundary onError={services.crashReports.reportError}>
                 <ToastProvider>
                   <RootNavigator navigationRef={navigationRef} />
                 </ToastProvider>

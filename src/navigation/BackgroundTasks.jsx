@@ -2,6 +2,7 @@ import PasswordReplacedNotice from '../features/auth/components/PasswordReplaced
 import InviteLinkHandler from '../features/household/components/InviteLinkHandler';
 import UsedInviteCleanup from '../features/household/components/UsedInviteCleanup';
 import EntitlementRecheck from '../features/subscription/components/EntitlementRecheck';
+import RefusalToast from '../features/syncStatus/components/RefusalToast';
 
 /** Components that run effects, or raise a sheet, whichever screen is open. */
 export default function BackgroundTasks() {
@@ -11,6 +12,7 @@ export default function BackgroundTasks() {
       <InviteLinkHandler />
       <UsedInviteCleanup />
       <EntitlementRecheck />
+      <RefusalToast />
     </>
   );
 }

@@ -24,6 +24,8 @@ export function createTestServices(backend, user) {
     auth,
     billing: createFakeBilling(clock),
     clock,
+    // Console output fails a test, so an unexpected error cannot pass unnoticed.
+    crashReports: { reportError: (error) => console.error(error) },
     crypto: createNodeCrypto(),
     database: createMemoryDatabase({ server, network, getUserId: () => auth.getUser()?.id }),
     DateTimePicker: TestDateTimePicker,

@@ -1,0 +1,62 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import { spacing } from '../../../constants/theme';
+import { getOutboxSubject } from '../../../domain/outboxSubject';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+
+export default function OutboxRow({ entry, onDiscard }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormat();
+  const records = usePlan((state) => state.records);
+  const retryEntry = usePlan((state) => state.retryEntry);
+
+  const { collection, targetName } = getOutboxSubject(entry.changes, records);
+  const isReadable = entry.changes.length > 0;
+  const savedDate = isReadable ? formatRelativeDate(lightFormat(entry.savedAt, 'yyyy-MM-dd')) : null;
+  const subject = t(`sync.subjects.${collection}`);
+  const rowProps = {
+    title: targetName ?? subject,
+    subtitle: targetName ? subject : savedDate,
+    trailing: <NotSyncedBadge />,
+  };
+
+  if (!entry.refusal) return <ListRow {...rowProps} leading={<IconTile icon={CloudUpload} />} />;
+
+  return (
+    <ListRow {...rowProps} leading={<IconTile icon={CloudAlert} tone="error" />}>
+      <AppText variant="footnote" color="error">
+        {t([`sync.refusals.${entry.refusal}`, 'sync.refusals.unknown'])}
+      </AppText>
+      <View style={styles.actions}>
+        {isReadable && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('sync.retry')}
+            onPress={() => retryEntry(entry.id)}
+          />
+        )}
+        <Button
+          size="small"
+          variant="outline"
+          label={t('sync.discard.action')}
+          onPress={() => onDiscard(entry.id)}
+        />
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
