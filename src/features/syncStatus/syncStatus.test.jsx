@@ -1,11 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenActions';
 
 const ROUTE = { name: 'SyncStatus' };
 const RENAME_PLAN = [{ collection: 'settings', recordId: 'plan', fields: { name: 'Year of zero' } }];
-
-const pressButton = (app, name) => app.runAction(() => fireEvent.press(screen.getByRole('button', { name })));
 
 async function renderRefusedEdit(options) {
   const app = await renderApp(options);
