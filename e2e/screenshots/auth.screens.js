@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+import { adminAuth } from '../../dev/backend/admin';
+import { createEmail } from '../../dev/seed/seedUser';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { readEmailCode } from '../support/readEmailCode';
+
+test('sign-in by code', async ({ openPhone, t }) => {
+  const page = await openPhone();
+  const { email } = await adminAuth.createUser({ email: createEmail(), password: 'unverified' });
+  await captureScreen(page, 'auth-welcome');
+
+  await page.getByRole('textbox').fill(email);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: t('auth.welcome.requestCode') }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'auth-welcome-offline');
+
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: t('common.actions.retry') }).click();
+  const code = await readEmailCode(email);
+  const codeInput = page.getByRole('textbox', { name: t('auth.code.label') });
+  await codeInput.fill(code === '482917' ? '482918' : '482917');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'auth-code-mismatch');
+
+  await codeInput.fill(code);
+  await expect(page.getByText(t('auth.passwordReplaced.title'))).toBeVisible();
+  await captureScreen(page, 'auth-password-replaced');
+
+  await page.evaluate(() => globalThis.zeroward.services.auth.signOut());
+  await expect(page.getByText(t('auth.welcome.expiredTitle'))).toBeVisible();
+  await captureScreen(page, 'auth-welcome-expired');
+});
+
+test('sign-in by password', async ({ openPhone, t }) => {
+  const page = await openPhone({ path: '/join/K7M4QX' });
+  await captureScreen(page, 'auth-welcome-invited');
+
+  await page.getByRole('textbox').fill(createEmail());
+  await page.getByRole('button', { name: t('auth.welcome.usePassword') }).click();
+  await captureScreen(page, 'auth-password-sign-in');
+
+  await page.getByRole('button', { name: t('auth.signIn.forgotPassword') }).click();
+  await captureScreen(page, 'auth-password-reset');
+
+  await page.getByRole('button', { name: t('auth.reset.submit') }).click();
+  const backButton = page.getByRole('button', { name: t('auth.reset.backToSignIn') });
+  await expect(backButton).toBeVisible();
+  await captureScreen(page, 'auth-password-reset-sent');
+
+  await backButton.click();
+  await page.getByRole('button', { name: t('auth.signIn.signUp') }).click();
+  await captureScreen(page, 'auth-password-sign-up');
+});
