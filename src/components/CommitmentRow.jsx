@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
 import { isSavingsKind } from '../domain/buckets/bucketKinds';
@@ -14,6 +14,9 @@ import LedgerRow from './LedgerRow';
 import MemberDot from './MemberDot';
 import StatusIcon from './StatusIcon';
 import StatusLabel from './StatusLabel';
+
+// The part of the window's width beyond which "left" wraps below its amount.
+const MAX_AMOUNT_WIDTH_RATIO = 0.31;
 
 function PurposeText({ item }) {
   const { t } = useTranslation();
@@ -55,11 +58,12 @@ function ProgressText({ item }) {
 
 function LineAmount({ line }) {
   const { t } = useTranslation();
+  const maxWidth = useWindowDimensions().width * MAX_AMOUNT_WIDTH_RATIO;
 
   return (
     <>
-      <View style={styles.amount}>
-        <Amount amount={line.openAmount} />
+      <View style={[styles.amount, { maxWidth }]}>
+        <Amount amount={line.openAmount} maxWidth={maxWidth} />
         {line.status === 'partial' && (
           <AppText variant="footnote" color="textSecondary">
             {t('payments.rows.left')}
@@ -102,5 +106,11 @@ export default function CommitmentRow({ commitment, line, children }) {
 }
 
 const styles = StyleSheet.create({
-  amount: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  amount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
 });

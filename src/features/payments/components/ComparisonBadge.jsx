@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Badge from '../../../components/Badge';
+import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 
 const PLANNED_KEYS = {
@@ -31,5 +32,5 @@ export default function ComparisonBadge({ commitment, preview }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: 'center' },
+  badge: { alignSelf: 'center', marginTop: spacing.xs },
 });

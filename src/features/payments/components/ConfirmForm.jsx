@@ -8,6 +8,7 @@ import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorBanner from '../../../components/ErrorBanner';
 import Field from '../../../components/form/Field';
+import HeroAmountField from '../../../components/form/HeroAmountField';
 import RowGroup from '../../../components/RowGroup';
 import SheetScreen from '../../../components/SheetScreen';
 import { buildPaymentChanges } from '../../../domain/payments/paymentChanges';
@@ -23,7 +24,6 @@ import BalancePreview from './BalancePreview';
 import ComparisonBadge from './ComparisonBadge';
 import ConfirmNotice from './ConfirmNotice';
 import EntryRows from './EntryRows';
-import HeroAmountField from './HeroAmountField';
 import PaymentFields from './PaymentFields';
 import SkipSheet from './SkipSheet';
 import TargetTile from './TargetTile';
@@ -126,9 +126,12 @@ export default function ConfirmForm({ commitment, children }) {
     >
       {children}
       <ConfirmNotice key={commitment.id} commitment={commitment} />
-      <HeroAmountField control={form.control} label={t(wordingKeys.question)}>
-        {amount > 0 && <ComparisonBadge commitment={commitment} preview={preview} />}
-      </HeroAmountField>
+      <HeroAmountField
+        control={form.control}
+        name="amount"
+        label={t(wordingKeys.question)}
+        hint={amount > 0 && <ComparisonBadge commitment={commitment} preview={preview} />}
+      />
       <PaymentFields control={form.control} dateLabel={t(wordingKeys.dateLabel)} />
       <BalancePreview target={target} amount={amount} preview={preview} />
       {commitment.entries.length > 0 && (

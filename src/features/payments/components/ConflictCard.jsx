@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Amount from '../../../components/Amount';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
 import ErrorBanner from '../../../components/ErrorBanner';
 import OptionSheet from '../../../components/form/OptionSheet';
@@ -26,18 +27,19 @@ import { usePaymentActions } from '../hooks/usePaymentActions';
 
 function VersionRow({ version, authorId, isCounted, children }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatRelativeDate } = useFormat();
   const getPayerName = usePayerName();
-  const date = formatDate(version.date);
+  const hasOtherPayer = version.paidBy !== null && version.paidBy !== authorId;
   const details = [
-    version.paidBy ? t('payments.conflict.paidBy', { name: getPayerName(version.paidBy), date }) : date,
+    formatRelativeDate(version.date),
+    hasOtherPayer && t('payments.conflict.paidBy', { name: getPayerName(version.paidBy) }),
     version.note && t('payments.conflict.note', { note: version.note }),
   ];
 
   return (
     <ListRow
       leading={<Avatar memberId={authorId} />}
-      title={t('payments.conflict.versionOf', { name: getPayerName(authorId) })}
+      title={getPayerName(authorId)}
       subtitle={version.isUndone ? t('payments.detail.undone') : details.filter(Boolean).join('\n')}
       trailing={
         <>
@@ -79,19 +81,14 @@ function PaymentConflict({ conflict, onResolve }) {
         <VersionRow version={counted} authorId={counted.createdBy} isCounted />
         <VersionRow version={other} authorId={other.createdBy} />
       </RowGroup>
-      <View style={styles.actions}>
-        <Button
-          label={t('payments.conflict.samePayment')}
-          onPress={chooseSamePayment}
-          style={styles.action}
-        />
+      <ButtonRow>
+        <Button label={t('payments.conflict.samePayment')} onPress={chooseSamePayment} />
         <Button
           label={t('payments.conflict.bothPaid')}
           variant="secondary"
           onPress={() => onResolve(buildBothPaidChanges(conflict, changeOptions))}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
       <OptionSheet
         isVisible={isChoosingAmount}
         title={t('payments.conflict.whichAmount')}
@@ -158,6 +155,4 @@ export default function ConflictCard({ conflict }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import AppText from '../../../components/AppText';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorBanner from '../../../components/ErrorBanner';
+import HeroAmountField from '../../../components/form/HeroAmountField';
 import { buildCorrectObligationChanges } from '../../../domain/ledger/obligationChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { usePaymentActions } from '../hooks/usePaymentActions';
-import HeroAmountField from './HeroAmountField';
 
 /** Corrects the amount of `obligation` for its month. Entering the original amount removes the correction. */
 export default function CorrectAmountSheet({ obligation, isVisible, onClose }) {
@@ -44,10 +43,12 @@ export default function CorrectAmountSheet({ obligation, isVisible, onClose }) {
       onConfirm={save.run}
       onCancel={onClose}
     >
-      <HeroAmountField control={form.control} label={t('payments.correction.question', { month })} />
-      <AppText variant="footnote" color="textSecondary" align="center">
-        {t('payments.correction.hint')}
-      </AppText>
+      <HeroAmountField
+        control={form.control}
+        name="amount"
+        label={t('payments.correction.question', { month })}
+        hint={t('payments.correction.hint')}
+      />
       <ErrorBanner error={save.error} />
     </ConfirmSheet>
   );

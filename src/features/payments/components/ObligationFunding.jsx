@@ -37,7 +37,7 @@ function FundingRow({ line }) {
         </>
       }
       isPending={line.isPending}
-      onPress={() => navigation.popTo('PaydayPromise', { paycheckId })}
+      onPress={() => navigation.replace('PaydayPromise', { paycheckId })}
     />
   );
 }

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
-import { radius, spacing } from '../../../constants/theme';
+import { radius, size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';
 import CorrectAmountSheet from './CorrectAmountSheet';
@@ -25,7 +25,7 @@ export default function ObligationOptions({ obligation, onMarkNotDue }) {
   const isUnpaid = obligation.unpaidAmount > 0;
 
   return (
-    <View style={[styles.panel, { backgroundColor: colors.background }]}>
+    <View style={[styles.panel, { borderColor: colors.progressTrack }]}>
       <RowGroup variant="plain">
         {isUnpaid && (
           <ListRow
@@ -69,5 +69,5 @@ export default function ObligationOptions({ obligation, onMarkNotDue }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radius.md, paddingHorizontal: spacing.cardPadding },
+  panel: { borderWidth: size.divider, borderRadius: radius.md, paddingHorizontal: spacing.cardPadding },
 });

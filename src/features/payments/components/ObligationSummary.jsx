@@ -23,6 +23,12 @@ export default function ObligationSummary({ obligation }) {
   const { label, amount } = describeHeadline(obligation, t);
   const openPart = obligation.isSetAside ? 'setAside' : 'open';
   const unfundedPart = obligation.shortfall > 0 ? 'short' : 'unfunded';
+  const amounts = {
+    confirmed: obligation.paidAmount,
+    [openPart]: obligation.openAmount,
+    [unfundedPart]: obligation.unfundedAmount,
+  };
+  const hasSeveralParts = Object.values(amounts).filter((partAmount) => partAmount > 0).length > 1;
 
   return (
     <>
@@ -35,15 +41,7 @@ export default function ObligationSummary({ obligation }) {
           <Badge tone={obligation.isPastDue ? 'warning' : 'neutral'} label={describeDueDate(obligation)} />
         )}
       </View>
-      {obligation.fundedAmount > 0 && (
-        <AmountBreakdown
-          amounts={{
-            confirmed: obligation.paidAmount,
-            [openPart]: obligation.openAmount,
-            [unfundedPart]: obligation.unfundedAmount,
-          }}
-        />
-      )}
+      {hasSeveralParts && <AmountBreakdown amounts={amounts} />}
     </>
   );
 }

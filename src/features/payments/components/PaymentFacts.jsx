@@ -6,7 +6,8 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import Icon from '../../../components/Icon';
+import AppText from '../../../components/AppText';
+import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
@@ -15,8 +16,19 @@ import { usePlan } from '../../../hooks/usePlan';
 import { selectPlanIndex } from '../../../store/selectors/ledger';
 import { usePayerName } from '../hooks/usePayerName';
 
-function FactRow({ icon, ...rowProps }) {
-  return <ListRow leading={<Icon icon={icon} color="primaryText" />} {...rowProps} />;
+function FactRow({ icon, label, value, ...rowProps }) {
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} />}
+      title={
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+      }
+      subtitle={<AppText variant="label">{value}</AppText>}
+      {...rowProps}
+    />
+  );
 }
 
 /** The date, payer, purpose, paychecks and note of `entry`. `lines` are those that it pays or skips. */
@@ -30,16 +42,12 @@ export default function PaymentFacts({ entry, lines }) {
 
   return (
     <RowGroup>
-      <FactRow icon={Calendar} title={t('payments.detail.date')} trailing={formatRelativeDate(entry.date)} />
+      <FactRow icon={Calendar} label={t('payments.detail.date')} value={formatRelativeDate(entry.date)} />
       {entry.paidBy && (
-        <FactRow icon={User} title={t('payments.detail.paidBy')} trailing={getPayerName(entry.paidBy)} />
+        <FactRow icon={User} label={t('payments.detail.paidBy')} value={getPayerName(entry.paidBy)} />
       )}
       {entry.dueMonth && (
-        <FactRow
-          icon={ShieldCheck}
-          title={t('payments.detail.purpose')}
-          trailing={describeObligation(entry)}
-        />
+        <FactRow icon={ShieldCheck} label={t('payments.detail.purpose')} value={describeObligation(entry)} />
       )}
       {lines.map(({ id, paycheckId }) => {
         const { earnerId, date } = paychecksById.get(paycheckId);
@@ -47,8 +55,8 @@ export default function PaymentFacts({ entry, lines }) {
           <FactRow
             key={id}
             icon={Wallet}
-            title={t('payments.detail.paycheck')}
-            trailing={t('payments.rows.memberDate', { name: getPayerName(earnerId), date: formatDate(date) })}
+            label={t('payments.detail.paycheck')}
+            value={t('payments.rows.memberDate', { name: getPayerName(earnerId), date: formatDate(date) })}
             hasChevron
             onPress={() => navigation.navigate('PaydayPromise', { paycheckId }, { pop: true })}
           />
@@ -57,8 +65,8 @@ export default function PaymentFacts({ entry, lines }) {
       {entry.note !== '' && (
         <FactRow
           icon={MessageSquareText}
-          title={entry.kind === 'skip' ? t('payments.skip.reason') : t('payments.detail.note')}
-          subtitle={entry.note}
+          label={entry.kind === 'skip' ? t('payments.skip.reason') : t('payments.detail.note')}
+          value={entry.note}
         />
       )}
     </RowGroup>

@@ -29,7 +29,7 @@ export default function PaymentHistory({ entry }) {
         {[original, ...entry.revisions].map(({ id, kind, amount, isUndone, createdBy, createdAt }) => (
           <ListRow
             key={id}
-            leading={<Avatar memberId={createdBy} size={28} />}
+            leading={<Avatar memberId={createdBy} />}
             title={t(REVISION_TITLE_KEYS[kind] ?? 'payments.history.recorded', {
               name: getMemberName(createdBy),
             })}

@@ -35,7 +35,7 @@ function SettledLineRow({ line }) {
       amount={line.status === 'skipped' ? line.skippedAmount : line.actual}
       isPending={line.isPending}
       hasConflict={line.commitment.conflicts.length > 0}
-      onPress={() => navigation.push('PaymentDetail', { paymentId: latestEntry.id })}
+      onPress={() => navigation.navigate('PaymentDetail', { paymentId: latestEntry.id })}
     />
   );
 }

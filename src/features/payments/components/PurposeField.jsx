@@ -40,7 +40,7 @@ export default function PurposeField({ options, selectedId, onSelect }) {
       <View
         role="radiogroup"
         aria-label={label}
-        style={[styles.group, { backgroundColor: colors.background }]}
+        style={[styles.group, { backgroundColor: colors.surfaceMuted }]}
       >
         {options.map((option, index) => (
           <Radio
@@ -48,7 +48,7 @@ export default function PurposeField({ options, selectedId, onSelect }) {
             detail={option.suggestedAmount && formatAmount(option.suggestedAmount)}
             isSelected={option.id === selectedId}
             onPress={() => onSelect(option)}
-            style={index > 0 && [styles.dividedRow, { borderTopColor: colors.divider }]}
+            style={index > 0 && [styles.dividedRow, { borderTopColor: colors.surface }]}
             {...describeOption(option)}
           />
         ))}
@@ -58,6 +58,6 @@ export default function PurposeField({ options, selectedId, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  group: { borderRadius: radius.md, paddingHorizontal: spacing.lg },
+  group: { borderRadius: radius.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
   dividedRow: { borderTopWidth: size.divider },
 });

@@ -47,9 +47,7 @@ export default function SkipSheet({ commitment, isVisible, onSkipped, onCancel }
     <ConfirmSheet
       isVisible={isVisible}
       title={
-        commitment.status === 'partial'
-          ? t('payments.skip.restTitle', { name })
-          : t('payments.skip.title', { name })
+        commitment.status === 'partial' ? t('payments.skip.restTitle') : t('payments.skip.title', { name })
       }
       message={
         commitment.unpaidAmount > 0 ? t('payments.skip.carriesForward') : t('payments.skip.closesLine')

@@ -6,6 +6,7 @@ import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorBanner from '../../../components/ErrorBanner';
+import HeroAmountField from '../../../components/form/HeroAmountField';
 import TextField from '../../../components/form/TextField';
 import SheetScreen from '../../../components/SheetScreen';
 import { previewDeposit } from '../../../domain/buckets/depositPreview';
@@ -19,7 +20,6 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { selectTarget } from '../../../store/selectors/ledger';
 import { selectPaymentDetail } from '../../../store/selectors/payments';
-import HeroAmountField from '../components/HeroAmountField';
 import PaymentFields from '../components/PaymentFields';
 import TargetTile from '../components/TargetTile';
 import UnavailableSheet from '../components/UnavailableSheet';
@@ -51,6 +51,7 @@ function EditorFields({ control, entry, target }) {
     <>
       <HeroAmountField
         control={control}
+        name="amount"
         label={isPayment ? t(question) : t('payments.editor.withdrawalQuestion')}
       />
       <PaymentFields
