@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from './useAsyncAction';
+import { useErrorMessage } from './useErrorMessage';
 import { usePlan } from './usePlan';
 import { useToast } from './useToast';
 
@@ -11,12 +13,14 @@ export function useRestoreTarget() {
   const saveChanges = usePlan((state) => state.saveChanges);
 
   const restoreAction = useAsyncAction(async ({ name }, changes) => {
-    try {
-      await saveChanges(changes);
-      showToast(t('debts.targets.restore.done', { name }));
-    } catch (error) {
-      showToast(t([`common.errors.${error.code}`, 'common.errors.unknown']), { tone: 'error' });
-    }
+    await saveChanges(changes);
+    showToast(t('debts.targets.restore.done', { name }));
   });
+  const errorMessage = useErrorMessage(restoreAction.error);
+
+  useEffect(() => {
+    if (errorMessage) showToast(errorMessage, { tone: 'error' });
+  }, [errorMessage, showToast]);
+
   return restoreAction.run;
 }

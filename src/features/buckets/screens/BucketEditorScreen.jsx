@@ -3,12 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import TargetEditorLayout from '../../../components/TargetEditorLayout';
 import { buildCreateBucketChanges, buildEditBucketChanges } from '../../../domain/buckets/bucketChanges';
 import { MAX_BUCKET_COUNT } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -47,7 +43,6 @@ export default function BucketEditorScreen({ navigation, route }) {
   const kind = useWatch({ control, name: 'kind' });
   const exceededLimit = usePlan((state) => selectExceededFreeLimit(state, { ...currentBucket, kind }));
   const isNew = initialBucket === null;
-  const isBlocked = isNew && isLimitReached;
 
   async function saveBucket(values) {
     const changes = isNew
@@ -67,25 +62,15 @@ export default function BucketEditorScreen({ navigation, route }) {
   }
   const saveAction = useAsyncAction(handleSubmit(saveBucket));
 
-  const footer = !isReadOnly && (
-    <>
-      {isBlocked && <Banner tone="error" message={t('buckets.limits.reached', { max: MAX_BUCKET_COUNT })} />}
-      <ErrorBanner error={saveAction.error} />
-      <Button
-        label={isNew ? t('buckets.editor.save') : t('common.actions.saveChanges')}
-        disabled={isBlocked}
-        isLoading={saveAction.isRunning}
-        onPress={() => saveAction.run()}
-      />
-    </>
-  );
-
   return (
-    <Screen
-      header={<ScreenHeader leading="close" title={isNew ? t('buckets.add') : t('buckets.edit')} />}
-      footer={footer}
+    <TargetEditorLayout
+      target={currentBucket}
+      title={isNew ? t('buckets.add') : t('buckets.edit')}
+      saveLabel={isNew ? t('buckets.editor.save') : t('common.actions.saveChanges')}
+      saveAction={saveAction}
+      limitMessage={isNew && isLimitReached && t('buckets.limits.reached', { max: MAX_BUCKET_COUNT })}
+      isReadOnly={isReadOnly}
     >
-      {currentBucket?.archived && <Banner message={t('debts.targets.archive.editorNotice')} />}
       {isReadOnly && <ReadOnlyBanner bucket={currentBucket} />}
       <KindField control={control} />
       {exceededLimit && !saveAction.isRunning && <FreeLimitBanner feature={exceededLimit} />}
@@ -101,6 +86,6 @@ export default function BucketEditorScreen({ navigation, route }) {
         />
       )}
       <ConfirmSheet {...promptProps} />
-    </Screen>
+    </TargetEditorLayout>
   );
 }

@@ -18,6 +18,9 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import DebtOwner from './DebtOwner';
 
+// A long balance wraps below the name, so it may take the row's text width on a 320-point screen.
+const MAX_BALANCE_WIDTH = 200;
+
 export default function DebtRow({ debt }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -47,7 +50,7 @@ export default function DebtRow({ debt }) {
       title={
         <View style={styles.line}>
           <AppText variant="label">{debt.name}</AppText>
-          <Amount amount={debt.balance} variant="subheading" />
+          <Amount amount={debt.balance} variant="subheading" maxWidth={MAX_BALANCE_WIDTH} />
         </View>
       }
       subtitle={t('debts.list.terms', {

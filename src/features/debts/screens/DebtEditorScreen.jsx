@@ -2,12 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
-import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import TargetEditorLayout from '../../../components/TargetEditorLayout';
 import { buildCreateDebtChanges, buildEditDebtChanges } from '../../../domain/debts/debtChanges';
 import { MAX_DEBT_COUNT } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -37,7 +33,6 @@ export default function DebtEditorScreen({ navigation, route }) {
   const form = useDebtForm(initialDebt);
   const { promptProps, skipPrompt } = useDiscardPrompt(form.formState.isDirty);
   const isNew = initialDebt === null;
-  const isBlocked = isNew && isLimitReached;
 
   async function saveDebt(values) {
     const changes = isNew
@@ -60,25 +55,14 @@ export default function DebtEditorScreen({ navigation, route }) {
   }
   const saveAction = useAsyncAction(form.handleSubmit(saveDebt));
 
-  const footer = (
-    <>
-      {isBlocked && <Banner tone="error" message={t('debts.limitReached', { max: MAX_DEBT_COUNT })} />}
-      <ErrorBanner error={saveAction.error} />
-      <Button
-        label={isNew ? t('debts.editor.save') : t('common.actions.saveChanges')}
-        disabled={isBlocked}
-        isLoading={saveAction.isRunning}
-        onPress={() => saveAction.run()}
-      />
-    </>
-  );
-
   return (
-    <Screen
-      header={<ScreenHeader leading="close" title={isNew ? t('debts.add') : t('debts.edit')} />}
-      footer={footer}
+    <TargetEditorLayout
+      target={currentDebt}
+      title={isNew ? t('debts.add') : t('debts.edit')}
+      saveLabel={isNew ? t('debts.editor.save') : t('common.actions.saveChanges')}
+      saveAction={saveAction}
+      limitMessage={isNew && isLimitReached && t('debts.limitReached', { max: MAX_DEBT_COUNT })}
     >
-      {currentDebt?.archived && <Banner message={t('debts.targets.archive.editorNotice')} />}
       <DebtFields form={form} isNew={isNew} />
       <DebtOptions form={form} />
       {!isNew && (
@@ -92,6 +76,6 @@ export default function DebtEditorScreen({ navigation, route }) {
         />
       )}
       <ConfirmSheet {...promptProps} />
-    </Screen>
+    </TargetEditorLayout>
   );
 }
