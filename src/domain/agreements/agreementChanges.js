@@ -1,6 +1,6 @@
 import { addMonths, getDayOfMonth, getMonth } from '../dates';
 import { getDueDate } from '../dueDates';
-import { buildFieldChanges } from '../recordChanges';
+import { buildFieldChanges, pickChangedFields } from '../recordChanges';
 
 const DEFAULT_REVIEW_MONTH_COUNT = 6;
 
@@ -32,4 +32,9 @@ export function buildRenewalChanges(agreement, { today, createId }) {
  */
 export function buildResponseChanges(agreementId, decision, { today, createId }) {
   return buildFieldChanges('agreementResponses', createId(), { agreementId, decision, date: today });
+}
+
+/** Gives `debt` the owner that was agreed. Save it as its own action: `debts` is not a Pro collection. */
+export function buildOwnerChanges(debt, { borrowerId }) {
+  return buildFieldChanges('debts', debt.id, pickChangedFields(debt, { borrowerId }));
 }

@@ -38,3 +38,8 @@ export function resolveQuestions(questions, { userId, memberIds }) {
     .map((question) => resolveQuestion(question, { userId, memberIds }))
     .reverse();
 }
+
+/** Either member can withdraw a resolved `question` until both have answered. */
+export function canWithdrawQuestion(question) {
+  return !question.withdrawn && question.answers.length < question.memberIds.length;
+}

@@ -1,6 +1,7 @@
 import { createSelector } from 'reselect';
 
 import { calculatePartnerBalance, listCouplePayments } from '../../domain/agreements/partnerBalance';
+import { getMonth, listMonths } from '../../domain/dates';
 import { selectAgreements } from './agreements';
 import { selectAllDebts } from './debts';
 import { selectMembers } from './members';
@@ -19,4 +20,13 @@ export const selectPartnerBalance = createSelector(
   [selectCouplePayments, selectAgreements, selectAllDebts, selectMembers, (state, month) => month],
   (payments, agreements, debts, members, month) =>
     members.length < 2 ? null : calculatePartnerBalance({ payments, agreements, debts, members, month }),
+);
+
+/** The months from the current one back to that of the first debt payment. */
+export const selectPartnerBalanceMonths = createSelector(
+  [selectCouplePayments, (state) => state.today],
+  (payments, today) => {
+    const firstDate = payments.reduce((earliest, { date }) => (date < earliest ? date : earliest), today);
+    return listMonths(getMonth(firstDate), getMonth(today)).reverse();
+  },
 );

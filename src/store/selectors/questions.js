@@ -18,3 +18,9 @@ export const selectQuestionsAwaitingUser = createSelector([selectQuestions], (qu
 export function selectQuestion(state, questionId) {
   return selectQuestions(state).find((question) => question.id === questionId) ?? null;
 }
+
+/** A `Set` of the `promptId` of each question that was not withdrawn. */
+export const selectAskedPromptIds = createSelector(
+  [selectQuestions],
+  (questions) => new Set(questions.filter(({ withdrawn }) => !withdrawn).map(({ promptId }) => promptId)),
+);

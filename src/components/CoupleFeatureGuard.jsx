@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { usePlan } from '../hooks/usePlan';
+import { selectTier } from '../store/selectors/entitlement';
+import { selectPartner } from '../store/selectors/members';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import InvitePartnerButton from './InvitePartnerButton';
+import Screen from './Screen';
+
+/**
+ * Guards a Pro `feature` that needs two members. Until then it shows `intro`, the props of an `EmptyState`,
+ * with the invite or the Paywall. `children` stay readable after a lapse and, with `hasHistory`, after a
+ * partner has left.
+ */
+export default function CoupleFeatureGuard({ feature, header, intro, hasHistory = false, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLocked = usePlan(selectTier) === 'free';
+  const needsPartner = usePlan(selectPartner) === null && !hasHistory;
+  if (!needsPartner && !isLocked) return children;
+
+  const openPaywall = () => navigation.navigate('Paywall', { feature });
+
+  return (
+    <Screen header={header}>
+      <EmptyState {...intro}>
+        {needsPartner ? (
+          <InvitePartnerButton />
+        ) : (
+          <Button label={t('agreements.guard.unlock')} onPress={openPaywall} />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import DetailTotal from '../../../components/DetailTotal';
+import OptionSheet from '../../../components/form/OptionSheet';
+import IconButton from '../../../components/IconButton';
+import LapseBanner from '../../../components/LapseBanner';
+import ListScreen from '../../../components/ListScreen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import SectionHeader from '../../../components/SectionHeader';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectPartnerBalance, selectPartnerBalanceMonths } from '../../../store/selectors/partnerBalance';
+import BalanceCard from './BalanceCard';
+import DebtTallyRow from './DebtTallyRow';
+
+/** Partner Balance for a month or for all time. It requires two members. */
+export default function BalanceReport() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMonth } = useFormat();
+  const months = usePlan(selectPartnerBalanceMonths);
+  const [month, setMonth] = useState(months[0]);
+  const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
+  const balance = usePlan((state) => selectPartnerBalance(state, month));
+  const openAgreements = () => navigation.navigate('Agreements', undefined, { pop: true });
+
+  function getTotalLabel() {
+    if (month === null) return t('agreements.balance.totalAllTime');
+    const monthStyle = month === months[0] ? 'name' : 'long';
+    return t('agreements.balance.totalForMonth', { month: formatMonth(month, monthStyle) });
+  }
+
+  const sections = [
+    { key: 'agreed', title: t('agreements.balance.byDebt'), data: balance.agreedDebts },
+    { key: 'unagreed', title: t('agreements.balance.withoutAgreement'), data: balance.unagreedDebts },
+  ].filter((section) => section.data.length > 0);
+  const periodOptions = [
+    { value: null, label: t('agreements.balance.allTime') },
+    ...months.map((value) => ({ value, label: formatMonth(value) })),
+  ];
+  const periodButton = (
+    <IconButton
+      icon={Calendar}
+      label={t('agreements.balance.period')}
+      onPress={() => setIsChoosingPeriod(true)}
+    />
+  );
+  const renderSectionHeader = ({ section }) => (
+    <SectionHeader
+      title={section.title}
+      action={section.key === sections[0].key && { label: t('agreements.title'), onPress: openAgreements }}
+    />
+  );
+
+  return (
+    <>
+      <ListScreen
+        header={<ScreenHeader title={t('agreements.balance.title')} trailing={periodButton} />}
+        sections={sections}
+        renderSectionHeader={renderSectionHeader}
+        renderRow={(tally) => <DebtTallyRow tally={tally} />}
+        ListHeaderComponent={
+          <>
+            <LapseBanner feature="partnerBalance" />
+            <DetailTotal label={getTotalLabel()} amount={balance.total} />
+            <BalanceCard balance={balance} />
+            {sections.length === 0 && (
+              <Button label={t('agreements.balance.seeAgreements')} onPress={openAgreements} />
+            )}
+          </>
+        }
+        ListFooterComponent={
+          <AppText variant="footnote" color="textSecondary" align="center">
+            {t('agreements.balance.footnote')}
+          </AppText>
+        }
+      />
+      <OptionSheet
+        isVisible={isChoosingPeriod}
+        title={t('agreements.balance.period')}
+        options={periodOptions}
+        value={month}
+        onChange={setMonth}
+        onClose={() => setIsChoosingPeriod(false)}
+      />
+    </>
+  );
+}

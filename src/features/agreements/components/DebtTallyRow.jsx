@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Amount from '../../../components/Amount';
+import Avatar from '../../../components/Avatar';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import { DEBT_ICONS } from '../../../constants/debtIcons';
+import { size } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { useAgreementText } from '../hooks/useAgreementText';
+
+function MemberAmount({ member }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const getMemberName = useMemberName();
+  const label = t('agreements.balance.memberAmount', {
+    name: getMemberName(member.id),
+    amount: formatAmount(member.confirmedAmount),
+  });
+
+  return (
+    <View role="img" aria-label={label} style={styles.memberAmount}>
+      <Amount amount={member.confirmedAmount} />
+      <Avatar memberId={member.id} size={size.avatarSmall} />
+    </View>
+  );
+}
+
+/** What each member paid toward one debt. It opens the debt's agreement. */
+export default function DebtTallyRow({ tally }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { describeShares } = useAgreementText();
+  const { debt, agreements, members, total } = tally;
+  const splits = [...new Set(agreements.map((agreement) => describeShares(agreement.shares)))];
+  const memberAmounts = members
+    .filter((member) => member.confirmedAmount > 0)
+    .map((member) => <MemberAmount key={member.id} member={member} />);
+
+  return (
+    <ListRow
+      title={debt.name}
+      subtitle={splits.length > 1 ? t('agreements.balance.splitChanged') : splits[0]}
+      leading={<IconTile icon={DEBT_ICONS[debt.type]} />}
+      trailing={total > 0 ? memberAmounts : t('agreements.balance.noneYet')}
+      onPress={() => navigation.navigate('AgreementDetail', { debtId: debt.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  memberAmount: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 1.5 },
+});

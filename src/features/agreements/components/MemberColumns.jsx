@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import { spacing } from '../../../constants/theme';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectMembers } from '../../../store/selectors/members';
+
+/** The two members at opposite edges. `renderDetails(index)` optionally returns content below each name. */
+export default function MemberColumns({ renderDetails }) {
+  const members = usePlan(selectMembers);
+  const getMemberName = useMemberName();
+
+  return (
+    <View style={styles.columns}>
+      {members.map((member, index) => (
+        <View key={member.id} accessible style={[styles.column, index > 0 && styles.trailingColumn]}>
+          <View style={[styles.member, index > 0 && styles.trailingMember]}>
+            <Avatar memberId={member.id} size={28} />
+            <AppText variant="label" numberOfLines={1} style={styles.name}>
+              {getMemberName(member.id)}
+            </AppText>
+          </View>
+          {renderDetails?.(index)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1, alignItems: 'flex-start' },
+  trailingColumn: { alignItems: 'flex-end' },
+  member: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trailingMember: { flexDirection: 'row-reverse' },
+  name: { flexShrink: 1 },
+});

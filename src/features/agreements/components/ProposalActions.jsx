@@ -1,0 +1,83 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import { buildOwnerChanges, buildResponseChanges } from '../../../domain/agreements/agreementChanges';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useChangeOptions } from '../../../hooks/useChangeOptions';
+import { usePlan } from '../../../hooks/usePlan';
+import { useToast } from '../../../hooks/useToast';
+import { playSuccessHaptic } from '../../../services/haptics';
+
+const RECIPIENT_OPTIONS = {
+  editKey: 'agreements.actions.counter',
+  closeDecision: 'declined',
+  closeKey: 'agreements.actions.decline',
+  closeTitleKey: 'agreements.decline.title',
+  closeMessageKey: 'agreements.decline.message',
+  closeConfirmKey: 'agreements.decline.confirm',
+  closeToastKey: 'agreements.toasts.declined',
+};
+const PROPOSER_OPTIONS = {
+  editKey: 'agreements.actions.editProposal',
+  closeDecision: 'withdrawn',
+  closeKey: 'agreements.actions.withdraw',
+  closeTitleKey: 'agreements.withdraw.title',
+  closeMessageKey: 'agreements.withdraw.message',
+  closeConfirmKey: 'agreements.withdraw.confirm',
+  closeToastKey: 'agreements.toasts.withdrawn',
+};
+
+/** The recipient of the open proposal accepts, counters or declines it. Its proposer edits or withdraws it. */
+export default function ProposalActions({ summary, onEdit }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const changeOptions = useChangeOptions();
+  const saveChanges = usePlan((state) => state.saveChanges);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { debt, proposal, isAwaitingUser } = summary;
+  const options = isAwaitingUser ? RECIPIENT_OPTIONS : PROPOSER_OPTIONS;
+
+  const acceptProposal = useAsyncAction(async () => {
+    await saveChanges(buildResponseChanges(proposal.id, 'accepted', changeOptions));
+    await saveChanges(buildOwnerChanges(debt, proposal));
+    playSuccessHaptic();
+    showToast(t('agreements.toasts.accepted'));
+  });
+
+  const closeProposal = useAsyncAction(async () => {
+    setIsConfirming(false);
+    await saveChanges(buildResponseChanges(proposal.id, options.closeDecision, changeOptions));
+    showToast(t(options.closeToastKey), { tone: 'info' });
+  });
+
+  return (
+    <>
+      <ErrorBanner error={acceptProposal.error ?? closeProposal.error} />
+      {isAwaitingUser && (
+        <Button
+          icon={Check}
+          label={t('agreements.actions.accept')}
+          isLoading={acceptProposal.isRunning}
+          onPress={() => acceptProposal.run()}
+        />
+      )}
+      <ButtonRow>
+        <Button variant="secondary" label={t(options.editKey)} onPress={onEdit} />
+        <Button variant="outline" label={t(options.closeKey)} onPress={() => setIsConfirming(true)} />
+      </ButtonRow>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t(options.closeTitleKey)}
+        message={t(options.closeMessageKey)}
+        confirmLabel={t(options.closeConfirmKey)}
+        onConfirm={closeProposal.run}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+import { useToast } from '../../../hooks/useToast';
+import { playSuccessHaptic } from '../../../services/haptics';
+import { selectPartner } from '../../../store/selectors/members';
+
+/** Returns the async action whose `run(changes)` saves a proposal or a renewal, then calls `onSaved`. */
+export function useSaveProposal(onSaved) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const getMemberName = useMemberName();
+  const partner = usePlan(selectPartner);
+  const saveChanges = usePlan((state) => state.saveChanges);
+
+  return useAsyncAction(async (changes) => {
+    await saveChanges(changes);
+    playSuccessHaptic();
+    showToast(t('agreements.toasts.proposed', { name: getMemberName(partner.id) }));
+    onSaved?.();
+  });
+}

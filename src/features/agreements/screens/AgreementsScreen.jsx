@@ -1,0 +1,80 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
+
+import CoupleFeatureGuard from '../../../components/CoupleFeatureGuard';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import InvitePartnerButton from '../../../components/InvitePartnerButton';
+import LapseBanner from '../../../components/LapseBanner';
+import ListScreen from '../../../components/ListScreen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { groupBy } from '../../../domain/arrays';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectAgreementSummaries } from '../../../store/selectors/agreements';
+import { selectPartner } from '../../../store/selectors/members';
+import AgreementRow from '../components/AgreementRow';
+import AgreementsHero from '../components/AgreementsHero';
+import { useAgreementText } from '../hooks/useAgreementText';
+
+const SECTIONS = [
+  { key: 'toReview', titleKey: 'agreements.list.toReview' },
+  { key: 'waiting', titleKey: 'agreements.events.waitingForPartner' },
+  { key: 'agreed', titleKey: 'agreements.list.agreed' },
+  { key: 'missing', titleKey: 'agreements.list.missing' },
+];
+
+function getSectionKey({ agreement, proposal, isAwaitingUser, isStale, isNewDebt }) {
+  if (proposal) return isAwaitingUser ? 'toReview' : 'waiting';
+  if (isStale || isNewDebt) return 'toReview';
+  return agreement ? 'agreed' : 'missing';
+}
+
+export default function AgreementsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { intro } = useAgreementText();
+  const getMemberName = useMemberName();
+  const partner = usePlan(selectPartner);
+  const summaries = usePlan(selectAgreementSummaries);
+  const hasHistory = summaries.some((summary) => summary.history.length > 0);
+
+  const summariesBySection = groupBy(summaries, getSectionKey);
+  const sections = SECTIONS.filter(({ key }) => summariesBySection.has(key)).map(({ key, titleKey }) => ({
+    key,
+    title: t(titleKey, { name: getMemberName(partner?.id) }),
+    data: summariesBySection.get(key),
+  }));
+
+  const balanceButton = partner && (
+    <IconButton
+      icon={Scale}
+      label={t('agreements.balance.title')}
+      onPress={() => navigation.navigate('PartnerBalance', undefined, { pop: true })}
+    />
+  );
+  const header = <ScreenHeader title={t('agreements.title')} trailing={balanceButton} />;
+  const addDebtAction = {
+    label: t('agreements.list.addDebt'),
+    icon: Plus,
+    onPress: () => navigation.navigate('DebtEditor'),
+  };
+
+  return (
+    <CoupleFeatureGuard feature="agreements" header={header} intro={intro} hasHistory={hasHistory}>
+      <ListScreen
+        header={header}
+        footer={!partner && <InvitePartnerButton />}
+        sections={sections}
+        renderRow={(summary) => <AgreementRow summary={summary} />}
+        ListHeaderComponent={
+          <>
+            <LapseBanner feature="agreements" />
+            {partner && summaries.length > 0 && <AgreementsHero summaries={summaries} />}
+          </>
+        }
+        ListEmptyComponent={<EmptyState {...intro} illustration="debts" action={addDebtAction} />}
+      />
+    </CoupleFeatureGuard>
+  );
+}

@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { addAgreement, addProposal } from '../../../../dev/seed/together';
+import { chooseOption } from '../../../../test/support/formActions';
+import { renderCouple } from '../../../../test/support/renderCouple';
+import { enterText, pressButton } from '../../../../test/support/screenActions';
+
+function renderRoute(name, buildPlan, options) {
+  function buildPlanWithVisa(builder) {
+    builder.addDebt({ id: 'visa' });
+    buildPlan?.(builder);
+  }
+  return renderCouple(buildPlanWithVisa, { route: { name, params: { debtId: 'visa' } }, ...options });
+}
+
+const addSamProposal = (builder) =>
+  addProposal(builder, { debtId: 'visa', borrowerId: 'sam', firstShare: 30, userId: 'sam' });
+
+describe('proposing', () => {
+  test('proposes a split by income from the list', async () => {
+    const app = await renderRoute('Agreements');
+    await pressButton(app, /Propose a split/);
+
+    await chooseOption(app, 'By income');
+    await enterText(app, 'Alex’s monthly pay', '3,000');
+    await enterText(app, 'Sam’s monthly pay', '2,000');
+    await pressButton(app, 'Send proposal');
+
+    expect(screen.getByRole('heading', { name: 'Waiting for Sam' })).toBeOnTheScreen();
+    expect(screen.getByText('Alex 60% · Sam 40%')).toBeOnTheScreen();
+  });
+
+  test('completes a counter-proposal to 100', async () => {
+    const app = await renderRoute('AgreementDetail', addSamProposal);
+    await pressButton(app, 'Suggest a change');
+
+    await enterText(app, 'Sam’s share', '55 %');
+    await pressButton(app, 'Send proposal');
+
+    expect(app.getRecords('agreements').at(-1).shares).toEqual({ alex: 45, sam: 55 });
+  });
+
+  test('rejects a share above 100', async () => {
+    const app = await renderRoute('AgreementEditor', addSamProposal);
+
+    await enterText(app, 'Sam’s share', '120');
+    await pressButton(app, 'Send proposal');
+
+    expect(screen.getByText('Enter a whole number from 0 to 100.')).toBeOnTheScreen();
+    expect(app.getRecords('agreements')).toHaveLength(1);
+  });
+
+  test('renews a stale agreement in one press', async () => {
+    const app = await renderRoute('AgreementDetail', (builder) =>
+      addAgreement(builder, { debtId: 'visa', firstShare: 70, ageDays: 200 }),
+    );
+
+    await pressButton(app, 'Renew until Jul 19');
+
+    expect(app.getRecords('agreements').at(-1)).toMatchObject({
+      shares: { alex: 70, sam: 30 },
+      reviewBy: '2027-07-19',
+    });
+  });
+});
+
+describe('responding', () => {
+  test('activates an accepted proposal and gives the debt its owner', async () => {
+    const app = await renderRoute('AgreementDetail', addSamProposal);
+
+    await pressButton(app, 'Accept');
+
+    expect(screen.getByText('Active')).toBeOnTheScreen();
+    expect(app.getRecords('debts')[0].borrowerId).toBe('sam');
+  });
+
+  test('moves a declined proposal to the history', async () => {
+    const app = await renderRoute('AgreementDetail', addSamProposal);
+
+    await pressButton(app, 'Decline');
+    await pressButton(app, 'Decline proposal');
+
+    expect(screen.getByText('Alex declined · Jan 19')).toBeOnTheScreen();
+  });
+
+  test('offers the proposer Withdraw instead of Accept', async () => {
+    await renderRoute('AgreementDetail', (builder) => addProposal(builder, { debtId: 'visa' }));
+
+    expect(screen.getByRole('button', { name: 'Withdraw' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+  });
+
+  test('shows a proposal read-only after a lapse', async () => {
+    await renderRoute('AgreementDetail', addSamProposal, { hasLapsed: true });
+
+    expect(screen.getByText('70%')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+  });
+});
+
+describe('Partner Balance', () => {
+  function addDecemberPayment(builder) {
+    addAgreement(builder, { debtId: 'visa', ageDays: 60 });
+    builder.confirmPayment({ targetType: 'debt', targetId: 'visa' }, { amount: 100_01, date: '2026-12-20' });
+  }
+
+  test('includes earlier months under All time', async () => {
+    const app = await renderRoute('PartnerBalance', addDecemberPayment);
+
+    await pressButton(app, 'Choose a period');
+    await chooseOption(app, 'All time');
+
+    expect(screen.getByLabelText('Agreed share: Alex $50.01, Sam $50')).toBeOnTheScreen();
+  });
+
+  test('stays readable after a lapse', async () => {
+    await renderRoute('PartnerBalance', addDecemberPayment, { hasLapsed: true });
+
+    expect(screen.getByText('Alex 50% · Sam 50%')).toBeOnTheScreen();
+  });
+
+  test('offers the invite with no partner', async () => {
+    await renderRoute('PartnerBalance', null, { hasPartner: false });
+
+    expect(screen.getByRole('button', { name: 'Invite your partner' })).toBeOnTheScreen();
+  });
+
+  test('offers Pro on the free tier', async () => {
+    await renderRoute('PartnerBalance', null, { isPro: false });
+
+    expect(screen.getByRole('button', { name: 'Unlock with Pro' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,33 @@
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import AppText from '../../../components/AppText';
+import Skeleton from '../../../components/Skeleton';
+import { motion, spacing } from '../../../constants/theme';
+import AnswerNotice from './AnswerNotice';
+
+/** Fades in an answer. `text` is `undefined` while it loads, and `null` if its author's account was deleted. */
+export default function AnswerText({ text }) {
+  const { t } = useTranslation();
+
+  if (text === null) return <AnswerNotice icon={User} message={t('questions.answer.removed')} />;
+  if (text === undefined) {
+    return (
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+        <Skeleton />
+        <Skeleton width="62%" />
+      </View>
+    );
+  }
+  return (
+    <Animated.View entering={FadeInDown.duration(motion.durationMs.progress)}>
+      <AppText selectable>{text}</AppText>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import ErrorBanner from '../../../components/ErrorBanner';
+import IconButton from '../../../components/IconButton';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { buildWithdrawQuestionChanges } from '../../../domain/questions/questionChanges';
+import { canWithdrawQuestion } from '../../../domain/questions/questionStatus';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePlan } from '../../../hooks/usePlan';
+import { useToast } from '../../../hooks/useToast';
+import { selectIsPro } from '../../../store/selectors/entitlement';
+
+/** The header of an unrevealed question. Withdrawing calls `onWithdrawn`, then closes the screen. */
+export default function OpenQuestionHeader({ question, onWithdrawn }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const isPro = usePlan(selectIsPro);
+  const saveChanges = usePlan((state) => state.saveChanges);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const withdrawQuestion = useAsyncAction(async () => {
+    await saveChanges(buildWithdrawQuestionChanges(question.id));
+    setIsConfirming(false);
+    onWithdrawn?.();
+    navigation.goBack();
+    showToast(t('questions.withdraw.done'), { tone: 'info' });
+  });
+
+  const withdrawButton = isPro && canWithdrawQuestion(question) && (
+    <IconButton icon={Trash2} label={t('questions.withdraw.action')} onPress={() => setIsConfirming(true)} />
+  );
+
+  return (
+    <>
+      <ScreenHeader title={t('questions.detailTitle')} trailing={withdrawButton} />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('questions.withdraw.title')}
+        message={t('questions.withdraw.message')}
+        confirmLabel={t('questions.withdraw.confirm')}
+        isDestructive
+        isLoading={withdrawQuestion.isRunning}
+        onConfirm={withdrawQuestion.run}
+        onCancel={() => setIsConfirming(false)}
+      >
+        <ErrorBanner error={withdrawQuestion.error} />
+      </ConfirmSheet>
+    </>
+  );
+}

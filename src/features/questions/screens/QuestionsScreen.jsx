@@ -1,0 +1,75 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import CoupleFeatureGuard from '../../../components/CoupleFeatureGuard';
+import EmptyState from '../../../components/EmptyState';
+import HeadlineCard from '../../../components/HeadlineCard';
+import InvitePartnerButton from '../../../components/InvitePartnerButton';
+import LapseBanner from '../../../components/LapseBanner';
+import ListScreen from '../../../components/ListScreen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectIsPro } from '../../../store/selectors/entitlement';
+import { selectPartner } from '../../../store/selectors/members';
+import { selectQuestions, selectQuestionsAwaitingUser } from '../../../store/selectors/questions';
+import QuestionRow from '../components/QuestionRow';
+
+const SECTION_TITLE_KEYS = {
+  yourTurn: 'questions.list.yourTurn',
+  waiting: 'questions.list.waiting',
+  revealed: 'questions.list.revealed',
+};
+
+export default function QuestionsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isPro = usePlan(selectIsPro);
+  const partner = usePlan(selectPartner);
+  const questions = usePlan(selectQuestions);
+  const openCount = usePlan(selectQuestionsAwaitingUser).length;
+
+  const sections = Object.entries(SECTION_TITLE_KEYS)
+    .map(([key, titleKey]) => ({
+      key,
+      title: t(titleKey),
+      data: questions.filter(({ status }) => status === key),
+    }))
+    .filter((section) => section.data.length > 0);
+  const hasQuestions = sections.length > 0;
+
+  const header = <ScreenHeader title={t('questions.title')} />;
+  const intro = {
+    illustration: 'conversation',
+    title: t('questions.intro.title'),
+    message: t('questions.intro.message'),
+  };
+  const headline =
+    openCount > 0 ? t('questions.list.toAnswer', { count: openCount }) : t('questions.list.allAnswered');
+  const askButton = isPro && (
+    <Button
+      icon={Plus}
+      label={t('questions.list.ask')}
+      onPress={() => navigation.navigate('QuestionComposer')}
+    />
+  );
+
+  return (
+    <CoupleFeatureGuard feature="questions" header={header} intro={intro} hasHistory={hasQuestions}>
+      <ListScreen
+        header={header}
+        footer={partner ? askButton : <InvitePartnerButton />}
+        sections={sections}
+        renderRow={(question) => <QuestionRow question={question} />}
+        ListHeaderComponent={
+          <>
+            <LapseBanner feature="questions" />
+            {hasQuestions && (
+              <HeadlineCard caption={intro.title} title={headline} message={t('questions.list.rule')} />
+            )}
+          </>
+        }
+        ListEmptyComponent={<EmptyState {...intro} />}
+      />
+    </CoupleFeatureGuard>
+  );
+}

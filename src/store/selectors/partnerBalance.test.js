@@ -1,0 +1,112 @@
+import { addAgreement, addProposal } from '../../../dev/seed/together';
+import { createTestPlan } from '../../../test/support/testPlan';
+import { selectPartnerBalance } from './partnerBalance';
+
+let builder;
+
+beforeEach(() => {
+  builder = createTestPlan({ today: '2027-03-01' });
+  builder.addDebt({ id: 'visa' });
+});
+
+function payVisa(amount, paidBy = 'alex') {
+  builder.confirmPayment({ targetType: 'debt', targetId: 'visa' }, { amount, paidBy });
+}
+
+const getBalance = (month = null) => selectPartnerBalance(builder.state, month);
+
+function getAmounts(field, tally = getBalance().agreed) {
+  return Object.fromEntries(tally.members.map((member) => [member.id, member[field]]));
+}
+
+describe('with an even split', () => {
+  beforeEach(() => addAgreement(builder, { debtId: 'visa' }));
+
+  test.each(['alex', 'sam'])('splits 100.01 into 50.01 and 50.00 on the phone of %s', (userId) => {
+    payVisa(100_01);
+
+    builder.setUser(userId);
+
+    expect(getAmounts('agreedAmount')).toEqual({ alex: 50_01, sam: 50_00 });
+  });
+
+  test('rounds once per total', () => {
+    for (let index = 0; index < 100; index += 1) payVisa(10_01);
+
+    expect(getAmounts('agreedAmount')).toEqual({ alex: 500_50, sam: 500_50 });
+  });
+
+  test('counts an odd payment by both as even', () => {
+    payVisa(100_01, 'both');
+
+    expect(getBalance().status).toBe('even');
+  });
+
+  test.each([
+    [110_00, { status: 'close', leaderId: 'sam', gapAmount: 5_00 }],
+    [300_00, { status: 'uneven', leaderId: 'sam', gapAmount: 100_00 }],
+  ])('compares 100_00 from alex with %i from sam', (amount, expectedComparison) => {
+    payVisa(100_00, 'alex');
+    payVisa(amount, 'sam');
+
+    expect(getBalance()).toMatchObject(expectedComparison);
+  });
+
+  test('applies the agreement in force on each payment date', () => {
+    payVisa(100_00);
+    builder.setToday('2027-03-10');
+
+    addAgreement(builder, { debtId: 'visa', firstShare: 80 });
+    payVisa(100_00);
+
+    expect(getAmounts('agreedAmount')).toEqual({ alex: 130_00, sam: 70_00 });
+  });
+
+  test('ignores a proposal that was not accepted', () => {
+    addProposal(builder, { debtId: 'visa', firstShare: 80 });
+
+    payVisa(100_00);
+
+    expect(getAmounts('agreedAmount')).toEqual({ alex: 50_00, sam: 50_00 });
+  });
+
+  test('limits a month to its own payments', () => {
+    payVisa(100_00);
+    builder.setToday('2027-04-01');
+    payVisa(40_00);
+
+    expect(getBalance('2027-04').total).toBe(40_00);
+  });
+
+  test('lists an agreed debt that has no payment', () => {
+    expect(getBalance('2027-03').agreedDebts).toMatchObject([{ id: 'visa', total: 0 }]);
+  });
+
+  test('credits a new partner with nothing that was paid with the former one', () => {
+    builder.setUser('sam');
+    payVisa(100_00, 'both');
+
+    builder.setState({ userId: 'robin', household: { memberIds: ['alex', 'robin'] } });
+    builder.applyChanges([{ collection: 'profiles', recordId: 'robin', fields: { displayName: 'Robin' } }]);
+
+    expect(getBalance().total).toBe(0);
+  });
+});
+
+test('keeps a payment from before the agreement apart', () => {
+  payVisa(100_00);
+  builder.setToday('2027-03-02');
+
+  addAgreement(builder, { debtId: 'visa' });
+
+  expect(getBalance()).toMatchObject({
+    agreed: { total: 0 },
+    unagreedDebts: [{ id: 'visa', total: 100_00 }],
+  });
+});
+
+test('ignores payments to buckets', () => {
+  builder.confirmPayment({ targetType: 'bucket', targetId: 'groceries' }, { amount: 80_00 });
+
+  expect(getBalance().total).toBe(0);
+});
