@@ -7,15 +7,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from './useFormat';
 
-function describeInterestCost({ target, interest }, t, { formatAmount }) {
+function createNextMoveAction(t, text) {
+  return { label: t('progress.insights.addNextMove'), routeName: 'NextMoveEditor', params: { text } };
+}
+
+function describeInterestCost({ target, amount, interest }, t, { formatAmount }) {
+  const { name } = target;
+
+  function getMessage() {
+    if (amount === 0) return t('progress.insights.interestCost.none');
+    if (amount === interest) return t('progress.insights.interestCost.oneDebt', { name });
+    return t('progress.insights.interestCost.message', { name, amount: formatAmount(interest) });
+  }
+
   return {
     icon: Percent,
     title: t('progress.insights.interestCost.title'),
     caption: t('progress.insights.interestCost.caption'),
-    message:
-      interest > 0
-        ? t('progress.insights.interestCost.message', { name: target.name, amount: formatAmount(interest) })
-        : t('progress.insights.interestCost.none'),
+    message: getMessage(),
     action: { label: t('progress.insights.interestCost.action'), routeName: 'StrategyCompare' },
   };
 }
@@ -76,10 +85,6 @@ function describeRepeatedShortfall({ target, monthCount }, t) {
     message: t('progress.insights.repeatedShortfall.message'),
     action: createNextMoveAction(t, t('progress.insights.repeatedShortfall.nextMove', { name })),
   };
-}
-
-function createNextMoveAction(t, text) {
-  return { label: t('progress.insights.addNextMove'), routeName: 'NextMoveEditor', params: { text } };
 }
 
 const DESCRIBERS_BY_TYPE = {

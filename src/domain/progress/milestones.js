@@ -2,6 +2,13 @@ import { addMonths } from '../dates';
 
 const MILESTONE_PERCENTS = [10, 25, 50, 75, 100];
 
+function listMilestoneAmounts({ highestBalance, paidOffAmount }) {
+  return MILESTONE_PERCENTS.map((percent) => {
+    const amount = Math.ceil((highestBalance * percent) / 100);
+    return { percent, amount, remainingAmount: Math.max(0, amount - paidOffAmount) };
+  });
+}
+
 // The month since which the total has stayed at or below `threshold`. Index 0 is the opening total.
 function findReachedMonth({ startMonth, amounts }, threshold) {
   const lastIndexAbove = amounts.findLastIndex((amount) => amount > threshold);
@@ -21,13 +28,6 @@ export function listMilestones(totals, history) {
         ? null
         : findReachedMonth(history, totals.highestBalance - milestone.amount),
   }));
-}
-
-function listMilestoneAmounts({ highestBalance, paidOffAmount }) {
-  return MILESTONE_PERCENTS.map((percent) => {
-    const amount = Math.ceil((highestBalance * percent) / 100);
-    return { percent, amount, remainingAmount: Math.max(0, amount - paidOffAmount) };
-  });
 }
 
 /** Returns `{ percent, amount, remainingAmount }` of the first milestone that is not reached, or `null`. */

@@ -68,6 +68,18 @@ describe('dashboard', () => {
     expect(getButton(/Was due Jan 15/)).toHaveTextContent(/Visa card/);
   });
 
+  test('ticks off a next move', async () => {
+    const fields = { text: 'Call Visa', assigneeId: 'sam', dueDate: '2027-01-22', completion: null };
+    const app = await renderPlan(addPlannedPaycheck, {
+      partnerChanges: [{ collection: 'nextMoves', recordId: 'call', fields }],
+    });
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Call Visa' }));
+    await app.waitForIdle();
+
+    expect(screen.getByRole('checkbox', { name: 'Call Visa' })).toBeChecked();
+  });
+
   test('masks every amount when amounts are hidden', async () => {
     const app = await renderWithSamPayday('2027-01-19', { isPro: true });
 
@@ -80,7 +92,7 @@ describe('dashboard', () => {
   test('opens the grouped commitments from their total', async () => {
     const app = await renderPlan(addPlannedPaycheck);
 
-    await pressButton(app, 'See all open commitments, $1,000 in total');
+    await pressButton(app, /See all open commitments/);
 
     expect(screen.getByRole('heading', { name: 'Coming due' })).toBeOnTheScreen();
     expect(getButton(/Groceries/)).toHaveTextContent(/\$690\.00/);

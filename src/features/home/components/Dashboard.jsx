@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import RecoveryKeyNotice from '../../../components/RecoveryKeyNotice';
+import SyncNotice from '../../../components/SyncNotice';
 import ProCards from './cards/ProCards';
 import DebtHero from './DebtHero';
 import FirstConflictNotice from './FirstConflictNotice';
 import NextDatesCard from './NextDatesCard';
+import NextMovesSection from './NextMovesSection';
 import OpenCommitmentsSection from './OpenCommitmentsSection';
 import PastDueSection from './PastDueSection';
 import PaycheckPrompts from './PaycheckPrompts';
@@ -31,9 +33,11 @@ export default function Dashboard() {
       </ButtonRow>
       <PaycheckPrompts />
       <NextDatesCard />
+      <SyncNotice />
       <FirstConflictNotice />
       <PastDueSection />
       <OpenCommitmentsSection />
+      <NextMovesSection />
       <RecoveryKeyNotice />
       <ProCards />
       <PlanLinks />

@@ -71,8 +71,8 @@ export default function DebtHero() {
 }
 
 const styles = StyleSheet.create({
-  total: { gap: spacing.xxs, paddingBottom: 10 },
-  summary: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, paddingTop: 10 },
+  total: { gap: spacing.xxs, paddingBottom: 6 },
+  summary: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, paddingTop: spacing.sm },
   paidOff: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
   noDebtCard: { gap: spacing.xs },
   addButton: { alignSelf: 'flex-start', marginTop: spacing.md },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AvatarPair from '../../../components/AvatarPair';
 import HideAmountsButton from '../../../components/HideAmountsButton';
@@ -43,12 +43,10 @@ export default function HomeHeader({ isFirstRun }) {
       trailing={
         <>
           {!isFirstRun && <HideAmountsButton />}
-          <Touchable
-            aria-label={t('home.settings')}
-            onPress={() => navigation.navigate('Settings')}
-            style={styles.avatars}
-          >
-            <AvatarPair ringColor="background" />
+          <Touchable onPress={() => navigation.navigate('Settings')} style={styles.avatars}>
+            <View role="img" aria-label={t('home.settings')}>
+              <AvatarPair ringColor="background" />
+            </View>
           </Touchable>
         </>
       }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Amount from '../../../components/Amount';
 import CommitmentRow from '../../../components/CommitmentRow';
@@ -14,23 +14,19 @@ import StatusIcon from '../../../components/StatusIcon';
 import Touchable from '../../../components/Touchable';
 import { size, spacing } from '../../../constants/theme';
 import { listPreviewCommitments } from '../../../domain/home/commitmentGroups';
-import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectOpenCommitments, selectOpenTotal } from '../../../store/selectors/commitments';
 
 function TotalLink({ onPress }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
   const openTotal = usePlan(selectOpenTotal);
 
   return (
-    <Touchable
-      aria-label={t('home.commitments.seeAll', { amount: formatAmount(openTotal) })}
-      onPress={onPress}
-      style={styles.totalLink}
-    >
+    <Touchable onPress={onPress} style={styles.totalLink}>
       <Amount amount={openTotal} color="primaryText" />
-      <Icon icon={ChevronRight} color="primaryText" size={size.iconSmall} />
+      <View role="img" aria-label={t('home.commitments.seeAll')}>
+        <Icon icon={ChevronRight} color="primaryText" size={size.iconSmall} />
+      </View>
     </Touchable>
   );
 }

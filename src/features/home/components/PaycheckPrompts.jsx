@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Scale from 'lucide-react-native/icons/scale';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
+import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
@@ -17,7 +17,7 @@ import { selectPaycheckPrompts } from '../../../store/selectors/home';
 // Further prompts appear as these are resolved.
 const MAX_PROMPT_COUNT = 3;
 
-const ICONS = { payday: Wallet, draft: PencilLine, unbalanced: Scale };
+const ICONS = { draft: PencilLine, unbalanced: Scale };
 
 function PromptRow({ prompt }) {
   const { t } = useTranslation();
@@ -31,18 +31,18 @@ function PromptRow({ prompt }) {
   function getTitle() {
     if (type === 'draft') return t('home.prompts.draft');
     if (type === 'unbalanced') return t('home.prompts.unbalanced', { amount: formatAmount(amount) });
-    if (date === today) return t('home.prompts.paydayToday');
-    return t('home.prompts.paydayPassed', { relativeDays: formatRelativeDays(date) });
+    if (date === today) return t('home.prompts.paydayToday', { name });
+    return t('home.prompts.paydayPassed', { name, relativeDays: formatRelativeDays(date) });
   }
 
   return (
     <ListRow
-      leading={<IconTile icon={ICONS[type]} />}
+      leading={type === 'payday' ? <Avatar memberId={earnerId} /> : <IconTile icon={ICONS[type]} />}
       title={getTitle()}
       titleColor="primaryText"
       subtitle={
         type === 'payday'
-          ? t('home.prompts.expectedPay', { name, amount: formatAmount(amount) })
+          ? t('home.prompts.expectedPay', { amount: formatAmount(amount) })
           : t('home.paycheckOf', { name, date: formatDate(date) })
       }
       hasChevron

@@ -58,7 +58,7 @@ export default function PlanStandingCard() {
           subtitle={t(MESSAGE_KEYS[standing.status], { date: formatDate(payoffPlan.chosenOn) })}
           hasChevron={!needsAttention}
           onPress={needsAttention ? undefined : openForecast}
-          style={!needsAttention && styles.linkRow}
+          style={styles.row}
         >
           {needsAttention && (
             <View style={styles.actions}>
@@ -84,6 +84,6 @@ export default function PlanStandingCard() {
 }
 
 const styles = StyleSheet.create({
-  linkRow: { paddingVertical: spacing.xs },
+  row: { minHeight: 66 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -42,7 +42,9 @@ export default function ProgressContent() {
       <CaptionedAmount amount={remainingAmount} caption={t('home.cards.progress.toMilestone')} />
       <ProgressBar progress={1 - remainingAmount / amount} label={title} height={spacing.sm} />
       <View style={styles.footer}>
-        <AppText variant="footnoteStrong">{title}</AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {t('home.cards.progress.next', { title })}
+        </AppText>
         {standing && <StandingBadge standing={standing} />}
       </View>
     </>

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
 import ErrorBanner from '../../../../components/ErrorBanner';
 import RecoveryKeyNotice from '../../../../components/RecoveryKeyNotice';
+import SyncNotice from '../../../../components/SyncNotice';
 import { buildSkipChecklistChanges } from '../../../../domain/home/checklist';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectChecklistSteps } from '../../../../store/selectors/home';
 import { selectUserId } from '../../../../store/selectors/members';
 import FirstConflictNotice from '../FirstConflictNotice';
+import NextMovesSection from '../NextMovesSection';
 import PastDueSection from '../PastDueSection';
 import PaycheckPrompts from '../PaycheckPrompts';
 import Checklist from './Checklist';
@@ -28,8 +30,10 @@ export default function FirstRun() {
       <ChecklistHero steps={steps} />
       <Checklist steps={steps} />
       <PaycheckPrompts />
+      <SyncNotice />
       <FirstConflictNotice />
       <PastDueSection />
+      <NextMovesSection />
       <OptionalSteps />
       <RecoveryKeyNotice />
       <ErrorBanner error={skipAction.error} />
