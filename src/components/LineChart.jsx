@@ -45,9 +45,9 @@ export default function LineChart({ label, series, height = 184, hasLineLabels =
     height: height - PLOT_INSETS.top - PLOT_INSETS.bottom,
     topAmount: amountTicks.at(-1),
   });
-  const lineLabels = hasLineLabels ? positionLineLabels(layout) : [];
 
   const isScrubbed = scrubbedIndex !== null;
+  const lineLabels = hasLineLabels && !isScrubbed ? positionLineLabels(layout) : [];
   const monthIndex = Math.min(Math.max(scrubbedIndex ?? 0, 0), layout.lastIndex);
   const reading = readChartMonth(layout, monthIndex);
   const entryTexts = reading.entries.map(({ line, amount }) =>

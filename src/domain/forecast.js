@@ -30,12 +30,11 @@ export function forecastPayoff(
   { debts, strategy, extraMonthly = 0, startMonth, lumpSums = [] },
   { maxMonthCount = HORIZON_MONTH_COUNT, onMonthEnd } = {},
 ) {
-  const openDebts = debts.filter((debt) => debt.balance > 0);
-  const monthlyBudget = sumBy(openDebts, 'minimum') + extraMonthly;
+  let accounts = createAccounts(debts, strategy, startMonth);
+  const monthlyBudget = sumBy(accounts, 'minimum') + extraMonthly;
   const lumpSumsByMonthIndex = sumLumpSumsByMonthIndex(lumpSums, startMonth);
-  const balances = [sumBy(openDebts, 'balance')];
+  const balances = [sumBy(accounts, 'balance')];
   const payoffMonthByDebtId = {};
-  let accounts = createAccounts(openDebts, startMonth);
   let monthCount = 0;
   let totalInterest = 0;
   let principalPaid = 0;

@@ -4,15 +4,17 @@ const LABEL_HEIGHT = 13;
 const LABEL_GAP = 5;
 
 // Positions along a line, from its end, that a label tries in turn.
-const ANCHOR_RATIOS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3];
+const ANCHOR_RATIOS = [1, 0.9, 0.8, 0.75, 0.7, 0.65, 0.6, 0.5, 0.4, 0.3];
 
+/** `points` are evenly spaced, and `x` is within their span. */
 function interpolateY(points, x) {
-  const nextIndex = points.findIndex((point) => point.x > x);
-  if (nextIndex === -1) return points.at(-1).y;
+  const lastPoint = points.at(-1);
+  if (x >= lastPoint.x) return lastPoint.y;
 
-  const previous = points[nextIndex - 1];
-  const next = points[nextIndex];
-  return previous.y + ((next.y - previous.y) * (x - previous.x)) / (next.x - previous.x);
+  const position = ((x - points[0].x) / (lastPoint.x - points[0].x)) * (points.length - 1);
+  const previous = points[Math.floor(position)];
+  const next = points[Math.ceil(position)];
+  return previous.y + (next.y - previous.y) * (position % 1);
 }
 
 function doBoxesOverlap(first, second) {
@@ -47,10 +49,6 @@ function listCandidateBoxes({ label, points }, isBelow) {
   });
 }
 
-function sumAmounts({ amounts }) {
-  return amounts.reduce((total, amount) => total + amount, 0);
-}
-
 /**
  * Returns `{ line, box }` for each line whose label fits in the plot area without touching a line or another
  * label. The lowest of several lines is labelled from below, and the others from above.
@@ -63,7 +61,9 @@ export function positionLineLabels({ lines, width, height }) {
     !labels.some((label) => doBoxesOverlap(label.box, box)) &&
     !lines.some((line) => doesLineCrossBox(line, box));
 
-  const linesFromLowest = [...lines].sort((first, second) => sumAmounts(first) - sumAmounts(second));
+  const firstEndX = Math.min(...lines.map(({ points }) => points.at(-1).x));
+  const getY = ({ points }) => interpolateY(points, Math.max(firstEndX, points[0].x));
+  const linesFromLowest = [...lines].sort((first, second) => getY(second) - getY(first));
   linesFromLowest.forEach((line, index) => {
     const box = listCandidateBoxes(line, index === 0 && lines.length > 1).find(isFree);
     if (box) labels.push({ line, box });

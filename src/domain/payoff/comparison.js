@@ -2,6 +2,10 @@ import { compareStrings } from '../arrays';
 import { forecastPayoff } from '../forecast';
 import { rankDebts } from './simulation';
 
+export function haveSameBalances(left, right) {
+  return left.balances.every((balance, index) => balance === right.balances[index]);
+}
+
 /**
  * Runs `input` of `forecastPayoff` under every strategy. Returns `forecasts` by strategy, and `areIdentical`:
  * whether avalanche and snowball have the same totals in every month and pay off each debt in the same month.
@@ -12,7 +16,7 @@ export function compareStrategies(input) {
   const minimumsOnly = forecastPayoff({ ...input, strategy: 'minimumsOnly' });
 
   const areIdentical =
-    avalanche.balances.every((balance, index) => balance === snowball.balances[index]) &&
+    haveSameBalances(avalanche, snowball) &&
     input.debts.every(({ id }) => avalanche.payoffMonthByDebtId[id] === snowball.payoffMonthByDebtId[id]);
   return { forecasts: { avalanche, snowball, minimumsOnly }, areIdentical };
 }

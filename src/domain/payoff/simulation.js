@@ -5,51 +5,59 @@ import { compareStrings } from '../arrays';
 import { countMonthsBetween } from '../dates';
 import { calculateMonthlyInterest, getAprInForce } from '../interest';
 
-function compareForAvalanche(left, right) {
+function compareAccounts(left, right) {
   return (
+    left.rank - right.rank ||
     right.aprInForce - left.aprInForce ||
     left.openingBalance - right.openingBalance ||
     compareStrings(left.debt.id, right.debt.id)
   );
 }
 
-function compareForSnowball(left, right) {
-  return left.openingBalance - right.openingBalance || compareForAvalanche(left, right);
-}
-
-const COMPARATORS_BY_STRATEGY = { avalanche: compareForAvalanche, snowball: compareForSnowball };
-
 /**
- * Returns the mutable state of each debt that has a balance. `openingBalance`, `aprInForce` and `payment`
+ * Returns the mutable state of each debt that has a balance, in the order in which `strategy` targets them
+ * in `startMonth`. The lowest `rank` is the target. `rank`, `openingBalance`, `aprInForce` and `payment`
  * describe the month that was simulated last.
  */
-export function createAccounts(debts, startMonth) {
+export function createAccounts(debts, strategy, startMonth) {
+  function createAccount(debt) {
+    const { balance, minimum, promotion } = debt;
+    const aprInForce = getAprInForce(debt, startMonth);
+    const promotionMonthCount = promotion ? countMonthsBetween(startMonth, promotion.endMonth) + 1 : 0;
+    const rank = strategy === 'snowball' ? balance : -aprInForce;
+    return {
+      debt,
+      balance,
+      minimum,
+      aprInForce,
+      promotionMonthCount,
+      rank,
+      openingBalance: balance,
+      payment: 0,
+    };
+  }
   return debts
     .filter((debt) => debt.balance > 0)
-    .map((debt) => ({
-      debt,
-      balance: debt.balance,
-      openingBalance: debt.balance,
-      aprInForce: getAprInForce(debt, startMonth),
-      promotionMonthCount: debt.promotion ? countMonthsBetween(startMonth, debt.promotion.endMonth) + 1 : 0,
-      payment: 0,
-    }));
+    .map(createAccount)
+    .sort(compareAccounts);
 }
 
 /** Lists the debts that have a balance in the order in which `strategy` targets them in `month`. */
 export function rankDebts(debts, strategy, month) {
-  return createAccounts(debts, month)
-    .sort(COMPARATORS_BY_STRATEGY[strategy])
-    .map((account) => account.debt);
+  return createAccounts(debts, strategy, month).map((account) => account.debt);
 }
 
-// A month rarely reaches a second target, so a scan is cheaper than sorting the accounts.
-function findTarget(accounts, strategy) {
-  const compareAccounts = COMPARATORS_BY_STRATEGY[strategy];
+// A month rarely reaches a second target, so a scan is cheaper than sorting the accounts again.
+function findTarget(accounts) {
   let target = null;
+  let lowestRank = Infinity;
   for (let index = 0; index < accounts.length; index += 1) {
     const account = accounts[index];
-    if (account.balance > 0 && (target === null || compareAccounts(account, target) < 0)) target = account;
+    if (account.rank > lowestRank || account.balance === 0) continue;
+    if (target === null || compareAccounts(account, target) < 0) {
+      target = account;
+      lowestRank = account.rank;
+    }
   }
   return target;
 }
@@ -60,28 +68,30 @@ function findTarget(accounts, strategy) {
  * and `hasPayoff`: whether an account reached 0.
  */
 export function simulateMonth(accounts, strategy, monthIndex, budget) {
+  const isSnowball = strategy === 'snowball';
   let totalInterest = 0;
   let totalPayment = 0;
   let hasPayoff = false;
 
   for (let index = 0; index < accounts.length; index += 1) {
     const account = accounts[index];
-    const { debt, balance } = account;
-    if (monthIndex === account.promotionMonthCount) account.aprInForce = debt.aprMilliPercent;
+    if (monthIndex === account.promotionMonthCount) account.aprInForce = account.debt.aprMilliPercent;
 
-    const interest = calculateMonthlyInterest(balance, account.aprInForce);
-    const isLastPayment = balance + interest <= debt.minimum;
-    const payment = isLastPayment ? balance + interest : debt.minimum;
+    const { balance, minimum, aprInForce } = account;
+    const interest = calculateMonthlyInterest(balance, aprInForce);
+    const amountOwed = balance + interest;
+    const payment = amountOwed < minimum ? amountOwed : minimum;
+    account.rank = isSnowball ? balance : -aprInForce;
     account.openingBalance = balance;
     account.payment = payment;
-    account.balance = balance + interest - payment;
+    account.balance = amountOwed - payment;
     totalInterest += interest;
     totalPayment += payment;
-    if (isLastPayment) hasPayoff = true;
+    if (payment === amountOwed) hasPayoff = true;
   }
 
   while (strategy !== 'minimumsOnly' && totalPayment < budget) {
-    const target = findTarget(accounts, strategy);
+    const target = findTarget(accounts);
     if (target === null) break;
 
     const payment = Math.min(budget - totalPayment, target.balance);

@@ -1,6 +1,8 @@
 import { sumBy } from '../arrays';
 import { addMonths, countMonthsBetween } from '../dates';
-import { forecastPayoff } from '../forecast';
+import { forecastPayoff, HORIZON_MONTH_COUNT } from '../forecast';
+
+export const SUGGESTED_YEAR_COUNT = 10;
 
 /**
  * Returns the smallest `extraMonthly`, in minor units, with which `input` is paid off by `targetMonth`, or
@@ -24,8 +26,17 @@ export function findRequiredExtra(input, targetMonth) {
   return upperBound;
 }
 
-/** Returns the extra that pays `input` off within `monthCount` months, rounded up to a multiple of `unit`. */
-export function findRoundedExtra(input, { monthCount, unit }) {
-  const requiredExtra = findRequiredExtra(input, addMonths(input.startMonth, monthCount - 1));
-  return Math.ceil(requiredExtra / unit) * unit;
+/**
+ * Returns the `smallestExtra` that pays `input` off at all, and the `suggestedExtra` that does so within
+ * SUGGESTED_YEAR_COUNT years. Both are rounded up to a multiple of `unit` minor units.
+ */
+export function findWorkingExtra(input, unit) {
+  function findRoundedExtra(monthCount) {
+    const requiredExtra = findRequiredExtra(input, addMonths(input.startMonth, monthCount - 1));
+    return Math.ceil(requiredExtra / unit) * unit;
+  }
+  return {
+    smallestExtra: findRoundedExtra(HORIZON_MONTH_COUNT),
+    suggestedExtra: findRoundedExtra(SUGGESTED_YEAR_COUNT * 12),
+  };
 }

@@ -1,5 +1,6 @@
 import { addMonths } from '../../domain/dates';
 import { STRATEGIES } from '../../domain/forecast';
+import { haveSameBalances } from '../../domain/payoff/comparison';
 
 /** Keys of the theme's `colors`. */
 export const STRATEGY_COLORS = {
@@ -40,10 +41,12 @@ export function buildForecastSeries(lines, startMonth) {
   }));
 }
 
-/** Returns the series for a result of `compareStrategies`, with `input.strategy` emphasized and on top. */
-export function buildStrategySeries({ forecasts, areIdentical }, input, strategyNames) {
-  const otherStrategies = areIdentical ? [] : STRATEGIES.filter((strategy) => strategy !== input.strategy);
-  const lines = ['minimumsOnly', ...otherStrategies, input.strategy].map((strategy) => ({
+/** Returns the series of `forecasts` by strategy. `input.strategy` is on top, and a line that it hides is omitted. */
+export function buildStrategySeries(forecasts, input, strategyNames) {
+  const otherStrategies = ['minimumsOnly', ...STRATEGIES].filter(
+    (strategy) => !haveSameBalances(forecasts[strategy], forecasts[input.strategy]),
+  );
+  const lines = [...otherStrategies, input.strategy].map((strategy) => ({
     key: strategy,
     label: strategyNames[strategy],
     color: STRATEGY_COLORS[strategy],

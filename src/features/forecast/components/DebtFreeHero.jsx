@@ -1,6 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,26 +11,26 @@ import { useForecastText } from '../hooks/useForecastText';
 // The average advance of Inter Bold, in em.
 const CHARACTER_WIDTH = 0.56;
 
-function getHeadlineVariant(headline, availableWidth) {
-  const fitsOneLine = (variant) =>
-    headline.length * CHARACTER_WIDTH * typography[variant].fontSize <= availableWidth;
-  return ['display', 'title'].find(fitsOneLine) ?? 'heading';
+/** Shrinks the display font, at most to the heading's size, until `headline` fits in `availableWidth`. */
+function getHeadlineStyle(headline, availableWidth) {
+  const { display, heading } = typography;
+  const fontSize = Math.min(display.fontSize, availableWidth / (headline.length * CHARACTER_WIDTH));
+  if (fontSize <= heading.fontSize) return heading;
+  return { ...display, fontSize, letterSpacing: display.letterSpacing * (fontSize / display.fontSize) };
 }
 
-/** The debt-free date of `forecast`, and what it gains over `minimumsForecast`. */
-export default function DebtFreeHero({ forecast, minimumsForecast }) {
+/** The debt-free date of `forecast` with its gain over `minimumsForecast`, or else its `workingExtra`. */
+export default function DebtFreeHero({ forecast, workingExtra, minimumsForecast }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { describeDate, formatEstimate } = useForecastText();
   const headline = describeDate(forecast);
-  const variant = getHeadlineVariant(headline, (width - 2 * spacing.screenHorizontal) / fontScale);
+  const headlineStyle = getHeadlineStyle(headline, (width - 2 * spacing.screenHorizontal) / fontScale);
 
   function getBadgeProps() {
-    if (forecast.outcome === 'nonAmortizing') {
-      return { tone: 'warning', icon: TriangleAlert, label: t('forecast.hero.nonAmortizing') };
-    }
-    if (forecast.outcome === 'exceedsHorizon') {
-      return { tone: 'warning', icon: TriangleAlert, label: t('forecast.hero.exceedsHorizon') };
+    if (workingExtra) {
+      const amount = formatEstimate(workingExtra.smallestExtra);
+      return { tone: 'warning', icon: SlidersHorizontal, label: t('forecast.hero.workingExtra', { amount }) };
     }
     if (minimumsForecast.outcome !== 'paidOff') {
       return { icon: TrendingDown, label: t('forecast.hero.minimumsUnpaid') };
@@ -57,7 +56,7 @@ export default function DebtFreeHero({ forecast, minimumsForecast }) {
         {t('forecast.hero.label')}
       </AppText>
       <View style={styles.headline}>
-        <AppText variant={variant} align="center">
+        <AppText align="center" style={headlineStyle}>
           {headline}
         </AppText>
       </View>

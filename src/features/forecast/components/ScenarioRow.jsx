@@ -46,39 +46,42 @@ export default function ScenarioRow({ scenario, onCompare }) {
       subtitle={describeChoices(choices)}
       trailing={isEditable && editButton}
     >
-      <View accessible>
-        <AppText variant="footnoteStrong">
-          {[describeDate(forecast), describeInterest(forecast)].filter(Boolean).join(' · ')}
-        </AppText>
-        <AppText variant="footnote" color="textSecondary">
+      <AppText variant="footnoteStrong">
+        {[describeDate(forecast), describeInterest(forecast)].filter(Boolean).join(' · ')}
+      </AppText>
+      <View style={styles.footer}>
+        <AppText variant="footnote" color="textSecondary" style={styles.author}>
           {hasDateChanged
             ? t('forecast.scenarios.savedByWithDate', { name: author, date: describeDate(result) })
             : t('forecast.scenarios.savedBy', { name: author })}
         </AppText>
-      </View>
-      <View style={styles.buttons}>
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('forecast.scenarios.open')}
-          aria-label={t('forecast.scenarios.openNamed', { name })}
-          onPress={() => navigation.navigate('StrategyCompare', { scenarioId })}
-        />
-        {onCompare && (
+        {scenario.isPending && <NotSyncedBadge />}
+        <View style={styles.buttons}>
+          {onCompare && (
+            <Button
+              size="small"
+              variant="outline"
+              label={t('forecast.scenarios.compare')}
+              aria-label={t('forecast.scenarios.compareNamed', { name })}
+              onPress={onCompare}
+            />
+          )}
           <Button
             size="small"
-            variant="outline"
-            label={t('forecast.scenarios.compare')}
-            aria-label={t('forecast.scenarios.compareNamed', { name })}
-            onPress={onCompare}
+            variant="secondary"
+            label={t('forecast.scenarios.open')}
+            aria-label={t('forecast.scenarios.openNamed', { name })}
+            onPress={() => navigation.navigate('StrategyCompare', { scenarioId })}
           />
-        )}
-        {scenario.isPending && <NotSyncedBadge />}
+        </View>
       </View>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The buttons wrap below the text when less than `flexBasis` would remain beside them.
+  author: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
 });

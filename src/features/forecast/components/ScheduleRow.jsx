@@ -1,3 +1,5 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,18 +7,21 @@ import { StyleSheet, View } from 'react-native';
 import Amount from '../../../components/Amount';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
-import { radius, spacing } from '../../../constants/theme';
+import { radius, size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';
+import { useForecastText } from '../hooks/useForecastText';
 
 /** One month of `buildPayoffSchedule`. Expanded, it shows what each debt gets. */
 export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatAmount, formatMonth } = useFormat();
+  const { formatMonth } = useFormat();
+  const { formatEstimate } = useForecastText();
   const { month, payment, interest, balance, lines } = scheduleMonth;
-  const describeBalance = (amount) => t('forecast.schedule.left', { amount: formatAmount(amount) });
+  const describeBalance = (amount) => t('forecast.schedule.left', { amount: formatEstimate(amount) });
 
   const badges = lines
     .filter((line) => line.balance === 0)
@@ -49,13 +54,18 @@ export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
 
   return (
     <ListRow
-      title={formatMonth(month, 'name')}
+      title={
+        <View style={styles.title}>
+          <AppText variant="label">{formatMonth(month, 'name')}</AppText>
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={size.iconSmall} />
+        </View>
+      }
       subtitle={describeBalance(balance)}
       trailing={
         <>
           <Amount amount={payment} />
           <AppText variant="footnote" color="textSecondary" align="right">
-            {t('forecast.interest', { amount: formatAmount(interest) })}
+            {t('forecast.interest', { amount: formatEstimate(interest) })}
           </AppText>
         </>
       }
@@ -77,6 +87,7 @@ export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   badge: { alignSelf: 'flex-start' },
   lines: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

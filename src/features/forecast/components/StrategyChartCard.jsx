@@ -33,7 +33,7 @@ export default function StrategyChartCard({ input, comparison }) {
     <Card style={styles.card}>
       <LineChart
         label={textAlternative}
-        series={buildStrategySeries(comparison, input, lineNames)}
+        series={buildStrategySeries(comparison.forecasts, input, lineNames)}
         height={172}
         hasLineLabels
       />

@@ -9,6 +9,7 @@ import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { useForecastInput } from '../hooks/useForecastInput';
 import { useWhatIf } from '../hooks/useWhatIf';
+import { useWorkingExtra } from '../hooks/useWorkingExtra';
 import AssumptionsNote from './AssumptionsNote';
 import DebtFreeHero from './DebtFreeHero';
 import ExtraPaymentCard from './ExtraPaymentCard';
@@ -29,12 +30,17 @@ export default function StrategyComparison({ initialChoices }) {
   const input = useForecastInput(useDeferredValue(choices));
   const comparison = useMemo(() => compareStrategies(input), [input]);
   const forecast = comparison.forecasts[input.strategy];
+  const workingExtra = useWorkingExtra(input, forecast);
   const changeExtra = (extraMonthly) => updateChoices({ extraMonthly });
 
   return (
     <>
       <LapseBanner feature="forecast" />
-      <DebtFreeHero forecast={forecast} minimumsForecast={comparison.forecasts.minimumsOnly} />
+      <DebtFreeHero
+        forecast={forecast}
+        workingExtra={workingExtra}
+        minimumsForecast={comparison.forecasts.minimumsOnly}
+      />
       <StrategyChartCard input={input} comparison={comparison} />
       <StrategyPicker
         input={input}
@@ -47,12 +53,23 @@ export default function StrategyComparison({ initialChoices }) {
         isReadOnly={!isPro}
         onChange={changeExtra}
       />
-      {forecast.outcome !== 'paidOff' && (
-        <WorkingExtraBanner input={input} isReadOnly={!isPro} onChangeExtra={changeExtra} />
+      {workingExtra && (
+        <WorkingExtraBanner
+          outcome={forecast.outcome}
+          suggestedExtra={workingExtra.suggestedExtra}
+          isReadOnly={!isPro}
+          onChangeExtra={changeExtra}
+        />
       )}
       <PlanControls choices={choices} onChange={updateChoices} />
       <EstimateDisclaimer />
-      <WhatIfSection input={input} choices={choices} isReadOnly={!isPro} onChange={updateChoices} />
+      <WhatIfSection
+        input={input}
+        choices={choices}
+        debtFreeMonth={forecast.debtFreeMonth}
+        isReadOnly={!isPro}
+        onChange={updateChoices}
+      />
       {input.debts.length > 1 && <PayoffOrderSection debts={input.debts} forecasts={comparison.forecasts} />}
       <ForecastLinks choices={choices} />
       <AssumptionsNote startMonth={input.startMonth} />

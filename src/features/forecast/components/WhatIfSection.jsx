@@ -18,7 +18,7 @@ import DebtFreeByRow from './DebtFreeByRow';
 import LumpSumSheet from './LumpSumSheet';
 
 /** The target month, the lump sums and saving a scenario. `onChange(values)` updates `choices`. */
-export default function WhatIfSection({ input, choices, isReadOnly, onChange }) {
+export default function WhatIfSection({ input, choices, debtFreeMonth, isReadOnly, onChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormat();
@@ -47,7 +47,10 @@ export default function WhatIfSection({ input, choices, isReadOnly, onChange }) 
   }
 
   return (
-    <Section title={t('forecast.whatIf')}>
+    <Section
+      title={t('forecast.whatIf')}
+      trailing={debtFreeMonth && t('forecast.debtFreeIn', { month: formatMonth(debtFreeMonth, 'short') })}
+    >
       <RowGroup>
         {lumpSums.map(renderLumpSum)}
         {!isReadOnly && (
