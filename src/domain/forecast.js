@@ -1,6 +1,6 @@
 import { sumBy } from './arrays';
 import { addMonths, countMonthsBetween } from './dates';
-import { createAccounts, simulateMonth } from './payoff/simulation';
+import { createAccounts, removePaidAccounts, simulateMonth } from './payoff/simulation';
 
 /** The strategies that a couple can choose. `forecastPayoff` also accepts 'minimumsOnly'. */
 export const STRATEGIES = ['avalanche', 'snowball'];
@@ -30,7 +30,7 @@ export function forecastPayoff(
   { debts, strategy, extraMonthly = 0, startMonth, lumpSums = [] },
   { maxMonthCount = HORIZON_MONTH_COUNT, onMonthEnd } = {},
 ) {
-  let accounts = createAccounts(debts, strategy, startMonth);
+  const accounts = createAccounts(debts, startMonth);
   const monthlyBudget = sumBy(accounts, 'minimum') + extraMonthly;
   const lumpSumsByMonthIndex = sumLumpSumsByMonthIndex(lumpSums, startMonth);
   const balances = [sumBy(accounts, 'balance')];
@@ -41,13 +41,12 @@ export function forecastPayoff(
 
   while (accounts.length > 0 && monthCount < maxMonthCount) {
     const budget = monthlyBudget + (lumpSumsByMonthIndex.get(monthCount) ?? 0);
-    const { interest, payment, hasPayoff } = simulateMonth(accounts, strategy, monthCount, budget);
+    const { interest, payment, mayHavePayoff } = simulateMonth(accounts, strategy, monthCount, budget);
     onMonthEnd?.(addMonths(startMonth, monthCount), accounts);
 
-    if (hasPayoff) {
-      const closedAccounts = accounts.filter((account) => account.balance === 0);
-      for (const { debt } of closedAccounts) payoffMonthByDebtId[debt.id] = addMonths(startMonth, monthCount);
-      accounts = accounts.filter((account) => account.balance > 0);
+    if (mayHavePayoff) {
+      const month = addMonths(startMonth, monthCount);
+      for (const debtId of removePaidAccounts(accounts)) payoffMonthByDebtId[debtId] = month;
     }
     principalPaid = payment - interest;
     totalInterest += interest;

@@ -69,6 +69,28 @@ describe('forecastPayoff', () => {
 
     fc.assert(property, PROPERTY_OPTIONS);
   });
+
+  test('spends the whole budget in every month but the last', () => {
+    const property = fc.property(inputArbitrary, (input) => {
+      const { months } = buildPayoffSchedule({ ...input, lumpSums: [] });
+      const budget = sumBy(input.debts, 'minimum') + input.extraMonthly;
+
+      expect(months.slice(0, -1).filter(({ payment }) => payment !== budget)).toEqual([]);
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('moves the snowball to a debt that its own minimum has made the smallest', () => {
+    const debts = [
+      buildDebt({ id: 'small', minimum: 10_00 }),
+      buildDebt({ id: 'fast', balance: 1100_00, minimum: 500_00 }),
+    ];
+
+    const forecast = forecastPayoff(buildInput({ debts, strategy: 'snowball', extraMonthly: 100_00 }));
+
+    expect(forecast.payoffMonthByDebtId.fast).toBe('2027-03');
+  });
 });
 
 describe('rankDebts', () => {
