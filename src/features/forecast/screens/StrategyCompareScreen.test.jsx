@@ -106,7 +106,7 @@ describe('the chosen plan', () => {
 
 describe('states', () => {
   test.each([
-    ['no debts', { debts: [] }, 'Your date starts with one debt'],
+    ['no debts', { debts: [] }, 'Find your debt-free date'],
     ['only paid-off debts', { debts: [{ balance: 0 }] }, 'Nothing left to forecast'],
     ['one debt', { debts: [VISA_CARD] }, /^With one debt/],
     [
