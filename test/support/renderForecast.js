@@ -6,6 +6,8 @@ export const SMALL_LOAN = { name: 'Small loan', balance: 500_00, aprMilliPercent
 
 /** Opens Strategy Compare on a Pro plan with `debts`. The other options are those of `renderApp`. */
 export function renderForecast({ debts = [VISA_CARD, SMALL_LOAN], changes = [], ...options } = {}) {
+  // The tab view and virtualized lists set state from timers, which would fire outside act().
+  jest.useFakeTimers();
   const builder = createTestPlan({ today: '2027-01-19' });
   for (const debt of debts) builder.addDebt(debt);
   const debtChanges = builder.actions.flatMap((action) => action.changes);

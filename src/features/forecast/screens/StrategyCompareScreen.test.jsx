@@ -44,7 +44,7 @@ describe('What-If', () => {
     swipeUp(/^Chart of your total debt/);
 
     expect(screen.getByLabelText(/^Chart of your total debt/)).toHaveAccessibilityValue({
-      text: /^February 2027\. Minimums only, \$2,972\.50/,
+      text: /^February 2027\. This plan, \$2,972\.50/,
     });
   });
 
