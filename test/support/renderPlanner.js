@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
+import { SAM } from './testHousehold';
 import { createTestPlan } from './testPlan';
 
 /**
@@ -11,7 +12,9 @@ export function renderPlanner(buildPlan, appOptions) {
   const builder = createTestPlan({ today: '2027-01-19' });
   buildPlan?.(builder);
   const changes = builder.actions.flatMap((action) => action.changes);
-  return renderApp({ changes, route: { name: 'PaycheckPlanner' }, ...appOptions });
+  // Sam's default profile is seeded after Alex's changes, and would override them.
+  const partnerChanges = changes.filter((change) => change.recordId === SAM.id);
+  return renderApp({ changes, partnerChanges, route: { name: 'PaycheckPlanner' }, ...appOptions });
 }
 
 /** Focuses the input labelled `label`, replaces its text and leaves it. */

@@ -9,6 +9,7 @@ import { selectDebts } from '../../../store/selectors/debts';
 const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-01-19', expectedAmount: 1000_00 };
 
 const getCounter = () => screen.getByRole('status');
+const getOwnText = (element) => element.children.filter((child) => typeof child === 'string').join('');
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 
 /** Opens a scheduled paycheck of 1,000 that protects a minimum of 50. */
@@ -71,20 +72,16 @@ test('re-renders only the edited row and the totals on a keystroke', async () =>
   await renderPayday((builder) => builder.addBucket({ name: 'Fun' }));
   fillAmount('Fun', '7');
   fireEvent(screen.getByLabelText('Groceries'), 'focus');
-  // A host element has a new props object after each render of its component.
-  const texts = screen.getAllByText(/\S/, { includeHiddenElements: false });
-  const previousProps = texts.map((text) => text.props);
+  // A host element gets a new props object on each render of its component.
+  const previousProps = new Set(screen.getAllByText(/\S/).map((text) => text.props));
 
   fireEvent.changeText(screen.getByLabelText('Groceries'), '5');
 
-  const renderedTexts = texts.filter((text, index) => text.props !== previousProps[index]);
-  const expectedTexts = screen.getAllByText(
-    /^(Groceries|Put the rest here|\$12\.00|\$938\.00.*|Get to .*|\.00)$/,
-  );
-  expect(renderedTexts).toContain(screen.getByText('Groceries'));
-  expect(
-    renderedTexts.filter((text) => !expectedTexts.includes(text)).map((text) => text.props.children),
-  ).toEqual([]);
+  const renderedTexts = screen.getAllByText(/\S/).filter((text) => !previousProps.has(text.props));
+  const sectionTotal = ['$12', '.00'];
+  const row = ['Groceries', 'Put the rest here'];
+  const footer = [' left to assign', '$938', '.00', 'Get to $0 to save your plan', 'Save'];
+  expect(renderedTexts.map(getOwnText)).toEqual([...sectionTotal, ...row, ...footer]);
 });
 
 test('saves once on a double tap and shows the Payday Promise', async () => {
@@ -196,7 +193,7 @@ test('keeps the entered amounts while a bucket is added', async () => {
 
   await pressButton(app, 'New bucket');
   await enterText(app, 'Name', 'Pets');
-  await pressButton(app, 'Add bucket');
+  await pressButton(app, 'Save bucket');
 
   expect(screen.getByLabelText('Pets')).toBeOnTheScreen();
   expect(screen.getByLabelText('Groceries')).toHaveDisplayValue('400');

@@ -69,7 +69,7 @@ export default function RescueRow({ item, index, itemCount }) {
         </View>
       )}
       {itemCount > 1 && (
-        <View style={styles.handleSlot}>
+        <View testID={`drag-handle-${item.targetId}`} style={styles.handleSlot}>
           <Sortable.Handle style={styles.handle}>
             <Icon icon={GripVertical} color="textSecondary" strokeWidth={2.5} />
           </Sortable.Handle>

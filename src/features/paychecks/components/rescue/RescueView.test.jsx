@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { fillAmount, renderPlanner } from '../../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../../test/support/screenActions';
@@ -23,6 +24,11 @@ async function moveUp(app, name) {
   fireEvent(getRow(name), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
   await app.waitForIdle();
 }
+
+// The list scrolls during a drag through the scroll view's native tag, which the preset's mock lacks.
+beforeAll(() => {
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+});
 
 test('stays closed while the amount is being typed', async () => {
   const app = await renderPlanner(addEssentials);

@@ -1,0 +1,112 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import { FIRST_PAYDAY, REPEAT_PAYDAY } from './support/payCycle';
+import { enterPaycheckAmount, openPlanner } from './support/paychecks';
+import { confirmLine, getLineRow } from './support/payments';
+import { openRoute, waitForRoute } from './support/phone';
+import { waitForStableScreen } from './support/waitForStableScreen';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getRescueRow = (page, name) => page.getByRole('button', { name: new RegExp(`^\\d ${name}`) });
+
+/** Drags the Debt Rescue row of `targetId` by its handle onto that of `otherTargetId`. */
+async function dragRescueRow(page, targetId, otherTargetId) {
+  await waitForStableScreen(page);
+  const { x, y, width, height } = await page.getByTestId(`drag-handle-${otherTargetId}`).boundingBox();
+  await page.getByTestId(`drag-handle-${targetId}`).hover();
+  await page.mouse.down();
+  await waitForStableScreen(page);
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+  await waitForStableScreen(page);
+  await page.mouse.up();
+}
+
+/** Resolves to a function that resolves to the number of taps on `page` since this call. */
+async function startTapCounter(page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  return () => counter.evaluate((state) => state.tapCount);
+}
+
+test('acceptance check 3: Debt Rescue opens with a shortfall of 200 on the last item', async ({
+  openPlan,
+}) => {
+  const { page } = await openPlan({
+    today: '2027-01-15',
+    buildPlan(builder) {
+      builder.addBucket({ name: 'Childcare', kind: 'bill', icon: 'children', amount: 500_00, dueDay: 25 });
+      builder.addBucket({ name: 'Rent', kind: 'bill', icon: 'home', amount: 700_00, dueDay: 20 });
+    },
+  });
+  await openPlanner(page);
+
+  await enterPaycheckAmount(page, '1,000');
+
+  await expect(page.getByRole('heading', { name: 'Debt Rescue' })).toBeVisible();
+  await expect(page.getByText('$1,200 in Essentials')).toBeVisible();
+  await expect(getRescueRow(page, 'Rent')).toContainText('Covered');
+  await expect(getRescueRow(page, 'Childcare')).toContainText('$200.00 short');
+});
+
+test('shows the partner an order changed by dragging', async ({ openCouple }) => {
+  const { alexPage, samPage } = await openCouple(FIRST_PAYDAY);
+  await openPlanner(alexPage);
+  await enterPaycheckAmount(alexPage, '420');
+
+  await dragRescueRow(alexPage, 'car-loan', 'visa');
+  await expect(getRescueRow(alexPage, 'Car loan')).toContainText('Covered');
+  await getButton(alexPage, 'Save rescue plan').click();
+
+  await openRoute(samPage, 'PaycheckHistory');
+  await samPage.getByRole('button', { name: /Reordered by Alex/ }).click();
+  await getButton(samPage, 'Edit plan').click();
+  await expect(getRescueRow(samPage, 'Car loan')).toHaveAccessibleName(/^1 Car loan.*Covered/);
+  await expect(samPage.getByText('Alex changed the order on Jan 15')).toBeVisible();
+});
+
+test('saves a repeat payday within 5 taps of Home', async ({ openPlan }) => {
+  const { page } = await openPlan(REPEAT_PAYDAY);
+  const getTapCount = await startTapCounter(page);
+
+  for (const name of ['Record Paycheck', 'Set aside', 'Same as last time', 'Put the rest here', 'Save']) {
+    await getButton(page, name).click();
+  }
+
+  await waitForRoute(page, 'PaydayPromise');
+  await expect(page.getByText('of $2,150 planned')).toBeVisible();
+  expect(await getTapCount()).toBeLessThanOrEqual(5);
+});
+
+test('counts a payment confirmed on both phones once, at the agreed amount', async ({ openCouple }) => {
+  const paycheckId = 'paycheck';
+  const { alexPage, samPage } = await openCouple({
+    ...FIRST_PAYDAY,
+    buildPlan(builder) {
+      FIRST_PAYDAY.buildPlan(builder);
+      builder.recordPaycheck({ paycheckId, amount: 1000_00 });
+    },
+  });
+  const pages = [alexPage, samPage];
+  const getConflictNote = (page) => page.getByRole('button', { name: /Visa card was confirmed twice/ });
+  for (const page of pages) await openRoute(page, 'PaydayPromise', { paycheckId });
+
+  await samPage.context().setOffline(true);
+  await confirmLine(alexPage, 'Visa card');
+  await confirmLine(samPage, 'Visa card', { amount: '250' });
+  await samPage.context().setOffline(false);
+  for (const page of pages) await expect(getConflictNote(page)).toBeVisible();
+
+  await getConflictNote(samPage).click();
+  await getButton(samPage, 'Same payment').click();
+  await samPage.getByRole('radio', { name: /\$250/ }).click();
+
+  await expect(getConflictNote(alexPage)).toBeHidden();
+  for (const page of pages) {
+    await openRoute(page, 'Debts');
+    await expect(page.getByRole('button', { name: /^Visa card.*APR/ })).toContainText('$8,615.50');
+  }
+});
