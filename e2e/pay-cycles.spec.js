@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { FIRST_PAYDAY, REPEAT_PAYDAY } from './support/payCycle';
 import { enterPaycheckAmount, openPlanner } from './support/paychecks';
-import { confirmLine, getLineRow } from './support/payments';
+import { confirmLine } from './support/payments';
 import { openRoute, waitForRoute } from './support/phone';
 import { waitForStableScreen } from './support/waitForStableScreen';
 

@@ -61,7 +61,7 @@ test('Debt Rescue with expected pay @regular-width-only', async ({ openPlan }) =
   await captureScreen(page, 'paychecks-rescue-expected-pay');
 
   await page.getByRole('button', { name: 'Save and record it next' }).click();
-  await page.getByRole('button', { name: 'Earned by Sam' }).waitFor();
+  await page.getByRole('button', { name: 'Sam', exact: true }).waitFor();
   await captureScreen(page, 'paychecks-planner-carried');
 });
 

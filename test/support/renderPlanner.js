@@ -1,20 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from './renderApp';
-import { SAM } from './testHousehold';
-import { createTestPlan } from './testPlan';
+import { renderPlan } from './renderPlan';
 
-/**
- * Renders the planner, unless `appOptions` names another `route`. `buildPlan(builder)` adds records to a test
- * plan that starts on 2027-01-19, the app's date.
- */
-export function renderPlanner(buildPlan, appOptions) {
-  const builder = createTestPlan({ today: '2027-01-19' });
-  buildPlan?.(builder);
-  const changes = builder.actions.flatMap((action) => action.changes);
-  // Sam's default profile is seeded after Alex's changes, and would override them.
-  const partnerChanges = changes.filter((change) => change.recordId === SAM.id);
-  return renderApp({ changes, partnerChanges, route: { name: 'PaycheckPlanner' }, ...appOptions });
+/** Like `renderPlan`, and opens the planner on a new paycheck. */
+export function renderPlanner(buildPlan = () => {}, appOptions) {
+  return renderPlan(buildPlan, { route: { name: 'PaycheckPlanner' }, ...appOptions });
 }
 
 /** Focuses the input labelled `label`, replaces its text and leaves it. */

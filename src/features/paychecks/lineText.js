@@ -1,9 +1,3 @@
-/** Returns the title of a plan line that is not protected. */
-export function getLineTitle({ kind, targetType, name }, t) {
-  if (kind === 'setAside') return t('paychecks.lines.toward', { name });
-  return targetType === 'debt' ? t('paychecks.lines.extraTo', { name }) : name;
-}
-
 /** Says what a protected line is and when it is due: "Minimum · Jan 16", "Carried forward · was due Jan 2". */
 export function describeEssential({ isCarried, isPastDue, targetType, dueDate }, { t, format }) {
   const date = format.formatDate(dueDate);

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Banner from '../../../components/Banner';
 import Chip from '../../../components/Chip';
@@ -52,6 +53,7 @@ export default function ScheduleFields({ control }) {
               label={t(FREQUENCY_LABEL_KEYS[frequency])}
               isSelected={frequency === field.value}
               onPress={() => field.onChange(frequency)}
+              style={styles.chip}
             />
           ))}
         </ChipRow>
@@ -81,3 +83,7 @@ export default function ScheduleFields({ control }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, justifyContent: 'center' },
+});

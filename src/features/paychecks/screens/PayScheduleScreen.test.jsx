@@ -1,26 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { chooseOption, toggleSwitch } from '../../../../test/support/formActions';
+import { renderPlan } from '../../../../test/support/renderPlan';
 import { renderPlanner } from '../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
+import { buildPayScheduleChanges } from '../../../domain/paySchedule';
 
 const SEMIMONTHLY = { frequency: 'semimonthly', daysOfMonth: [15, 31], expectedAmount: 900_00 };
 
 function renderPartnerSchedule() {
-  return renderPlanner((builder) => builder.setPaySchedule('sam', SEMIMONTHLY), {
+  return renderPlan(() => {}, {
+    partnerChanges: buildPayScheduleChanges({ id: 'sam' }, SEMIMONTHLY),
     route: { name: 'PaySchedule', params: { memberId: 'sam' } },
   });
-}
-
-async function pressControl(app, role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await app.waitForIdle();
 }
 
 test('fills in the planner from which it was set', async () => {
   const app = await renderPlanner();
 
   await pressButton(app, /Set a pay schedule/);
-  await pressControl(app, 'radio', 'Once a month');
+  await chooseOption(app, 'Once a month');
   await enterText(app, 'Usual take-home pay', '$2,150');
   await pressButton(app, 'Save schedule');
 
@@ -31,7 +30,7 @@ test('fills in the planner from which it was set', async () => {
 test('previews paydays moved before weekends', async () => {
   const app = await renderPartnerSchedule();
 
-  await pressControl(app, 'switch', 'Paid early before weekends');
+  await toggleSwitch(app, 'Paid early before weekends');
 
   const dates = screen.getAllByText(/^\w{3}, \w{3} \d+$/).map((text) => text.props.children);
   expect(dates).toEqual(['Fri, Jan 29', 'Mon, Feb 15', 'Fri, Feb 26', 'Mon, Mar 15']);
@@ -40,7 +39,7 @@ test('previews paydays moved before weekends', async () => {
 test('requires a payday for weekly pay', async () => {
   const app = await renderPartnerSchedule();
 
-  await pressControl(app, 'radio', 'Every week');
+  await chooseOption(app, 'Every week');
   await pressButton(app, 'Save schedule');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a date.');
@@ -50,7 +49,7 @@ test('refuses the same day twice', async () => {
   const app = await renderPartnerSchedule();
 
   await pressButton(app, /^Second payday/);
-  await pressControl(app, 'radio', '15th');
+  await chooseOption(app, '15th');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/different day/);
 });
@@ -58,7 +57,7 @@ test('refuses the same day twice', async () => {
 test('clears the schedule for irregular pay', async () => {
   const app = await renderPartnerSchedule();
 
-  await pressControl(app, 'radio', 'Irregular');
+  await chooseOption(app, 'Irregular');
   await pressButton(app, 'Save schedule');
 
   expect(app.getRecords('profiles').find(({ id }) => id === 'sam').paySchedule).toBeNull();

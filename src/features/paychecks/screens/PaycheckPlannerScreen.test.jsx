@@ -4,12 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 import { buildChoosePayoffPlanChanges } from '../../../domain/payoff/payoffPlan';
+import { buildPayScheduleChanges } from '../../../domain/paySchedule';
 import { selectDebts } from '../../../store/selectors/debts';
 
 const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-01-19', expectedAmount: 1000_00 };
 
 const getCounter = () => screen.getByRole('status');
-const getOwnText = (element) => element.children.filter((child) => typeof child === 'string').join('');
+const getText = (node) => (typeof node === 'string' ? node : node.children.map(getText).join(''));
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 
 /** Opens a scheduled paycheck of 1,000 that protects a minimum of 50. */
@@ -22,10 +23,12 @@ function renderPayday(buildPlan, appOptions) {
 }
 
 test('prefills the amount, earner and dates from the pay schedule', async () => {
-  await renderPlanner((builder) => builder.setPaySchedule('sam', { ...BIWEEKLY, anchorDate: '2027-01-15' }));
+  const partnerChanges = buildPayScheduleChanges({ id: 'sam' }, { ...BIWEEKLY, anchorDate: '2027-01-15' });
+
+  await renderPlanner(undefined, { partnerChanges });
 
   expect(screen.getByLabelText('Paycheck amount')).toHaveDisplayValue('1000');
-  expect(screen.getByRole('button', { name: 'Earned by Sam' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Sam$/ })).toBeVisible();
   expect(screen.getByRole('button', { name: /^Date/ })).toHaveTextContent(/Jan 15/);
   expect(screen.getByRole('button', { name: /^Next payday/ })).toHaveTextContent(/Jan 29/);
 });
@@ -73,15 +76,15 @@ test('re-renders only the edited row and the totals on a keystroke', async () =>
   fillAmount('Fun', '7');
   fireEvent(screen.getByLabelText('Groceries'), 'focus');
   // A host element gets a new props object on each render of its component.
-  const previousProps = new Set(screen.getAllByText(/\S/).map((text) => text.props));
+  const previousProps = new Set(screen.getAllByRole('text').map((text) => text.props));
 
   fireEvent.changeText(screen.getByLabelText('Groceries'), '5');
 
-  const renderedTexts = screen.getAllByText(/\S/).filter((text) => !previousProps.has(text.props));
-  const sectionTotal = ['$12', '.00'];
+  const renderedTexts = screen.getAllByRole('text').filter((text) => !previousProps.has(text.props));
+  const sectionTotal = ['$12.00', '.00'];
   const row = ['Groceries', 'Put the rest here'];
-  const footer = [' left to assign', '$938', '.00', 'Get to $0 to save your plan', 'Save'];
-  expect(renderedTexts.map(getOwnText)).toEqual([...sectionTotal, ...row, ...footer]);
+  const footer = ['$938.00 left to assign', '$938.00', '.00', 'Get to $0 to save your plan', 'Save'];
+  expect(renderedTexts.map(getText)).toEqual([...sectionTotal, ...row, ...footer]);
 });
 
 test('saves once on a double tap and shows the Payday Promise', async () => {

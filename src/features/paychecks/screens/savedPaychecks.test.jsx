@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderPlan } from '../../../../test/support/renderPlan';
 import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
 import { pressButton } from '../../../../test/support/screenActions';
 import { buildArchiveBucketChanges } from '../../../domain/buckets/bucketChanges';
@@ -59,7 +60,7 @@ describe('a draft', () => {
 
 describe('a saved paycheck', () => {
   async function renderCorrection() {
-    const app = await renderPlanner(addPaycheck, {
+    const app = await renderPlan(addPaycheck, {
       route: { name: 'PaydayPromise', params: { paycheckId } },
     });
     await app.navigate('PaycheckPlanner', { paycheckId });
@@ -119,7 +120,7 @@ describe('the history', () => {
   const getRow = () => screen.getByRole('button', { name: /Tue, Jan 19/ });
 
   test('lists an offline draft as not synced', async () => {
-    const app = await renderPlanner(undefined, { route });
+    const app = await renderPlan(() => {}, { route });
     await app.goOffline();
 
     await pressButton(app, 'Record Paycheck');
@@ -130,7 +131,7 @@ describe('the history', () => {
   });
 
   test('shows what a deleted bucket left to assign', async () => {
-    const app = await renderPlanner(addPaycheck, { route });
+    const app = await renderPlan(addPaycheck, { route });
 
     await app.savePartnerChanges(buildArchiveBucketChanges('groceries'));
 
@@ -141,7 +142,7 @@ describe('the history', () => {
     const addTwoPaychecks = (builder) =>
       [500_00, 600_00].forEach((amount) => builder.recordPaycheck({ amount }));
 
-    await renderPlanner(addTwoPaychecks, { route });
+    await renderPlan(addTwoPaychecks, { route });
 
     expect(screen.getAllByText('Possible duplicate')).toHaveLength(2);
   });

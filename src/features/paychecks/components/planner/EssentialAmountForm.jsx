@@ -15,11 +15,11 @@ export default function EssentialAmountForm({ line }) {
   const { plan, isRescue, actions } = usePlanner();
   const currentAmount = usePlannerInput(({ amounts }) => amounts[line.key]);
   const hintKey = isRescue ? 'paychecks.rescue.amountHint' : 'paychecks.essentials.amountHint';
+  const range = isRescue ? { max: line.requiredAmount } : { min: line.requiredAmount };
 
-  const form = useSchemaForm(
-    (fields) => z.object({ amount: fields.amount({ min: isRescue ? 0 : line.requiredAmount }) }),
-    { amount: format.formatAmountInput(currentAmount) },
-  );
+  const form = useSchemaForm((fields) => z.object({ amount: fields.amount(range) }), {
+    amount: format.formatAmountInput(currentAmount),
+  });
 
   const submitAmount = form.handleSubmit(({ amount }) => {
     if (amount !== currentAmount) actions.updateEdits((edits) => setLineAmount(plan, edits, line, amount));

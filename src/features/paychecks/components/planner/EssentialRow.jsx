@@ -1,6 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Amount from '../../../../components/Amount';
 import AppText from '../../../../components/AppText';
@@ -19,15 +19,16 @@ export default function EssentialRow({ line }) {
   const raisedAmount = amount - line.requiredAmount;
   const needsAttention = line.isCarried || line.isPastDue;
 
+  function openSheet() {
+    Keyboard.dismiss();
+    actions.openEssentialSheet(line.key);
+  }
+
   return (
-    <Touchable
-      accessibilityHint={t('paychecks.essentials.rowHint')}
-      onPress={() => actions.openEssentialSheet(line.key)}
-      style={styles.row}
-    >
+    <Touchable accessibilityHint={t('paychecks.essentials.rowHint')} onPress={openSheet} style={styles.row}>
       <Icon icon={LockKeyhole} color="textSecondary" size={size.iconSmall} />
       <View style={styles.text}>
-        <AppText variant="bodySmall" style={styles.wrappingText}>
+        <AppText variant="bodySmall" numberOfLines={2} style={styles.wrappingText}>
           {line.name}
         </AppText>
         <AppText

@@ -21,7 +21,8 @@ function EssentialOptions({ line }) {
   const { formatUnmaskedAmount } = useFormat();
   const { plan, isRescue, actions } = usePlanner();
   const leftToAssign = usePlannerInput((input) => checkPlan(plan, input).leftToAssign);
-  const isShort = usePlannerInput(({ amounts }) => amounts[line.key] < line.requiredAmount);
+  const shortfall = usePlannerInput(({ amounts }) => line.requiredAmount - amounts[line.key]);
+  const canTakeRest = leftToAssign > 0 && (!isRescue || leftToAssign <= shortfall);
 
   function applyEdit(getEdits) {
     actions.updateEdits(getEdits);
@@ -35,7 +36,7 @@ function EssentialOptions({ line }) {
 
   return (
     <RowGroup variant="plain">
-      {leftToAssign > 0 && (
+      {canTakeRest && (
         <ListRow
           leading={<IconTile icon={ArrowDownToLine} />}
           title={t('paychecks.lines.putRestHere')}
@@ -43,7 +44,7 @@ function EssentialOptions({ line }) {
           onPress={() => applyEdit((edits) => balanceOnLine(plan, edits, line))}
         />
       )}
-      {isRescue && isShort && (
+      {shortfall > 0 && (
         <ListRow
           leading={<IconTile icon={ArrowUpToLine} />}
           title={t('paychecks.rescue.coverFirst')}

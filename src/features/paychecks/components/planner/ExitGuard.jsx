@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -18,6 +18,7 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 export default function ExitGuard({ isRescueOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const { showToast } = useToast();
   const { plan, store, actions } = usePlanner();
   const isDirty = usePlannerState((state) => state.isDirty);
@@ -45,7 +46,10 @@ export default function ExitGuard({ isRescueOpen }) {
       actions.dismissRescue();
       return;
     }
-    if (await saveDraft()) navigation.dispatch(data.action);
+    const isSaved = await saveDraft();
+    // A second tap on Close is not intercepted, and removes the route during the write.
+    const isStillOpen = navigation.getState().routes.some(({ key }) => key === route.key);
+    if (isSaved && isStillOpen) navigation.dispatch(data.action);
   });
 
   const handleAppStateChange = useEffectEvent((appState) => {

@@ -13,11 +13,12 @@ import { getBucketIcon } from '../../../../constants/bucketIcons';
 import { spacing } from '../../../../constants/theme';
 import { getLineAmount } from '../../../../domain/planner/planAmounts';
 import { setLineAmount } from '../../../../domain/planner/plannerEdits';
+import { useCommitmentText } from '../../../../hooks/useCommitmentText';
 import { useFocusState } from '../../../../hooks/useFocusState';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useAmountText } from '../../hooks/useAmountText';
 import { usePlanner, usePlannerInput, usePlannerState } from '../../hooks/usePlanner';
-import { describeLine, getLineTitle } from '../../lineText';
+import { describeLine } from '../../lineText';
 import BalanceLineButton from './BalanceLineButton';
 
 function getLineIcon({ kind, targetType, target }) {
@@ -32,6 +33,7 @@ function getLineIcon({ kind, targetType, target }) {
 export default function LineRow({ line, isActiveByDefault = false }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { getTitle } = useCommitmentText();
   const { plan, actions } = usePlanner();
   const amount = usePlannerInput(({ amounts }) => getLineAmount(line, amounts));
   const isActive = usePlannerState(({ visitedKeys }) =>
@@ -42,7 +44,7 @@ export default function LineRow({ line, isActiveByDefault = false }) {
     actions.updateEdits((edits) => setLineAmount(plan, edits, line, typedAmount)),
   );
 
-  const title = getLineTitle(line, t);
+  const title = line.kind === 'setAside' ? t('paychecks.lines.toward', { name: line.name }) : getTitle(line);
   const isInvalid = Boolean(errorMessage);
   const visibleError = isFocused ? undefined : errorMessage;
 

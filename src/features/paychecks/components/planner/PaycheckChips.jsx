@@ -32,7 +32,6 @@ export default function PaycheckChips() {
   const { plan, actions } = usePlanner();
   const [openValueName, setOpenValueName] = useState(null);
 
-  const earnerName = getMemberName(plan.earnerId);
   const canAddSchedule = members.some((member) => member.id === plan.earnerId && !member.paySchedule);
   const earnerOptions = members.map(({ id }) => ({
     value: id,
@@ -57,9 +56,9 @@ export default function PaycheckChips() {
     <View>
       <ChipRow>
         <Chip
-          aria-label={t('paychecks.planner.earnerLabel', { name: earnerName })}
+          accessibilityHint={t('paychecks.planner.earnerHint')}
           leading={<Avatar memberId={plan.earnerId} size={size.avatarSmall} />}
-          label={earnerName}
+          label={getMemberName(plan.earnerId)}
           onPress={() => openSheet('earnerId')}
           style={styles.chip}
         />

@@ -3,7 +3,6 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../../components/Chip';
-import { getLineAmount } from '../../../../domain/planner/planAmounts';
 import { repeatPreviousPlan, setLineAmount } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlan } from '../../../../hooks/usePlan';
@@ -21,10 +20,7 @@ export default function QuickFillChips() {
   const extraLine = plan.flexibleLines.find((line) => line.targetId === extra?.debtId);
 
   const canRepeat = usePlannerInput((input) => plan.previousAmounts !== null && input.paycheckAmount > 0);
-  const canAddExtra = usePlannerInput(
-    ({ amounts }) => extraLine !== undefined && getLineAmount(extraLine, amounts) < extra.amount,
-  );
-  if (!canRepeat && !canAddExtra) return null;
+  if (!canRepeat && !extraLine) return null;
 
   function fillLines(getEdits) {
     playSelectionHaptic();
@@ -40,7 +36,7 @@ export default function QuickFillChips() {
           onPress={() => fillLines((edits) => repeatPreviousPlan(plan, edits))}
         />
       )}
-      {canAddExtra && (
+      {extraLine && (
         <Chip
           icon={TrendingDown}
           label={t('paychecks.lines.payoffExtra', {

@@ -41,22 +41,31 @@ export default function RescueRow({ item, index, itemCount }) {
   }
 
   return (
-    <View>
-      <ListRow
-        leading={
-          <View style={[styles.position, { backgroundColor: colors.surfaceMuted }]}>
-            <AppText variant="footnoteStrong" color="textSecondary">
-              {index + 1}
-            </AppText>
+    <>
+      <View>
+        <ListRow
+          leading={
+            <View style={[styles.position, { backgroundColor: colors.surfaceMuted }]}>
+              <AppText variant="footnoteStrong" color="textSecondary">
+                {index + 1}
+              </AppText>
+            </View>
+          }
+          title={item.name}
+          subtitle={describeEssential(item, { t, format })}
+          trailing={<RescueCoverage item={item} style={itemCount > 1 && styles.handleClearance} />}
+          accessibilityActions={moveActions}
+          onAccessibilityAction={moveItem}
+          onPress={() => actions.openEssentialSheet(item.key)}
+        />
+        {itemCount > 1 && (
+          <View testID={`drag-handle-${item.targetId}`} style={styles.handleSlot}>
+            <Sortable.Handle style={styles.handle}>
+              <Icon icon={GripVertical} color="textSecondary" strokeWidth={2.5} />
+            </Sortable.Handle>
           </View>
-        }
-        title={item.name}
-        subtitle={describeEssential(item, { t, format })}
-        trailing={<RescueCoverage item={item} style={itemCount > 1 && styles.handleClearance} />}
-        accessibilityActions={moveActions}
-        onAccessibilityAction={moveItem}
-        onPress={() => actions.openEssentialSheet(item.key)}
-      />
+        )}
+      </View>
       {expectedPayday && (
         <View style={styles.expectedPay}>
           <MemberDot
@@ -68,14 +77,7 @@ export default function RescueRow({ item, index, itemCount }) {
           />
         </View>
       )}
-      {itemCount > 1 && (
-        <View testID={`drag-handle-${item.targetId}`} style={styles.handleSlot}>
-          <Sortable.Handle style={styles.handle}>
-            <Icon icon={GripVertical} color="textSecondary" strokeWidth={2.5} />
-          </Sortable.Handle>
-        </View>
-      )}
-    </View>
+    </>
   );
 }
 
@@ -94,7 +96,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   // The handle lies over the row's end and outside its button, so that a drag is never also a press.
-  handleSlot: { position: 'absolute', top: 0, right: 0 },
-  handle: { width: size.minTouchTarget, height: size.row, alignItems: 'center', justifyContent: 'center' },
+  handleSlot: { position: 'absolute', top: 0, bottom: 0, right: 0 },
+  handle: { width: size.minTouchTarget, flex: 1, alignItems: 'center', justifyContent: 'center' },
   handleClearance: { paddingRight: spacing.xxl },
 });

@@ -23,9 +23,11 @@ export default function RescueSummary({ rescue, paycheckAmount, essentialsTotal 
           {t('paychecks.rescue.stillNeeded')}
         </AppText>
         <Amount amount={rescue.shortfall} variant="display" />
-        <AppText variant="bodySmall" color="textSecondary" align="center">
-          {t('paychecks.rescue.reassurance')}
-        </AppText>
+        {!rescue.coveringPayday && (
+          <AppText variant="bodySmall" color="textSecondary" align="center">
+            {t('paychecks.rescue.reassurance')}
+          </AppText>
+        )}
       </View>
       <SegmentedBar segments={segments} />
       <View style={styles.legend}>

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { fillAmount, renderPlanner } from '../../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../../test/support/screenActions';
+import { buildPayScheduleChanges } from '../../../../domain/paySchedule';
 
 const getRow = (name) => screen.getByRole('button', { name: new RegExp(name) });
 const queryRescueHeading = () => screen.queryByRole('heading', { name: 'Debt Rescue' });
@@ -97,15 +98,14 @@ test('gives the amount freed from a line to a bucket', async () => {
 });
 
 test('offers to record the paycheck that covers the shortfall next', async () => {
-  const app = await renderPlanner((builder) => {
-    addEssentials(builder);
-    for (const memberId of ['alex', 'sam']) {
-      builder.setPaySchedule(memberId, { frequency: 'monthly', daysOfMonth: [19], expectedAmount: 1000_00 });
-    }
+  const schedule = { frequency: 'monthly', daysOfMonth: [19], expectedAmount: 1000_00 };
+  const app = await renderRescue({
+    route: { name: 'PaycheckPlanner', params: { earnerId: 'alex' } },
+    partnerChanges: buildPayScheduleChanges({ id: 'sam' }, schedule),
   });
 
   await pressButton(app, 'Save and record it next');
 
-  expect(screen.getByRole('button', { name: 'Earned by Sam' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Sam$/ })).toBeVisible();
   expect(getRow('Car loan')).toHaveTextContent(/Carried forward · due Jan 22\$200\.00/);
 });
