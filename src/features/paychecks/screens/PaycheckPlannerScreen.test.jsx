@@ -1,11 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { choosePayoffPlan } from '../../../../test/support/choosePayoffPlan';
 import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
-import { buildChoosePayoffPlanChanges } from '../../../domain/payoff/payoffPlan';
 import { buildPayScheduleChanges } from '../../../domain/paySchedule';
-import { selectDebts } from '../../../store/selectors/debts';
 
 const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-01-19', expectedAmount: 1000_00 };
 
@@ -171,9 +170,7 @@ test('prefills a recurring bucket on Pro', async () => {
 });
 
 test('offers the extra of the chosen payoff plan', async () => {
-  const choices = { strategy: 'avalanche', extraMonthly: 120_00, lumpSums: [] };
-  const choosePlan = (builder) =>
-    builder.applyChanges(buildChoosePayoffPlanChanges(choices, selectDebts(builder.state), builder.state));
+  const choosePlan = (builder) => choosePayoffPlan(builder, { extraMonthly: 120_00 });
   const app = await renderPayday(choosePlan, { isPro: true });
 
   await pressButton(app, 'Payoff plan: $120 to Visa card');
