@@ -10,7 +10,7 @@ export const PRO_FEATURES = {
   progress: { benefit: 'payoff', hasSavedData: false },
   insights: { benefit: 'payoff', hasSavedData: false },
   agreements: { benefit: 'fairness', hasSavedData: true },
-  partnerBalance: { benefit: 'fairness', hasSavedData: false },
+  partnerBalance: { benefit: 'fairness', hasSavedData: true },
   questions: { benefit: 'conversations', hasSavedData: true },
   meetingHistory: { benefit: 'conversations', hasSavedData: false },
   buckets: { benefit: 'planning', hasSavedData: false },

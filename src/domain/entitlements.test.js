@@ -41,6 +41,7 @@ describe('getFeatureAccess', () => {
     ['agreements', 'pro', 'full'],
     ['agreements', 'lapsed', 'readOnly'],
     ['agreements', 'free', 'locked'],
+    ['partnerBalance', 'lapsed', 'readOnly'],
     ['csvExport', 'lapsed', 'locked'],
   ])('%s on tier %s is %s', (feature, tier, expectedAccess) => {
     expect(getFeatureAccess(feature, tier)).toBe(expectedAccess);
