@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { normalizeChanges } from '../../src/sync/changes';
+import { ANSWERS_COLLECTION } from '../../src/sync/collections';
 import { encryptDocument } from '../../src/sync/documents';
 import { mergeEdits } from '../../src/sync/edits';
 import { createNodeCrypto } from '../../test/support/nodeCrypto';
@@ -18,7 +19,8 @@ function buildDocuments(actions) {
 
   for (const { collection, recordId, ownerId, recipientId, time, fields } of changes) {
     const recordPath = `${collection}/${recordId}`;
-    const isCreation = !createdRecordPaths.has(recordPath);
+    // The two answers to a question share a record id, but are never merged.
+    const isCreation = collection === ANSWERS_COLLECTION || !createdRecordPaths.has(recordPath);
     createdRecordPaths.add(recordPath);
 
     const documentPath = `${recordPath}_${ownerId}`;
