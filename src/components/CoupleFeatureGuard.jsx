@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { usePlan } from '../hooks/usePlan';
-import { selectTier } from '../store/selectors/entitlement';
+import { useProAccess } from '../hooks/useProAccess';
 import { selectPartner } from '../store/selectors/members';
 import Button from './Button';
 import EmptyState from './EmptyState';
@@ -11,15 +11,14 @@ import Screen from './Screen';
 
 /**
  * Guards a Pro `feature` that needs two members. Until then it shows `intro`, the props of an `EmptyState`,
- * with the invite or the Paywall. `children` stay readable after a lapse and, with `hasHistory`, after a
- * partner has left.
+ * with the invite or the Paywall. `hasHistory` keeps `children` readable after a partner has left.
  */
 export default function CoupleFeatureGuard({ feature, header, intro, hasHistory = false, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLocked = usePlan(selectTier) === 'free';
+  const { isFeatureLocked } = useProAccess();
   const needsPartner = usePlan(selectPartner) === null && !hasHistory;
-  if (!needsPartner && !isLocked) return children;
+  if (!needsPartner && !isFeatureLocked(feature)) return children;
 
   const openPaywall = () => navigation.navigate('Paywall', { feature });
 

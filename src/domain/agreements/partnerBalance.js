@@ -73,11 +73,12 @@ function compareWithAgreed({ total, members }) {
 
 function listDebtTallies(debts, weightedPayments, members) {
   const paymentsByDebtId = groupBy(weightedPayments, (payment) => payment.debtId);
-  return debts.map((debt) => {
+  const tallies = debts.map((debt) => {
     const debtPayments = paymentsByDebtId.get(debt.id) ?? [];
     const agreements = [...new Set(debtPayments.map((payment) => payment.agreement))].filter(Boolean);
     return { id: debt.id, debt, agreements, ...tallyPayments(debtPayments, members) };
   });
+  return tallies.sort((left, right) => right.total - left.total);
 }
 
 /**
@@ -87,8 +88,8 @@ function listDebtTallies(debts, weightedPayments, members) {
  * - `agreed`, `unagreed`: the tallies of the payments with and without an agreement.
  * - `status`: how `agreed` compares: 'empty', 'even', 'close' or 'uneven'. In the last two, `leaderId` paid
  *   `gapAmount` more than their share.
- * - `agreedDebts`, `unagreedDebts`: a tally per debt, with `id`, `debt` and the `agreements` that applied.
- *   `agreedDebts` includes open debts that have an agreement in the period but no payment.
+ * - `agreedDebts`, `unagreedDebts`: a tally per debt, largest first, with `id`, `debt` and the `agreements`
+ *   that applied. `agreedDebts` includes open debts that have an agreement in the period but no payment.
  */
 export function calculatePartnerBalance({ payments, agreements, debts, members, month }) {
   const accepted = agreements.filter((agreement) => isInForce(agreement) || agreement.status === 'replaced');

@@ -46,7 +46,7 @@ export default function BalanceCard({ balance }) {
           {t(summaryKeys.message, { name: getMemberName(leaderId), amount: formatAmount(gapAmount) })}
         </AppText>
         {agreed.total > 0 && unagreed.total > 0 && (
-          <AppText variant="footnote" color="textSecondary">
+          <AppText variant="footnote" color="textSecondary" style={styles.note}>
             {t('agreements.balance.apartNote', { amount: formatAmount(unagreed.total) })}
           </AppText>
         )}
@@ -58,4 +58,5 @@ export default function BalanceCard({ balance }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   summary: { gap: spacing.xxs, borderTopWidth: size.divider, paddingTop: spacing.lg },
+  note: { paddingTop: spacing.sm },
 });

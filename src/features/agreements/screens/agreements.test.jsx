@@ -32,7 +32,7 @@ describe('proposing', () => {
 
   test('completes a counter-proposal to 100', async () => {
     const app = await renderRoute('AgreementDetail', addSamProposal);
-    await pressButton(app, 'Suggest a change');
+    await pressButton(app, 'Adjust');
 
     await enterText(app, 'Sam’s share', '55 %');
     await pressButton(app, 'Send proposal');

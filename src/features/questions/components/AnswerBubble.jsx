@@ -24,11 +24,11 @@ export default function AnswerBubble({ question, memberId, children }) {
     <View style={styles.container}>
       <View accessible style={[styles.author, !isLeft && styles.rightAuthor]}>
         <Avatar memberId={memberId} size={28} />
-        <AppText variant="label" numberOfLines={1} style={styles.authorText}>
+        <AppText variant="label" numberOfLines={1} style={styles.name}>
           {getMemberName(memberId)}
         </AppText>
         {answer && (
-          <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.date}>
             {t('questions.answer.answeredOn', {
               date: formatDate(lightFormat(answer.answeredAt, 'yyyy-MM-dd')),
             })}
@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingBottom: spacing.xs },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rightAuthor: { flexDirection: 'row-reverse' },
-  authorText: { flexShrink: 1 },
+  name: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   bubble: {
     borderWidth: 1,
     borderRadius: radius.lg,
