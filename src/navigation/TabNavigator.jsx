@@ -18,7 +18,7 @@ const TABS = [
   { ...findRoute('Debts'), icon: CreditCard, labelKey: 'navigation.tabs.debts' },
   { ...findRoute('Buckets'), icon: Layers, labelKey: 'navigation.tabs.buckets' },
   { ...findRoute('Together'), icon: HeartHandshake, labelKey: 'navigation.tabs.together' },
-].filter((tab) => tab.component);
+];
 
 export default function TabNavigator() {
   const { t } = useTranslation();

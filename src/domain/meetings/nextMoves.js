@@ -10,10 +10,11 @@ export function getDefaultDueDate(today) {
 
 /**
  * A next move has `text`, `assigneeId` (the uid of its owner), `dueDate`, `deleted` and `completion`, which
- * is `null` or `{ memberId, date, time }` with `time` in ms.
+ * is `null` or `{ memberId, date, time }` with `time` in ms. `topicId` is the id of the agenda item or
+ * suggestion that it follows up, or `null`.
  */
-export function buildCreateNextMoveChanges({ text, assigneeId, dueDate }, { createId }) {
-  const fields = { text, assigneeId, dueDate, completion: null, deleted: false };
+export function buildCreateNextMoveChanges({ text, assigneeId, dueDate, topicId = null }, { createId }) {
+  const fields = { text, assigneeId, dueDate, topicId, completion: null, deleted: false };
   return buildFieldChanges('nextMoves', createId(), fields);
 }
 

@@ -10,7 +10,7 @@ import { useChangeOptions } from '../../../hooks/useChangeOptions';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPartner } from '../../../store/selectors/members';
-import { useSaveProposal } from '../hooks/useSaveProposal';
+import { useSaveProposal } from '../../../hooks/useSaveProposal';
 import ProposalActions from './ProposalActions';
 
 /** The footer of a debt's agreement screen. */

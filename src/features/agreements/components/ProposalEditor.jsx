@@ -16,7 +16,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { selectMembers } from '../../../store/selectors/members';
-import { useSaveProposal } from '../hooks/useSaveProposal';
+import { useSaveProposal } from '../../../hooks/useSaveProposal';
 import { buildProposalSchema, getFirstShare, getProposalDefaults } from '../proposalForm';
 import DebtHeading from './DebtHeading';
 import ReviewDateField from './ReviewDateField';

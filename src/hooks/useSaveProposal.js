@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useMemberName } from '../../../hooks/useMemberName';
-import { usePlan } from '../../../hooks/usePlan';
-import { useToast } from '../../../hooks/useToast';
-import { playSuccessHaptic } from '../../../services/haptics';
-import { selectPartner } from '../../../store/selectors/members';
+import { playSuccessHaptic } from '../services/haptics';
+import { selectPartner } from '../store/selectors/members';
+import { useAsyncAction } from './useAsyncAction';
+import { useMemberName } from './useMemberName';
+import { usePlan } from './usePlan';
+import { useToast } from './useToast';
 
 /** Returns the async action whose `run(changes)` saves a proposal or a renewal, then calls `onSaved`. */
 export function useSaveProposal(onSaved) {

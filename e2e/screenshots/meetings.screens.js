@@ -1,0 +1,67 @@
+import { DEMO_PLAN } from '../../dev/seed/demoPlan';
+import { buildArchiveBucketChanges } from '../../src/domain/buckets/bucketChanges';
+import { addDays, getDayOfMonth } from '../../src/domain/dates';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openRoute } from '../support/phone';
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
+
+/** Extends the demo plan with an unfunded bill and a plan that no longer balances. */
+function buildFullAgenda(builder, couple) {
+  DEMO_PLAN.buildPlan(builder, couple);
+  const dueDay = getDayOfMonth(addDays(couple.today, 5));
+  builder.addBucket({ name: 'Car insurance', kind: 'bill', icon: 'bill', amount: 128_00, dueDay });
+  builder.applyChanges(buildArchiveBucketChanges('starter-3'));
+}
+
+test('a meeting with a full agenda', async ({ openPlan, t }) => {
+  const { page } = await openPlan({ ...DEMO_PLAN, buildPlan: buildFullAgenda, isPro: true });
+
+  await openRoute(page, 'Together');
+  await captureScreen(page, 'together');
+
+  await openRoute(page, 'MoneyMeeting');
+  for (const step of ['funding', 'payments', 'agreements', 'nextMoves']) {
+    await captureScreen(page, `meeting-${step}`);
+    await pressButton(page, t(`meetings.${step}.next`));
+  }
+  await captureScreen(page, 'meeting-summary');
+
+  await pressButton(page, t('meetings.summary.save'));
+  await captureScreen(page, 'meeting-saved');
+
+  await openRoute(page, 'Activity');
+  await captureScreen(page, 'activity');
+});
+
+test('history and next moves on the free tier', async ({ openPlan, t }) => {
+  const { page } = await openPlan(DEMO_PLAN);
+
+  await openRoute(page, 'MeetingHistory');
+  await captureScreen(page, 'meeting-history');
+
+  await page.getByRole('button', { name: t('meetings.history.nextMoveCount', { count: 2 }) }).click();
+  await page.context().setOffline(true);
+  await page.getByRole('checkbox', { name: 'Ask Visa for a lower APR' }).click();
+  await captureScreen(page, 'meeting-detail');
+
+  await page.getByRole('button', { name: 'Check Store card balance' }).click();
+  await captureScreen(page, 'next-move-editor');
+});
+
+test('a new plan with no partner', { tag: '@regular-width-only' }, async ({ openPlan }) => {
+  const { page } = await openPlan({ hasPartner: false });
+
+  await openRoute(page, 'Together');
+  await captureScreen(page, 'together-no-partner');
+
+  await openRoute(page, 'Activity');
+  await captureScreen(page, 'activity-empty');
+
+  await openRoute(page, 'MeetingHistory');
+  await captureScreen(page, 'meeting-history-empty');
+
+  await openRoute(page, 'MoneyMeeting');
+  await captureScreen(page, 'meeting-all-clear');
+});

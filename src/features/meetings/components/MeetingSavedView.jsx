@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectUserId } from '../../../store/selectors/members';
+
+/** Ends the flow on both phones once either member has saved `meeting`. */
+export default function MeetingSavedView({ meeting }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getMemberName = useMemberName();
+  const userId = usePlan(selectUserId);
+  const title =
+    meeting.savedBy === userId
+      ? t('meetings.saved.title')
+      : t('meetings.saved.partnerTitle', { name: getMemberName(meeting.savedBy) });
+  useAnnouncement(title);
+
+  // The buttons are not in the footer, where the second tap of a double tap on Save would land.
+  return (
+    <Screen header={<ScreenHeader leading="close" title={t('meetings.title')} />}>
+      <EmptyState
+        illustration="allClear"
+        title={title}
+        message={t('meetings.saved.message')}
+        action={{ label: t('common.actions.done'), onPress: () => navigation.goBack() }}
+      >
+        <Button
+          variant="text"
+          label={t('meetings.saved.openSummary')}
+          onPress={() => navigation.replace('MeetingDetail', { meetingId: meeting.id })}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../../components/Button';
+import NextMoveRow from '../../../../components/NextMoveRow';
+import ScreenTitle from '../../../../components/ScreenTitle';
+import SuggestionCard from '../SuggestionCard';
+import StepLayout from './StepLayout';
+
+export default function NextMovesStep({ flow }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasNextMoves = flow.nextMoves.length > 0;
+  const message = hasNextMoves ? t('meetings.nextMoves.message') : t('meetings.nextMoves.clearMessage');
+
+  return (
+    <StepLayout
+      flow={flow}
+      name={t('meetings.nextMoves.name')}
+      intro={<ScreenTitle title={t('meetings.nextMoves.title')} message={message} />}
+      data={flow.nextMoves}
+      renderRow={(nextMove) => <NextMoveRow nextMove={nextMove} />}
+      prompt={t('meetings.nextMoves.prompt')}
+      forwardLabel={t('meetings.nextMoves.next')}
+    >
+      <SuggestionCard />
+      <Button
+        variant="outline"
+        icon={Plus}
+        label={t('meetings.actions.addNextMove')}
+        onPress={() => navigation.navigate('NextMoveEditor')}
+      />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../../components/AppText';
+import AvatarPair from '../../../../components/AvatarPair';
+import Button from '../../../../components/Button';
+import ErrorBanner from '../../../../components/ErrorBanner';
+import ListScreen from '../../../../components/ListScreen';
+import ScreenHeader from '../../../../components/ScreenHeader';
+import StepIndicator from '../../../../components/StepIndicator';
+import { spacing } from '../../../../constants/theme';
+import { MEETING_STEPS } from '../../../../domain/meetings/meetings';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import ConversationPrompt from '../ConversationPrompt';
+
+/**
+ * The frame of the current step of `flow` (see `useMeetingFlow`). `intro` goes above the rows, which
+ * `data` and `renderRow` supply as for `ListScreen`; `children` and `prompt` go below them.
+ */
+export default function StepLayout({
+  flow,
+  name,
+  intro,
+  prompt,
+  forwardLabel,
+  data = [],
+  renderRow,
+  children,
+}) {
+  const { t } = useTranslation();
+  const position = { step: flow.stepIndex + 1, stepCount: MEETING_STEPS.length };
+  const overline = t('meetings.flow.overline', { ...position, name });
+  useAnnouncement(overline);
+
+  const header = (
+    <>
+      <ScreenHeader
+        leading="close"
+        title={t('meetings.title')}
+        trailing={<AvatarPair size={28} ringColor="background" />}
+      />
+      <View style={styles.progress}>
+        <StepIndicator {...position} />
+      </View>
+    </>
+  );
+  const footer = (
+    <>
+      <ErrorBanner error={flow.error} />
+      <View style={styles.buttons}>
+        {flow.stepIndex > 0 && (
+          <Button
+            variant="secondary"
+            label={t('common.actions.back')}
+            onPress={flow.goBack}
+            style={styles.backButton}
+          />
+        )}
+        <Button
+          label={forwardLabel}
+          isLoading={flow.isSaving}
+          onPress={flow.goForward}
+          style={styles.forwardButton}
+        />
+      </View>
+    </>
+  );
+  const listHeader = (
+    <View style={styles.intro}>
+      <AppText variant="footnoteStrong" color="primaryText">
+        {overline}
+      </AppText>
+      {intro}
+    </View>
+  );
+  const listFooter = (
+    <>
+      {children}
+      <ConversationPrompt prompt={prompt} />
+    </>
+  );
+
+  return (
+    <ListScreen
+      header={header}
+      footer={footer}
+      data={data}
+      renderRow={renderRow}
+      ListHeaderComponent={listHeader}
+      ListFooterComponent={listFooter}
+      ListHeaderComponentStyle={data.length > 0 && styles.introAboveRows}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    paddingHorizontal: spacing.screenHorizontal,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  intro: { gap: spacing.sm, paddingTop: spacing.xs },
+  introAboveRows: { paddingBottom: spacing.lg },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  backButton: { minWidth: '30%' },
+  forwardButton: { flex: 1 },
+});

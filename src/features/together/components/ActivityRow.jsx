@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useTranslation } from 'react-i18next';
+
+import Amount from '../../../components/Amount';
+import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import LedgerRow from '../../../components/LedgerRow';
+import TextSlot from '../../../components/TextSlot';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMemberName } from '../../../hooks/useMemberName';
+import { EVENT_TITLE_KEYS } from '../eventTitles';
+import { useEventSubject } from '../hooks/useEventSubject';
+
+export default function ActivityRow({ event }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useFormat();
+  const getMemberName = useMemberName();
+  const { label, amount = null, routeName, params } = useEventSubject(event);
+
+  return (
+    <LedgerRow
+      leading={<Avatar memberId={event.memberId} />}
+      title={t(EVENT_TITLE_KEYS[event.subject][event.action], { name: getMemberName(event.memberId) })}
+      subtitle={
+        <TextSlot variant="footnote" color="textSecondary" numberOfLines={2}>
+          {label}
+        </TextSlot>
+      }
+      trailing={
+        <>
+          {amount !== null && <Amount amount={amount} />}
+          <AppText variant="caption" color="textSecondary">
+            {formatTime(lightFormat(event.time, 'HH:mm'))}
+          </AppText>
+        </>
+      }
+      isPending={event.record.isPending}
+      onPress={() => navigation.navigate(routeName, params)}
+    />
+  );
+}

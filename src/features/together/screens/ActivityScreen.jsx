@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../../components/EmptyState';
+import ListScreen from '../../../components/ListScreen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectActivityDays } from '../../../store/selectors/activity';
+import ActivityRow from '../components/ActivityRow';
+
+// A SectionList scans every section for each row, so years of history are added a page at a time.
+const DAYS_PER_PAGE = 30;
+
+export default function ActivityScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormat();
+  const days = usePlan(selectActivityDays);
+  const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
+  const sections = days
+    .slice(0, dayCount)
+    .map(({ date, events }) => ({ key: date, title: formatRelativeDate(date), data: events }));
+
+  const emptyState = (
+    <EmptyState
+      illustration="conversation"
+      title={t('together.activity.emptyTitle')}
+      message={t('together.activity.emptyMessage')}
+      action={{ label: t('debts.add'), onPress: () => navigation.navigate('DebtEditor') }}
+    />
+  );
+
+  return (
+    <ListScreen
+      header={<ScreenHeader title={t('together.activity.title')} />}
+      sections={sections}
+      renderRow={(event) => <ActivityRow event={event} />}
+      onEndReached={() => setDayCount(sections.length + DAYS_PER_PAGE)}
+      ListEmptyComponent={emptyState}
+    />
+  );
+}

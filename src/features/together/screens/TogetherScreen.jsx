@@ -1,0 +1,30 @@
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import TabHeader from '../../../components/TabHeader';
+import CoupleFeatures from '../components/CoupleFeatures';
+import HistoryLinks from '../components/HistoryLinks';
+import MeetingHero from '../components/MeetingHero';
+import NextMoveList from '../components/NextMoveList';
+
+export default function TogetherScreen({ navigation }) {
+  const { t } = useTranslation();
+  const activityButton = (
+    <IconButton
+      icon={History}
+      label={t('together.activity.title')}
+      onPress={() => navigation.navigate('Activity')}
+    />
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('navigation.tabs.together')} trailing={activityButton} />}>
+      <MeetingHero />
+      <NextMoveList />
+      <CoupleFeatures />
+      <HistoryLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addNextMove } from '../../dev/seed/meetings';
+import { renderPlan } from '../../test/support/renderPlan';
+import { pressButton } from '../../test/support/screenActions';
+
+test('selects the tab that is pressed', async () => {
+  const app = await renderPlan(() => {});
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Buckets' }));
+  await app.waitForIdle();
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Buckets');
+});
+
+test('includes the badge count in the name of a tab', async () => {
+  await renderPlan((builder) => addNextMove(builder, { dueDate: builder.state.today }));
+
+  expect(screen.getByRole('tab', { name: 'Together, 1 thing waiting for you' })).toBeOnTheScreen();
+});
+
+test('replaces the add menu with the chosen editor', async () => {
+  const app = await renderPlan(() => {});
+
+  await pressButton(app, 'Add to your plan');
+  await pressButton(app, /^Next move/);
+
+  expect(app.navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'NextMoveEditor']);
+});
