@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import Amount from '../../../components/Amount';
-import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import DetailTotal from '../../../components/DetailTotal';
 import { spacing } from '../../../constants/theme';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import AmountBreakdown from './AmountBreakdown';
@@ -20,7 +19,6 @@ function describeHeadline(obligation, t) {
 export default function ObligationSummary({ obligation }) {
   const { t } = useTranslation();
   const { describeDueDate } = useCommitmentText();
-  const { label, amount } = describeHeadline(obligation, t);
   const openPart = obligation.isSetAside ? 'setAside' : 'open';
   const unfundedPart = obligation.shortfall > 0 ? 'short' : 'unfunded';
   const amounts = {
@@ -32,20 +30,20 @@ export default function ObligationSummary({ obligation }) {
 
   return (
     <>
-      <View style={styles.headline}>
-        <AppText variant="footnote" color="textSecondary" align="center">
-          {label}
-        </AppText>
-        <Amount amount={amount} variant="display" />
+      <DetailTotal {...describeHeadline(obligation, t)}>
         {obligation.unpaidAmount > 0 && (
-          <Badge tone={obligation.isPastDue ? 'warning' : 'neutral'} label={describeDueDate(obligation)} />
+          <Badge
+            tone={obligation.isPastDue ? 'warning' : 'neutral'}
+            label={describeDueDate(obligation)}
+            style={styles.badge}
+          />
         )}
-      </View>
+      </DetailTotal>
       {hasSeveralParts && <AmountBreakdown amounts={amounts} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+  badge: { marginTop: spacing.xxs },
 });
