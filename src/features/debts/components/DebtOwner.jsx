@@ -14,19 +14,15 @@ export default function DebtOwner({ debt }) {
   const { formatDate } = useFormat();
   const getMemberName = useMemberName();
   const today = usePlan((state) => state.today);
-
-  function describeOwner() {
-    const values = { name: getMemberName(debt.borrowerId), date: formatDate(debt.asOfDate) };
-    if (debt.isStale) return t('debts.owner.asOf', values);
-    if (debt.asOfDate === today) return t('debts.owner.confirmedToday', values);
-    return t('debts.owner.confirmedOn', values);
-  }
+  const name = getMemberName(debt.borrowerId);
 
   return (
     <View style={styles.owner}>
       <Avatar memberId={debt.borrowerId} size={size.avatarSmall} />
       <AppText variant="caption" color="textSecondary" style={styles.text}>
-        {describeOwner()}
+        {debt.asOfDate === today
+          ? t('debts.owner.confirmedToday', { name })
+          : t('debts.owner.confirmedOn', { name, date: formatDate(debt.asOfDate) })}
       </AppText>
     </View>
   );
