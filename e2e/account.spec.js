@@ -9,7 +9,16 @@ import { openRoute, waitForRoute } from './support/phone';
 
 const PLAN_WITH_DEBT = {
   buildPlan: (builder, { sam }) =>
-    builder.addDebt({ id: 'store-card', name: 'Store card', borrowerId: sam.id }),
+    builder.addDebt({
+      id: 'store-card',
+      name: 'Store card',
+      type: 'card',
+      balance: 2000_00,
+      aprMilliPercent: 19_990,
+      minimum: 60_00,
+      dueDay: 18,
+      borrowerId: sam.id,
+    }),
 };
 
 async function expectReadablePlan(page) {
