@@ -6,6 +6,9 @@ import { renderApp } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/screenActions';
 import { ALEX, DAY_MS, HOUSEHOLD_ID, SAM } from '../../../test/support/testHousehold';
 
+// The tab navigator sets state from a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 const FIRST_CODE = 'K7M2QA';
