@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
@@ -18,10 +18,14 @@ import { buildInviteLink } from '../inviteLink';
 import CodeCard from './CodeCard';
 import PairingDiagram from './PairingDiagram';
 
+// In points. In a shorter window, the diagram would push the code out of view.
+const MIN_WINDOW_HEIGHT_FOR_DIAGRAM = 760;
+
 /** Invite Partner while the household has one member. During `isSetupStep` the plan and its code are new. */
 export default function Invitation({ header, isSetupStep, onClose }) {
   const { t } = useTranslation();
   const { shareSheet } = useServices();
+  const { height: windowHeight } = useWindowDimensions();
   const { invite, isExpired, creation } = usePartnerInvite();
   const [isShared, setIsShared] = useState(false);
   const [isConfirmingReplacement, setIsConfirmingReplacement] = useState(false);
@@ -61,7 +65,7 @@ export default function Invitation({ header, isSetupStep, onClose }) {
 
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
-      <PairingDiagram />
+      {windowHeight >= MIN_WINDOW_HEIGHT_FOR_DIAGRAM && <PairingDiagram />}
       <ScreenTitle
         align="center"
         title={t('household.invite.title')}
