@@ -16,7 +16,7 @@ export default function InsightRow({ insight }) {
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
-      title={title}
+      title={<AppText variant="label">{title}</AppText>}
       subtitle={<CaptionedAmount amount={insight.amount} caption={caption} />}
     >
       <AppText variant="footnote" color="textSecondary">

@@ -78,8 +78,8 @@ export default function CountdownContent() {
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  // The tiles wrap below the text when less than `flexBasis` would remain beside them.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: spacing.xxs },
-  tiles: { flexDirection: 'row', gap: 6 },
-  tile: { minWidth: 60, alignItems: 'center', padding: spacing.sm, borderRadius: radius.md },
+  // With less than `flexBasis` left for the text, the tiles wrap below it and fill their line.
+  text: { flexGrow: 100, flexShrink: 1, flexBasis: 160, gap: spacing.xxs },
+  tiles: { flexGrow: 1, flexDirection: 'row', gap: 6 },
+  tile: { flexGrow: 1, minWidth: 60, alignItems: 'center', padding: spacing.sm, borderRadius: radius.md },
 });
