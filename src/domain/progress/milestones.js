@@ -2,10 +2,13 @@ import { addMonths } from '../dates';
 
 const MILESTONE_PERCENTS = [10, 25, 50, 75, 100];
 
-function listMilestoneAmounts({ highestBalance, paidOffAmount }) {
+function listUndatedMilestones({ highestBalance, paidOffAmount, openDebtCount }) {
   return MILESTONE_PERCENTS.map((percent) => {
     const amount = Math.ceil((highestBalance * percent) / 100);
-    return { percent, amount, remainingAmount: Math.max(0, amount - paidOffAmount) };
+    const remainingAmount = Math.max(0, amount - paidOffAmount);
+    // Payments can reach 0 with interest left, so only lender balances of 0 reach the last milestone.
+    const isReached = percent === 100 ? openDebtCount === 0 : remainingAmount === 0;
+    return { percent, amount, remainingAmount, isReached };
   });
 }
 
@@ -16,21 +19,17 @@ function findReachedMonth({ startMonth, amounts }, threshold) {
 }
 
 /**
- * Lists `{ percent, amount, remainingAmount, reachedMonth }` for each share of the debt to pay off.
- * `reachedMonth` is `null` until `amount` is paid off. `totals` is the result of `calculateDebtTotals`, and
- * `history` that of `buildBalanceHistory`.
+ * Lists `{ percent, amount, remainingAmount, isReached, reachedMonth }` for each share of the debt to pay
+ * off. `totals` is the result of `calculateDebtTotals`, and `history` that of `buildBalanceHistory`.
  */
 export function listMilestones(totals, history) {
-  return listMilestoneAmounts(totals).map((milestone) => ({
-    ...milestone,
-    reachedMonth:
-      milestone.remainingAmount > 0
-        ? null
-        : findReachedMonth(history, totals.highestBalance - milestone.amount),
-  }));
+  return listUndatedMilestones(totals).map((milestone) => {
+    const threshold = totals.highestBalance - milestone.amount;
+    return { ...milestone, reachedMonth: milestone.isReached ? findReachedMonth(history, threshold) : null };
+  });
 }
 
-/** Returns `{ percent, amount, remainingAmount }` of the first milestone that is not reached, or `null`. */
+/** Returns the first milestone that is not reached, without `reachedMonth`, or `null`. */
 export function findNextMilestone(totals) {
-  return listMilestoneAmounts(totals).find((milestone) => milestone.remainingAmount > 0) ?? null;
+  return listUndatedMilestones(totals).find((milestone) => !milestone.isReached) ?? null;
 }

@@ -4,6 +4,7 @@ import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
 import { renderApp } from '../../../test/support/renderApp';
 import { renderPlan } from '../../../test/support/renderPlan';
 import { pressButton } from '../../../test/support/screenActions';
+import { buildSaveDraftChanges } from '../../domain/planner/planChanges';
 
 const getButton = (name) => screen.getByRole('button', { name });
 const queryButton = (name) => screen.queryByRole('button', { name });
@@ -60,6 +61,29 @@ describe('dashboard', () => {
     await pressButton(app, /It’s payday/);
 
     expect(app.getCurrentRoute().params).toEqual({ earnerId: 'sam', date: '2027-01-19' });
+  });
+
+  test('resumes a draft', async () => {
+    const app = await renderPlan((builder) => {
+      const plan = builder.openPlanner({ paycheckId: 'draft' });
+      builder.applyChanges(buildSaveDraftChanges(plan, { paycheckAmount: 900_00, amounts: {} }));
+    });
+
+    await pressButton(app, /Finish your draft plan/);
+
+    expect(app.getCurrentRoute().params).toEqual({ paycheckId: 'draft' });
+  });
+
+  test('links to a payment that was confirmed twice', async () => {
+    const app = await renderPlan((builder) => {
+      addPlannedPaycheck(builder);
+      const buildPayment = () => builder.buildPayment({ targetId: 'car', dueMonth: '2027-01' });
+      builder.applyChanges([...buildPayment(), ...buildPayment()]);
+    });
+
+    await pressButton(app, /Car loan was confirmed twice/);
+
+    expect(app.getCurrentRoute().name).toBe('PaymentDetail');
   });
 
   test('lists a past-due minimum that no paycheck planned', async () => {

@@ -66,6 +66,14 @@ describe('milestones', () => {
     expect(months).toEqual(['2027-01', '2027-03', null, null, null]);
   });
 
+  test('withholds the last milestone until the lender confirms the zero', () => {
+    const builder = createPlan();
+
+    payOn(builder, '2027-01-20', 1000_00);
+
+    expect(selectNextMilestone(builder.state)).toMatchObject({ percent: 100, remainingAmount: 0 });
+  });
+
   test('reopens a milestone when the balance rises again', () => {
     const builder = createPlan();
     payOn(builder, '2027-01-20', 100_00);

@@ -21,7 +21,7 @@ function MilestoneRow({ milestone, isNext }) {
   const title = t(MILESTONE_TITLE_KEYS[percent]);
   const isFinal = percent === 100;
 
-  if (reachedMonth) {
+  if (milestone.isReached) {
     return (
       <ListRow
         leading={<IconTile icon={isFinal ? Trophy : Check} tone="success" isRound />}
@@ -35,7 +35,11 @@ function MilestoneRow({ milestone, isNext }) {
       leading={<IconTile icon={isFinal ? Trophy : Flag} tone={isNext ? 'info' : 'neutral'} isRound />}
       title={title}
       titleColor={isNext ? 'textPrimary' : 'textSecondary'}
-      subtitle={t('progress.amountToGo', { amount: formatAmount(remainingAmount) })}
+      subtitle={
+        remainingAmount > 0
+          ? t('progress.amountToGo', { amount: formatAmount(remainingAmount) })
+          : t('progress.milestones.needsLenderBalance')
+      }
     >
       {isNext && <ProgressBar progress={1 - remainingAmount / amount} label={title} height={spacing.sm} />}
     </ListRow>
@@ -45,7 +49,7 @@ function MilestoneRow({ milestone, isNext }) {
 export default function MilestonesSection() {
   const { t } = useTranslation();
   const milestones = usePlan(selectMilestones);
-  const reachedCount = milestones.filter((milestone) => milestone.reachedMonth).length;
+  const reachedCount = milestones.filter((milestone) => milestone.isReached).length;
 
   return (
     <Section

@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    paddingTop: 10,
+    paddingTop: spacing.sm,
   },
 });
