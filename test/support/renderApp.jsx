@@ -75,9 +75,14 @@ export async function renderApp({
   services: serviceOverrides,
   ...householdOptions
 } = {}) {
+  // The first sync in prepareDevice yields through real timers.
+  jest.useRealTimers();
   const backend = createTestBackend(currentTime);
   seedHousehold(backend, { ...householdOptions, members: listSeededMembers(stage, hasPartner) });
   const services = await prepareDevice(backend, { stage, preferences, serviceOverrides });
+  // The tab view and virtualized lists set state from timers, which would fire outside act().
+  jest.useFakeTimers();
+
   const navigationRef = createNavigationContainerRef();
   const app = { backend, navigationRef };
 

@@ -11,7 +11,5 @@ export function renderPlan(buildPlan, { startDate = '2027-01-19', ...options } =
   const changes = builder.actions.flatMap((action) =>
     action.changes.map((change) => ({ ...change, editTime: action.time })),
   );
-  // The tab view and virtualized lists set state from timers, which would fire outside act().
-  jest.useFakeTimers();
   return renderApp({ changes, ...options });
 }

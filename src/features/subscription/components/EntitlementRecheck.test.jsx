@@ -3,9 +3,6 @@ import { renderApp } from '../../../../test/support/renderApp';
 import { CURRENT_TIME, DAY_MS } from '../../../../test/support/testHousehold';
 import { selectTier } from '../../../store/selectors/entitlement';
 
-// The tab view sets state from a timer, which would fire outside act().
-jest.useFakeTimers();
-
 const countRechecks = (app) =>
   app.services.functions.calls.filter(({ name }) => name === 'setEntitlement').length;
 const getTier = (app) => selectTier(app.planStore.getState());

@@ -6,9 +6,6 @@ import { CURRENT_TIME, DAY_MS, SAM } from '../../../../test/support/testHousehol
 import { ServiceError } from '../../../services/ServiceError';
 import { selectSubscription, selectTier } from '../../../store/selectors/entitlement';
 
-// The tab view sets state from a timer, which would fire outside act().
-jest.useFakeTimers();
-
 const TRIAL_BUTTON = 'Start 7-day free trial';
 const ACTIVE_PURCHASE = buildFakePurchase({ expiresAt: CURRENT_TIME + DAY_MS });
 

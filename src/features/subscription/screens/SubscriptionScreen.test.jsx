@@ -4,9 +4,6 @@ import { Linking } from 'react-native';
 import { renderApp } from '../../../../test/support/renderApp';
 import { HOUSEHOLD_ID } from '../../../../test/support/testHousehold';
 
-// The tab view sets state from a timer, which would fire outside act().
-jest.useFakeTimers();
-
 const route = { name: 'Subscription' };
 
 async function renderActiveSubscription(fields) {
