@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { getReactNativePersistence } from 'firebase/auth';
 
@@ -14,6 +15,7 @@ import { createFirebaseServices, initializeFirebase } from './src/services/fireb
 import { createKeyStoreService } from './src/services/keyStore';
 import NativeDateTimePicker from './src/services/NativeDateTimePicker';
 import { createNetworkService } from './src/services/network';
+import { createPushService } from './src/services/push';
 import { createShareSheetService } from './src/services/shareSheet';
 
 const firebaseClients = initializeFirebase({
@@ -31,6 +33,7 @@ const services = {
   files: createFilesService(),
   keyStore: createKeyStoreService(SecureStore),
   network: createNetworkService(),
+  push: createPushService(Notifications),
   shareSheet: createShareSheetService(),
   storage: AsyncStorage,
 };

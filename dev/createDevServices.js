@@ -9,6 +9,7 @@ import { createFilesService } from '../src/services/files';
 import { createKeyStoreService } from '../src/services/keyStore';
 import NativeDateTimePicker from '../src/services/NativeDateTimePicker';
 import { createNetworkService } from '../src/services/network';
+import { createPushService } from '../src/services/push';
 import { createShareSheetService } from '../src/services/shareSheet';
 import { browserClock } from './browser/browserClock';
 import BrowserDateTimePicker from './browser/BrowserDateTimePicker';
@@ -18,6 +19,7 @@ import { browserShareSheet } from './browser/browserShareSheet';
 import { withDemoKey } from './demoHousehold';
 import { createEmulatorServices } from './emulatorServices';
 import { createFakeBilling } from './fakeBilling';
+import { createFakePush } from './fakePush';
 
 function createBrowserServices() {
   return {
@@ -26,6 +28,7 @@ function createBrowserServices() {
     DateTimePicker: BrowserDateTimePicker,
     files: browserFiles,
     keyStore: createKeyStoreService(browserSecureStore),
+    push: createFakePush(),
     shareSheet: browserShareSheet,
   };
 }
@@ -40,6 +43,8 @@ function createPhoneServices() {
     DateTimePicker: NativeDateTimePicker,
     files: createFilesService(),
     keyStore: createKeyStoreService(SecureStore),
+    // Loaded lazily, because importing expo-notifications logs a warning in a browser.
+    push: createPushService(require('expo-notifications')),
     shareSheet: createShareSheetService(),
   };
 }

@@ -1,6 +1,7 @@
 import PasswordReplacedNotice from '../features/auth/components/PasswordReplacedNotice';
 import InviteLinkHandler from '../features/household/components/InviteLinkHandler';
 import UsedInviteCleanup from '../features/household/components/UsedInviteCleanup';
+import ReminderTasks from '../features/reminders/components/ReminderTasks';
 import EntitlementRecheck from '../features/subscription/components/EntitlementRecheck';
 import RefusalToast from '../features/syncStatus/components/RefusalToast';
 
@@ -12,6 +13,7 @@ export default function BackgroundTasks() {
       <InviteLinkHandler />
       <UsedInviteCleanup />
       <EntitlementRecheck />
+      <ReminderTasks />
       <RefusalToast />
     </>
   );

@@ -10,6 +10,8 @@ const DEFAULT_PREFERENCES = {
   // `null` until the user changes the defaults.
   reminderSettings: null,
   homeCardSettings: null,
+  // The last known notification permission, or 'unreachable'.
+  notificationStatus: 'undetermined',
 };
 
 /** Device preferences. They are stored unencrypted, so they must never hold plan data. */

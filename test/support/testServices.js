@@ -1,4 +1,5 @@
 import { createFakeBilling } from '../../dev/fakeBilling';
+import { createFakePush } from '../../dev/fakePush';
 import { createKeyStoreService } from '../../src/services/keyStore';
 import { createMemoryAuth } from './memoryAuth';
 import { createMemoryDatabase } from './memoryDatabase';
@@ -33,6 +34,7 @@ export function createTestServices(backend, user) {
     functions: createMemoryFunctions({ callables, network, getUser: auth.getUser }),
     keyStore: createKeyStoreService(createMemorySecureStore()),
     network,
+    push: createFakePush(),
     shareSheet: createMemoryShareSheet(),
     storage: createMemoryStorage(),
   };

@@ -4,7 +4,7 @@ import { getDueDate } from '../dueDates';
 import { calculateMonthlyInterest, getAprInForce } from '../interest';
 import { listTargetEntries } from '../payments/paymentIndex';
 
-const STALE_BALANCE_DAYS = 45;
+export const STALE_BALANCE_DAYS = 45;
 
 function isPaymentAfter(entry, balanceUpdate) {
   if (entry.date < balanceUpdate.asOfDate || entry.kind !== 'payment') return false;

@@ -1,1 +1,7 @@
-export const remindersRoutes = [];
+import ReminderListScreen from './screens/ReminderListScreen';
+import RemindersScreen from './screens/RemindersScreen';
+
+export const remindersRoutes = [
+  { name: 'Reminders', component: RemindersScreen },
+  { name: 'ReminderList', component: ReminderListScreen },
+];

@@ -18,12 +18,12 @@ import { selectMembers } from './members';
 import { selectNextPayday } from './paydays';
 
 // Two months, so that an item whose next obligation was paid early still shows the one after it.
-const OBLIGATION_HORIZON_DAYS = 62;
+export const OBLIGATION_HORIZON_DAYS = 62;
 
 const selectToday = (state) => state.today;
 const selectTargetIdArgument = (state, targetId) => targetId;
 
-const selectObligations = createSelector([selectLedger], (ledger) =>
+export const selectObligations = createSelector([selectLedger], (ledger) =>
   listObligations(ledger, ledger.today, addDays(ledger.today, OBLIGATION_HORIZON_DAYS)),
 );
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import InAppReminders from '../../../components/InAppReminders';
 import RecoveryKeyNotice from '../../../components/RecoveryKeyNotice';
 import SyncNotice from '../../../components/SyncNotice';
 import ProCards from './cards/ProCards';
@@ -35,6 +36,7 @@ export default function Dashboard() {
       <NextDatesCard />
       <SyncNotice />
       <FirstConflictNotice />
+      <InAppReminders />
       <PastDueSection />
       <OpenCommitmentsSection />
       <NextMovesSection />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
 import ErrorBanner from '../../../../components/ErrorBanner';
+import InAppReminders from '../../../../components/InAppReminders';
 import RecoveryKeyNotice from '../../../../components/RecoveryKeyNotice';
 import SyncNotice from '../../../../components/SyncNotice';
 import { buildSkipChecklistChanges } from '../../../../domain/home/checklist';
@@ -32,6 +33,7 @@ export default function FirstRun() {
       <PaycheckPrompts />
       <SyncNotice />
       <FirstConflictNotice />
+      <InAppReminders />
       <PastDueSection />
       <NextMovesSection />
       <OptionalSteps />

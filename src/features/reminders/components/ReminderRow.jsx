@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import { useReminderText } from '../../../hooks/useReminderText';
+import { KIND_CONFIGS, openReminder } from '../reminderKinds';
+
+export default function ReminderRow({ reminder }) {
+  const navigation = useNavigation();
+  const describeReminder = useReminderText();
+  const { title, detail } = describeReminder(reminder);
+  const isPastDue = reminder.kind === 'pastDue';
+
+  return (
+    <ListRow
+      leading={<IconTile icon={KIND_CONFIGS[reminder.kind].icon} tone={isPastDue ? 'warning' : 'info'} />}
+      title={title}
+      subtitle={detail}
+      subtitleColor={isPastDue ? 'warning' : 'textSecondary'}
+      hasChevron
+      onPress={() => openReminder(navigation, reminder)}
+    />
+  );
+}
