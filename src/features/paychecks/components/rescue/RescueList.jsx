@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 
+import ReorderList from '../../../../components/ReorderList';
 import RowGroupItem from '../../../../components/RowGroupItem';
 import Section from '../../../../components/Section';
-import { motion } from '../../../../constants/theme';
 import { hasSameOrder, setRescueOrder } from '../../../../domain/planner/plannerEdits';
-import { playSelectionHaptic } from '../../../../services/haptics';
 import { usePlanner } from '../../hooks/usePlanner';
 import CutoffMarker from './CutoffMarker';
 import RescueOrderChips from './RescueOrderChips';
@@ -37,7 +36,7 @@ export default function RescueList({ items, scrollViewRef }) {
   const { plan, actions } = usePlanner();
   const isDefaultOrder = hasSameOrder(items, plan.protectedLines);
 
-  function applyDraggedOrder({ data: cells }) {
+  function applyDraggedOrder(cells) {
     const orderedItems = cells.map((cell) => cell.item).filter(Boolean);
     if (!hasSameOrder(orderedItems, items))
       actions.updateEdits((edits) => setRescueOrder(edits, orderedItems));
@@ -63,20 +62,11 @@ export default function RescueList({ items, scrollViewRef }) {
       title={isDefaultOrder ? t('paychecks.rescue.defaultOrder') : t('paychecks.rescue.customOrder')}
       trailing={items.length > 1 && t('paychecks.rescue.dragHint')}
     >
-      <Sortable.Grid
+      <ReorderList
         data={listCells(items)}
         renderItem={renderCell}
-        customHandle
-        scrollableRef={scrollViewRef}
-        overDrag="vertical"
-        dragActivationDelay={0}
-        enableActiveItemSnap={false}
-        activeItemScale={motion.dragScale}
-        inactiveItemOpacity={1}
-        itemEntering={null}
-        itemExiting={null}
-        onOrderChange={playSelectionHaptic}
-        onDragEnd={applyDraggedOrder}
+        scrollViewRef={scrollViewRef}
+        onReorder={applyDraggedOrder}
       />
       <RescueOrderChips items={items} />
     </Section>
