@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
-import { renderApp } from '../../../test/support/renderApp';
 import { renderPlan } from '../../../test/support/renderPlan';
 import { pressButton } from '../../../test/support/screenActions';
 import { buildSaveDraftChanges } from '../../domain/planner/planChanges';
@@ -22,6 +21,8 @@ function renderWithSamPayday(anchorDate, options) {
 }
 
 describe('first run', () => {
+  const renderEmptySoloPlan = () => renderPlan(() => {}, { hasPartner: false });
+
   test('offers Record Paycheck once a debt is added', async () => {
     await renderPlan((builder) => builder.addDebt());
 
@@ -30,7 +31,7 @@ describe('first run', () => {
   });
 
   test('opens the planner for someone with no partner and no debts', async () => {
-    const app = await renderApp({ hasPartner: false });
+    const app = await renderEmptySoloPlan();
 
     await pressButton(app, /Plan your first paycheck/);
 
@@ -38,7 +39,7 @@ describe('first run', () => {
   });
 
   test('shows the normal Home after skipping', async () => {
-    const app = await renderApp({ hasPartner: false });
+    const app = await renderEmptySoloPlan();
 
     await pressButton(app, 'Skip these steps');
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
-import { renderApp } from '../../../test/support/renderApp';
 import { renderPlan } from '../../../test/support/renderPlan';
 import { pressButton } from '../../../test/support/screenActions';
 
@@ -21,7 +20,7 @@ test.each(['DebtProgress', 'Insights'])('%s offers the Paywall on Free', async (
 
 describe('Shared progress', () => {
   test('offers a first debt when there is none', async () => {
-    await renderApp({ isPro: true, route: { name: 'DebtProgress' } });
+    await renderProRoute('DebtProgress', () => {});
 
     expect(screen.getByRole('button', { name: 'Add debt' })).toBeOnTheScreen();
   });
@@ -57,13 +56,14 @@ describe('Insights', () => {
     expect(screen.getByText('All of it comes from Visa card.')).toBeOnTheScreen();
   });
 
-  test('gives the payment that clears an ending promotion', async () => {
+  test('turns the payment that clears a promotion into a next move', async () => {
     const promotion = { aprMilliPercent: 0, endMonth: '2027-04' };
-    await renderProRoute('Insights', (builder) =>
+    const app = await renderProRoute('Insights', (builder) =>
       builder.addDebt({ balance: 1000_00, aprMilliPercent: 24_000, promotion }),
     );
 
-    expect(screen.getByText('$250.00')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Make it a next move' })).toBeOnTheScreen();
+    await pressButton(app, 'Make it a next move');
+
+    expect(screen.getByDisplayValue('Pay $250 a month on Visa card through April')).toBeOnTheScreen();
   });
 });

@@ -6,6 +6,8 @@ import ButtonRow from '../../../components/ButtonRow';
 import InAppReminders from '../../../components/InAppReminders';
 import RecoveryKeyNotice from '../../../components/RecoveryKeyNotice';
 import SyncNotice from '../../../components/SyncNotice';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectMeetingDraft } from '../../../store/selectors/meetings';
 import ProCards from './cards/ProCards';
 import DebtHero from './DebtHero';
 import FirstConflictNotice from './FirstConflictNotice';
@@ -20,6 +22,7 @@ import PlanLinks from './PlanLinks';
 export default function Dashboard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const meetingDraft = usePlan(selectMeetingDraft);
 
   return (
     <>
@@ -28,7 +31,7 @@ export default function Dashboard() {
         <Button label={t('home.recordPaycheck')} onPress={() => navigation.navigate('PaycheckPlanner')} />
         <Button
           variant="secondary"
-          label={t('home.startMeeting')}
+          label={meetingDraft ? t('meetings.resume') : t('meetings.start')}
           onPress={() => navigation.navigate('MoneyMeeting')}
         />
       </ButtonRow>
