@@ -32,6 +32,7 @@ test('each partner arranges their own Home, and both see the same progress', asy
     await expect(samPage.getByText('$25,380.75')).toBeVisible();
     await confirmLine(alexPage, 'Store card');
 
+    await expect(alexPage.getByText('$25,320.75')).toBeVisible();
     await expect(samPage.getByText('$25,320.75')).toBeVisible();
     await expect(getButton(samPage, /Was due Jan 18/)).toBeHidden();
     await getButton(samPage, /^Shared progress/).click();
