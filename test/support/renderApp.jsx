@@ -19,6 +19,9 @@ import {
 import { createTestServices } from './testServices';
 import { waitForSession } from './waitForSession';
 
+// React captures a stack for each element in development, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 8;
+
 function listSeededMembers(stage, hasPartner) {
   if (stage === 'noHousehold') return [SAM];
   return hasPartner ? [ALEX, SAM] : [ALEX];
