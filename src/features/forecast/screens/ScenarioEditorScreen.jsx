@@ -8,38 +8,27 @@ import ErrorBanner from '../../../components/ErrorBanner';
 import TextField from '../../../components/form/TextField';
 import SheetScreen from '../../../components/SheetScreen';
 import { buildCreateScenarioChanges, buildEditScenarioChanges } from '../../../domain/payoff/scenarioChanges';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useEditorCommit } from '../../../hooks/useEditorCommit';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
-import { useToast } from '../../../hooks/useToast';
 import { selectScenario } from '../../../store/selectors/forecast';
 import { useForecastInput } from '../hooks/useForecastInput';
 import { useForecastText } from '../hooks/useForecastText';
 
 /** Saves `route.params.choices` under a name. With `scenarioId` too, it renames or deletes that scenario. */
-export default function ScenarioEditorScreen({ navigation, route }) {
+export default function ScenarioEditorScreen({ route }) {
   const { t } = useTranslation();
   const { crypto } = useServices();
-  const { showToast } = useToast();
   const { runProAction } = useProAccess();
   const { describeChoices } = useForecastText();
   const { scenarioId, choices } = route.params;
-  const saveChanges = usePlan((state) => state.saveChanges);
   const scenario = usePlan((state) => selectScenario(state, scenarioId));
   const input = useForecastInput(choices);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const form = useSchemaForm((fields) => z.object({ name: fields.name() }), { name: scenario?.name ?? '' });
-  const { promptProps, skipPrompt } = useDiscardPrompt(form.formState.isDirty);
-
-  const commit = useAsyncAction(async (changes, message) => {
-    await saveChanges(changes);
-    skipPrompt();
-    navigation.goBack();
-    showToast(message);
-  });
+  const { commit, promptProps } = useEditorCommit(form.formState.isDirty);
 
   function saveScenario({ name }) {
     const changes = scenarioId

@@ -14,41 +14,31 @@ import {
   buildDeleteNextMoveChanges,
   buildEditNextMoveChanges,
 } from '../../../domain/meetings/nextMoves';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
-import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useEditorCommit } from '../../../hooks/useEditorCommit';
 import { usePlan } from '../../../hooks/usePlan';
-import { useToast } from '../../../hooks/useToast';
 import { selectPartner } from '../../../store/selectors/members';
 import { selectNextMove } from '../../../store/selectors/nextMoves';
+import DeleteNextMoveButton from '../components/DeleteNextMoveButton';
 import { useNextMoveForm } from '../hooks/useNextMoveForm';
 
 /** Edits the next move `nextMoveId`, or adds one that starts with `text` and follows up `topicId`. */
-export default function NextMoveEditorScreen({ navigation, route }) {
+export default function NextMoveEditorScreen({ route }) {
   const { nextMoveId, text, topicId } = route.params ?? {};
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const changeOptions = useChangeOptions();
-  const saveChanges = usePlan((state) => state.saveChanges);
   const partner = usePlan(selectPartner);
   const currentNextMove = usePlan((state) => selectNextMove(state, nextMoveId));
   // Fixed when the sheet opens, so that saving writes only the fields that this user changed.
   const [nextMove] = useState(currentNextMove);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const form = useNextMoveForm(nextMove, text);
-  const { promptProps, skipPrompt } = useDiscardPrompt(form.formState.isDirty);
-
-  const commit = useAsyncAction(async (changes, message) => {
-    await saveChanges(changes);
-    skipPrompt();
-    navigation.goBack();
-    showToast(message);
-  });
+  const { commit, promptProps } = useEditorCommit(form.formState.isDirty);
   const wasDeletedRemotely = nextMove !== null && currentNextMove === null && !commit.isRunning;
 
   function saveNextMove(values) {
-    if (currentNextMove)
+    if (currentNextMove) {
       return commit.run(buildEditNextMoveChanges(nextMove, values), t('meetings.editor.saved'));
+    }
     return commit.run(
       buildCreateNextMoveChanges({ ...values, topicId }, changeOptions),
       t('meetings.editor.added'),
@@ -56,7 +46,6 @@ export default function NextMoveEditorScreen({ navigation, route }) {
   }
 
   function deleteNextMove() {
-    setIsConfirmingDelete(false);
     commit.run(buildDeleteNextMoveChanges(nextMoveId), t('meetings.editor.deleted'));
   }
 
@@ -67,13 +56,7 @@ export default function NextMoveEditorScreen({ navigation, route }) {
         isLoading={commit.isRunning}
         onPress={form.handleSubmit(saveNextMove)}
       />
-      {currentNextMove && (
-        <Button
-          variant="destructive"
-          label={t('meetings.editor.delete')}
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      )}
+      {currentNextMove && <DeleteNextMoveButton onDelete={deleteNextMove} />}
     </>
   );
 
@@ -97,15 +80,6 @@ export default function NextMoveEditorScreen({ navigation, route }) {
       <DateField control={form.control} name="dueDate" label={t('meetings.editor.dueDate')} />
       <ErrorBanner error={commit.error} />
       <ConfirmSheet {...promptProps} />
-      <ConfirmSheet
-        isVisible={isConfirmingDelete}
-        title={t('meetings.editor.deleteTitle')}
-        message={t('meetings.editor.deleteMessage')}
-        confirmLabel={t('common.actions.delete')}
-        isDestructive
-        onConfirm={deleteNextMove}
-        onCancel={() => setIsConfirmingDelete(false)}
-      />
     </SheetScreen>
   );
 }
