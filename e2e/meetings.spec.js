@@ -46,7 +46,7 @@ test('a meeting is resumed and saved, and the partner completes its next move', 
   const getCheckbox = (page) => page.getByRole('checkbox', { name: 'Ask for a lower APR on Visa card' });
 
   await test.step('Alex assigns the suggested next move to Sam', async () => {
-    for (const name of ['Start Meeting', 'Next: payments', 'Next: agreements', 'Next: next moves']) {
+    for (const name of ['Start Meeting', 'Next: payments', 'Next: agreements', 'Next: who does what']) {
       await getButton(alexPage, name).click();
     }
     await getButton(alexPage, /^Ask for a lower APR/).click();

@@ -20,8 +20,15 @@ function createPaycheckItem(paycheck) {
 }
 
 function createBalanceItem(debt) {
-  const { id, name, balance, asOfDate } = debt;
-  return { id: `balance-${id}`, type: 'staleBalance', name, amount: balance, date: asOfDate, source: debt };
+  const { id, name, lenderBalance, asOfDate } = debt;
+  return {
+    id: `balance-${id}`,
+    type: 'staleBalance',
+    name,
+    amount: lenderBalance,
+    date: asOfDate,
+    source: debt,
+  };
 }
 
 function createAgreementItem(summary) {

@@ -6,7 +6,7 @@ import { pressButton } from '../../../test/support/screenActions';
 import { createTestPlan } from '../../../test/support/testPlan';
 import { buildProposalChanges, buildResponseChanges } from '../../domain/agreements/agreementChanges';
 
-const FORWARD_LABELS = ['Next: payments', 'Next: agreements', 'Next: next moves', 'Next: summary'];
+const FORWARD_LABELS = ['Next: payments', 'Next: agreements', 'Next: who does what', 'Next: summary'];
 
 function addPastDueDebt(builder) {
   builder.addDebt({ id: 'visa', name: 'Visa card', minimum: 50_00, dueDay: 15 });

@@ -18,11 +18,12 @@ export default function ActivityRow({ event }) {
   const { formatTime } = useFormat();
   const getMemberName = useMemberName();
   const { label, amount = null, routeName, params } = useEventSubject(event);
+  const title = t(EVENT_TITLE_KEYS[event.subject][event.action], { name: getMemberName(event.memberId) });
 
   return (
     <LedgerRow
       leading={<Avatar memberId={event.memberId} />}
-      title={t(EVENT_TITLE_KEYS[event.subject][event.action], { name: getMemberName(event.memberId) })}
+      title={<AppText variant="label">{title}</AppText>}
       subtitle={
         <TextSlot variant="footnote" color="textSecondary" numberOfLines={2}>
           {label}

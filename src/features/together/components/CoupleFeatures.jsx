@@ -7,39 +7,14 @@ import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../components/Badge';
 import Banner from '../../../components/Banner';
-import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import ProBadge from '../../../components/ProBadge';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
 import { usePlan } from '../../../hooks/usePlan';
-import { useProAccess } from '../../../hooks/useProAccess';
 import { selectAgreementSummaries } from '../../../store/selectors/agreements';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 import { selectPartner } from '../../../store/selectors/members';
 import { selectQuestionsAwaitingUser } from '../../../store/selectors/questions';
-
-function FeatureRow({ feature, routeName, icon, badge, ...rowProps }) {
-  const navigation = useNavigation();
-  const { isFeatureLocked, openProRoute } = useProAccess();
-  const partner = usePlan(selectPartner);
-
-  // Without a partner, the feature's own screen explains it and offers the invite instead of the Paywall.
-  function openFeature() {
-    if (partner) openProRoute(feature, routeName);
-    else navigation.navigate(routeName);
-  }
-
-  return (
-    <ListRow
-      leading={<IconTile icon={icon} />}
-      trailing={isFeatureLocked(feature) ? <ProBadge /> : badge}
-      hasChevron
-      onPress={openFeature}
-      {...rowProps}
-    />
-  );
-}
+import FeatureRow from './FeatureRow';
 
 function needsReview({ isAwaitingUser, isStale, isNewDebt, proposal }) {
   return proposal ? isAwaitingUser : isStale || isNewDebt;
@@ -69,7 +44,7 @@ export default function CoupleFeatures() {
           routeName="Agreements"
           icon={Handshake}
           title={t('together.features.agreements')}
-          subtitle={t('together.features.agreementsHint')}
+          hint={t('together.features.agreementsHint')}
           badge={
             isPro &&
             reviewCount > 0 && (
@@ -82,7 +57,7 @@ export default function CoupleFeatures() {
           routeName="Questions"
           icon={MessagesSquare}
           title={t('together.features.questions')}
-          subtitle={t('together.features.questionsHint')}
+          hint={t('together.features.questionsHint')}
           badge={isPro && questionCount > 0 && <Badge label={t('together.features.yourTurn')} />}
         />
         <FeatureRow
@@ -90,7 +65,7 @@ export default function CoupleFeatures() {
           routeName="PartnerBalance"
           icon={Scale}
           title={t('together.features.balance')}
-          subtitle={t('together.features.balanceHint')}
+          hint={t('together.features.balanceHint')}
         />
       </RowGroup>
     </Section>
