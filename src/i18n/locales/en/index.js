@@ -1,5 +1,6 @@
 import account from './account.json';
 import agreements from './agreements.json';
+import appLock from './appLock.json';
 import auth from './auth.json';
 import buckets from './buckets.json';
 import common from './common.json';
@@ -25,6 +26,7 @@ import together from './together.json';
 export default {
   account,
   agreements,
+  appLock,
   auth,
   buckets,
   common,
