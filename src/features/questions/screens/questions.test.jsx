@@ -134,3 +134,11 @@ test('shows an answer read-only after a lapse', async () => {
   expect(screen.getByText('The bikes')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Change my answer|Withdraw/ })).toBeNull();
 });
+
+test('starts a next move from a revealed question', async () => {
+  const app = await renderQuestion({ alex: 'The bikes', sam: 'The tent' });
+
+  await pressButton(app, 'Add a next move');
+
+  expect(screen.getByDisplayValue(/^Follow up on “What’s the best money/)).toBeOnTheScreen();
+});
