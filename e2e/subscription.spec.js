@@ -6,6 +6,7 @@ import { setSubscription } from '../dev/seed/setSubscription';
 import { getAccountToken } from '../functions/purchases/purchaseDocuments';
 import { DAY_MS } from '../functions/shared/durations';
 import { setBillingSettings } from './support/billing';
+import { addBucket, submitBucket } from './support/debts';
 import { test } from './support/fixtures';
 import { openRoute } from './support/phone';
 
@@ -18,6 +19,35 @@ async function openPaywall(page) {
   await openRoute(page, 'Subscription');
   await getButton(page, 'Get Zeroward Pro').click();
 }
+
+function addFiveCustomBuckets(builder) {
+  for (const name of ['Fuel', 'Pets', 'Gifts', 'Clothes', 'Hobbies']) {
+    builder.addBucket({ name, kind: 'spending', icon: 'spending' });
+  }
+}
+
+test('acceptance check 10: a sixth custom bucket on the free tier shows the Paywall', async ({
+  openPlan,
+}) => {
+  const { page } = await openPlan({ buildPlan: addFiveCustomBuckets });
+
+  await submitBucket(page, { name: 'Eating out' });
+
+  await expect(page.getByText('Free includes 5 custom buckets. Add more with Pro.')).toBeVisible();
+  await expect(getButton(page, TRIAL_BUTTON)).toBeVisible();
+});
+
+test('a lapse makes only the over-limit bucket read-only', async ({ openPlan }) => {
+  const { couple, page } = await openPlan({ isPro: true, buildPlan: addFiveCustomBuckets });
+  await addBucket(page, { name: 'Eating out' });
+
+  await setSubscription(couple.alex.id, Date.now() - DAY_MS);
+
+  await expect(getButton(page, /Read-only/)).toHaveText([/^Eating out/]);
+  await getButton(page, /^Eating out/).click();
+  await expect(getButton(page, 'Archive bucket')).toBeVisible();
+  await expect(getButton(page, 'Edit bucket')).toBeHidden();
+});
 
 test('a purchase unlocks the partner’s phone', async ({ openCouple }) => {
   const { alexPage, samPage } = await openCouple();
