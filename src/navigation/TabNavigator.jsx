@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import FloatingTabBar from './FloatingTabBar';
 import { findRoute } from './routes';
+import TabBarBackdrop from './TabBarBackdrop';
 
 const Tab = createBottomTabNavigator();
 
@@ -32,6 +33,7 @@ export default function TabNavigator() {
       screenLayout={({ route, children }) => (
         <BlurTargetView ref={blurTargetRefs[route.name]} style={styles.scene}>
           {children}
+          <TabBarBackdrop />
         </BlurTargetView>
       )}
     >
