@@ -4,7 +4,6 @@ import { DEMO_PLAN } from '../dev/seed/demoPlan';
 import { dragRow } from './support/dragRow';
 import { test } from './support/fixtures';
 import { confirmLine } from './support/payments';
-import { restartApp } from './support/phone';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 const getProCards = (page) =>
@@ -22,7 +21,7 @@ test('each partner arranges their own Home, and both see the same progress', asy
       getButton(alexPage, 'Reorder Debt-free countdown'),
     );
     await getButton(alexPage, 'Done').click();
-    await restartApp(alexPage);
+    await alexPage.reload();
 
     await expect(getProCards(alexPage)).toHaveText([/^Shared/, /^Debt-free/, /^Partner/]);
     await expect(getProCards(samPage)).toHaveText([/^Debt-free/, /^Shared/, /^Partner/, /^Insights/]);
