@@ -1,26 +1,15 @@
 import { expect } from '@playwright/test';
 
+import { dragRow } from './support/dragRow';
 import { test } from './support/fixtures';
 import { FIRST_PAYDAY, REPEAT_PAYDAY } from './support/payCycle';
 import { enterPaycheckAmount, openPlanner } from './support/paychecks';
 import { confirmLine } from './support/payments';
 import { openRoute, waitForRoute } from './support/phone';
-import { waitForStableScreen } from './support/waitForStableScreen';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRescueRow = (page, name) => page.getByRole('button', { name: new RegExp(`^\\d ${name}`) });
-
-/** Drags the Debt Rescue row of `targetId` by its handle onto that of `otherTargetId`. */
-async function dragRescueRow(page, targetId, otherTargetId) {
-  await waitForStableScreen(page);
-  const { x, y, width, height } = await page.getByTestId(`drag-handle-${otherTargetId}`).boundingBox();
-  await page.getByTestId(`drag-handle-${targetId}`).hover();
-  await page.mouse.down();
-  await waitForStableScreen(page);
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
-  await waitForStableScreen(page);
-  await page.mouse.up();
-}
+const getDragHandle = (page, targetId) => page.getByTestId(`drag-handle-${targetId}`);
 
 /** Resolves to a function that resolves to the number of taps on `page` since this call. */
 async function startTapCounter(page) {
@@ -57,7 +46,7 @@ test('shows the partner an order changed by dragging', async ({ openCouple }) =>
   await openPlanner(alexPage);
   await enterPaycheckAmount(alexPage, '420');
 
-  await dragRescueRow(alexPage, 'car-loan', 'visa');
+  await dragRow(alexPage, getDragHandle(alexPage, 'car-loan'), getDragHandle(alexPage, 'visa'));
   await expect(getRescueRow(alexPage, 'Car loan')).toContainText('Covered');
   await getButton(alexPage, 'Save rescue plan').click();
 

@@ -15,5 +15,11 @@ export default function DragHandle() {
 }
 
 const styles = StyleSheet.create({
-  handle: { width: size.minTouchTarget, height: size.row, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: size.minTouchTarget,
+    minHeight: size.minTouchTarget,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

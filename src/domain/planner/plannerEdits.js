@@ -8,6 +8,7 @@
  * - `rescueOrder`: `{ order, targetIds }` as in an override, or `null` for the default order.
  */
 
+import { moveItem } from '../moveItem';
 import { assignRestToLine, copyPreviousAmounts, getLineAmount, sumLineAmounts } from './planAmounts';
 import { buildSaveDraftChanges, buildSavePlanChanges } from './planChanges';
 import { allocateRescueCoverage, applyRescueOverride, buildRescueOverrideChanges } from './rescue';
@@ -115,9 +116,9 @@ export function setRescueOrder(edits, orderedLines) {
 }
 
 export function moveRescueLine(plan, edits, line, toIndex) {
-  const orderedLines = listRescueLines(plan, edits.rescueOrder).filter(({ key }) => key !== line.key);
-  orderedLines.splice(toIndex, 0, line);
-  return setRescueOrder(edits, orderedLines);
+  const lines = listRescueLines(plan, edits.rescueOrder);
+  const fromIndex = lines.findIndex(({ key }) => key === line.key);
+  return setRescueOrder(edits, moveItem(lines, fromIndex, toIndex));
 }
 
 function restoreRescueAmounts(plan, edits) {

@@ -1,16 +1,15 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
-import Icon from '../../../../components/Icon';
+import DragHandle from '../../../../components/DragHandle';
 import ListRow from '../../../../components/ListRow';
 import MemberDot from '../../../../components/MemberDot';
-import { radius, size, spacing } from '../../../../constants/theme';
+import { radius, spacing } from '../../../../constants/theme';
 import { moveRescueLine } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
+import { useReorderActions } from '../../../../hooks/useReorderActions';
 import { useTheme } from '../../../../hooks/useTheme';
 import { usePlanner } from '../../hooks/usePlanner';
 import { describeEssential } from '../../lineText';
@@ -27,18 +26,12 @@ export default function RescueRow({ item, index, itemCount }) {
   const { plan, actions } = usePlanner();
   const { expectedPayday } = item;
 
-  const moveActions = [
-    index > 0 && { name: 'moveUp', label: t('paychecks.rescue.moveUp') },
-    index < itemCount - 1 && { name: 'moveDown', label: t('paychecks.rescue.moveDown') },
-  ].filter(Boolean);
-
-  function moveItem({ nativeEvent }) {
-    const toIndex = nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1;
-    actions.updateEdits((edits) => moveRescueLine(plan, edits, item, toIndex));
-    AccessibilityInfo.announceForAccessibility(
-      t('paychecks.rescue.moved', { name: item.name, position: toIndex + 1, total: itemCount }),
-    );
-  }
+  const reorderProps = useReorderActions({
+    name: item.name,
+    index,
+    itemCount,
+    onMove: (toIndex) => actions.updateEdits((edits) => moveRescueLine(plan, edits, item, toIndex)),
+  });
 
   return (
     <>
@@ -54,15 +47,12 @@ export default function RescueRow({ item, index, itemCount }) {
           title={item.name}
           subtitle={describeEssential(item, { t, format })}
           trailing={<RescueCoverage item={item} style={itemCount > 1 && styles.handleClearance} />}
-          accessibilityActions={moveActions}
-          onAccessibilityAction={moveItem}
+          {...reorderProps}
           onPress={() => actions.openEssentialSheet(item.key)}
         />
         {itemCount > 1 && (
           <View testID={`drag-handle-${item.targetId}`} style={styles.handleSlot}>
-            <Sortable.Handle style={styles.handle}>
-              <Icon icon={GripVertical} color="textSecondary" strokeWidth={2.5} />
-            </Sortable.Handle>
+            <DragHandle />
           </View>
         )}
       </View>
@@ -97,6 +87,5 @@ const styles = StyleSheet.create({
   },
   // The handle lies over the row's end and outside its button, so that a drag is never also a press.
   handleSlot: { position: 'absolute', top: 0, bottom: 0, right: 0 },
-  handle: { width: size.minTouchTarget, flex: 1, alignItems: 'center', justifyContent: 'center' },
   handleClearance: { paddingRight: spacing.xxl },
 });
