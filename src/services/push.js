@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { i18n } from '../i18n';
 import { ServiceError } from './ServiceError';
@@ -27,9 +27,10 @@ async function callNativeModule(operation) {
 export function createPushService(Notifications) {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
-  // Idempotent, and a no-op on iOS.
-  function createChannel() {
-    return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  // Idempotent: for an existing channel it only updates the name.
+  async function createChannel() {
+    if (Platform.OS !== 'android') return;
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: i18n.t('reminders.title'),
       importance: Notifications.AndroidImportance.DEFAULT,
     });

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createPushService } from './push';
 
 function createNotificationsMock(overrides) {
@@ -13,7 +15,12 @@ function createNotificationsMock(overrides) {
   };
 }
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 test('creates the Android channel before requesting permission', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const notifications = createNotificationsMock();
 
   await createPushService(notifications).requestPermission();
