@@ -4,9 +4,10 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from './locales/en';
+import fr from './locales/fr';
 
 const DEFAULT_LANGUAGE = 'en';
-const resources = { en: { translation: en } };
+const resources = { en: { translation: en }, fr: { translation: fr } };
 
 export const LANGUAGES = Object.keys(resources);
 

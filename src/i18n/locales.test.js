@@ -76,3 +76,9 @@ describe.each(LANGUAGES)('%s', (language) => {
     expect(mismatchedKeys).toEqual([]);
   });
 });
+
+test('binds French punctuation to its word with a non-breaking space', () => {
+  const frenchTexts = Object.values(loadMessages('fr'));
+
+  expect(frenchTexts.filter((text) => /[^\u00a0][?!:;»]|«[^\u00a0]/.test(text))).toEqual([]);
+});
