@@ -35,6 +35,8 @@ function isUnsettled({ openAmount, unpaidAmount, lines }) {
 export function createLedger({ debts, buckets, planIndex, paymentIndex, adjustments, today }) {
   const targets = [...buckets, ...debts];
   const indexes = {
+    debts,
+    buckets,
     targets,
     targetsById: indexById(targets),
     adjustmentsById: indexById(adjustments),

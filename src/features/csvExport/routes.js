@@ -1,1 +1,3 @@
-export const csvExportRoutes = [];
+import CsvExportScreen from './screens/CsvExportScreen';
+
+export const csvExportRoutes = [{ name: 'CsvExport', component: CsvExportScreen }];

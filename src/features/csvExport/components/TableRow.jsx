@@ -1,0 +1,38 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Download from 'lucide-react-native/icons/download';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+
+import Icon from '../../../components/Icon';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectLedger } from '../../../store/selectors/ledger';
+
+const TABLE_ICONS = {
+  debts: CreditCard,
+  buckets: Wallet,
+  paychecks: Banknote,
+  assignments: ListChecks,
+  payments: CircleCheck,
+};
+
+/** An item of `TABLES` with its row count. Unless it is empty, pressing it calls `onExport`. */
+export default function TableRow({ table, onExport }) {
+  const { t } = useTranslation();
+  const rowCount = table.countRows(usePlan(selectLedger));
+  const hasRows = rowCount > 0;
+
+  return (
+    <ListRow
+      leading={<IconTile icon={TABLE_ICONS[table.id]} tone={hasRows ? 'info' : 'neutral'} />}
+      title={t(`csvExport.tables.${table.id}.title`)}
+      subtitle={hasRows ? t('csvExport.rowCount', { count: rowCount }) : t('csvExport.noRows')}
+      trailing={hasRows && <Icon icon={Download} color="primaryText" />}
+      onPress={hasRows ? onExport : undefined}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import Download from 'lucide-react-native/icons/download';
+import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import ErrorBanner from '../../../components/ErrorBanner';
+import HeroCard from '../../../components/HeroCard';
+import ProgressBar from '../../../components/ProgressBar';
+import RowGroup from '../../../components/RowGroup';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import Section from '../../../components/Section';
+import SyncNotice from '../../../components/SyncNotice';
+import { spacing } from '../../../constants/theme';
+import { useProAccess } from '../../../hooks/useProAccess';
+import TableRow from '../components/TableRow';
+import { useCsvExport } from '../hooks/useCsvExport';
+import { TABLES } from '../tables';
+
+/** The route param `isFree` waives Pro for someone who is about to leave the plan. */
+export default function CsvExportScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { isPro } = useProAccess();
+  const { exportTables, isExporting, progress, error } = useCsvExport();
+  const header = <ScreenHeader title={t('csvExport.title')} />;
+
+  if (!isPro && !route.params?.isFree) {
+    const openPaywall = () => navigation.navigate('Paywall', { feature: 'csvExport' });
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="lock"
+          title={t('csvExport.locked.title')}
+          message={t('csvExport.locked.message')}
+          action={{ label: t('csvExport.locked.action'), onPress: openPaywall }}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      {isExporting && (
+        <>
+          <AppText variant="footnote" color="textSecondary" align="center">
+            {t('csvExport.preparing')}
+          </AppText>
+          <ProgressBar variant="primary" progress={progress} label={t('csvExport.preparing')} />
+        </>
+      )}
+      <Button
+        icon={Download}
+        label={t('csvExport.exportAll')}
+        isLoading={isExporting}
+        onPress={() => exportTables(TABLES)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <SyncNotice />
+      <HeroCard style={styles.hero}>
+        {!isPro && <Badge tone="success" label={t('csvExport.free')} style={styles.badge} />}
+        <AppText role="heading" variant="heading" color="onHero">
+          {t('csvExport.heading')}
+        </AppText>
+        <AppText variant="bodySmall" color="onHeroSecondary">
+          {t('csvExport.message')}
+        </AppText>
+      </HeroCard>
+      <Section title={t('csvExport.tablesTitle')}>
+        <RowGroup>
+          {TABLES.map((table) => (
+            <TableRow key={table.id} table={table} onExport={() => exportTables([table])} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Banner tone="neutral" icon={LockKeyholeOpen} message={t('csvExport.privacy')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.sm },
+  badge: { alignSelf: 'flex-start' },
+});
