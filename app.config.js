@@ -68,6 +68,7 @@ module.exports = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
+    './plugins/withHiddenRecentsPreview',
     ...sentryPlugins,
   ],
 };

@@ -7,6 +7,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { storeBillingModule } from './modules/store-billing';
 import App from './src/App';
 import { createBillingService } from './src/services/billing';
+import { createBiometricsService } from './src/services/biometrics';
 import { readFirebaseConfig } from './src/services/config';
 import { createCrashReportService } from './src/services/crashReports';
 import { createCryptoService } from './src/services/crypto';
@@ -26,6 +27,7 @@ const firebaseClients = initializeFirebase({
 const services = {
   ...createFirebaseServices(firebaseClients),
   billing: createBillingService(storeBillingModule),
+  biometrics: createBiometricsService(),
   clock: { now: Date.now },
   crashReports: createCrashReportService({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
   crypto: createCryptoService(),

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
+import { createBiometricsService } from '../src/services/biometrics';
 import { createCryptoService } from '../src/services/crypto';
 import { createFilesService } from '../src/services/files';
 import { createKeyStoreService } from '../src/services/keyStore';
@@ -11,6 +12,7 @@ import NativeDateTimePicker from '../src/services/NativeDateTimePicker';
 import { createNetworkService } from '../src/services/network';
 import { createPushService } from '../src/services/push';
 import { createShareSheetService } from '../src/services/shareSheet';
+import { browserBiometrics } from './browser/browserBiometrics';
 import { browserClock } from './browser/browserClock';
 import BrowserDateTimePicker from './browser/BrowserDateTimePicker';
 import { browserFiles } from './browser/browserFiles';
@@ -24,6 +26,7 @@ import { createFakePush } from './fakePush';
 function createBrowserServices() {
   return {
     ...createEmulatorServices({ bundleUrl: location.origin, persistence: browserLocalPersistence }),
+    biometrics: browserBiometrics,
     clock: browserClock,
     DateTimePicker: BrowserDateTimePicker,
     files: browserFiles,
@@ -39,6 +42,7 @@ function createPhoneServices() {
       bundleUrl: `http://${Constants.expoConfig.hostUri}`,
       persistence: getReactNativePersistence(AsyncStorage),
     }),
+    biometrics: createBiometricsService(),
     clock: { now: Date.now },
     DateTimePicker: NativeDateTimePicker,
     files: createFilesService(),

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './components/ErrorBoundary';
 import ThemeProvider from './components/ThemeProvider';
 import ToastProvider from './components/ToastProvider';
+import AppLock from './features/appLock/components/AppLock';
 import { useStartup } from './hooks/useStartup';
 import RootNavigator from './navigation/RootNavigator';
 import { AppContext } from './store/AppContext';
@@ -28,7 +29,9 @@ export default function App({ services, navigationRef }) {
             <ThemeProvider>
               <ErrorBoundary onError={services.crashReports.reportError}>
                 <ToastProvider>
-                  <RootNavigator navigationRef={navigationRef} />
+                  <AppLock>
+                    <RootNavigator navigationRef={navigationRef} />
+                  </AppLock>
                 </ToastProvider>
               </ErrorBoundary>
             </ThemeProvider>

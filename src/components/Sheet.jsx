@@ -1,6 +1,8 @@
+import { useContext, useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AppLockContext } from './AppLockContext';
 import SheetPanel from './SheetPanel';
 
 /**
@@ -9,9 +11,15 @@ import SheetPanel from './SheetPanel';
  * iOS presents one modal per parent, so a sheet that opens over another must be among its `children`.
  */
 export default function Sheet({ isVisible, onClose, ...panelProps }) {
+  const isAppLocked = useContext(AppLockContext);
+  const [isPresented, setIsPresented] = useState(false);
+
+  // On Android the newest modal is on top, so a sheet that opened now would cover the lock screen.
+  if (!isAppLocked && isPresented !== isVisible) setIsPresented(isVisible);
+
   return (
     <Modal
-      visible={isVisible}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -21,7 +29,7 @@ export default function Sheet({ isVisible, onClose, ...panelProps }) {
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <SheetPanel isOpen={isVisible} onClose={onClose} {...panelProps} />
+        <SheetPanel isOpen={isPresented} onClose={onClose} {...panelProps} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -2,6 +2,7 @@ import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakePush } from '../../dev/fakePush';
 import { createKeyStoreService } from '../../src/services/keyStore';
 import { createMemoryAuth } from './memoryAuth';
+import { createMemoryBiometrics } from './memoryBiometrics';
 import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryFunctions } from './memoryFunctions';
@@ -24,6 +25,7 @@ export function createTestServices(backend, user) {
   return {
     auth,
     billing: createFakeBilling(clock),
+    biometrics: createMemoryBiometrics(),
     clock,
     // Console output fails a test, so an unexpected error cannot pass unnoticed.
     crashReports: { reportError: (error) => console.error(error) },
