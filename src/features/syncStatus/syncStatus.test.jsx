@@ -43,7 +43,7 @@ test('reverts a refused edit on Discard', async () => {
   const app = await renderRefusedEdit({ route: ROUTE });
 
   await pressButton(app, 'Discard');
-  await pressButton(app, 'Discard edit');
+  await pressButton(app, 'Discard change');
 
   expect(app.getRecords('settings')).toMatchObject([{ name: 'Our fresh start' }]);
 });

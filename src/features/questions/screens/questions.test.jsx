@@ -138,7 +138,7 @@ test('shows an answer read-only after a lapse', async () => {
 test('starts a next move from a revealed question', async () => {
   const app = await renderQuestion({ alex: 'The bikes', sam: 'The tent' });
 
-  await pressButton(app, 'Add a next move');
+  await pressButton(app, 'Add next move');
 
   expect(screen.getByDisplayValue(/^Follow up on “What’s the best money/)).toBeOnTheScreen();
 });
