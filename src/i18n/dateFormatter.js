@@ -35,7 +35,8 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
   function formatDate(date, style = 'short') {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     const isNearby = Math.abs(countDaysBetween(today, date)) <= NEARBY_DAY_COUNT;
-    const options = isCurrentYear || isNearby ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
+    const options =
+      isCurrentYear || isNearby ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
     return formatIsoText(date, options);
   }
 

@@ -110,7 +110,12 @@ describe('dates', () => {
     expect(createTestFormatter({ hourCycle: 'h23' }).formatTime('18:30')).toBe('18:30');
   });
 
-  test('formats due days as ordinals', () => {
-    expect([1, 2, 3, 11, 22].map(format.formatDueDay)).toEqual(['1st', '2nd', '3rd', '11th', '22nd']);
+  test.each([
+    ['en', ['1st', '2nd', '3rd', '11th', '21st']],
+    ['es', ['1', '2', '3', '11', '21']],
+    ['fr', ['1er', '2', '3', '11', '21']],
+  ])('formats due days in %s', (language, expected) => {
+    const { formatDueDay } = createTestFormatter({ language });
+    expect([1, 2, 3, 11, 21].map(formatDueDay)).toEqual(expected);
   });
 });

@@ -4,10 +4,11 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from './locales/en';
+import es from './locales/es';
 import fr from './locales/fr';
 
 const DEFAULT_LANGUAGE = 'en';
-const resources = { en: { translation: en }, fr: { translation: fr } };
+const resources = { en: { translation: en }, es: { translation: es }, fr: { translation: fr } };
 
 export const LANGUAGES = Object.keys(resources);
 

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { i18n, LANGUAGES } from './index';
+import { parseInviteCode } from '../domain/inviteCode';
+import { formatRecoveryKey, parseRecoveryKey } from '../domain/recoveryKey';
+import { i18n, LANGUAGES, resolveLanguage } from './index';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
 const PLURAL_SUFFIX_PATTERN = /(_ordinal)?_(zero|one|two|few|many|other)$/;
@@ -75,10 +77,56 @@ describe.each(LANGUAGES)('%s', (language) => {
 
     expect(mismatchedKeys).toEqual([]);
   });
+
+  test.each([
+    ['household.invite.message', 'household.setup.join'],
+    ['household.invite.shareMessage', 'household.setup.join'],
+    ['household.recoveryKey.fileText', 'household.unlock.withKey.title'],
+    ['household.unlockCode.message', 'household.unlock.withCode.title'],
+    ['household.unlock.withCode.message', 'household.unlockCode.title'],
+    ['payments.confirm.zeroSkip', 'payments.confirm.skip'],
+    ['payments.confirm.zeroSkipRest', 'payments.confirm.skipRest'],
+    ['payments.correction.zero', 'payments.obligation.notDue'],
+    ['payments.promise.duplicateMessage', 'payments.promise.edit'],
+    ['subscription.errors.activationDelayed', 'subscription.paywall.restore'],
+  ])('%s quotes the label %s exactly', (messageKey, labelKey) => {
+    expect(messages[messageKey]).toContain(messages[labelKey]);
+  });
+
+  test.each([
+    ['with its link', 'zeroward://join/KHMBQX'],
+    ['without its link', ''],
+  ])('has an invite message that parses %s', (_description, link) => {
+    const message = i18n.t('household.invite.shareMessage', { lng: language, code: 'KHMBQX', link });
+
+    expect(parseInviteCode(message)).toBe('KHMBQX');
+  });
+
+  test('has a recovery key file that parses', () => {
+    const householdKey = new Uint8Array(32).fill(7);
+    const recoveryKey = formatRecoveryKey(householdKey, 'household-1');
+    const fileText = i18n.t('household.recoveryKey.fileText', { lng: language, recoveryKey });
+
+    expect(parseRecoveryKey(fileText, 'household-1')).toEqual({ householdKey });
+  });
 });
 
 test('binds French punctuation to its word with a non-breaking space', () => {
   const frenchTexts = Object.values(loadMessages('fr'));
 
   expect(frenchTexts.filter((text) => /[^\u00a0][?!:;»]|«[^\u00a0]/.test(text))).toEqual([]);
+});
+
+describe('resolveLanguage', () => {
+  test('prefers the chosen language to the device’s', () => {
+    expect(resolveLanguage('es', [{ languageCode: 'fr' }])).toBe('es');
+  });
+
+  test('uses the first supported device language', () => {
+    expect(resolveLanguage(null, [{ languageCode: 'de' }, { languageCode: 'fr' }])).toBe('fr');
+  });
+
+  test('falls back to English', () => {
+    expect(resolveLanguage(null, [{ languageCode: 'de' }])).toBe('en');
+  });
 });
