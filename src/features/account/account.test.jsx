@@ -53,7 +53,7 @@ describe('Members', () => {
     test('shows the next payday', async () => {
       await renderApp({ route, partnerChanges });
 
-      expect(screen.getByText('Every month · next on Jan 29')).toBeVisible();
+      expect(screen.getByText('Once a month · next on Jan 29')).toBeVisible();
     });
 
     test('locks the currency', async () => {
