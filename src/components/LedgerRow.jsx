@@ -41,7 +41,7 @@ export default function LedgerRow({
 
   return (
     <View>
-      <ListRow subtitle={details} {...rowProps} />
+      <ListRow subtitle={details} style={children && styles.rowAboveActions} {...rowProps} />
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -49,9 +49,9 @@ export default function LedgerRow({
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
+  rowAboveActions: { minHeight: 68 },
   actions: {
     gap: spacing.sm,
-    paddingTop: spacing.xxs,
     paddingBottom: spacing.lg,
     paddingLeft: spacing.cardPadding + LEDGER_ICON_SIZE + spacing.md,
     paddingRight: spacing.cardPadding,
