@@ -7,6 +7,7 @@ export const FREE_LIMITS = { customBuckets: 5, goals: 1, meetings: 3 };
  */
 export const PRO_FEATURES = {
   forecast: { benefit: 'payoff', hasSavedData: true },
+  promotions: { benefit: 'payoff', hasSavedData: false },
   progress: { benefit: 'payoff', hasSavedData: false },
   insights: { benefit: 'payoff', hasSavedData: false },
   agreements: { benefit: 'fairness', hasSavedData: true },
@@ -41,23 +42,33 @@ export function getFeatureAccess(feature, tier) {
   return tier === 'lapsed' && hasSavedData ? 'readOnly' : 'locked';
 }
 
-function listGoals(buckets) {
-  return buckets.filter((bucket) => !bucket.archived && bucket.kind === 'goal');
+/** Returns the free limit toward which a bucket counts: 'buckets', 'goals' or `null`. */
+function getFreeLimit({ kind, isStarter, archived }) {
+  if (archived) return null;
+  if (kind === 'goal') return 'goals';
+  return isStarter ? null : 'buckets';
 }
 
-function listCustomBuckets(buckets) {
-  return buckets.filter((bucket) => !bucket.archived && bucket.kind !== 'goal' && !bucket.isStarter);
+function listCountedBuckets(buckets, limit) {
+  return buckets.filter((bucket) => getFreeLimit(bucket) === limit);
 }
 
-/** Whether `tier` allows one more unarchived bucket of `kind`. */
-export function canAddBucket(buckets, kind, tier) {
-  if (tier === 'pro') {
-    return true;
-  }
-  if (kind === 'goal') {
-    return listGoals(buckets).length < FREE_LIMITS.goals;
-  }
-  return listCustomBuckets(buckets).length < FREE_LIMITS.customBuckets;
+export function countCustomBuckets(buckets) {
+  return listCountedBuckets(buckets, 'buckets').length;
+}
+
+/**
+ * Returns the free limit ('buckets' or 'goals', a key of `PRO_FEATURES`) that saving `bucket` would exceed,
+ * or `null`. `bucket` is a new one, or one of `buckets` with its edit or restoration applied.
+ */
+export function getExceededFreeLimit(buckets, bucket, tier) {
+  const limit = getFreeLimit(bucket);
+  if (tier === 'pro' || limit === null) return null;
+
+  const countedBuckets = listCountedBuckets(buckets, limit);
+  const isAlreadyCounted = countedBuckets.some(({ id }) => id === bucket.id);
+  const maxCount = limit === 'goals' ? FREE_LIMITS.goals : FREE_LIMITS.customBuckets;
+  return isAlreadyCounted || countedBuckets.length < maxCount ? null : limit;
 }
 
 /** Returns the ids of the custom buckets and goals beyond the free limits. `buckets` is ordered oldest first. */
@@ -65,8 +76,8 @@ export function getReadOnlyBucketIds(buckets, tier) {
   if (tier === 'pro') {
     return new Set();
   }
-  const excessBuckets = listCustomBuckets(buckets).slice(FREE_LIMITS.customBuckets);
-  const excessGoals = listGoals(buckets).slice(FREE_LIMITS.goals);
+  const excessBuckets = listCountedBuckets(buckets, 'buckets').slice(FREE_LIMITS.customBuckets);
+  const excessGoals = listCountedBuckets(buckets, 'goals').slice(FREE_LIMITS.goals);
   return new Set([...excessBuckets, ...excessGoals].map((bucket) => bucket.id));
 }
 

@@ -1,5 +1,6 @@
 import {
-  canAddBucket,
+  countCustomBuckets,
+  getExceededFreeLimit,
   getFeatureAccess,
   getLockedMeetingIds,
   getReadOnlyBucketIds,
@@ -48,32 +49,41 @@ describe('getFeatureAccess', () => {
   });
 });
 
-describe('canAddBucket', () => {
-  test('allows a fifth custom bucket on the free tier', () => {
-    expect(canAddBucket(buildBuckets(4), 'bill', 'free')).toBe(true);
+describe('free bucket limits', () => {
+  const STARTER = { id: 'starter', kind: 'spending', isStarter: true };
+  const GOAL = { id: 'goal', kind: 'goal' };
+  const ARCHIVED = { id: 'archived', kind: 'spending', archived: true };
+  const ARCHIVED_STARTER = { ...ARCHIVED, id: 'archived-starter', isStarter: true };
+  const CUSTOM_BUCKETS = buildBuckets(5, { kind: 'bill' });
+  const FULL_PLAN = [STARTER, GOAL, ARCHIVED, ARCHIVED_STARTER, ...CUSTOM_BUCKETS];
+
+  test('counts neither starters, goals nor archived buckets as custom', () => {
+    expect(countCustomBuckets(FULL_PLAN)).toBe(5);
   });
 
-  test('refuses a sixth custom bucket on the free tier', () => {
-    expect(canAddBucket(buildBuckets(5), 'bill', 'free')).toBe(false);
+  test.each([
+    ['a new bucket', 'buckets', { kind: 'savings' }],
+    ['a new goal', 'goals', { kind: 'goal' }],
+    ['a goal that becomes savings', 'buckets', { ...GOAL, kind: 'savings' }],
+    ['a starter that becomes a goal', 'goals', { ...STARTER, kind: 'goal' }],
+    ['a restored bucket', 'buckets', { ...ARCHIVED, archived: false }],
+    ['a restored starter', null, { ...ARCHIVED_STARTER, archived: false }],
+    ['a bill that becomes spending', null, { ...CUSTOM_BUCKETS[0], kind: 'spending' }],
+    ['an edited goal', null, GOAL],
+  ])('in a full free plan, the limit exceeded by %s is %s', (description, expected, bucket) => {
+    expect(getExceededFreeLimit(FULL_PLAN, bucket, 'free')).toBe(expected);
   });
 
-  test('allows a sixth custom bucket on Pro', () => {
-    expect(canAddBucket(buildBuckets(5), 'bill', 'pro')).toBe(true);
+  test('exceeds no limit on Pro', () => {
+    expect(getExceededFreeLimit(FULL_PLAN, { kind: 'goal' }, 'pro')).toBeNull();
   });
 
-  test.each([{ isStarter: true }, { archived: true }, { kind: 'goal' }])(
-    'does not count %j as a custom bucket',
-    (fields) => {
-      expect(canAddBucket(buildBuckets(5, fields), 'bill', 'free')).toBe(true);
-    },
-  );
+  test('allows a fifth custom bucket', () => {
+    expect(getExceededFreeLimit(buildBuckets(4), { kind: 'bill' }, 'free')).toBeNull();
+  });
 
   test('allows the first goal when custom buckets are at their limit', () => {
-    expect(canAddBucket(buildBuckets(5), 'goal', 'free')).toBe(true);
-  });
-
-  test('refuses a second goal on the free tier', () => {
-    expect(canAddBucket(buildGoals(1), 'goal', 'free')).toBe(false);
+    expect(getExceededFreeLimit(CUSTOM_BUCKETS, { kind: 'goal' }, 'free')).toBeNull();
   });
 });
 

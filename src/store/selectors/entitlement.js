@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import { canAddBucket, getReadOnlyBucketIds, getTier } from '../../domain/entitlements';
+import { getReadOnlyBucketIds, getTier } from '../../domain/entitlements';
 
 /** 'pro', 'lapsed' or 'free'. */
 export const selectTier = (state) => getTier(state.household, state.currentTime);
@@ -9,9 +9,6 @@ export const selectIsPro = (state) => selectTier(state) === 'pro';
 
 /** The members' latest subscription, active or not: `{ subscriberId, store, planId, isTrial, willRenew }`. */
 export const selectSubscription = (state) => state.household?.subscription ?? null;
-
-export const selectCanAddBucket = (state, kind) =>
-  canAddBucket(state.records.buckets, kind, selectTier(state));
 
 /** A `Set` of the ids of the buckets and goals that can be read and archived but not edited. */
 export const selectReadOnlyBucketIds = createSelector(

@@ -1,4 +1,4 @@
-import { countCustomBuckets, getExceededFreeLimit } from '../../domain/buckets/bucketRules';
+import { countCustomBuckets, getExceededFreeLimit } from '../../domain/entitlements';
 import { MAX_BUCKET_COUNT, MAX_DEBT_COUNT } from '../../domain/limits';
 import { selectBuckets } from './buckets';
 import { selectDebts } from './debts';

@@ -31,7 +31,7 @@ export default function DebtOptions({ form }) {
     <ProSwitchField
       control={control}
       name="hasPromotion"
-      feature="forecast"
+      feature="promotions"
       label={t('debts.editor.promotion')}
       hint={t('debts.editor.promotionHint')}
     >

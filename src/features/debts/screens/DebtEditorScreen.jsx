@@ -39,7 +39,7 @@ export default function DebtEditorScreen({ navigation, route }) {
       ? buildCreateDebtChanges(values, changeOptions)
       : buildEditDebtChanges(initialDebt, values, changeOptions);
     if (!isPro && changes.some(({ fields }) => fields.promotion)) {
-      navigation.navigate('Paywall', { feature: 'forecast' });
+      navigation.navigate('Paywall', { feature: 'promotions' });
       return;
     }
 
