@@ -7,6 +7,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { createSmtpMailer } from '../../functions/signIn/smtpMailer.js';
 import { fakePurchaseVerifiers } from './purchaseVerifier.js';
+import { getServerSecret } from './serverSecret.js';
 
 const smtpSettings = {
   from: 'Zeroward <hello@zeroward.test>',
@@ -35,5 +36,5 @@ export const {
   clock: Date,
   mailer: createSmtpMailer(() => smtpSettings),
   purchaseVerifiers: fakePurchaseVerifiers,
-  getServerSecret: () => 'dev-server-secret',
+  getServerSecret,
 });

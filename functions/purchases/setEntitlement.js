@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { requireHouseholdRef } from '../households/membership.js';
 import { CallableError } from '../shared/CallableError.js';
+import { enforceRateLimit } from '../shared/rateLimits.js';
 import { buildPurchasesQuery, claimPurchase, getAccountToken } from './purchaseDocuments.js';
 import { refreshEntitlement } from './refreshEntitlement.js';
 
@@ -74,6 +75,7 @@ async function recheckPurchases(dependencies, memberIds) {
  * purchases of both members. The reply's `accountToken` must be attached to the caller's next purchase.
  */
 export async function setEntitlement(dependencies, caller, { purchase }) {
+  await enforceRateLimit(dependencies, 'entitlementChecksPerUser', caller.uid);
   const household = await requireHousehold(dependencies.firestore, caller.uid);
 
   if (purchase) {

@@ -13,6 +13,8 @@ export const RATE_LIMITS = {
   invitesPerUser: { maxCount: 30, windowMs: HOUR_MS },
   joinsPerUser: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   joinsPerIp: { maxCount: 200, windowMs: 10 * MINUTE_MS },
+  // The app makes up to two calls each time it enters the foreground.
+  entitlementChecksPerUser: { maxCount: 120, windowMs: 10 * MINUTE_MS },
 };
 
 function hashSubject({ getServerSecret }, subject) {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteUserPurchases } from '../../../functions/purchases/deleteUserPurchases';
 import { getAccountToken } from '../../../functions/purchases/purchaseDocuments';
 import { DAY_MS } from '../../../functions/shared/durations';
+import { buildRateLimitsQuery, RATE_LIMITS } from '../../../functions/shared/rateLimits';
 import { readFields } from '../support/documents';
 import { getOutcome } from '../support/outcomes';
 import { createTestServer, createUser } from '../support/testServer';
@@ -195,4 +196,33 @@ test('refuses a tier sent by the client', async () => {
   const outcome = await getOutcome(server.call('setEntitlement', buyer, { entitlement: 'pro' }));
 
   expect(outcome).toBe('invalidArgument');
+});
+
+describe('a user at the rate limit', () => {
+  beforeEach(async () => {
+    jest.replaceProperty(RATE_LIMITS.entitlementChecksPerUser, 'maxCount', 1);
+    await recheckPurchases();
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is refused before the store is asked', async () => {
+    const verifyPurchase = jest.spyOn(googlePlay.verifier, 'verifyPurchase');
+
+    expect(await submitPurchase()).toBe('rateLimited');
+    expect(verifyPurchase).not.toHaveBeenCalled();
+  });
+
+  test('is served again in the next window', async () => {
+    server.advanceClock(RATE_LIMITS.entitlementChecksPerUser.windowMs);
+
+    expect(await submitPurchase()).toBe('ok');
+  });
+
+  test('leaves no counter after deleting the account', async () => {
+    await server.call('deleteAccount', buyer);
+
+    const counters = await buildRateLimitsQuery(server.dependencies, buyer.uid).get();
+    expect(counters.size).toBe(0);
+  });
 });
