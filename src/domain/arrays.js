@@ -36,7 +36,15 @@ export function compareStrings(left, right) {
   return left < right ? -1 : 1;
 }
 
+/**
+ * Returns the time (ms) at which a record was first recorded. Its optional `minRecordingTime` follows every
+ * related record that its author had seen, which keeps that order when two devices' clocks disagree.
+ */
+export function getRecordingTime({ createdAt, minRecordingTime }) {
+  return Math.max(createdAt, minRecordingTime ?? 0);
+}
+
 /** Comparator for records with a `date`: by date, then by the time at which they were first recorded. */
 export function compareChronologically(left, right) {
-  return compareStrings(left.date, right.date) || left.createdAt - right.createdAt;
+  return compareStrings(left.date, right.date) || getRecordingTime(left) - getRecordingTime(right);
 }

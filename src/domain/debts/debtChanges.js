@@ -16,8 +16,9 @@ function pickDebtFields({ name, type, aprMilliPercent, minimum, dueDay, borrower
   return { name, type, aprMilliPercent, minimum, dueDay, borrowerId, promotion };
 }
 
-function buildLenderBalanceChanges(debtId, balance, asOfDate, createId) {
-  return buildFieldChanges('balanceUpdates', createId(), { debtId, balance, asOfDate });
+function buildLenderBalanceChanges({ id, nextRecordingTime = null }, balance, asOfDate, createId) {
+  const fields = { debtId: id, balance, asOfDate, minRecordingTime: nextRecordingTime };
+  return buildFieldChanges('balanceUpdates', createId(), fields);
 }
 
 /**
@@ -27,7 +28,7 @@ function buildLenderBalanceChanges(debtId, balance, asOfDate, createId) {
 export function buildCreateDebtChanges(values, { today, createId, debtId = createId() }) {
   return [
     ...buildFieldChanges('debts', debtId, { ...pickDebtFields(values), createdOn: today, archived: false }),
-    ...buildLenderBalanceChanges(debtId, values.balance, today, createId),
+    ...buildLenderBalanceChanges({ id: debtId }, values.balance, today, createId),
   ];
 }
 
@@ -40,7 +41,7 @@ function getResumeFields(debt, balance, date) {
 /** Records a lender balance for the debt summary `debt`. A `balance` of 0 marks it paid off. */
 export function buildUpdateBalanceChanges(debt, { balance, asOfDate }, { createId }) {
   return [
-    ...buildLenderBalanceChanges(debt.id, balance, asOfDate, createId),
+    ...buildLenderBalanceChanges(debt, balance, asOfDate, createId),
     ...buildFieldChanges('debts', debt.id, getResumeFields(debt, balance, asOfDate)),
   ];
 }
@@ -56,7 +57,7 @@ export function buildEditDebtChanges(debt, values, { today, createId }) {
     ...getResumeFields(debt, editedDebt.balance, today),
   });
   if (editedDebt.balance === debt.balance) return changes;
-  return [...changes, ...buildLenderBalanceChanges(debt.id, editedDebt.balance, today, createId)];
+  return [...changes, ...buildLenderBalanceChanges(debt, editedDebt.balance, today, createId)];
 }
 
 /** Deletes a debt. Its open lines are released on read, so no assignment is written. */

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../arrays';
+import { getRecordingTime, groupBy, sumBy } from '../arrays';
 import { addMonths, countDaysBetween, getDayOfMonth, getMonth, listMonths } from '../dates';
 import { getDueDate } from '../dueDates';
 import { calculateMonthlyInterest, getAprInForce } from '../interest';
@@ -6,14 +6,23 @@ import { listTargetEntries } from '../payments/paymentIndex';
 
 export const STALE_BALANCE_DAYS = 45;
 
-function isPaymentAfter(entry, balanceUpdate) {
-  if (entry.date < balanceUpdate.asOfDate || entry.kind !== 'payment') return false;
-  return entry.date > balanceUpdate.asOfDate || entry.createdAt >= balanceUpdate.createdAt;
+function isAfterUpdate(record, date, balanceUpdate) {
+  if (date !== balanceUpdate.asOfDate) return date > balanceUpdate.asOfDate;
+  return getRecordingTime(record) >= getRecordingTime(balanceUpdate);
 }
 
-// `balanceUpdates` is in recording order, so of two with one `asOfDate` the later entry wins.
+function isPaymentAfter(entry, balanceUpdate) {
+  return entry.kind === 'payment' && isAfterUpdate(entry, entry.date, balanceUpdate);
+}
+
 function findLatestUpdate(balanceUpdates) {
-  return balanceUpdates.reduce((latest, update) => (update.asOfDate >= latest.asOfDate ? update : latest));
+  return balanceUpdates.reduce((latest, update) =>
+    isAfterUpdate(update, update.asOfDate, latest) ? update : latest,
+  );
+}
+
+function getNextRecordingTime(records) {
+  return records.reduce((time, record) => Math.max(time, getRecordingTime(record) + 1), 0);
 }
 
 // As in the forecast, each whole month adds interest on the balance with which that month began.
@@ -51,7 +60,9 @@ function summarizeDebt(debt, balanceUpdates, entries, today) {
     ...debt,
     ...getPayoffProgress(highestBalance, balance),
     lenderBalance: latestUpdate.balance,
+    balanceUpdateId: latestUpdate.id,
     asOfDate: latestUpdate.asOfDate,
+    nextRecordingTime: getNextRecordingTime([...balanceUpdates, ...entries]),
     estimatedInterest,
     amountDue: Math.min(debt.minimum, balance + estimatedInterest),
     isPaidOff,
@@ -63,7 +74,9 @@ function summarizeDebt(debt, balanceUpdates, entries, today) {
 
 /**
  * Returns each debt's record with:
- * - `lenderBalance`, `asOfDate`: the latest lender balance. `isStale`: it is more than 45 days old.
+ * - `lenderBalance`, `asOfDate`, `balanceUpdateId`: the latest lender balance. `isStale`: it is more than 45
+ *   days old.
+ * - `nextRecordingTime`: the `minRecordingTime` of the next payment or lender balance.
  * - `balance`: `lenderBalance` minus the payments after it. `estimatedInterest` is not included.
  * - `amountDue`: the smaller of `minimum` and `balance + estimatedInterest`.
  * - `highestBalance`, `paidOffAmount`, `paidOffRatio` (0 to 1).

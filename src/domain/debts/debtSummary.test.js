@@ -1,6 +1,6 @@
 import { createTestPlan } from '../../../test/support/testPlan';
 import { selectDebt, selectDebtHistory, selectDebts, selectDebtTotals } from '../../store/selectors/debts';
-import { buildArchiveDebtChanges, buildEditDebtChanges } from './debtChanges';
+import { buildArchiveDebtChanges, buildEditDebtChanges, buildUpdateBalanceChanges } from './debtChanges';
 
 function createPlanWithDebt(values) {
   const builder = createTestPlan({ today: '2027-03-01' });
@@ -61,6 +61,44 @@ describe('balance', () => {
     const { state } = createPlanWithDebt();
 
     expect(selectDebts({ ...state, records: { ...state.records, balanceUpdates: [] } })).toEqual([]);
+  });
+});
+
+describe('on one date, from a device whose clock is an hour slow', () => {
+  function applyWithSlowClock(builder, changes) {
+    builder.applyChanges(changes, { userId: 'sam', time: builder.state.currentTime - 3_600_000 });
+  }
+
+  function updateBalanceWithSlowClock(builder, balance) {
+    const values = { balance, asOfDate: builder.state.today };
+    applyWithSlowClock(builder, buildUpdateBalanceChanges(getDebt(builder), values, builder.changeOptions));
+  }
+
+  test('a payment lowers the lender balance that its author had seen', () => {
+    const builder = createPlanWithDebt({ balance: 1000_00 });
+
+    applyWithSlowClock(builder, builder.buildPayment({ targetId: 'visa' }, { amount: 100_00 }));
+
+    expect(getDebt(builder).balance).toBe(900_00);
+    expect(selectDebtHistory(builder.state, 'visa')[0].balanceAfter).toBe(900_00);
+  });
+
+  test('a lender balance includes the payment that its author had seen', () => {
+    const builder = createPlanWithDebt({ balance: 1000_00 });
+    builder.setToday('2027-03-02');
+    payExtra(builder, { amount: 100_00 });
+
+    updateBalanceWithSlowClock(builder, 905_00);
+
+    expect(getDebt(builder).balance).toBe(905_00);
+  });
+
+  test('a lender balance supersedes the one that its author had seen', () => {
+    const builder = createPlanWithDebt({ balance: 1000_00 });
+
+    updateBalanceWithSlowClock(builder, 1100_00);
+
+    expect(getDebt(builder).balance).toBe(1100_00);
   });
 });
 

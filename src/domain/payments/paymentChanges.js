@@ -16,6 +16,7 @@ function buildEntryChanges(commitment, fields, createId) {
     commitmentId: commitment.id,
     assignmentIds: commitment.lines.filter((line) => line.isOpen).map((line) => line.id),
     seenIds: commitment.entryIds,
+    minRecordingTime: commitment.target.nextRecordingTime ?? null,
   };
   return [{ collection: 'confirmations', recordId: createId(), fields: { ...commitmentFields, ...fields } }];
 }
