@@ -184,6 +184,15 @@ test('totals include paid-off debts and omit deleted ones', () => {
   expect(totals).toMatchObject({ balance: 1000_00, paidOffAmount: 400_00, openDebtCount: 1 });
 });
 
+test('totals keep a paid-off debt that is archived', () => {
+  const builder = createPlanWithDebt({ balance: 1000_00 });
+  builder.updateBalance('visa', 0);
+
+  builder.applyChanges(buildArchiveDebtChanges('visa'));
+
+  expect(selectDebtTotals(builder.state)).toMatchObject({ paidOffAmount: 1000_00, openDebtCount: 0 });
+});
+
 test('lists history newest first with the running balance', () => {
   const builder = createPlanWithDebt({ balance: 1000_00 });
   builder.setToday('2027-03-20');

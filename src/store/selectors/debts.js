@@ -23,7 +23,12 @@ export const selectArchivedDebts = createSelector([selectAllDebts], (debts) =>
   debts.filter((debt) => debt.archived),
 );
 
-export const selectDebtTotals = createSelector([selectDebts], calculateDebtTotals);
+/** The debts in the totals and in progress: all but those that were deleted unpaid. */
+export const selectCountedDebts = createSelector([selectAllDebts], (debts) =>
+  debts.filter((debt) => !debt.archived || debt.isPaidOff),
+);
+
+export const selectDebtTotals = createSelector([selectCountedDebts], calculateDebtTotals);
 
 export function selectDebt(state, debtId) {
   return selectAllDebts(state).find((debt) => debt.id === debtId) ?? null;

@@ -19,7 +19,9 @@ export default function DebtNotice({ debt }) {
         tone="neutral"
         icon={Archive}
         title={t('debts.detail.archivedTitle')}
-        message={t('debts.detail.archivedMessage')}
+        message={
+          debt.isPaidOff ? t('debts.detail.archivedPaidOffMessage') : t('debts.detail.archivedMessage')
+        }
       />
     );
   }

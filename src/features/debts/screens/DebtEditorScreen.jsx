@@ -71,7 +71,7 @@ export default function DebtEditorScreen({ navigation, route }) {
           variant="destructive"
           label={t('debts.delete.action')}
           question={t('debts.delete.question', { name: initialDebt.name })}
-          message={t('debts.delete.message')}
+          message={currentDebt?.isPaidOff ? t('debts.archive.message') : t('debts.delete.message')}
           onArchived={skipPrompt}
         />
       )}

@@ -7,7 +7,7 @@ import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
 import Screen from '../../../components/Screen';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
-import { selectDebts } from '../../../store/selectors/debts';
+import { selectCountedDebts } from '../../../store/selectors/debts';
 import { selectForecastDebts } from '../../../store/selectors/forecast';
 
 /** Renders `children` when there is a forecast to show, and otherwise a screen that says why there is none. */
@@ -15,7 +15,7 @@ export default function ForecastGuard({ header, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isFeatureLocked, openProRoute } = useProAccess();
-  const hasDebts = usePlan(selectDebts).length > 0;
+  const hasDebts = usePlan(selectCountedDebts).length > 0;
   const hasBalance = usePlan(selectForecastDebts).length > 0;
   const isLocked = isFeatureLocked('forecast');
   if (hasBalance && !isLocked) return children;
