@@ -46,6 +46,22 @@ export function buildUpdateBalanceChanges(debt, { balance, asOfDate }, { createI
   ];
 }
 
+function getRemovalFields({ removedUpdateIds = [] }, balanceUpdateId) {
+  return { removedUpdateIds: [...removedUpdateIds, balanceUpdateId] };
+}
+
+/** Removes a mistyped lender balance of `debt`, which must have another one. */
+export function buildRemoveBalanceChanges(debt, balanceUpdateId) {
+  return buildFieldChanges('debts', debt.id, getRemovalFields(debt, balanceUpdateId));
+}
+
+// Lowering a lender balance on its own date corrects a typo, which would otherwise count as paid off.
+function getCorrectionFields(debt, balance, today) {
+  const isUnchangedSinceEntry = debt.asOfDate === today && debt.balance === debt.lenderBalance;
+  const isCorrection = isUnchangedSinceEntry && balance > 0 && balance < debt.balance;
+  return isCorrection ? getRemovalFields(debt, debt.balanceUpdateId) : {};
+}
+
 /**
  * Writes the `values` that differ from `debt`, the summary with which the editor opened. A changed
  * `balance` becomes a lender balance as of `today`. Returns no change when nothing differs.
@@ -55,6 +71,7 @@ export function buildEditDebtChanges(debt, values, { today, createId }) {
   const changes = buildFieldChanges('debts', debt.id, {
     ...pickChangedFields(debt, pickDebtFields(editedDebt)),
     ...getResumeFields(debt, editedDebt.balance, today),
+    ...getCorrectionFields(debt, editedDebt.balance, today),
   });
   if (editedDebt.balance === debt.balance) return changes;
   return [...changes, ...buildLenderBalanceChanges(debt, editedDebt.balance, today, createId)];

@@ -1,6 +1,6 @@
 import { createTestPlan } from '../../../test/support/testPlan';
-import { selectDebt } from '../../store/selectors/debts';
-import { buildEditDebtChanges, getMinimumError } from './debtChanges';
+import { selectDebt, selectDebtHistory } from '../../store/selectors/debts';
+import { buildEditDebtChanges, buildRemoveBalanceChanges, getMinimumError } from './debtChanges';
 
 function buildEdit(savedValues, editedValues) {
   const builder = createTestPlan({ today: '2027-03-01' });
@@ -32,9 +32,51 @@ test('an edit with an equal promotion writes nothing', () => {
 });
 
 test('an edited balance becomes a lender balance as of today', () => {
-  const changes = buildEdit({ balance: 500_00 }, { balance: 450_00 });
+  const changes = buildEdit({ balance: 500_00 }, { balance: 550_00 });
 
   expect(changes).toMatchObject([
-    { collection: 'balanceUpdates', fields: { debtId: 'visa', balance: 450_00, asOfDate: '2027-03-01' } },
+    { collection: 'balanceUpdates', fields: { debtId: 'visa', balance: 550_00, asOfDate: '2027-03-01' } },
   ]);
+});
+
+describe('a balance of 5,000 that was typed as 50,000', () => {
+  let builder;
+
+  const getDebt = () => selectDebt(builder.state, 'visa');
+
+  function editBalance(balance) {
+    builder.applyChanges(buildEditDebtChanges(getDebt(), { balance }, builder.changeOptions));
+  }
+
+  beforeEach(() => {
+    builder = createTestPlan({ today: '2027-03-01' });
+    builder.addDebt({ id: 'visa', balance: 50_000_00 });
+  });
+
+  test('is replaced by an edit on the same date', () => {
+    editBalance(5000_00);
+
+    expect(getDebt()).toMatchObject({ balance: 5000_00, paidOffAmount: 0 });
+  });
+
+  test('is kept by an edit on a later date', () => {
+    builder.setToday('2027-03-02');
+
+    editBalance(5000_00);
+
+    expect(getDebt().paidOffAmount).toBe(45_000_00);
+  });
+
+  test('stops counting once it is removed from the history', () => {
+    const { balanceUpdateId } = getDebt();
+    builder.updateBalance('visa', 5000_00);
+
+    builder.applyChanges(buildRemoveBalanceChanges(getDebt(), balanceUpdateId));
+
+    expect(getDebt()).toMatchObject({ balance: 5000_00, paidOffAmount: 0 });
+  });
+
+  test('is not removable while it is the only lender balance', () => {
+    expect(selectDebtHistory(builder.state, 'visa')).toMatchObject([{ isRemovable: false }]);
+  });
 });

@@ -117,6 +117,18 @@ describe('Debt detail', () => {
     expect(app.getCurrentRoute().name).toBe('PaymentDetail');
   });
 
+  test('removes a mistyped lender balance from its history row', async () => {
+    const buildPlan = (builder) =>
+      builder.updateBalance(builder.addDebt({ id: 'visa', balance: 900_00 }), 9180_00);
+    const app = await renderPlan(buildPlan, { route: DETAIL_ROUTE });
+
+    await pressButton(app, /Balance updated/);
+    await pressButton(app, 'Remove balance');
+
+    expect(screen.queryByText('$9,180.00')).toBeNull();
+    expect(screen.getByText('Starting balance')).toBeVisible();
+  });
+
   test('keeps older rows for the full history', async () => {
     const app = await renderVisa({ paymentAmounts: Array(5).fill(10_00) }, { route: DETAIL_ROUTE });
     expect(screen.queryByText('Starting balance')).toBeNull();

@@ -2,11 +2,15 @@
 
 import { createSelector } from 'reselect';
 
-import { listDebtHistory } from '../../domain/debts/debtHistory';
+import { listDebtHistory, omitRemovedUpdates } from '../../domain/debts/debtHistory';
 import { calculateDebtTotals, summarizeDebts } from '../../domain/debts/debtSummary';
 import { selectPaymentIndex } from './payments';
 
-const selectBalanceUpdates = (state) => state.records.balanceUpdates;
+/** The lender balances, without those that were removed as mistakes. */
+export const selectBalanceUpdates = createSelector(
+  [(state) => state.records.balanceUpdates, (state) => state.records.debts],
+  omitRemovedUpdates,
+);
 
 /** Every debt summary, archived ones included, oldest first. */
 export const selectAllDebts = createSelector(

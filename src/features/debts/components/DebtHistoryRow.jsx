@@ -1,4 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Amount from '../../../components/Amount';
@@ -9,12 +10,14 @@ import PaymentHistoryRow from '../../../components/PaymentHistoryRow';
 import TextSlot from '../../../components/TextSlot';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
+import RemoveBalanceSheet from './RemoveBalanceSheet';
 
 /** Shows a `row` of `listDebtHistory`: a payment or a lender balance. */
 export default function DebtHistoryRow({ row }) {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
   const getMemberName = useMemberName();
+  const [isRemoving, setIsRemoving] = useState(false);
 
   function describeChange(change) {
     if (change === null) return null;
@@ -36,23 +39,29 @@ export default function DebtHistoryRow({ row }) {
   }
 
   return (
-    <ListRow
-      accessible
-      leading={<IconTile icon={RefreshCw} tone="neutral" isRound />}
-      title={row.change === null ? t('debts.history.startingBalance') : t('debts.history.balanceUpdated')}
-      subtitle={t('debts.targets.history.memberAndDate', {
-        name: getMemberName(row.createdBy),
-        date: formatDate(row.date),
-      })}
-      trailing={
-        <>
-          <Amount amount={row.balance} />
-          <TextSlot variant="caption" color="textSecondary" align="right">
-            {describeChange(row.change)}
-          </TextSlot>
-          {row.isPending && <NotSyncedBadge />}
-        </>
-      }
-    />
+    <>
+      <ListRow
+        accessible
+        leading={<IconTile icon={RefreshCw} tone="neutral" isRound />}
+        title={row.change === null ? t('debts.history.startingBalance') : t('debts.history.balanceUpdated')}
+        subtitle={t('debts.targets.history.memberAndDate', {
+          name: getMemberName(row.createdBy),
+          date: formatDate(row.date),
+        })}
+        trailing={
+          <>
+            <Amount amount={row.balance} />
+            <TextSlot variant="caption" color="textSecondary" align="right">
+              {describeChange(row.change)}
+            </TextSlot>
+            {row.isPending && <NotSyncedBadge />}
+          </>
+        }
+        onPress={row.isRemovable ? () => setIsRemoving(true) : undefined}
+      />
+      {isRemoving && row.isRemovable && (
+        <RemoveBalanceSheet balanceUpdate={row} onCancel={() => setIsRemoving(false)} />
+      )}
+    </>
   );
 }
