@@ -5,7 +5,8 @@
  * - `dueMonth`, `dueDate`: `null` unless it is an obligation. `isPastDue`: unpaid after `dueDate`.
  * - `lines` (see lines.js), and the `planned`, `actual`, `openAmount`, `skippedAmount` and `status` of its
  *   open lines, or of all lines once none is open.
- * - `assignmentId`, `paycheckId`, `earnerId` (the default `paidBy`): of the latest such line, or `null`.
+ * - `assignmentId`, `paycheckId`, `paycheckDate`, `earnerId` (the default `paidBy`): of the latest such line,
+ *   or `null`.
  * - `suggestedAmount`: the default for a payment, or `null` when nothing is open or unpaid.
  * - `isSetAside`: its open money is only set aside for a due date after today.
  * - `entries` (counted payments and skips), `conflicts` (see paymentIndex.js), `isPending`.
@@ -50,6 +51,7 @@ function createCommitment(target, records, lines, obligationFields = NON_OBLIGAT
   const currentLines = openLines.length > 0 ? openLines : lines;
   const totals = combineLines(currentLines);
   const latestLine = currentLines.at(-1);
+  const latestPaycheck = latestLine && records.paychecksById.get(latestLine.paycheckId);
 
   return {
     id: records.id,
@@ -59,7 +61,8 @@ function createCommitment(target, records, lines, obligationFields = NON_OBLIGAT
     conflicts: records.conflicts,
     assignmentId: latestLine?.id ?? null,
     paycheckId: latestLine?.paycheckId ?? null,
-    earnerId: latestLine ? records.paychecksById.get(latestLine.paycheckId).earnerId : null,
+    paycheckDate: latestPaycheck?.date ?? null,
+    earnerId: latestPaycheck?.earnerId ?? null,
     suggestedAmount: totals.openAmount || obligationFields.unpaidAmount || null,
     isPending: [...lines, ...records.allEntries].some((item) => item.isPending),
     ...describeTarget(target),

@@ -1,4 +1,8 @@
+import { countDaysBetween } from '../dates';
 import { createUnplannedExtra } from '../ledger/commitments';
+
+/** A line that is confirmed as planned more than this many days after its payday is dated on that payday. */
+const LATE_CONFIRMATION_DAYS = 14;
 
 /** Throws unless `amount` is a positive integer. Forms validate first, so this guards against defects. */
 export function assertPositiveAmount(amount) {
@@ -30,10 +34,20 @@ export function buildPaymentChanges(commitment, { amount, date, paidBy, note = '
   return buildEntryChanges(commitment, { kind: 'payment', amount, date, paidBy, note }, createId);
 }
 
-/** Confirms the open amount of each of `commitments`, as paid `today` by its paycheck's earner. */
+// Dating a forgotten payment `today` would subtract it from a lender balance that already includes it.
+function getPlannedPaymentDate({ dueDate, isPastDue, paycheckDate }, today) {
+  if (dueDate && dueDate >= paycheckDate) return isPastDue ? dueDate : today;
+  return countDaysBetween(paycheckDate, today) > LATE_CONFIRMATION_DAYS ? paycheckDate : today;
+}
+
+/**
+ * Confirms the open amount of each of `commitments`, as paid by its paycheck's earner: `today`, or for a
+ * forgotten one on its due date or payday.
+ */
 export function buildConfirmAsPlannedChanges(commitments, { today, createId }) {
   return commitments.flatMap((commitment) => {
-    const values = { amount: commitment.openAmount, date: today, paidBy: commitment.earnerId };
+    const date = getPlannedPaymentDate(commitment, today);
+    const values = { amount: commitment.openAmount, date, paidBy: commitment.earnerId };
     return buildPaymentChanges(commitment, values, { createId });
   });
 }

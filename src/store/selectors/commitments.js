@@ -30,6 +30,11 @@ export const selectObligations = createSelector([selectLedger], (ledger) =>
 /** Assigned but unconfirmed money: obligations by due date, then other lines, then set-asides. */
 export const selectOpenCommitments = createSelector([selectLedger], listOpenCommitments);
 
+/** The open commitments that are not only set aside. */
+export const selectConfirmableCommitments = createSelector([selectOpenCommitments], (commitments) =>
+  commitments.filter((commitment) => !commitment.isSetAside),
+);
+
 export const selectOpenTotal = (state) => sumBy(selectOpenCommitments(state), 'openAmount');
 
 /** `(state, targetId)`: the open commitments that deleting that debt or bucket would release. */

@@ -14,21 +14,27 @@ import { buildConfirmAsPlannedChanges } from '../../../domain/payments/paymentCh
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import { useFormat } from '../../../hooks/useFormat';
-import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
+import { selectConfirmableCommitments } from '../../../store/selectors/commitments';
 import { selectPaycheckSummary } from '../../../store/selectors/paychecks';
 import UnavailableSheet from '../components/UnavailableSheet';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
-/** Confirms the chosen open lines of the paycheck `paycheckId` at their planned amounts. */
+/** Returns `null` when the paycheck `paycheckId` is unknown or deleted. */
+function selectListedCommitments(state, paycheckId) {
+  if (!paycheckId) return selectConfirmableCommitments(state);
+  return selectPaycheckSummary(state, paycheckId)?.confirmableCommitments ?? null;
+}
+
+/** Confirms the chosen open lines at their planned amounts: those of `paycheckId`, or of every paycheck. */
 export default function ConfirmSeveralScreen({ route }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
+  const { formatAmount, formatDate } = useFormat();
   const { getTitle, describeDueDate } = useCommitmentText();
-  const getMemberName = useMemberName();
   const { changeOptions, saveEntries, closeSheet } = usePaymentActions();
-  const paycheck = usePlan((state) => selectPaycheckSummary(state, route.params.paycheckId));
-  const commitments = paycheck?.confirmableCommitments ?? [];
+  const paycheckId = route.params?.paycheckId;
+  const listedCommitments = usePlan((state) => selectListedCommitments(state, paycheckId));
+  const commitments = listedCommitments ?? [];
   const [selectedIds, setSelectedIds] = useState(commitments.map(({ id }) => id));
 
   const selectedCommitments = commitments.filter(({ id }) => selectedIds.includes(id));
@@ -46,7 +52,12 @@ export default function ConfirmSeveralScreen({ route }) {
     setSelectedIds(selectedIds.includes(id) ? otherIds : [...otherIds, id]);
   }
 
-  if (!paycheck) return <UnavailableSheet />;
+  function describeDate(commitment) {
+    if (commitment.dueDate) return describeDueDate(commitment);
+    return paycheckId ? null : t('payments.several.paycheck', { date: formatDate(commitment.paycheckDate) });
+  }
+
+  if (!listedCommitments) return <UnavailableSheet />;
 
   const footer = (
     <>
@@ -74,7 +85,7 @@ export default function ConfirmSeveralScreen({ route }) {
             aria-checked={selectedIds.includes(commitment.id)}
             leading={<CheckIndicator shape="square" isChecked={selectedIds.includes(commitment.id)} />}
             title={getTitle(commitment)}
-            subtitle={commitment.dueDate && describeDueDate(commitment)}
+            subtitle={describeDate(commitment)}
             subtitleColor={commitment.isPastDue ? 'warning' : 'textSecondary'}
             trailing={<Amount amount={commitment.openAmount} />}
             onPress={() => toggleSelection(commitment.id)}
@@ -82,9 +93,7 @@ export default function ConfirmSeveralScreen({ route }) {
         ))}
       </RowGroup>
       <AppText variant="footnote" color="textSecondary">
-        {commitments.length > 0
-          ? t('payments.several.note', { name: getMemberName(paycheck.earnerId) })
-          : t('payments.several.empty')}
+        {commitments.length > 0 ? t('payments.several.note') : t('payments.several.empty')}
       </AppText>
     </SheetScreen>
   );
