@@ -1,3 +1,4 @@
+import { buildConfirmAsPlannedChanges } from '../payments/paymentChanges';
 import { buildFieldChanges, pickChangedFields } from '../recordChanges';
 
 export const DEBT_TYPES = ['card', 'loan', 'other'];
@@ -43,6 +44,22 @@ export function buildUpdateBalanceChanges(debt, { balance, asOfDate }, { createI
   return [
     ...buildLenderBalanceChanges(debt, balance, asOfDate, createId),
     ...buildFieldChanges('debts', debt.id, getResumeFields(debt, balance, asOfDate)),
+  ];
+}
+
+/**
+ * Lists those of `confirmableCommitments` that may have paid `debt` off without being confirmed. There are
+ * none when its confirmed payments already reach 0.
+ */
+export function listPayoffCommitments(debt, confirmableCommitments) {
+  return debt.balance > 0 ? confirmableCommitments.filter(({ targetId }) => targetId === debt.id) : [];
+}
+
+/** Marks `debt` paid off and confirms `paidCommitments`, whose money would otherwise be released. */
+export function buildPayOffChanges(debt, { asOfDate, paidCommitments }, { createId }) {
+  return [
+    ...buildUpdateBalanceChanges(debt, { balance: 0, asOfDate }, { createId }),
+    ...buildConfirmAsPlannedChanges(paidCommitments, { today: asOfDate, createId }),
   ];
 }
 

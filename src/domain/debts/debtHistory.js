@@ -19,9 +19,16 @@ export function listDebtHistory(balanceUpdates, paymentIndex, debtId) {
     .map((update) => ({ ...update, kind: 'balanceUpdate', date: update.asOfDate }));
   const payments = listTargetEntries(paymentIndex, debtId).filter((entry) => entry.kind === 'payment');
 
+  // A payoff and the payments that it confirms share one recording time, and the sort keeps it after them.
+  const events = [
+    ...updates.filter((update) => update.balance > 0),
+    ...payments,
+    ...updates.filter((update) => update.balance === 0),
+  ];
+
   const rows = [];
   let balance = null;
-  for (const event of [...updates, ...payments].sort(compareChronologically)) {
+  for (const event of events.sort(compareChronologically)) {
     if (event.kind === 'balanceUpdate') {
       const change = balance === null ? null : event.balance - balance;
       balance = event.balance;

@@ -170,6 +170,20 @@ describe('Update balance', () => {
     expect(screen.getByText('Your payments reached zero')).toBeVisible();
   });
 
+  test('confirms the open line that paid the debt off', async () => {
+    function buildPlan(builder) {
+      builder.addDebt({ id: 'visa', balance: 50_00, minimum: 50_00 });
+      builder.recordPaycheck({ amount: 1000_00 });
+    }
+    const app = await renderPlan(buildPlan, { route: UPDATE_ROUTE });
+    await enterText(app, 'Lender balance', '0');
+    expect(screen.getByRole('switch', { name: 'The planned $50 was paid' })).toBeChecked();
+
+    await pressButton(app, 'Mark as paid off');
+
+    expect(app.getRecords('confirmations')).toMatchObject([{ targetId: 'visa', amount: 50_00 }]);
+  });
+
   test('celebrates a confirmed 0 on the last debt', async () => {
     const app = await renderVisa({}, { route: UPDATE_ROUTE });
 

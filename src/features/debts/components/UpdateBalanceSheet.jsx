@@ -9,11 +9,17 @@ import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorBanner from '../../../components/ErrorBanner';
 import DateField from '../../../components/form/DateField';
 import HeroAmountField from '../../../components/form/HeroAmountField';
+import SwitchField from '../../../components/form/SwitchField';
 import IconTile from '../../../components/IconTile';
 import SheetScreen from '../../../components/SheetScreen';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
+import { sumBy } from '../../../domain/arrays';
 import { getLaterDate } from '../../../domain/dates';
-import { buildUpdateBalanceChanges } from '../../../domain/debts/debtChanges';
+import {
+  buildPayOffChanges,
+  buildUpdateBalanceChanges,
+  listPayoffCommitments,
+} from '../../../domain/debts/debtChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
@@ -22,6 +28,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../services/haptics';
+import { selectConfirmableCommitments } from '../../../store/selectors/commitments';
 
 /** Records the lender's figure for `debt`. A figure of 0 pays the debt off and opens the celebration. */
 export default function UpdateBalanceSheet({ debt }) {
@@ -31,20 +38,28 @@ export default function UpdateBalanceSheet({ debt }) {
   const { showToast } = useToast();
   const changeOptions = useChangeOptions();
   const saveChanges = usePlan((state) => state.saveChanges);
+  const openCommitments = listPayoffCommitments(debt, usePlan(selectConfirmableCommitments));
 
   // An earlier figure would not change the balance. `asOfDate` can be tomorrow in the partner's time zone.
   const dateRange = { min: debt.asOfDate, max: getLaterDate(changeOptions.today, debt.asOfDate) };
   const { control, formState, handleSubmit } = useSchemaForm(
-    (fields) => z.object({ balance: fields.amount(), asOfDate: fields.date(dateRange) }),
-    { balance: format.formatAmountInput(debt.balance), asOfDate: dateRange.max },
+    (fields) =>
+      z.object({ balance: fields.amount(), asOfDate: fields.date(dateRange), wasPlanPaid: z.boolean() }),
+    { balance: format.formatAmountInput(debt.balance), asOfDate: dateRange.max, wasPlanPaid: true },
   );
   const { promptProps, skipPrompt } = useDiscardPrompt(formState.isDirty);
   const balanceText = useWatch({ control, name: 'balance' });
   const { amount: typedBalance = null } = format.parseAmountInput(balanceText);
   const isPayoff = typedBalance === 0 && !debt.isPaidOff;
 
+  function buildChanges({ balance, asOfDate, wasPlanPaid }) {
+    if (!isPayoff) return buildUpdateBalanceChanges(debt, { balance, asOfDate }, changeOptions);
+    const paidCommitments = wasPlanPaid ? openCommitments : [];
+    return buildPayOffChanges(debt, { asOfDate, paidCommitments }, changeOptions);
+  }
+
   async function saveBalance(values) {
-    await saveChanges(buildUpdateBalanceChanges(debt, values, changeOptions));
+    await saveChanges(buildChanges(values));
     skipPrompt();
     if (isPayoff) {
       navigation.replace('DebtPaidOff', { debtId: debt.id });
@@ -95,6 +110,16 @@ export default function UpdateBalanceSheet({ debt }) {
         hint={t('debts.balance.dateHint')}
         {...dateRange}
       />
+      {isPayoff && openCommitments.length > 0 && (
+        <SwitchField
+          control={control}
+          name="wasPlanPaid"
+          label={t('debts.balance.planPaid', {
+            amount: format.formatAmount(sumBy(openCommitments, 'openAmount')),
+          })}
+          hint={t('debts.balance.planPaidHint')}
+        />
+      )}
       <ConfirmSheet {...promptProps} />
     </SheetScreen>
   );
