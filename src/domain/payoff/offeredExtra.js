@@ -1,8 +1,10 @@
 import { sumBy } from '../arrays';
 import { getMonth } from '../dates';
+import { findCommitment } from '../ledger/commitments';
 import { summarizePaycheck } from '../ledger/paycheckSummary';
 import { getTargetType } from '../ledger/targets';
 import { listTargetEntries } from '../payments/paymentIndex';
+import { calculateUnassignedBalance } from '../planner/unassignedBalance';
 import { listFreedMinimums } from './payoffPlan';
 import { rankDebts } from './simulation';
 
@@ -27,21 +29,21 @@ function sumAssignedExtra(ledger, month, paycheckId) {
     .reduce((total, line) => total + Math.max(0, line.actual + line.openAmount - line.requiredAmount), 0);
 }
 
-function sumExtraWithoutPaycheck(ledger, month) {
-  const payments = ledger.paymentIndex.countedEntries.filter(
-    (entry) => entry.commitmentId === null && entry.targetType === 'debt' && getMonth(entry.date) === month,
-  );
-  return sumBy(payments, 'amount');
+// An unplanned obligation's amount is subtracted once, however many payments served it.
+function getUnplannedExtra(ledger, payment) {
+  if (!payment.dueMonth) return payment.amount;
+
+  const obligation = findCommitment(ledger, payment);
+  const isLatestPayment = obligation?.entries.at(-1) === payment;
+  return isLatestPayment ? Math.max(0, obligation.paidAmount - obligation.amount) : 0;
 }
 
-/** Returns the balance of `debt` beyond the open lines of other paychecks and the minimums of `plan`. */
-function calculateUnassignedBalance(ledger, plan, debt) {
-  const otherLines = ledger.unsettledCommitments
-    .filter((commitment) => commitment.targetId === debt.id)
-    .flatMap((commitment) => commitment.lines)
-    .filter((line) => line.paycheckId !== plan.paycheckId);
-  const protectedLines = plan.protectedLines.filter((line) => line.targetId === debt.id);
-  return debt.balance - sumBy(otherLines, 'openAmount') - sumBy(protectedLines, 'requiredAmount');
+/** Sums what was paid to debts in `month` beyond their minimums, with no paycheck or a deleted one. */
+function sumExtraWithoutPaycheck(ledger, month) {
+  return ledger.paymentIndex.countedEntries
+    .filter((entry) => entry.targetType === 'debt' && getMonth(entry.date) === month)
+    .filter((entry) => !ledger.planIndex.assignmentsByCommitmentId.has(entry.commitmentId))
+    .reduce((total, payment) => total + getUnplannedExtra(ledger, payment), 0);
 }
 
 /**

@@ -64,10 +64,14 @@ function copyDebtTerms({ id, balance, aprMilliPercent, minimum, promotion = null
 /**
  * Sets `settings.payoffPlan` to `{ strategy, extraMonthly, lumpSums, debts, startMonth, chosenOn, chosenBy }`.
  * It is a complete input of `forecastPayoff`, so the forecast of the day `chosenOn` can be repeated later.
+ * `choices` start next month, so a lump sum that `previousPlan` has in the current month is carried over.
  */
-export function buildChoosePayoffPlanChanges(choices, debts, { today, userId }) {
+export function buildChoosePayoffPlanChanges(choices, debts, { today, userId, previousPlan }) {
+  const currentLumpSums = (previousPlan?.lumpSums ?? []).filter(({ month }) => month === getMonth(today));
+  const laterLumpSums = choices.lumpSums.filter(({ month }) => month > getMonth(today));
   const payoffPlan = {
     ...choices,
+    lumpSums: [...currentLumpSums, ...laterLumpSums],
     debts: debts.map(copyDebtTerms),
     startMonth: getForecastStartMonth(today),
     chosenOn: today,

@@ -39,16 +39,9 @@ export function checkPlan(plan, input) {
   return { leftToAssign, isRescue, belowMinimumKeys, canSave };
 }
 
-/**
- * Returns `amounts` with every protected line raised to its minimum, unless the plan is in Debt Rescue. Call
- * it when the paycheck's amount changes, since a larger amount can end Debt Rescue.
- */
-export function restoreMinimums(plan, input) {
-  const { belowMinimumKeys } = checkPlan(plan, input);
-  const minimumEntries = plan.protectedLines
-    .filter((line) => belowMinimumKeys.includes(line.key))
-    .map((line) => [line.key, line.requiredAmount]);
-  return { ...input.amounts, ...Object.fromEntries(minimumEntries) };
+/** Returns what the protected and set-aside lines leave for buckets and extra to debt. */
+export function getFlexibleAmount(plan, input) {
+  return Math.max(0, getLeftToAssign(plan, input) + sumLineAmounts(plan.flexibleLines, input.amounts));
 }
 
 /** "Put the rest here": returns `amounts` with `line` raised or lowered so that the plan balances. */

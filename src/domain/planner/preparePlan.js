@@ -5,6 +5,7 @@ import { findDuplicatePaycheckId, listAssignments } from '../ledger/planIndex';
 import { getNextHouseholdPayday, listExpectedPaydays } from '../paydays';
 import { getLineKey, listExtraLines, listObligationLines, listRecurringLines } from './planLines';
 import { restoreSavedAmounts } from './savedLines';
+import { calculateUnassignedBalance } from './unassignedBalance';
 
 // The paydays that followed a saved paycheck have been recorded since, so a correction keeps its period.
 function canKeepSavedPeriod(savedPaycheck, { earnerId, date }) {
@@ -50,18 +51,27 @@ function removeUnneededLines(lines) {
   });
 }
 
-function findPreviousAmounts(planIndex, { paycheckId, earnerId, date }, lines) {
+function findPreviousPaycheck(planIndex, { paycheckId, earnerId, date }) {
   const earlierPaychecks = planIndex.plannedPaychecks.filter(
     (paycheck) => paycheck.date <= date && paycheck.id !== paycheckId && !paycheck.isRescue,
   );
-  const previousPaycheck =
-    earlierPaychecks.findLast((paycheck) => paycheck.earnerId === earnerId) ?? earlierPaychecks.at(-1);
+  return earlierPaychecks.findLast((paycheck) => paycheck.earnerId === earnerId) ?? earlierPaychecks.at(-1);
+}
+
+// An extra to a debt is repeated only as far as that debt still needs it.
+function findPreviousAmounts(ledger, plan) {
+  const previousPaycheck = findPreviousPaycheck(ledger.planIndex, plan);
   if (!previousPaycheck) return null;
 
-  const extraKeys = new Set(lines.filter((line) => line.kind === 'extra').map((line) => line.key));
-  const amountEntries = listAssignments(previousPaycheck, planIndex.assignmentsById)
-    .map((assignment) => [getLineKey(assignment), assignment.planned])
-    .filter(([key]) => extraKeys.has(key));
+  const assignments = listAssignments(previousPaycheck, ledger.planIndex.assignmentsById);
+  const plannedByKey = new Map(assignments.map((assignment) => [getLineKey(assignment), assignment.planned]));
+  const getLimit = ({ targetType, target }) =>
+    targetType === 'debt' ? calculateUnassignedBalance(ledger, plan, target) : Infinity;
+
+  const amountEntries = plan.lines
+    .filter((line) => line.kind === 'extra' && plannedByKey.has(line.key))
+    .map((line) => [line.key, Math.min(plannedByKey.get(line.key), getLimit(line))])
+    .filter(([, amount]) => amount > 0);
   return amountEntries.length > 0 ? Object.fromEntries(amountEntries) : null;
 }
 
@@ -101,7 +111,7 @@ export function preparePlan(context, values) {
     setAsideLines: lines.filter((line) => line.kind === 'setAside'),
     flexibleLines: lines.filter((line) => line.dueMonth === null),
     essentialsTotal: sumBy(protectedLines, 'requiredAmount'),
-    previousAmounts: findPreviousAmounts(ledger.planIndex, period, lines),
+    previousAmounts: findPreviousAmounts(ledger, { ...period, lines, protectedLines }),
     isCorrection: savedPaycheck?.status === 'planned',
     duplicatePaycheckId: findDuplicatePaycheckId(ledger.planIndex, { ...period, id: period.paycheckId }),
   };

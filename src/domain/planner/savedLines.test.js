@@ -3,8 +3,9 @@ import { selectOpenCommitments } from '../../store/selectors/commitments';
 import { selectDebt } from '../../store/selectors/debts';
 import { selectPaycheckSummary } from '../../store/selectors/paychecks';
 import { buildArchiveDebtChanges } from '../debts/debtChanges';
-import { checkPlan, restoreMinimums } from './planAmounts';
+import { checkPlan } from './planAmounts';
 import { buildSaveDraftChanges, buildSavePlanChanges } from './planChanges';
+import { resolveRegularInput } from './plannerEdits';
 
 const MINIMUM = { targetId: 'visa', dueMonth: '2027-03' };
 
@@ -84,7 +85,7 @@ describe('correcting a saved paycheck', () => {
   test('funds the short lines when a larger amount ends Debt Rescue', () => {
     const plan = builder.openPlanner({ paycheckId: builder.recordPaycheck({ amount: 90_00 }) });
 
-    const amounts = restoreMinimums(plan, { paycheckAmount: 900_00, amounts: {} });
+    const { amounts } = resolveRegularInput(plan, { paycheckAmount: 900_00, amounts: {} });
 
     expect(amounts).toEqual({ 'visa-protected-2027-03': 100_00 });
   });

@@ -18,7 +18,6 @@ function findLargestDeficit({ setAsideLines, expectedPaydays }) {
  * Returns `null` unless later pay will not cover the obligations of the next 35 days. Otherwise returns:
  * - `amount`, and the set-aside `lines` that would get it, largest obligation first.
  * - `amounts`: `input.amounts` with the suggestion accepted.
- * - `isAccepted`: `input` already sets at least `amount` aside.
  */
 export function suggestSetAside(plan, input) {
   if (plan.nextPayday === null) return null;
@@ -36,7 +35,6 @@ export function suggestSetAside(plan, input) {
   return {
     amount,
     lines: candidateLines.filter((line) => suggestedAmounts[line.key] > 0),
-    isAccepted: sumLineAmounts(plan.setAsideLines, input.amounts) >= amount,
     amounts: { ...input.amounts, ...suggestedAmounts },
   };
 }

@@ -1,22 +1,14 @@
+import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
 import { createTestPlan } from '../../../test/support/testPlan';
-import { buildChoosePayoffPlanChanges } from '../../domain/payoff/payoffPlan';
-import {
-  selectForecastDebts,
-  selectOfferedExtra,
-  selectPlanBaseline,
-  selectPlanChoices,
-  selectPlanForecast,
-} from './forecast';
+import { buildDeletePaycheckChanges } from '../../domain/planner/planChanges';
+import { selectOfferedExtra, selectPlanBaseline, selectPlanChoices, selectPlanForecast } from './forecast';
 
 /** On 2027-03-01, the couple chooses a plan for a 3,000 card at 25% and a 500 loan at 10%. */
 function createPlan(choices, { isPro = true } = {}) {
   const builder = createTestPlan({ today: '2027-03-01', isPro });
   builder.addDebt({ id: 'card', balance: 3000_00, aprMilliPercent: 25_000, minimum: 90_00 });
   builder.addDebt({ id: 'loan', balance: 500_00, aprMilliPercent: 10_000, minimum: 25_00 });
-  const planChoices = { strategy: 'avalanche', extraMonthly: 300_00, lumpSums: [], ...choices };
-  builder.applyChanges(
-    buildChoosePayoffPlanChanges(planChoices, selectForecastDebts(builder.state), builder.state),
-  );
+  choosePayoffPlan(builder, { extraMonthly: 300_00, ...choices });
   return builder;
 }
 
@@ -128,6 +120,33 @@ describe('selectOfferedExtra', () => {
     const builder = createPlan({ lumpSums: [{ month: '2027-04', amount: 1000_00 }] });
 
     expect(getOffer(builder, { date: '2027-04-01' }).amount).toBe(1300_00);
+  });
+
+  test('keeps the current month’s lump sum when a plan is chosen again', () => {
+    const builder = createPlan({ lumpSums: [{ month: '2027-04', amount: 1000_00 }] });
+    builder.setToday('2027-04-01');
+
+    choosePayoffPlan(builder, { extraMonthly: 200_00 });
+
+    expect(getOffer(builder).amount).toBe(1200_00);
+  });
+
+  test('subtracts a confirmed extra of a deleted paycheck', () => {
+    const builder = createPlan();
+    const paycheckId = builder.recordPaycheck({ amount: 1000_00, extraAmounts: { card: 120_00 } });
+    builder.confirmPayment({ assignmentId: `${paycheckId}-card-extra` });
+
+    builder.applyChanges(buildDeletePaycheckChanges(paycheckId));
+
+    expect(getOffer(builder).amount).toBe(180_00);
+  });
+
+  test('subtracts what a payment with no paycheck paid above the minimum', () => {
+    const builder = createPlan();
+
+    builder.confirmPayment({ targetId: 'card', dueMonth: '2027-03' }, { amount: 190_00 });
+
+    expect(getOffer(builder).amount).toBe(200_00);
   });
 
   test('offers at most what the minimum leaves of the balance', () => {

@@ -37,7 +37,8 @@ export default function PlanControls({ choices, onChange }) {
   });
 
   function choosePlan() {
-    replace.run(buildChoosePayoffPlanChanges(choices, debts, { today, userId }), t('forecast.plan.chosen'));
+    const changes = buildChoosePayoffPlanChanges(choices, debts, { today, userId, previousPlan: payoffPlan });
+    replace.run(changes, t('forecast.plan.chosen'));
   }
 
   function stopPlan() {

@@ -3,6 +3,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../../components/Chip';
+import { getFlexibleAmount } from '../../../../domain/planner/planAmounts';
 import { repeatPreviousPlan, setLineAmount } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlan } from '../../../../hooks/usePlan';
@@ -17,7 +18,10 @@ export default function QuickFillChips() {
   const { formatAmount } = useFormat();
   const { plan, actions } = usePlanner();
   const extra = usePlan((state) => selectOfferedExtra(state, plan));
-  const extraLine = plan.flexibleLines.find((line) => line.targetId === extra?.debtId);
+  const extraAmount = usePlannerInput((input) =>
+    Math.min(extra?.amount ?? 0, getFlexibleAmount(plan, input)),
+  );
+  const extraLine = extraAmount > 0 && plan.flexibleLines.find((line) => line.targetId === extra.debtId);
 
   const canRepeat = usePlannerInput((input) => plan.previousAmounts !== null && input.paycheckAmount > 0);
   if (!canRepeat && !extraLine) return null;
@@ -40,10 +44,10 @@ export default function QuickFillChips() {
         <Chip
           icon={TrendingDown}
           label={t('paychecks.lines.payoffExtra', {
-            amount: formatAmount(extra.amount),
+            amount: formatAmount(extraAmount),
             name: extraLine.name,
           })}
-          onPress={() => fillLines((edits) => setLineAmount(plan, edits, extraLine, extra.amount))}
+          onPress={() => fillLines((edits) => setLineAmount(plan, edits, extraLine, extraAmount))}
         />
       )}
     </ChipRow>
