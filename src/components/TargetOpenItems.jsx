@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePlan } from '../hooks/usePlan';
-import { selectPastDueObligations, selectTargetCommitments } from '../store/selectors/commitments';
+import { selectObligations, selectTargetCommitments } from '../store/selectors/commitments';
 import { selectConflicts } from '../store/selectors/payments';
 import CommitmentRow from './CommitmentRow';
 import ObligationRow from './ObligationRow';
@@ -9,13 +9,17 @@ import PaymentConflictNotice from './PaymentConflictNotice';
 import RowGroup from './RowGroup';
 import Section from './Section';
 
-/** The conflicts, past-due obligations and other open lines of the debt or bucket `targetId`. */
+function renderObligation(obligation) {
+  return <ObligationRow key={obligation.id} obligation={obligation} />;
+}
+
+/** The conflicts, past-due obligations, other open lines and cancelled months of the debt or bucket `targetId`. */
 export default function TargetOpenItems({ targetId }) {
   const { t } = useTranslation();
   const conflicts = usePlan(selectConflicts).filter((conflict) => conflict.counted.targetId === targetId);
-  const obligations = usePlan(selectPastDueObligations).filter(
-    (obligation) => obligation.targetId === targetId,
-  );
+  const obligations = usePlan(selectObligations).filter((obligation) => obligation.targetId === targetId);
+  const pastDueObligations = obligations.filter((obligation) => obligation.isPastDue);
+  const notDueObligations = obligations.filter((obligation) => obligation.isNotDue);
   const commitments = usePlan((state) => selectTargetCommitments(state, targetId));
   const otherCommitments = commitments.filter((commitment) => !commitment.isPastDue);
 
@@ -24,16 +28,19 @@ export default function TargetOpenItems({ targetId }) {
       {conflicts.map((conflict) => (
         <PaymentConflictNotice key={conflict.id} conflict={conflict} />
       ))}
-      {obligations.length + otherCommitments.length > 0 && (
+      {pastDueObligations.length + otherCommitments.length > 0 && (
         <Section title={t('debts.targets.openItems')}>
           <RowGroup>
-            {obligations.map((obligation) => (
-              <ObligationRow key={obligation.id} obligation={obligation} />
-            ))}
+            {pastDueObligations.map(renderObligation)}
             {otherCommitments.map((commitment) => (
               <CommitmentRow key={commitment.id} commitment={commitment} />
             ))}
           </RowGroup>
+        </Section>
+      )}
+      {notDueObligations.length > 0 && (
+        <Section title={t('debts.targets.notDue')}>
+          <RowGroup>{notDueObligations.map(renderObligation)}</RowGroup>
         </Section>
       )}
     </>

@@ -10,6 +10,15 @@ function findDuePayday({ ledger, members, userId }, earnerId) {
   return duePaydays.find((payday) => payday.earnerId === userId) ?? duePaydays[0];
 }
 
+/** Returns the user's latest draft, or `undefined`. A draft from before a payday that is due is ignored. */
+export function findOwnDraft(context) {
+  const duePayday = findDuePayday(context);
+  const isCurrent = (draft) => !duePayday || draft.date >= duePayday.date;
+  return context.ledger.planIndex.drafts.findLast(
+    (draft) => draft.updatedBy === context.userId && isCurrent(draft),
+  );
+}
+
 /** Returns the expected amount of the earner's schedule, else their latest paycheck's amount, else `null`. */
 export function getDefaultPaycheckAmount({ ledger, members }, earnerId) {
   const earner = members.find((member) => member.id === earnerId);

@@ -1,5 +1,5 @@
 import { createTestPlan } from '../../../test/support/testPlan';
-import { assignRestToLine, checkPlan, copyPreviousAmounts } from './planAmounts';
+import { assignRestToLine, checkPlan, copyPreviousAmounts, getFlexibleAmount } from './planAmounts';
 import { buildSavePlanChanges } from './planChanges';
 
 const MINIMUM_KEY = 'visa-protected-2027-03';
@@ -86,4 +86,20 @@ describe('"Same as last time"', () => {
   test('is unavailable for the first paycheck', () => {
     expect(builder.openPlanner().previousAmounts).toBeNull();
   });
+});
+
+test('the flexible amount is the paycheck less its protected lines, whatever the buckets hold', () => {
+  const input = { paycheckAmount: 120_00, amounts: { [GROCERIES_KEY]: 30_00 } };
+
+  expect(getFlexibleAmount(builder.openPlanner(), input)).toBe(70_00);
+});
+
+test('"Same as last time" repeats an extra only up to the unassigned balance', () => {
+  builder.updateBalance('visa', 430_00);
+  builder.recordPaycheck({ amount: 1000_00, extraAmounts: { visa: 300_00 } });
+  builder.setToday('2027-03-08');
+
+  const amounts = copyPreviousAmounts(builder.openPlanner(), { paycheckAmount: 1000_00, amounts: {} });
+
+  expect(amounts[EXTRA_KEY]).toBe(430_00 - 50_00 - 300_00);
 });

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { renderPlan } from '../../../test/support/renderPlan';
 import { enterText, pressButton } from '../../../test/support/screenActions';
 import { buildArchiveDebtChanges } from '../../domain/debts/debtChanges';
+import { buildNotDueChanges } from '../../domain/ledger/obligationChanges';
+import { selectPastDueObligations } from '../../store/selectors/commitments';
 
 const TAB_ROUTE = { name: 'Debts' };
 const DETAIL_ROUTE = { name: 'DebtDetail', params: { debtId: 'visa' } };
@@ -127,6 +129,16 @@ describe('Debt detail', () => {
 
     expect(screen.queryByText('$9,180.00')).toBeNull();
     expect(screen.getByText('Starting balance')).toBeVisible();
+  });
+
+  test('opens a past month that was marked not due', async () => {
+    const app = await renderVisa({ dueDay: 15 }, { route: DETAIL_ROUTE, startDate: '2027-01-10' });
+    const [obligation] = selectPastDueObligations(app.planStore.getState());
+    await app.saveChanges(buildNotDueChanges(obligation, true));
+
+    await pressButton(app, /Not due/);
+
+    expect(app.getCurrentRoute()).toMatchObject({ name: 'Obligation', params: { dueMonth: '2027-01' } });
   });
 
   test('keeps older rows for the full history', async () => {

@@ -1,10 +1,14 @@
 import { createSelector } from 'reselect';
 
-import { getDefaultPaycheckAmount, getPaycheckDefaults } from '../../domain/planner/paycheckDefaults';
+import {
+  findOwnDraft,
+  getDefaultPaycheckAmount,
+  getPaycheckDefaults,
+} from '../../domain/planner/paycheckDefaults';
 import { getInitialEdits } from '../../domain/planner/plannerEdits';
 import { preparePlan } from '../../domain/planner/preparePlan';
 import { selectReadOnlyBucketIds } from './entitlement';
-import { selectDraftPaychecks, selectPaycheckOverride, selectPlannerContext } from './paychecks';
+import { selectPaycheckOverride, selectPlannerContext } from './paychecks';
 
 /** The record of the paycheck `paycheckId`, deleted or not, or `null`. */
 export function selectPaycheckRecord(state, paycheckId) {
@@ -37,13 +41,12 @@ function selectPaycheckDefaults(state, params) {
   const context = selectPlannerContext(state);
   if (params.paycheckId || params.earnerId || params.date) return getPaycheckDefaults(context, params);
 
-  const ownDraft = selectDraftPaychecks(state).findLast((draft) => draft.updatedBy === state.userId);
-  return getPaycheckDefaults(context, { paycheckId: ownDraft?.id });
+  return getPaycheckDefaults(context, { paycheckId: findOwnDraft(context)?.id });
 }
 
 /**
  * `{ values, edits, openedPaycheck }` with which the planner opens for its route's `params`. Without any, the
- * user's latest draft is resumed. A new paycheck gets `newPaycheckId`, and its `openedPaycheck` is `null`.
+ * user's current draft is resumed. A new paycheck gets `newPaycheckId`, and its `openedPaycheck` is `null`.
  */
 export function selectInitialPlannerState(state, params, newPaycheckId) {
   const { amount, paycheckId, ...period } = selectPaycheckDefaults(state, params);

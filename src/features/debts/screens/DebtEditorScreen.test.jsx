@@ -136,7 +136,7 @@ describe('a promotion', () => {
 
     await toggleSwitch(app, 'Promotional rate');
 
-    expect(app.getCurrentRoute().name).toBe('Paywall');
+    expect(app.getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { feature: 'promotions' } });
   });
 
   test('survives a rename after a lapse', async () => {
