@@ -100,7 +100,7 @@ export function preparePlan(context, values) {
     ...listExtraLines(ledger),
   ];
   const lines = removeUnneededLines(
-    savedPaycheck ? restoreSavedAmounts(ledger, savedPaycheck, newLines) : newLines,
+    savedPaycheck ? restoreSavedAmounts(ledger, savedPaycheck, period, newLines) : newLines,
   );
   const protectedLines = lines.filter((line) => line.kind === 'protected');
 

@@ -52,10 +52,31 @@ function restorePlannedAmounts(lines, savedLines) {
   return [...offeredLines, ...closedLines];
 }
 
-/** Returns the plan `lines` with the amounts of the draft or planned `paycheck` as their `defaultAmount`. */
-export function restoreSavedAmounts(ledger, paycheck, lines) {
+function isPastPeriod({ plannedPaychecks }, paycheck, { date, nextPayday }) {
+  const isSavedPeriod = paycheck.date === date && paycheck.nextPayday === nextPayday;
+  return isSavedPeriod && plannedPaychecks.at(-1) !== paycheck;
+}
+
+// A later paycheck protects what has become unfunded since. Requiring it here would reassign spent money.
+function limitToSavedRequirements(lines, savedLines) {
+  const savedLinesByKey = indexByLineKey(savedLines);
+  return lines.map((line) => {
+    if (line.kind !== 'protected') return line;
+    const savedRequirement = savedLinesByKey.get(line.key)?.requiredAmount ?? 0;
+    return { ...line, requiredAmount: Math.min(line.requiredAmount, savedRequirement) };
+  });
+}
+
+/**
+ * Returns the plan `lines` of `period` with the amounts of the draft or planned `paycheck` as their
+ * `defaultAmount`.
+ */
+export function restoreSavedAmounts(ledger, paycheck, period, lines) {
   if (paycheck.status === 'draft') {
     return restoreDraftAmounts(lines, listAssignments(paycheck, ledger.planIndex.assignmentsById));
   }
-  return restorePlannedAmounts(lines, listPaycheckLines(ledger, paycheck));
+
+  const savedLines = listPaycheckLines(ledger, paycheck);
+  const isPast = isPastPeriod(ledger.planIndex, paycheck, period);
+  return restorePlannedAmounts(isPast ? limitToSavedRequirements(lines, savedLines) : lines, savedLines);
 }

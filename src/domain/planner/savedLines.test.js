@@ -90,6 +90,24 @@ describe('correcting a saved paycheck', () => {
     expect(amounts).toEqual({ 'visa-protected-2027-03': 100_00 });
   });
 
+  test('protects an Essential that was added since the latest paycheck', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00 });
+
+    builder.addBill({ amount: 300_00 });
+
+    expect(builder.openPlanner({ paycheckId }).essentialsTotal).toBe(400_00);
+  });
+
+  test('does not take over the shortfall of a later paycheck', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00 });
+    builder.setToday('2027-03-08');
+    builder.addBill({ amount: 2000_00 });
+
+    builder.recordPaycheck({ amount: 900_00 });
+
+    expect(builder.openPlanner({ paycheckId }).essentialsTotal).toBe(100_00);
+  });
+
   test('cannot turn it into a draft', () => {
     const plan = builder.openPlanner({ paycheckId: builder.recordPaycheck({ amount: 900_00 }) });
 
