@@ -9,19 +9,23 @@ const SHORTFALL_SPAN_MONTH_COUNT = 6;
 
 const MIN_SHORT_MONTH_COUNT = 2;
 
-// Of the paychecks that arrived by an obligation's due date, the last one decides what it still lacked.
-function listShortObligations({ planIndex, targetsById, today }) {
+// Of the paychecks that arrived by an obligation's due date, the last one recorded shows what it lacked.
+function listShortObligations({ planIndex, targetsById, adjustmentsById, today }) {
   const firstMonth = addMonths(getMonth(today), 1 - SHORTFALL_SPAN_MONTH_COUNT);
   // A paycheck can fund an obligation of the following month.
   const firstPaycheckDate = `${addMonths(firstMonth, -1)}-01`;
+  const paychecks = planIndex.plannedPaychecks
+    .filter(({ date }) => date >= firstPaycheckDate)
+    .sort((left, right) => left.createdAt - right.createdAt);
   const obligationsById = new Map();
 
-  for (const paycheck of planIndex.plannedPaychecks.filter(({ date }) => date >= firstPaycheckDate)) {
+  for (const paycheck of paychecks) {
     for (const line of listAssignments(paycheck, planIndex.assignmentsById)) {
       const target = targetsById.get(line.targetId);
       const isRecentEssential =
         line.kind === 'protected' && line.dueMonth >= firstMonth && target && isEssentialTarget(target);
-      if (isRecentEssential && paycheck.date <= getDueDate(line.dueMonth, target.dueDay)) {
+      const isDue = !adjustmentsById.get(getCommitmentId(line))?.isNotDue;
+      if (isRecentEssential && isDue && paycheck.date <= getDueDate(line.dueMonth, target.dueDay)) {
         obligationsById.set(getCommitmentId(line), { target, shortfall: line.requiredAmount - line.planned });
       }
     }

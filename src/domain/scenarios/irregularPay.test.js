@@ -13,6 +13,7 @@ import { selectDebtTotals } from '../../store/selectors/debts';
 import { selectUnfundedPastDue } from '../../store/selectors/home';
 import { selectUnbalancedPaychecks } from '../../store/selectors/paychecks';
 import { selectInitialPlannerState } from '../../store/selectors/planner';
+import { selectInsights } from '../../store/selectors/progress';
 import { buildNotDueChanges } from '../ledger/obligationChanges';
 import { buildDeletePaycheckChanges } from '../planner/planChanges';
 import { buildDraftChangesFromEdits } from '../planner/plannerEdits';
@@ -135,6 +136,19 @@ test('a month that is not due returns its money to the paycheck', () => {
 
 test('reopening that paycheck moves the money to the remaining shortfall', () => {
   expect(listUnfundedAmounts('2027-05-23')).toEqual([['loan', 260_00 - 250_00]]);
+});
+
+describe('the repeated-shortfall insight', () => {
+  const findInsight = (date) =>
+    selectInsights(statesByDate[date]).find(({ type }) => type === 'repeatedShortfall');
+
+  test('credits a paycheck that is recorded out of order', () => {
+    expect(findInsight('2027-05-09').amount).toBe((300_00 + 90_00) / 2);
+  });
+
+  test('omits a month that is not due', () => {
+    expect(findInsight('2027-05-23')).toBeUndefined();
+  });
 });
 
 test('the debts fall by three months of minimums, less what is still short', () => {

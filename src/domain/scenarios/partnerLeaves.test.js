@@ -12,6 +12,7 @@ import { selectDebt, selectDebtHistory, selectDebtTotals } from '../../store/sel
 import { selectPaycheckPrompts, selectUpcomingSummary } from '../../store/selectors/home';
 import { selectUnbalancedPaychecks } from '../../store/selectors/paychecks';
 import { selectPayments } from '../../store/selectors/payments';
+import { selectBalanceHistory } from '../../store/selectors/progress';
 import { sumBy } from '../arrays';
 import { SETTINGS_RECORD_ID } from '../collections';
 import { buildArchiveDebtChanges, buildPayOffChanges, listPayoffCommitments } from '../debts/debtChanges';
@@ -96,6 +97,10 @@ test('the history lists the payoff after the payments that it confirmed', () => 
 
 test('archiving the paid-off debt keeps it in what was paid off', () => {
   expect(selectDebtTotals(statesByDate['2027-04-12']).paidOffAmount).toBe(500_00 + 90_00 + 200_00);
+});
+
+test('the progress chart still starts with the archived debt', () => {
+  expect(selectBalanceHistory(statesByDate['2027-04-12']).amounts[0]).toBe(500_00 + 3000_00 + 7000_00);
 });
 
 test('the extra moves on to the next smallest debt', () => {

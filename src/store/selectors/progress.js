@@ -4,7 +4,7 @@ import { buildBalanceHistory } from '../../domain/progress/balanceHistory';
 import { listInsights } from '../../domain/progress/insights';
 import { findNextMilestone, listMilestones } from '../../domain/progress/milestones';
 import { getPlanStanding } from '../../domain/progress/planStanding';
-import { selectAllDebts, selectDebts, selectDebtTotals } from './debts';
+import { selectAllDebts, selectBalanceUpdates, selectCountedDebts, selectDebtTotals } from './debts';
 import { selectPayoffPlan, selectPlanBaseline } from './forecast';
 import { selectLedger } from './ledger';
 import { selectPaymentIndex } from './payments';
@@ -12,7 +12,7 @@ import { selectPaymentIndex } from './payments';
 const selectToday = (state) => state.today;
 
 export const selectBalanceHistory = createSelector(
-  [selectDebts, (state) => state.records.balanceUpdates, selectPaymentIndex, selectToday],
+  [selectCountedDebts, selectBalanceUpdates, selectPaymentIndex, selectToday],
   buildBalanceHistory,
 );
 

@@ -20,7 +20,9 @@ export function useRestartPlan() {
 
   const undoAction = useAsyncAction((previousPlan) => saveChanges(buildSetPayoffPlanChanges(previousPlan)));
   const restartAction = useAsyncAction(async () => {
-    await saveChanges(buildChoosePayoffPlanChanges(choices, debts, { today, userId }));
+    await saveChanges(
+      buildChoosePayoffPlanChanges(choices, debts, { today, userId, previousPlan: payoffPlan }),
+    );
     showToast(t('progress.standing.restarted'), {
       action: { label: t('common.actions.undo'), onPress: () => undoAction.run(payoffPlan) },
     });

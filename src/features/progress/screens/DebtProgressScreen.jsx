@@ -6,7 +6,7 @@ import ListScreen from '../../../components/ListScreen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
-import { selectDebts } from '../../../store/selectors/debts';
+import { selectCountedDebts } from '../../../store/selectors/debts';
 import BalanceChartCard from '../components/BalanceChartCard';
 import DebtProgressRow from '../components/DebtProgressRow';
 import EmptyProgressScreen from '../components/EmptyProgressScreen';
@@ -17,7 +17,7 @@ import PlanStandingCard from '../components/PlanStandingCard';
 export default function DebtProgressScreen() {
   const { t } = useTranslation();
   const { isFeatureLocked } = useProAccess();
-  const debts = usePlan(selectDebts).filter((debt) => debt.highestBalance > 0);
+  const debts = usePlan(selectCountedDebts).filter((debt) => debt.highestBalance > 0);
 
   if (isFeatureLocked('progress') || debts.length === 0) {
     return (

@@ -10,7 +10,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { spacing } from '../../../constants/theme';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
-import { selectDebts } from '../../../store/selectors/debts';
+import { selectCountedDebts } from '../../../store/selectors/debts';
 import { selectInsights } from '../../../store/selectors/progress';
 import EmptyProgressScreen from '../components/EmptyProgressScreen';
 import InsightRow from '../components/InsightRow';
@@ -20,7 +20,7 @@ export default function InsightsScreen() {
   const { t } = useTranslation();
   const { isFeatureLocked } = useProAccess();
   const insights = usePlan(selectInsights);
-  const hasDebts = usePlan(selectDebts).length > 0;
+  const hasDebts = usePlan(selectCountedDebts).length > 0;
 
   if (isFeatureLocked('insights') || (!hasDebts && insights.length === 0)) {
     return (
