@@ -1,6 +1,8 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import CommitmentRow from '../../../components/CommitmentRow';
 import DetailTotal from '../../../components/DetailTotal';
 import EmptyState from '../../../components/EmptyState';
@@ -10,7 +12,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
-import { selectOpenTotal } from '../../../store/selectors/commitments';
+import { selectConfirmableCommitments, selectOpenTotal } from '../../../store/selectors/commitments';
 import { selectCommitmentGroups } from '../../../store/selectors/home';
 
 const GROUP_TITLE_KEYS = {
@@ -25,6 +27,7 @@ export default function CommitmentsScreen({ navigation }) {
   const { formatAmount } = useFormat();
   const groups = usePlan(selectCommitmentGroups);
   const openTotal = usePlan(selectOpenTotal);
+  const canConfirmSeveral = usePlan(selectConfirmableCommitments).length > 1;
   const header = <ScreenHeader title={t('home.commitments.title')} trailing={<HideAmountsButton />} />;
 
   if (groups.length === 0) {
@@ -53,11 +56,22 @@ export default function CommitmentsScreen({ navigation }) {
       sections={sections}
       renderRow={(commitment) => <CommitmentRow commitment={commitment} />}
       ListHeaderComponent={
-        <DetailTotal label={t('home.commitments.total')} amount={openTotal}>
-          <AppText variant="footnote" color="textSecondary" align="center">
-            {t('home.commitments.hint')}
-          </AppText>
-        </DetailTotal>
+        <>
+          <DetailTotal label={t('home.commitments.total')} amount={openTotal}>
+            <AppText variant="footnote" color="textSecondary" align="center">
+              {t('home.commitments.hint')}
+            </AppText>
+          </DetailTotal>
+          {canConfirmSeveral && (
+            <Button
+              label={t('payments.several.open')}
+              icon={CheckCheck}
+              variant="secondary"
+              size="pill"
+              onPress={() => navigation.navigate('ConfirmSeveral')}
+            />
+          )}
+        </>
       }
     />
   );

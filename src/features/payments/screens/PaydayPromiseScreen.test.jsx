@@ -18,6 +18,18 @@ describe('Payday Promise', () => {
     expect(screen.getByText('This paycheck is closed')).toBeOnTheScreen();
   });
 
+  test('confirms the lines of every paycheck at once from Open commitments', async () => {
+    const app = await renderPromise({
+      after: (builder) => builder.recordPaycheck({ earnerId: 'sam', amount: 500_00 }),
+    });
+    await app.navigate('Commitments');
+
+    await pressButton(app, 'Confirm several at once');
+    await pressButton(app, 'Confirm 3 lines · $1,500');
+
+    expect(app.getRecords('confirmations')).toHaveLength(3);
+  });
+
   test('leaves an unchecked line open', async () => {
     const app = await renderPromise();
 
