@@ -182,15 +182,26 @@ describe('Update balance', () => {
     expect(screen.getByText('Your payments reached zero')).toBeVisible();
   });
 
-  test('confirms the open line that paid the debt off', async () => {
-    function buildPlan(builder) {
-      builder.addDebt({ id: 'visa', balance: 50_00, minimum: 50_00 });
-      builder.recordPaycheck({ amount: 1000_00 });
-    }
-    const app = await renderPlan(buildPlan, { route: UPDATE_ROUTE });
-    await enterText(app, 'Lender balance', '0');
-    expect(screen.getByRole('switch', { name: 'The planned $50 was paid' })).toBeChecked();
+  function planLastPayment(builder) {
+    builder.addDebt({ id: 'visa', balance: 50_00, minimum: 50_00 });
+    builder.recordPaycheck({ amount: 1000_00 });
+  }
 
+  test('opens at 0 when the editor pays off a debt with an open line', async () => {
+    const app = await renderPlan(planLastPayment, {
+      route: { name: 'DebtEditor', params: { debtId: 'visa' } },
+    });
+
+    await enterText(app, 'Balance', '0');
+    await pressButton(app, 'Save changes');
+
+    expect(screen.getByRole('switch', { name: 'The planned $50 was paid' })).toBeChecked();
+  });
+
+  test('confirms the open line that paid the debt off', async () => {
+    const app = await renderPlan(planLastPayment, { route: UPDATE_ROUTE });
+
+    await enterText(app, 'Lender balance', '0');
     await pressButton(app, 'Mark as paid off');
 
     expect(app.getRecords('confirmations')).toMatchObject([{ targetId: 'visa', amount: 50_00 }]);

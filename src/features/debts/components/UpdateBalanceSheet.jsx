@@ -31,7 +31,7 @@ import { playSuccessHaptic } from '../../../services/haptics';
 import { selectConfirmableCommitments } from '../../../store/selectors/commitments';
 
 /** Records the lender's figure for `debt`. A figure of 0 pays the debt off and opens the celebration. */
-export default function UpdateBalanceSheet({ debt }) {
+export default function UpdateBalanceSheet({ debt, initialBalance = debt.balance }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -45,7 +45,7 @@ export default function UpdateBalanceSheet({ debt }) {
   const { control, formState, handleSubmit } = useSchemaForm(
     (fields) =>
       z.object({ balance: fields.amount(), asOfDate: fields.date(dateRange), wasPlanPaid: z.boolean() }),
-    { balance: format.formatAmountInput(debt.balance), asOfDate: dateRange.max, wasPlanPaid: true },
+    { balance: format.formatAmountInput(initialBalance), asOfDate: dateRange.max, wasPlanPaid: true },
   );
   const { promptProps, skipPrompt } = useDiscardPrompt(formState.isDirty);
   const balanceText = useWatch({ control, name: 'balance' });

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import TargetEditorLayout from '../../../components/TargetEditorLayout';
-import { buildCreateDebtChanges, buildEditDebtChanges } from '../../../domain/debts/debtChanges';
+import {
+  buildCreateDebtChanges,
+  buildEditDebtChanges,
+  listPayoffCommitments,
+} from '../../../domain/debts/debtChanges';
 import { MAX_DEBT_COUNT } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
@@ -12,6 +16,7 @@ import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { usePlan } from '../../../hooks/usePlan';
 import { useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../services/haptics';
+import { selectConfirmableCommitments } from '../../../store/selectors/commitments';
 import { selectDebt } from '../../../store/selectors/debts';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 import { selectIsDebtLimitReached } from '../../../store/selectors/limits';
@@ -27,6 +32,7 @@ export default function DebtEditorScreen({ navigation, route }) {
   const saveChanges = usePlan((state) => state.saveChanges);
   const isPro = usePlan(selectIsPro);
   const isLimitReached = usePlan(selectIsDebtLimitReached);
+  const commitments = usePlan(selectConfirmableCommitments);
   const currentDebt = usePlan((state) => selectDebt(state, route.params?.debtId));
   // Edits are compared with this snapshot, so a field that the partner changes meanwhile is not reverted.
   const [initialDebt] = useState(currentDebt);
@@ -35,9 +41,13 @@ export default function DebtEditorScreen({ navigation, route }) {
   const isNew = initialDebt === null;
 
   async function saveDebt(values) {
+    const isPayoff = values.balance === 0 && initialDebt?.balance > 0;
+    // Update balance records such a payoff, because it asks whether the open lines were paid.
+    const isPayoffDeferred = isPayoff && listPayoffCommitments(initialDebt, commitments).length > 0;
+    const savedValues = isPayoffDeferred ? { ...values, balance: initialDebt.balance } : values;
     const changes = isNew
       ? buildCreateDebtChanges(values, changeOptions)
-      : buildEditDebtChanges(initialDebt, values, changeOptions);
+      : buildEditDebtChanges(initialDebt, savedValues, changeOptions);
     if (!isPro && changes.some(({ fields }) => fields.promotion)) {
       navigation.navigate('Paywall', { feature: 'promotions' });
       return;
@@ -45,7 +55,11 @@ export default function DebtEditorScreen({ navigation, route }) {
 
     await saveChanges(changes);
     skipPrompt();
-    if (values.balance === 0 && initialDebt?.balance > 0) {
+    if (isPayoffDeferred) {
+      navigation.replace('UpdateBalance', { debtId: initialDebt.id, initialBalance: 0 });
+      return;
+    }
+    if (isPayoff) {
       navigation.replace('DebtPaidOff', { debtId: initialDebt.id });
       return;
     }

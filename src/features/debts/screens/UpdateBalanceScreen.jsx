@@ -5,5 +5,9 @@ import UpdateBalanceSheet from '../components/UpdateBalanceSheet';
 
 export default function UpdateBalanceScreen({ route }) {
   const debt = usePlan((state) => selectDebt(state, route.params.debtId));
-  return debt ? <UpdateBalanceSheet debt={debt} /> : <MissingTargetScreen />;
+  return debt ? (
+    <UpdateBalanceSheet debt={debt} initialBalance={route.params.initialBalance} />
+  ) : (
+    <MissingTargetScreen />
+  );
 }
