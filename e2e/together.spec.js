@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { addQuestion } from '../dev/seed/together';
 import { test } from './support/fixtures';
 import { VISA_CARD } from './support/forecast';
-import { openRoute } from './support/phone';
+import { openRoute, restartApp, setClock } from './support/phone';
 
 const ALEX_ANSWER = 'Straight to the Visa.';
 const SAM_ANSWER = 'Most to the Visa, and a little for us.';
@@ -15,6 +15,89 @@ async function expectBothAnswers(page) {
   await expect(page.getByText(ALEX_ANSWER)).toBeVisible();
   await expect(page.getByText(SAM_ANSWER)).toBeVisible();
 }
+
+async function pressButtons(page, names) {
+  for (const name of names) await pressButton(page, name);
+}
+
+function addVisaCard(builder) {
+  builder.addDebt({
+    name: 'Visa card',
+    type: 'card',
+    balance: 3000_00,
+    aprMilliPercent: 24_990,
+    minimum: 50_00,
+    dueDay: 15,
+    borrowerId: null,
+  });
+}
+
+function planVisaPayment(builder) {
+  addVisaCard(builder);
+  builder.recordPaycheck({ amount: 1000_00 });
+}
+
+const PAST_DUE_CASES = [
+  { description: 'a planned payment', buildPlan: planVisaPayment, tabName: 'Home' },
+  { description: 'a payment that no paycheck planned', buildPlan: addVisaCard, tabName: 'Together' },
+];
+
+for (const { description, buildPlan, tabName } of PAST_DUE_CASES) {
+  test(`acceptance check 7: ${description} appears in step 2 after its due day`, async ({ openPlan }) => {
+    const { page } = await openPlan({ today: '2027-01-10', buildPlan });
+
+    await setClock(page, '2027-01-16T09:00');
+    await page.getByRole('tab', { name: tabName }).click();
+    await pressButton(page, 'Start Meeting');
+    await pressButton(page, 'Next: payments');
+
+    await expect(page.getByText('Step 2 of 5 · Unconfirmed debt payments')).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Visa card Was due Jan 15 \$50/ })).toBeVisible();
+  });
+}
+
+test('the partner completes the next move of a saved meeting', async ({ openCouple }) => {
+  const { alexPage, samPage } = await openCouple({ today: '2027-01-10', buildPlan: planVisaPayment });
+  const getCheckbox = (page) => page.getByRole('checkbox', { name: 'Ask for a lower APR on Visa card' });
+
+  await test.step('Alex assigns the suggested next move to Sam', async () => {
+    await pressButtons(alexPage, [
+      'Start Meeting',
+      'Next: payments',
+      'Next: agreements',
+      'Next: who does what',
+    ]);
+    await pressButton(alexPage, /^Ask for a lower APR/);
+    await alexPage.getByRole('radio', { name: 'Sam' }).click();
+    await pressButton(alexPage, 'Save next move');
+    await expect(getCheckbox(alexPage)).toBeVisible();
+  });
+
+  await test.step('Alex saves the meeting', async () => {
+    await pressButtons(alexPage, ['Next: summary', 'Save meeting', 'See the summary']);
+  });
+
+  await test.step('Sam completes the next move, and Alex sees it in the saved meeting', async () => {
+    await openRoute(samPage, 'Together');
+    await expect(samPage.getByText('Money Meeting · last held Jan 10')).toBeVisible();
+    await getCheckbox(samPage).click();
+
+    await expect(getCheckbox(alexPage)).toBeChecked();
+  });
+});
+
+test('an interrupted meeting resumes from encrypted storage after a restart', async ({ openPlan }) => {
+  const { page } = await openPlan({ today: '2027-01-10', buildPlan: planVisaPayment });
+  await pressButtons(page, ['Start Meeting', 'Next: payments']);
+  await expect(page.getByRole('button', { name: 'Next: agreements' })).toBeEnabled();
+
+  await restartApp(page);
+  await page.getByRole('tab', { name: 'Together' }).click();
+  await pressButton(page, 'Resume Meeting');
+
+  await expect(page.getByText('Step 2 of 5 · Unconfirmed debt payments')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Visa card|stepIndex/);
+});
 
 test('acceptance check 9: an answer stays hidden until both have answered', async ({ openCouple }) => {
   const { alexPage, samPage } = await openCouple({ isPro: true });
