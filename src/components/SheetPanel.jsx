@@ -32,8 +32,9 @@ export default function SheetPanel({
     paddingBottom: insets.bottom,
   };
 
+  // A flattened View would not receive VoiceOver's escape gesture.
   return (
-    <View onAccessibilityEscape={() => onClose()} style={styles.overlay}>
+    <View collapsable={false} onAccessibilityEscape={() => onClose()} style={styles.overlay}>
       <Animated.View
         aria-hidden
         onStartShouldSetResponder={() => true}

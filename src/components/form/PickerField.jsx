@@ -34,6 +34,7 @@ export default function PickerField({
   const error = fieldState.error?.message;
   const valueText = formatValue(field.value);
   const detailText = formatDetail?.(field.value);
+  const spokenValue = [valueText || placeholder, detailText].filter(Boolean).join(' ');
 
   function openSheet() {
     Keyboard.dismiss();
@@ -50,7 +51,7 @@ export default function PickerField({
     <>
       <Field label={label} hint={hint} error={error} style={style}>
         <Touchable
-          aria-label={t('forms.fields.labelWithValue', { label, value: valueText || placeholder })}
+          aria-label={t('forms.fields.labelWithValue', { label, value: spokenValue })}
           accessibilityHint={error ?? hint}
           aria-expanded={isOpen}
           disabled={field.disabled}

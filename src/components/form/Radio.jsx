@@ -15,7 +15,7 @@ export default function Radio({ label, hint, detail, leading, isSelected, onPres
     <Touchable
       role="radio"
       aria-label={label}
-      accessibilityHint={hint ?? detail}
+      accessibilityHint={[detail, hint].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       disabled={disabled}
       onPress={onPress}

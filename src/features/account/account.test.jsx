@@ -38,7 +38,7 @@ describe('Members', () => {
 
   test('changes the currency of a plan with no amounts', async () => {
     const app = await renderApp({ route: { name: 'PlanDetails' } });
-    await pressButton(app, 'Currency, US dollar');
+    await pressButton(app, 'Currency, US dollar USD');
     await app.runAction(() => fireEvent.press(screen.getByRole('radio', { name: /Euro/ })));
 
     await pressButton(app, 'Save changes');

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Amount from '../../../components/Amount';
 import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
+import LabelledGraphic from '../../../components/LabelledGraphic';
 import ListRow from '../../../components/ListRow';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { size } from '../../../constants/theme';
@@ -22,10 +23,10 @@ function MemberAmount({ member }) {
   });
 
   return (
-    <View role="img" aria-label={label} style={styles.memberAmount}>
+    <LabelledGraphic label={label} style={styles.memberAmount}>
       <Amount amount={member.confirmedAmount} />
       <Avatar memberId={member.id} size={size.avatarSmall} />
-    </View>
+    </LabelledGraphic>
   );
 }
 

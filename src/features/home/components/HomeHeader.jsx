@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AvatarPair from '../../../components/AvatarPair';
 import HideAmountsButton from '../../../components/HideAmountsButton';
+import LabelledGraphic from '../../../components/LabelledGraphic';
 import TabHeader from '../../../components/TabHeader';
 import Touchable from '../../../components/Touchable';
 import { size } from '../../../constants/theme';
@@ -44,9 +45,9 @@ export default function HomeHeader({ isFirstRun }) {
         <>
           {!isFirstRun && <HideAmountsButton />}
           <Touchable onPress={() => navigation.navigate('Settings')} style={styles.avatars}>
-            <View role="img" aria-label={t('home.settings')}>
+            <LabelledGraphic label={t('home.settings')}>
               <AvatarPair ringColor="background" />
-            </View>
+            </LabelledGraphic>
           </Touchable>
         </>
       }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Amount from '../../../components/Amount';
 import CommitmentRow from '../../../components/CommitmentRow';
 import Icon from '../../../components/Icon';
+import LabelledGraphic from '../../../components/LabelledGraphic';
 import { LEDGER_ICON_SIZE } from '../../../components/LedgerRow';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
@@ -24,9 +25,9 @@ function TotalLink({ onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.totalLink}>
       <Amount amount={openTotal} color="primaryText" />
-      <View role="img" aria-label={t('home.commitments.seeAll')}>
+      <LabelledGraphic label={t('home.commitments.seeAll')}>
         <Icon icon={ChevronRight} color="primaryText" size={size.iconSmall} />
-      </View>
+      </LabelledGraphic>
     </Touchable>
   );
 }
