@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
-import { fractionScale, spacing, typography } from '../constants/theme';
+import { fontScaleLimit, fractionScale, spacing, typography } from '../constants/theme';
 import { useFormat } from '../hooks/useFormat';
 import AppText from './AppText';
 
@@ -60,7 +60,7 @@ export default function Amount({
   return (
     <AppText
       variant={variant}
-      maxFontSizeMultiplier={maxFontSize / fontSize}
+      maxFontSizeMultiplier={Math.min(maxFontSize / fontSize, fontScaleLimit.max)}
       style={[styles.amount, { fontSize, letterSpacing }, style]}
       {...maskProps}
       {...textProps}

@@ -17,7 +17,7 @@ export default function ArchivedRow({ icon, name, description, onOpen, onRestore
       leading={<IconTile icon={icon} tone="neutral" />}
       title={
         <Touchable onPress={onOpen} style={styles.text}>
-          <AppText variant="label" numberOfLines={3}>
+          <AppText variant="label" maxLineCount={3}>
             {name}
           </AppText>
           <AppText variant="footnote" color="textSecondary">

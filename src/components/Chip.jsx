@@ -33,7 +33,7 @@ export default function Chip({ label, caption, icon, leading, isSelected, style,
       <AppText
         variant="footnoteStrong"
         color={isSelected ? 'primaryText' : 'textPrimary'}
-        numberOfLines={2}
+        maxLineCount={2}
         style={styles.label}
       >
         {label}

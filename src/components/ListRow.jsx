@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import Icon from './Icon';
 import { RowDividerContext } from './RowDividerContext';
@@ -28,6 +29,7 @@ export default function ListRow({
   ...containerProps
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const hasDivider = useContext(RowDividerContext);
   const Container = containerProps.onPress ? Touchable : View;
 
@@ -42,9 +44,9 @@ export default function ListRow({
           { borderTopColor: colors.divider },
         ]}
       >
-        <View style={styles.summary}>
-          <View style={styles.text}>
-            <TextSlot variant="label" color={titleColor} numberOfLines={3}>
+        <View style={[styles.summary, isLargeText && styles.wrappingSummary]}>
+          <View style={[styles.text, isLargeText && styles.wideText]}>
+            <TextSlot variant="label" color={titleColor} maxLineCount={3}>
               {title}
             </TextSlot>
             <TextSlot variant="footnote" color={subtitleColor}>
@@ -52,7 +54,7 @@ export default function ListRow({
             </TextSlot>
           </View>
           {Boolean(trailing) && (
-            <View style={styles.trailing}>
+            <View style={[styles.trailing, isLargeText && styles.wideTrailing]}>
               <TextSlot variant="footnote" color="textSecondary" align="right">
                 {trailing}
               </TextSlot>
@@ -76,5 +78,9 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, gap: 1 },
   trailing: { alignItems: 'flex-end', gap: 1, maxWidth: '58%' },
+  // At large text sizes, a `trailing` that would squeeze the title wraps below it.
+  wrappingSummary: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideText: { flexBasis: '60%' },
+  wideTrailing: { maxWidth: '85%' },
   details: { gap: spacing.sm, paddingTop: spacing.sm },
 });

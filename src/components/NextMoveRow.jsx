@@ -56,7 +56,7 @@ export default function NextMoveRow({ nextMove }) {
             <AppText
               variant="label"
               color={isDone ? 'textSecondary' : 'textPrimary'}
-              numberOfLines={3}
+              maxLineCount={3}
               style={isDone && styles.doneText}
             >
               {text}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { size, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import IconButton from './IconButton';
 import TextSlot from './TextSlot';
 
@@ -16,13 +17,14 @@ import TextSlot from './TextSlot';
 export default function ScreenHeader({ title, leading = 'back', onBack, trailing }) {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
-  // The leading side matches the trailing side's width, which keeps the title centred.
+  const isLargeText = useIsLargeText();
+  // The leading side matches the trailing side's width to centre the title, unless large text needs the room.
   const [trailingWidth, setTrailingWidth] = useState(size.iconButton);
   const goBack = () => (onBack ? onBack() : navigation.goBack());
 
   return (
     <View style={styles.header}>
-      <View style={{ width: trailingWidth }}>
+      <View style={{ width: isLargeText ? size.iconButton : trailingWidth }}>
         {leading === 'back' && (
           <IconButton icon={ChevronLeft} label={t('common.actions.back')} onPress={goBack} />
         )}
@@ -33,7 +35,7 @@ export default function ScreenHeader({ title, leading = 'back', onBack, trailing
           role="heading"
           variant="subheading"
           align="center"
-          numberOfLines={2}
+          maxLineCount={2}
           maxFontSizeMultiplier={1.5}
         >
           {title}
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
   title: { flex: 1, alignItems: 'center' },
   trailing: {
     minWidth: size.iconButton,
+    maxWidth: '80%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -18,7 +18,7 @@ export default function SheetHeader({ title, subtitle, leading, onClose }) {
       <View style={styles.titleRow}>
         {leading}
         <View style={styles.titles}>
-          <TextSlot role="heading" variant="subheading" numberOfLines={3}>
+          <TextSlot role="heading" variant="subheading" maxLineCount={3} maxFontSizeMultiplier={1.5}>
             {title}
           </TextSlot>
           <TextSlot variant="footnote" color="textSecondary">

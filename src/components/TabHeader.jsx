@@ -1,21 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
 import { size, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import TextSlot from './TextSlot';
 
 /** The large title of a tab. With an `overline` above it, the title is smaller. `trailing` holds its actions. */
 export default function TabHeader({ title, overline, trailing }) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <TextSlot variant="footnote" color="textSecondary" numberOfLines={1}>
+    <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
+      <View style={[styles.titles, isLargeText && styles.wideTitles]}>
+        <TextSlot variant="footnote" color="textSecondary" maxLineCount={1}>
           {overline}
         </TextSlot>
         <AppText
           role="heading"
           variant={overline ? 'heading' : 'title'}
-          numberOfLines={2}
+          maxLineCount={2}
           maxFontSizeMultiplier={1.3}
         >
           {title}
@@ -36,4 +39,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   titles: { flex: 1 },
+  // At large text sizes, a button that would squeeze the title wraps below it.
+  wrappingHeader: { flexWrap: 'wrap' },
+  wideTitles: { flexBasis: '50%' },
 });

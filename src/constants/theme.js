@@ -183,6 +183,9 @@ export const typography = {
   tabLabel: { fontFamily: fontFamily.semiBold, fontSize: 11, lineHeight: 14, letterSpacing: 0 },
 };
 
+/** Limits on the system's text scale: layouts stack above `regular`, and text grows no further than `max`. */
+export const fontScaleLimit = { regular: 1.3, max: 2 };
+
 /** Font size of the fraction digits of an amount, relative to its integer digits. */
 export const fractionScale = { large: 0.55, medium: 0.66, small: 0.8 };
 

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const MAX_REGULAR_FONT_SCALE = 1.3;
+import { fontScaleLimit } from '../constants/theme';
 
 /** Whether the system text size is so large that side-by-side content should stack. */
 export function useIsLargeText() {
-  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
+  return useWindowDimensions().fontScale > fontScaleLimit.regular;
 }

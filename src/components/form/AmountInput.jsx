@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
 
-import { typography } from '../../constants/theme';
+import { fontScaleLimit, typography } from '../../constants/theme';
 import { useFocusState } from '../../hooks/useFocusState';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,7 +22,7 @@ export default function AmountInput({
   variant = 'body',
   fractionScale = 1,
   isFullWidth = false,
-  maxFontSizeMultiplier,
+  maxFontSizeMultiplier = fontScaleLimit.max,
   trailing,
   onFocus,
   onBlur,

@@ -39,7 +39,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
                 variant="label"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 align="center"
-                numberOfLines={option.leading ? 1 : 2}
+                maxLineCount={option.leading ? 1 : 2}
                 style={styles.label}
               >
                 {option.label}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { size, spacing, typography } from '../../constants/theme';
+import { fontScaleLimit, size, spacing, typography } from '../../constants/theme';
 import { useTextController } from '../../hooks/useTextController';
 import { useTheme } from '../../hooks/useTheme';
 import Icon from '../Icon';
@@ -53,6 +53,7 @@ export default function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           secureTextEntry={isPassword && !isRevealed}
+          maxFontSizeMultiplier={fontScaleLimit.max}
           returnKeyType={multiline ? undefined : 'done'}
           submitBehavior={returnKeyType === 'next' ? 'submit' : undefined}
           style={[getInputTextStyle(theme, 'body'), styles.input, multiline && styles.multilineInput]}

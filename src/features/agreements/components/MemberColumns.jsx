@@ -18,7 +18,7 @@ export default function MemberColumns({ renderDetails }) {
         <View key={member.id} accessible style={[styles.column, index > 0 && styles.trailingColumn]}>
           <View style={[styles.member, index > 0 && styles.trailingMember]}>
             <Avatar memberId={member.id} size={28} />
-            <AppText variant="label" numberOfLines={1} style={styles.name}>
+            <AppText variant="label" maxLineCount={1} style={styles.name}>
               {getMemberName(member.id)}
             </AppText>
           </View>

@@ -32,7 +32,7 @@ export default function BucketHistoryRow({ entry, bucketKind }) {
       leading={<IconTile icon={isWithdrawal ? ArrowUpRight : Minus} tone="neutral" isRound />}
       title={isWithdrawal ? t('buckets.history.withdrawal') : t('common.statuses.skipped')}
       subtitle={
-        <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+        <AppText variant="footnote" color="textSecondary" maxLineCount={2}>
           {entry.note
             ? t('buckets.history.withNote', details)
             : t('debts.targets.history.memberAndDate', details)}

@@ -25,7 +25,7 @@ export default function PayoffStep({ position, name, month, color, isLast }) {
         {!isLast && <View style={[styles.connector, { backgroundColor: colors.progressTrack }]} />}
       </View>
       <View style={[styles.text, !isLast && styles.spacedText]}>
-        <AppText variant="footnoteStrong" numberOfLines={2}>
+        <AppText variant="footnoteStrong" maxLineCount={2}>
           {name}
         </AppText>
         <AppText variant="footnote" color={month ? 'textSecondary' : 'warning'}>

@@ -60,7 +60,7 @@ export default function ScenarioChartCard({ scenarios }) {
           <View key={key} accessible style={[styles.result, isRow && styles.equalWidth]}>
             <View style={[styles.row, styles.legend]}>
               <LineSwatch color={color} />
-              <AppText variant="footnoteStrong" numberOfLines={1} style={styles.equalWidth}>
+              <AppText variant="footnoteStrong" maxLineCount={1} style={styles.equalWidth}>
                 {label}
               </AppText>
             </View>

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // The buttons wrap below the text when less than `flexBasis` would remain beside them.
   author: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -50,7 +50,7 @@ export default function StrategyOption({ strategy, forecast, firstTarget, isSele
         <AppText
           variant="caption"
           color={STRATEGY_COLORS[strategy]}
-          numberOfLines={2}
+          maxLineCount={2}
           style={styles.targetName}
         >
           {t('forecast.firstTarget', { name: firstTarget.name })}

@@ -23,7 +23,7 @@ function DateCell({ icon, label, title, detail, linkLabel, onPress }) {
   return (
     <Touchable onPress={onPress} style={[styles.cell, !isLargeText && styles.column]}>
       <CardLabel icon={icon} label={label} />
-      <AppText variant="subheading" numberOfLines={2}>
+      <AppText variant="subheading" maxLineCount={2}>
         {title}
       </AppText>
       <AppText

@@ -16,7 +16,7 @@ export default function EntryCaption({ entry }) {
   const name = getPayerName(memberId);
 
   const caption = (
-    <AppText variant="footnote" color="textSecondary" numberOfLines={2} style={styles.caption}>
+    <AppText variant="footnote" color="textSecondary" maxLineCount={2} style={styles.caption}>
       {entry.kind === 'skip' && entry.note
         ? t('payments.rows.memberReason', { name, reason: entry.note })
         : t('payments.rows.memberDate', { name, date: formatDate(entry.date) })}

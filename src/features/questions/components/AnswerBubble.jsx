@@ -24,7 +24,7 @@ export default function AnswerBubble({ question, memberId, children }) {
     <View style={styles.container}>
       <View accessible style={[styles.author, !isLeft && styles.rightAuthor]}>
         <Avatar memberId={memberId} size={28} />
-        <AppText variant="label" numberOfLines={1} style={styles.name}>
+        <AppText variant="label" maxLineCount={1} style={styles.name}>
           {getMemberName(memberId)}
         </AppText>
         {answer && (

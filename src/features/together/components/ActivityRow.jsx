@@ -25,7 +25,7 @@ export default function ActivityRow({ event }) {
       leading={<Avatar memberId={event.memberId} />}
       title={<AppText variant="label">{title}</AppText>}
       subtitle={
-        <TextSlot variant="footnote" color="textSecondary" numberOfLines={2}>
+        <TextSlot variant="footnote" color="textSecondary" maxLineCount={2}>
           {label}
         </TextSlot>
       }

@@ -11,6 +11,7 @@ import StepIndicator from '../../../../components/StepIndicator';
 import { spacing } from '../../../../constants/theme';
 import { MEETING_STEPS } from '../../../../domain/meetings/meetings';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import ConversationPrompt from '../ConversationPrompt';
 
 /**
@@ -28,6 +29,7 @@ export default function StepLayout({
   children,
 }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const position = { step: flow.stepIndex + 1, stepCount: MEETING_STEPS.length };
   const overline = t('meetings.flow.overline', { ...position, name });
   useAnnouncement(overline);
@@ -47,7 +49,7 @@ export default function StepLayout({
   const footer = (
     <>
       <ErrorBanner error={flow.error} />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !isLargeText && styles.row]}>
         {flow.stepIndex > 0 && (
           <Button
             variant="secondary"
@@ -60,7 +62,7 @@ export default function StepLayout({
           label={forwardLabel}
           isLoading={flow.isSaving}
           onPress={flow.goForward}
-          style={styles.forwardButton}
+          style={!isLargeText && styles.forwardButton}
         />
       </View>
     </>
@@ -101,7 +103,8 @@ const styles = StyleSheet.create({
   },
   intro: { gap: spacing.sm, paddingTop: spacing.xs },
   introAboveRows: { paddingBottom: spacing.lg },
-  buttons: { flexDirection: 'row', gap: spacing.md },
+  buttons: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   backButton: { minWidth: '30%' },
   forwardButton: { flex: 1 },
 });

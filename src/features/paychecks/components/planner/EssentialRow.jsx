@@ -28,7 +28,7 @@ export default function EssentialRow({ line }) {
     <Touchable accessibilityHint={t('paychecks.essentials.rowHint')} onPress={openSheet} style={styles.row}>
       <Icon icon={LockKeyhole} color="textSecondary" size={size.iconSmall} />
       <View style={styles.text}>
-        <AppText variant="bodySmall" numberOfLines={2} style={styles.wrappingText}>
+        <AppText variant="bodySmall" maxLineCount={2} style={styles.wrappingText}>
           {line.name}
         </AppText>
         <AppText
