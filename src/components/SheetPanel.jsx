@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../constants/theme';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useSheetMotion } from '../hooks/useSheetMotion';
 import { useTheme } from '../hooks/useTheme';
 import SheetHeader from './SheetHeader';
@@ -26,6 +27,7 @@ export default function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { dragGesture, panelStyle, scrimStyle } = useSheetMotion(isOpen, onClose);
+  const scrollViewProps = useFocusedInputScroll();
   const surfaceStyle = {
     backgroundColor: colors.surface,
     marginTop: insets.top + spacing.md,
@@ -59,6 +61,7 @@ export default function SheetPanel({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
+              {...scrollViewProps}
             >
               {children}
             </ScrollView>

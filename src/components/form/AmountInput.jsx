@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
 import { fontScaleLimit, typography } from '../../constants/theme';
 import { useFocusState } from '../../hooks/useFocusState';
 import { useFormat } from '../../hooks/useFormat';
+import { useKeypadProps } from '../../hooks/useKeypadProps';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import { getInputTextStyle, getInputThemeProps, inputStyles } from './inputStyles';
@@ -31,6 +32,7 @@ export default function AmountInput({
 }) {
   const theme = useTheme();
   const format = useFormat();
+  const keypadProps = useKeypadProps(textInputProps.returnKeyType);
   const inputRef = useRef(null);
   const { isFocused, focusProps } = useFocusState({ onFocus, onBlur });
   useImperativeHandle(ref, () => inputRef.current);
@@ -82,7 +84,6 @@ export default function AmountInput({
             ref={inputRef}
             value={value}
             inputMode="decimal"
-            returnKeyType="done"
             autoComplete="off"
             // Android selects at the first layout after focus. Without the overhang, that can follow a keystroke.
             selectTextOnFocus={!isFullWidth}
@@ -94,6 +95,7 @@ export default function AmountInput({
               parts && inputStyles.invisible,
             ]}
             {...getInputThemeProps(theme)}
+            {...keypadProps}
             {...focusProps}
             {...textInputProps}
           />

@@ -2,6 +2,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useFocusState } from '../../hooks/useFocusState';
+import { useKeypadProps } from '../../hooks/useKeypadProps';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Field from './Field';
@@ -34,6 +35,7 @@ export default function CodeInput({
   ...textInputProps
 }) {
   const theme = useTheme();
+  const keypadProps = useKeypadProps();
   const { isFocused, focusProps } = useFocusState({ onFocus, onBlur });
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
@@ -66,17 +68,17 @@ export default function CodeInput({
             </InputFrame>
           ))}
         </View>
+        {/* The opacity hides the caret. `caretHidden` would also disable Android's Paste menu. */}
         <TextInput
           aria-label={label}
           accessibilityHint={error}
           value={value}
           onChangeText={handleChangeText}
           autoCorrect={false}
-          caretHidden
-          returnKeyType="done"
           style={[StyleSheet.absoluteFill, inputStyles.reset, inputStyles.invisible]}
           {...getInputThemeProps(theme)}
           {...PROPS_BY_TYPE[type]}
+          {...keypadProps}
           {...focusProps}
           {...textInputProps}
         />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import PayoffFacts from '../components/PayoffFacts';
 
 export default function DebtPaidOffScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const debt = usePlan((state) => selectDebt(state, route.params.debtId));
   const totals = usePlan(selectDebtTotals);
@@ -30,7 +32,7 @@ export default function DebtPaidOffScreen({ navigation, route }) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <GradientFill colorKeys={['heroTrack', 'heroStart', 'heroEnd']} isDiagonal />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <PayoffBurst />
