@@ -6,11 +6,9 @@ import TextSlot from './TextSlot';
 
 /**
  * Asks before an action. Every way of dismissing it calls `onCancel`. `isLoading` shows a spinner on the
- * confirm button; `children`, such as an `ErrorBanner`, go below `message`.
+ * confirm button; `children`, such as an `ErrorBanner`, go below `message`. Other props go to `Sheet`.
  */
 export default function ConfirmSheet({
-  isVisible,
-  title,
   message,
   confirmLabel,
   cancelLabel,
@@ -19,6 +17,7 @@ export default function ConfirmSheet({
   onConfirm,
   onCancel,
   children,
+  ...sheetProps
 }) {
   const { t } = useTranslation();
 
@@ -35,7 +34,7 @@ export default function ConfirmSheet({
   );
 
   return (
-    <Sheet isVisible={isVisible} onClose={onCancel} title={title} footer={footer}>
+    <Sheet onClose={onCancel} footer={footer} {...sheetProps}>
       <TextSlot color="textSecondary">{message}</TextSlot>
       {children}
     </Sheet>

@@ -9,8 +9,9 @@ import SheetPanel from './SheetPanel';
  * A bottom sheet inside a screen. The close button, the scrim, a drag and Android's back call `onClose`.
  * `panelProps` are those of `SheetPanel`: `title`, `subtitle`, `leading`, `footer`, `isScrollable`.
  * iOS presents one modal per parent, so a sheet that opens over another must be among its `children`.
+ * `onShow` and `onDismiss` are for `useSheetDismissal`.
  */
-export default function Sheet({ isVisible, onClose, ...panelProps }) {
+export default function Sheet({ isVisible, onClose, onShow, onDismiss, ...panelProps }) {
   const isAppLocked = useContext(AppLockContext);
   const [isPresented, setIsPresented] = useState(false);
 
@@ -26,6 +27,8 @@ export default function Sheet({ isVisible, onClose, ...panelProps }) {
       animationType="fade"
       aria-label={panelProps.title}
       onRequestClose={() => onClose()}
+      onShow={onShow}
+      onDismiss={onDismiss}
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>

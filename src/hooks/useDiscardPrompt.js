@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+
+import { useSheetDismissal } from './useSheetDismissal';
 
 /**
  * Asks before any button or gesture removes the screen while `isDirty`. Render
@@ -12,6 +14,12 @@ export function useDiscardPrompt(isDirty) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isPromptSkippedRef = useRef(false);
+  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
+
+  // A prevented swipe back would present the prompt during the cancelled transition, which can freeze iOS.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isDirty });
+  }, [isDirty, navigation]);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isPromptSkippedRef.current) {
@@ -28,10 +36,11 @@ export function useDiscardPrompt(isDirty) {
 
   function discardChanges() {
     setBlockedAction(null);
-    navigation.dispatch(blockedAction);
+    runAfterDismissal(() => navigation.dispatch(blockedAction));
   }
 
   const promptProps = {
+    ...dismissalProps,
     isVisible: blockedAction !== null,
     title: t('forms.discard.title'),
     message: t('forms.discard.message'),

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 
 import { renderComponent } from '../../test/support/renderComponent';
 import Button from '../components/Button';
@@ -61,6 +62,19 @@ describe('useDiscardPrompt', () => {
     renderEditor({ isDirty: true });
     await pressButton('Leave');
     await pressButton('Discard changes');
+
+    expect(isEditorOpen()).toBe(false);
+  });
+
+  test('on iOS, a discarded form stays until the prompt has been dismissed', async () => {
+    renderEditor({ isDirty: true });
+    await pressButton('Leave');
+    const modal = screen.UNSAFE_getByType(Modal);
+    fireEvent(modal, 'show');
+
+    await pressButton('Discard changes');
+    expect(isEditorOpen()).toBe(Platform.OS === 'ios');
+    fireEvent(modal, 'dismiss');
 
     expect(isEditorOpen()).toBe(false);
   });

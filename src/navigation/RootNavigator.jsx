@@ -6,6 +6,7 @@ import { useTheme } from '../hooks/useTheme';
 import AddMenuScreen from './AddMenuScreen';
 import BackgroundTasks from './BackgroundTasks';
 import { listStackRoutes } from './routes';
+import { getScreenOptions } from './screenOptions';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -16,17 +17,6 @@ const FIRST_ROUTE_BY_STAGE = {
   locked: 'Unlock',
   syncing: 'FirstSync',
   ready: 'Tabs',
-};
-
-const OPTIONS_BY_PRESENTATION = {
-  card: {},
-  flow: { animation: 'slide_from_bottom' },
-  // SheetScreen animates its own panel and scrim.
-  sheet: {
-    presentation: 'transparentModal',
-    animation: 'none',
-    contentStyle: { backgroundColor: 'transparent' },
-  },
 };
 
 function buildInitialState(stage, isInviteStepPending) {
@@ -58,20 +48,15 @@ export default function RootNavigator({ navigationRef }) {
       theme={buildNavigationTheme(theme)}
       initialState={buildInitialState(stage, isInviteStepPending)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={getScreenOptions}>
         {stage === 'ready' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="AddMenu" component={AddMenuScreen} options={OPTIONS_BY_PRESENTATION.sheet} />
+            <Stack.Screen name="AddMenu" component={AddMenuScreen} />
           </>
         )}
-        {listStackRoutes(stage).map(({ name, component, presentation = 'card' }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={OPTIONS_BY_PRESENTATION[presentation]}
-          />
+        {listStackRoutes(stage).map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
       <BackgroundTasks />

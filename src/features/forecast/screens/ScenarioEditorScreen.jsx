@@ -13,6 +13,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
+import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 import { selectScenario } from '../../../store/selectors/forecast';
 import { useForecastInput } from '../hooks/useForecastInput';
 import { useForecastText } from '../hooks/useForecastText';
@@ -27,6 +28,7 @@ export default function ScenarioEditorScreen({ route }) {
   const scenario = usePlan((state) => selectScenario(state, scenarioId));
   const input = useForecastInput(choices);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
   const form = useSchemaForm((fields) => z.object({ name: fields.name() }), { name: scenario?.name ?? '' });
   const { commit, promptProps } = useEditorCommit(form.formState.isDirty);
 
@@ -38,8 +40,9 @@ export default function ScenarioEditorScreen({ route }) {
   }
 
   function deleteScenario() {
+    const changes = buildEditScenarioChanges(scenarioId, { deleted: true });
     setIsConfirmingDelete(false);
-    commit.run(buildEditScenarioChanges(scenarioId, { deleted: true }), t('forecast.scenarios.deleted'));
+    runAfterDismissal(() => commit.run(changes, t('forecast.scenarios.deleted')));
   }
 
   const submitForm = () => runProAction('forecast', form.handleSubmit(saveScenario));
@@ -80,6 +83,7 @@ export default function ScenarioEditorScreen({ route }) {
         isDestructive
         onConfirm={deleteScenario}
         onCancel={() => setIsConfirmingDelete(false)}
+        {...dismissalProps}
       />
     </SheetScreen>
   );

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
+import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 
 /** Calls `onDelete` once the user has confirmed. */
 export default function DeleteNextMoveButton({ onDelete }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
 
   function confirmDeletion() {
     setIsConfirming(false);
-    onDelete();
+    runAfterDismissal(onDelete);
   }
 
   return (
@@ -29,6 +31,7 @@ export default function DeleteNextMoveButton({ onDelete }) {
         isDestructive
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
+        {...dismissalProps}
       />
     </>
   );

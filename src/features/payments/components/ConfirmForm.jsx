@@ -17,6 +17,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useFormat } from '../../../hooks/useFormat';
+import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 import { useConfirmForm } from '../hooks/useConfirmForm';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 import { getWordingKeys } from '../paymentWording';
@@ -50,6 +51,7 @@ export default function ConfirmForm({ commitment, children }) {
   const { form, isDirty } = useConfirmForm(commitment);
   const { promptProps, skipPrompt } = useDiscardPrompt(isDirty);
   const [isSkipping, setIsSkipping] = useState(false);
+  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
 
   const { target, name, targetId, dueMonth } = commitment;
   const wordingKeys = getWordingKeys(target);
@@ -80,8 +82,9 @@ export default function ConfirmForm({ commitment, children }) {
   }
 
   function finishSkip() {
+    setIsSkipping(false);
     skipPrompt();
-    navigation.goBack();
+    runAfterDismissal(navigation.goBack);
   }
 
   const footer = (
@@ -149,6 +152,7 @@ export default function ConfirmForm({ commitment, children }) {
         isVisible={isSkipping && canSkip}
         onSkipped={finishSkip}
         onCancel={() => setIsSkipping(false)}
+        {...dismissalProps}
       />
       <ConfirmSheet {...promptProps} />
     </SheetScreen>

@@ -16,7 +16,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 /** Asks why, then skips what is open on `commitment` and calls `onSkipped`. */
-export default function SkipSheet({ commitment, isVisible, onSkipped, onCancel }) {
+export default function SkipSheet({ commitment, onSkipped, ...sheetProps }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const { getTitle } = useCommitmentText();
@@ -45,7 +45,6 @@ export default function SkipSheet({ commitment, isVisible, onSkipped, onCancel }
 
   return (
     <ConfirmSheet
-      isVisible={isVisible}
       title={
         commitment.status === 'partial' ? t('payments.skip.restTitle') : t('payments.skip.title', { name })
       }
@@ -55,7 +54,7 @@ export default function SkipSheet({ commitment, isVisible, onSkipped, onCancel }
       confirmLabel={t('payments.skip.confirm', { amount: formatAmount(commitment.openAmount) })}
       isLoading={skip.isRunning}
       onConfirm={skip.run}
-      onCancel={onCancel}
+      {...sheetProps}
     >
       <TextField
         control={form.control}
