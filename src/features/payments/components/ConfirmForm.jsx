@@ -20,6 +20,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 import { useConfirmForm } from '../hooks/useConfirmForm';
 import { usePaymentActions } from '../hooks/usePaymentActions';
+import { useSkipForm } from '../hooks/useSkipForm';
 import { getWordingKeys } from '../paymentWording';
 import BalancePreview from './BalancePreview';
 import ComparisonBadge from './ComparisonBadge';
@@ -49,7 +50,9 @@ export default function ConfirmForm({ commitment, children }) {
   const { getTitle, describeDueDate } = useCommitmentText();
   const { changeOptions, saveEntries, closeSheet } = usePaymentActions();
   const { form, isDirty } = useConfirmForm(commitment);
-  const { promptProps, skipPrompt } = useDiscardPrompt(isDirty);
+  const skipForm = useSkipForm();
+  const { isDirty: hasSkipReason } = skipForm.formState;
+  const { promptProps, skipPrompt } = useDiscardPrompt(isDirty || hasSkipReason);
   const [isSkipping, setIsSkipping] = useState(false);
   const { dismissalProps, runAfterDismissal } = useSheetDismissal();
 
@@ -149,6 +152,7 @@ export default function ConfirmForm({ commitment, children }) {
       )}
       <SkipSheet
         commitment={commitment}
+        form={skipForm}
         isVisible={isSkipping && canSkip}
         onSkipped={finishSkip}
         onCancel={() => setIsSkipping(false)}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorBanner from '../../../components/ErrorBanner';
@@ -7,20 +6,14 @@ import HeroAmountField from '../../../components/form/HeroAmountField';
 import { buildCorrectObligationChanges } from '../../../domain/ledger/obligationChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 /** Corrects the amount of `obligation` for its month. Entering the original amount removes the correction. */
-export default function CorrectAmountSheet({ obligation, isVisible, onClose }) {
+export default function CorrectAmountSheet({ obligation, form, isVisible, onClose }) {
   const { t } = useTranslation();
   const { formatAmount, formatAmountInput, formatMonth } = useFormat();
   const { saveWithToast } = usePaymentActions();
   const month = formatMonth(obligation.dueMonth, 'name');
-  const form = useSchemaForm(
-    (fields) =>
-      z.object({ amount: fields.amount().refine((amount) => amount > 0, t('payments.correction.zero')) }),
-    { amount: formatAmountInput(obligation.amount) },
-  );
 
   async function saveCorrection({ amount }) {
     const correctedAmount = amount === obligation.originalAmount ? null : amount;
@@ -30,6 +23,7 @@ export default function CorrectAmountSheet({ obligation, isVisible, onClose }) {
       month,
     });
     await saveWithToast(buildCorrectObligationChanges(obligation, correctedAmount), message);
+    form.reset({ amount: formatAmountInput(amount) });
     onClose();
   }
   const save = useAsyncAction(form.handleSubmit(saveCorrection));

@@ -15,7 +15,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import CorrectAmountSheet from './CorrectAmountSheet';
 
 /** The secondary actions on an `obligation` that is due. */
-export default function ObligationOptions({ obligation, onMarkNotDue }) {
+export default function ObligationOptions({ obligation, correctionForm, onMarkNotDue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -61,6 +61,7 @@ export default function ObligationOptions({ obligation, onMarkNotDue }) {
       </RowGroup>
       <CorrectAmountSheet
         obligation={obligation}
+        form={correctionForm}
         isVisible={isCorrecting}
         onClose={() => setIsCorrecting(false)}
       />

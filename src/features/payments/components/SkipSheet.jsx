@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 
 import Chip from '../../../components/Chip';
 import ConfirmSheet from '../../../components/ConfirmSheet';
@@ -12,19 +11,14 @@ import { buildSkipChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
-/** Asks why, then skips what is open on `commitment` and calls `onSkipped`. */
-export default function SkipSheet({ commitment, onSkipped, ...sheetProps }) {
+/** Asks why, then skips what is open on `commitment` and calls `onSkipped`. `form` is from `useSkipForm`. */
+export default function SkipSheet({ commitment, form, onSkipped, ...sheetProps }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const { getTitle } = useCommitmentText();
   const { changeOptions, saveEntries } = usePaymentActions();
-  const form = useSchemaForm(
-    (fields) => z.object({ reason: fields.note().min(1, t('payments.skip.reasonEmpty')) }),
-    { reason: '' },
-  );
   const reason = useWatch({ control: form.control, name: 'reason' });
   const name = getTitle(commitment);
   const suggestions = [

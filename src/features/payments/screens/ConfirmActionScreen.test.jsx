@@ -164,6 +164,17 @@ describe('the open sheet', () => {
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('95');
   });
 
+  test('asks before discarding a typed skip reason', async () => {
+    const app = await openVisaLine();
+    await pressButton(app, 'Skip this time');
+    await enterText(app, 'Reason', 'Car repair');
+    await pressButton(app, 'Cancel');
+
+    await pressButton(app, 'Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('asks before discarding a typed note', async () => {
     const app = await openVisaLine();
     await enterText(app, 'Note (optional)', 'Joint account');

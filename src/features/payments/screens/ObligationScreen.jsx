@@ -3,12 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
+import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorBanner from '../../../components/ErrorBanner';
 import SheetScreen from '../../../components/SheetScreen';
 import { buildNotDueChanges } from '../../../domain/ledger/obligationChanges';
 import { buildAlreadyPaidChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectCommitment } from '../../../store/selectors/commitments';
 import ObligationFunding from '../components/ObligationFunding';
@@ -16,6 +18,7 @@ import ObligationOptions from '../components/ObligationOptions';
 import ObligationSummary from '../components/ObligationSummary';
 import TargetTile from '../components/TargetTile';
 import UnavailableSheet from '../components/UnavailableSheet';
+import { useCorrectionForm } from '../hooks/useCorrectionForm';
 import { useDefaultPayerId } from '../hooks/useDefaultPayerId';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
@@ -25,6 +28,8 @@ function ObligationSheet({ obligation }) {
   const { describeObligation } = useCommitmentText();
   const { changeOptions, saveWithToast, saveEntries, closeSheet } = usePaymentActions();
   const paidBy = useDefaultPayerId(obligation);
+  const correctionForm = useCorrectionForm(obligation);
+  const { promptProps, skipPrompt } = useDiscardPrompt(correctionForm.formState.isDirty);
   // One tracker for every action, so that no two run at once.
   const { run, isRunning, error } = useAsyncAction((action) => action());
   const { name, isNotDue } = obligation;
@@ -32,6 +37,7 @@ function ObligationSheet({ obligation }) {
   async function markAlreadyPaid() {
     const changes = buildAlreadyPaidChanges(obligation, { paidBy }, changeOptions);
     await saveEntries(changes, t('payments.toasts.alreadyPaid', { name }));
+    skipPrompt();
     closeSheet(changes);
   }
 
@@ -41,6 +47,7 @@ function ObligationSheet({ obligation }) {
       : t('payments.toasts.notDue', { name });
     const buildUndoChanges = () => buildNotDueChanges(obligation, isNotDue);
     await saveWithToast(buildNotDueChanges(obligation, !isNotDue), message, buildUndoChanges);
+    skipPrompt();
     navigation.goBack();
   }
 
@@ -67,7 +74,14 @@ function ObligationSheet({ obligation }) {
     >
       <ObligationSummary obligation={obligation} />
       <ObligationFunding obligation={obligation} />
-      {!isNotDue && <ObligationOptions obligation={obligation} onMarkNotDue={() => run(toggleNotDue)} />}
+      {!isNotDue && (
+        <ObligationOptions
+          obligation={obligation}
+          correctionForm={correctionForm}
+          onMarkNotDue={() => run(toggleNotDue)}
+        />
+      )}
+      <ConfirmSheet {...promptProps} />
     </SheetScreen>
   );
 }

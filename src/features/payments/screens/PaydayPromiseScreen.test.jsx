@@ -154,6 +154,20 @@ describe('Obligation', () => {
     expect(screen.getByRole('button', { name: /^Visa card/ })).toHaveTextContent(/\$100\.00Assigned/);
   });
 
+  test.each([
+    ['asks before discarding an unsaved correction', 'Cancel', true],
+    ['closes without a prompt after a saved correction', 'Save amount', false],
+  ])('%s', async (_, buttonName, isPromptExpected) => {
+    const app = await renderObligation();
+    await pressButton(app, /^Correct this month’s amount/);
+    await enterText(app, 'How much is due in January?', '112.50');
+    await pressButton(app, buttonName);
+
+    await pressButton(app, 'Close');
+
+    expect(screen.queryByText('Discard your changes?') !== null).toBe(isPromptExpected);
+  });
+
   test('corrects the amount of one month only', async () => {
     const app = await renderObligation();
 
