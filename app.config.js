@@ -67,6 +67,7 @@ module.exports = {
         dark: { backgroundColor: '#0F071A' },
       },
     ],
+    ['./plugins/withAndroidAccentColor', { light: '#7039E6', dark: '#B197FC' }],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
     './plugins/withHiddenRecentsPreview',
     ...sentryPlugins,

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { getReactNativePersistence } from 'firebase/auth';
+import { Appearance } from 'react-native';
 
 import { storeBillingModule } from './modules/store-billing';
 import App from './src/App';
@@ -17,6 +18,7 @@ import { createKeyStoreService } from './src/services/keyStore';
 import NativeDateTimePicker from './src/services/NativeDateTimePicker';
 import { createNetworkService } from './src/services/network';
 import { createPushService } from './src/services/push';
+import { createScreenReaderService } from './src/services/screenReader';
 import { createShareSheetService } from './src/services/shareSheet';
 
 const firebaseClients = initializeFirebase({
@@ -34,8 +36,10 @@ const services = {
   DateTimePicker: NativeDateTimePicker,
   files: createFilesService(),
   keyStore: createKeyStoreService(SecureStore),
+  nativeAppearance: Appearance,
   network: createNetworkService(),
   push: createPushService(Notifications),
+  screenReader: createScreenReaderService(),
   shareSheet: createShareSheetService(),
   storage: AsyncStorage,
 };

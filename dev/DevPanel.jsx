@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import AppText from '../src/components/AppText';
 import Button from '../src/components/Button';
 import { lightTheme, spacing } from '../src/constants/theme';
+import { AppContext } from '../src/store/AppContext';
 import BillingPanel from './BillingPanel';
 import { browserDevMenu } from './browser/browserDevMenu';
 
@@ -24,7 +25,10 @@ export default function DevPanel({ services }) {
         <AppText variant="title" role="heading">
           {TITLE}
         </AppText>
-        <BillingPanel services={services} />
+        {/* The panel is outside App, and the shared hooks read `services` from this context. */}
+        <AppContext value={{ services }}>
+          <BillingPanel services={services} />
+        </AppContext>
         <Button label="Close" onPress={closePanel} />
       </ScrollView>
     </Modal>

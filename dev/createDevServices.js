@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createBiometricsService } from '../src/services/biometrics';
 import { createCryptoService } from '../src/services/crypto';
@@ -11,6 +11,7 @@ import { createKeyStoreService } from '../src/services/keyStore';
 import NativeDateTimePicker from '../src/services/NativeDateTimePicker';
 import { createNetworkService } from '../src/services/network';
 import { createPushService } from '../src/services/push';
+import { createScreenReaderService } from '../src/services/screenReader';
 import { createShareSheetService } from '../src/services/shareSheet';
 import { browserBiometrics } from './browser/browserBiometrics';
 import { browserClock } from './browser/browserClock';
@@ -31,7 +32,9 @@ function createBrowserServices() {
     DateTimePicker: BrowserDateTimePicker,
     files: browserFiles,
     keyStore: createKeyStoreService(browserSecureStore),
+    nativeAppearance: { setColorScheme() {} },
     push: createFakePush(),
+    screenReader: { announce() {} },
     shareSheet: browserShareSheet,
   };
 }
@@ -47,8 +50,10 @@ function createPhoneServices() {
     DateTimePicker: NativeDateTimePicker,
     files: createFilesService(),
     keyStore: createKeyStoreService(SecureStore),
+    nativeAppearance: Appearance,
     // Loaded lazily, because importing expo-notifications logs a warning in a browser.
     push: createPushService(require('expo-notifications')),
+    screenReader: createScreenReaderService(),
     shareSheet: createShareSheetService(),
   };
 }

@@ -5,13 +5,20 @@ import { useColorScheme } from 'react-native';
 
 import { darkTheme, lightTheme } from '../constants/theme';
 import { usePreferences } from '../hooks/usePreferences';
+import { useServices } from '../hooks/useServices';
 import { ThemeContext } from '../hooks/useTheme';
 
 export default function ThemeProvider({ children }) {
+  const { nativeAppearance } = useServices();
   const appearance = usePreferences((state) => state.appearance);
   const systemColorScheme = useColorScheme();
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
   const theme = colorScheme === 'dark' ? darkTheme : lightTheme;
+
+  // System dialogs, pickers and menus follow the native colour scheme.
+  useEffect(() => {
+    nativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, nativeAppearance]);
 
   // The native root view is visible during screen transitions.
   useEffect(() => {

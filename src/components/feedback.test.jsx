@@ -1,10 +1,10 @@
 import { NavigationContainer, usePreventRemove } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Text } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { renderComponent } from '../../test/support/renderComponent';
+import { renderAppHook, renderComponent } from '../../test/support/renderComponent';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useToast } from '../hooks/useToast';
 import { ServiceError } from '../services/ServiceError';
@@ -13,13 +13,12 @@ import ConfirmSheet from './ConfirmSheet';
 import ErrorBanner from './ErrorBanner';
 import ErrorBoundary from './ErrorBoundary';
 import SheetScreen from './SheetScreen';
+import ThemeProvider from './ThemeProvider';
 import ToastProvider from './ToastProvider';
 
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
-
-beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
 
 test.each(['isLoading', 'disabled'])('Button ignores a press while %s', (propName) => {
   const onPress = jest.fn();
@@ -30,10 +29,21 @@ test.each(['isLoading', 'disabled'])('Button ignores a press while %s', (propNam
   expect(onPress).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('appearance "%s" sets the native colour scheme to "%s"', (appearance, expectedScheme) => {
+  const nativeAppearance = { setColorScheme: jest.fn() };
+
+  renderComponent(<ThemeProvider />, { preferences: { appearance }, services: { nativeAppearance } });
+
+  expect(nativeAppearance.setColorScheme).toHaveBeenCalledWith(expectedScheme);
+});
+
 describe('useAsyncAction', () => {
   test('runs once on a double tap', async () => {
     const action = jest.fn().mockResolvedValue();
-    const { result } = renderHook(() => useAsyncAction(action));
+    const { result } = renderAppHook(() => useAsyncAction(action));
 
     await act(() => Promise.all([result.current.run(), result.current.run()]));
 
@@ -42,7 +52,7 @@ describe('useAsyncAction', () => {
 
   test('keeps the error of a failed run', async () => {
     const error = new ServiceError('unreachable');
-    const { result } = renderHook(() => useAsyncAction(() => Promise.reject(error)));
+    const { result } = renderAppHook(() => useAsyncAction(() => Promise.reject(error)));
 
     await act(() => result.current.run());
 
@@ -51,7 +61,7 @@ describe('useAsyncAction', () => {
 
   test('clears the error on a successful retry', async () => {
     const action = jest.fn().mockRejectedValueOnce(new ServiceError('unreachable'));
-    const { result } = renderHook(() => useAsyncAction(action));
+    const { result } = renderAppHook(() => useAsyncAction(action));
     await act(() => result.current.run());
 
     await act(() => result.current.run());
@@ -62,11 +72,9 @@ describe('useAsyncAction', () => {
 
 describe('ErrorBanner', () => {
   test('announces the message for the error code', () => {
-    renderComponent(<ErrorBanner error={new ServiceError('storageFull')} />);
+    const { services } = renderComponent(<ErrorBanner error={new ServiceError('storageFull')} />);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining('out of space'),
-    );
+    expect(services.screenReader.announce).toHaveBeenCalledWith(expect.stringContaining('out of space'));
   });
 
   test('shows a generic message for an error without a code', () => {
@@ -78,17 +86,18 @@ describe('ErrorBanner', () => {
 
 describe('toast', () => {
   function renderToast(message, options) {
-    const { result } = renderHook(useToast, { wrapper: ToastProvider });
+    const { result, services } = renderAppHook(useToast, ToastProvider);
     act(() => result.current.showToast(message, options));
+    return { services };
   }
 
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
   test('announces its message', () => {
-    renderToast('Debt saved');
+    const { services } = renderToast('Debt saved');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Debt saved');
+    expect(services.screenReader.announce).toHaveBeenCalledWith('Debt saved');
   });
 
   test('disappears after its timeout', () => {

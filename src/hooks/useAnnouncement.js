@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from './useServices';
 
 /** Has the screen reader speak `message` when it appears or changes. An empty `message` is skipped. */
 export function useAnnouncement(message) {
+  const { screenReader } = useServices();
+
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) screenReader.announce(message);
+  }, [message, screenReader]);
 }

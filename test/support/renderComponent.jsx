@@ -1,4 +1,5 @@
-import { render } from '@testing-library/react-native';
+import { render, renderHook } from '@testing-library/react-native';
+import { Fragment } from 'react';
 
 import '../../src/i18n';
 import { AppContext } from '../../src/store/AppContext';
@@ -8,16 +9,36 @@ import { createMemoryStorage } from './memoryStorage';
 
 const CURRENT_TIME = new Date(2027, 0, 19, 9).getTime();
 
-/** Renders a shared component outside navigation, on stores that hold `plan` and `preferences`. */
-export function renderComponent(element, { plan = {}, preferences = {}, services = {} } = {}) {
+function createContextValue({ plan = {}, preferences = {}, services: serviceOverrides } = {}) {
   const planStore = createPlanStore({ now: () => CURRENT_TIME });
   planStore.setState((state) => ({ ...plan, records: { ...state.records, ...plan.records } }));
 
   const preferencesStore = createPreferencesStore(createMemoryStorage());
   preferencesStore.setState(preferences);
 
-  const context = { services, planStore, preferencesStore };
+  const services = {
+    crashReports: { reportError: (error) => console.error(error) },
+    screenReader: { announce: jest.fn() },
+    ...serviceOverrides,
+  };
+  return { services, planStore, preferencesStore };
+}
+
+/** Renders a shared component outside navigation. `options` may set `plan`, `preferences` and `services`. */
+export function renderComponent(element, options) {
+  const context = createContextValue(options);
   const Wrapper = ({ children }) => <AppContext value={context}>{children}</AppContext>;
   render(element, { wrapper: Wrapper });
   return context;
+}
+
+/** Like `renderComponent`, for a hook. `Provider` is a further provider that the hook needs. */
+export function renderAppHook(useHook, Provider = Fragment) {
+  const context = createContextValue();
+  const Wrapper = ({ children }) => (
+    <AppContext value={context}>
+      <Provider>{children}</Provider>
+    </AppContext>
+  );
+  return { ...context, ...renderHook(useHook, { wrapper: Wrapper }) };
 }

@@ -35,8 +35,10 @@ export function createTestServices(backend, user) {
     files: createMemoryFiles(),
     functions: createMemoryFunctions({ callables, network, getUser: auth.getUser }),
     keyStore: createKeyStoreService(createMemorySecureStore()),
+    nativeAppearance: { setColorScheme() {} },
     network,
     push: createFakePush(),
+    screenReader: { announce() {} },
     shareSheet: createMemoryShareSheet(),
     storage: createMemoryStorage(),
   };
