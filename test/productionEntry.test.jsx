@@ -1,0 +1,51 @@
+/**
+ * "browser" selects Firebase's CommonJS wrappers, and "react-native" still selects its phone build of Auth.
+ *
+ * @jest-environment node
+ * @jest-environment-options {"customExportConditions": ["react-native", "browser"]}
+ */
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  registerRootComponent: jest.fn(),
+}));
+// Firestore's phone build is an ES module that Jest cannot load, and a signed-out app only initializes it.
+jest.mock('firebase/firestore', () => ({ initializeFirestore: () => ({}) }));
+
+beforeAll(() => {
+  Object.assign(process.env, {
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
+    EXPO_PUBLIC_FIREBASE_APP_ID: 'test-app-id',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-zeroward',
+    EXPO_PUBLIC_SENTRY_DSN: '',
+  });
+  globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+  jest.useFakeTimers();
+  require('../index');
+});
+
+beforeEach(() => fetch.mockClear());
+
+function launchApp() {
+  const [[ProductionApp]] = registerRootComponent.mock.calls;
+  render(<ProductionApp />);
+}
+
+test('starts on Welcome without a network request', async () => {
+  launchApp();
+
+  expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('explains a sign-in attempt that cannot reach the server', async () => {
+  launchApp();
+
+  await userEvent.paste(await screen.findByLabelText('Email'), 'alex@example.com');
+  await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/We can’t reach Zeroward right now/);
+});
