@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
@@ -11,6 +11,8 @@ import { useTheme } from '../hooks/useTheme';
 const BADGE_SIZE = 11;
 // The bar has no room for larger labels; iOS shows its large content viewer on a long press instead.
 const MAX_FONT_SCALE = 1.15;
+// React Native maps 'tab' to no trait on iOS, so VoiceOver would not present it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const selectZeroBadgeCount = () => 0;
 
@@ -28,7 +30,7 @@ export default function TabButton({
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? t('navigation.tabs.withBadge', { label, count: badgeCount }) : label}
       accessibilityShowsLargeContentViewer

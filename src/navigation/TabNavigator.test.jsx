@@ -1,22 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { addNextMove } from '../../dev/seed/meetings';
 import { renderPlan } from '../../test/support/renderPlan';
 import { pressButton } from '../../test/support/screenActions';
 
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 test('selects the tab that is pressed', async () => {
   const app = await renderPlan(() => {});
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Buckets' }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Buckets' }));
   await app.waitForIdle();
 
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Buckets');
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Buckets');
 });
 
 test('includes the badge count in the name of a tab', async () => {
   await renderPlan((builder) => addNextMove(builder, { dueDate: builder.state.today }));
 
-  expect(screen.getByRole('tab', { name: 'Together, 1 thing waiting for you' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Together, 1 thing waiting for you' })).toBeOnTheScreen();
 });
 
 test('replaces the add menu with the chosen editor', async () => {
