@@ -18,7 +18,9 @@ export function useDiscardPrompt(isDirty) {
 
   // A prevented swipe back would present the prompt during the cancelled transition, which can freeze iOS.
   useEffect(() => {
-    navigation.setOptions({ gestureEnabled: !isDirty });
+    if (!isDirty) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
   }, [isDirty, navigation]);
 
   usePreventRemove(isDirty, ({ data }) => {
