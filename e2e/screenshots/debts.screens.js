@@ -64,6 +64,9 @@ test('paying off a debt', async ({ openPlan, t }) => {
   await waitForRoute(page, 'Debts');
   await openRoute(page, 'ArchivedDebts');
   await captureScreen(page, 'debts-archived');
+
+  await openRoute(page, 'Home');
+  await captureScreen(page, 'home-offline');
 });
 
 test('the first debt', { tag: '@regular-width-only' }, async ({ openPlan, t }) => {

@@ -19,13 +19,22 @@ test('home on Pro, and the screens that it opens', async ({ openPlan }) => {
   await captureScreen(page, 'home-cards');
 });
 
-test('home on Free, on payday @regular-width-only', async ({ openPlan, t }) => {
+test('payday on Free, then with amounts hidden @regular-width-only', async ({ openPlan, t }) => {
   const { page } = await openPlan(DEMO_SEED);
   await setClock(page, '2027-01-29T09:41');
   await captureScreen(page, 'home-payday');
 
   await page.getByRole('button', { name: t('common.amounts.hide') }).click();
   await captureScreen(page, 'home-amounts-hidden');
+
+  await openRoute(page, 'Buckets');
+  await captureScreen(page, 'buckets-amounts-hidden');
+
+  await openRoute(page, 'DebtDetail', { debtId: 'visa' });
+  await captureScreen(page, 'debt-detail-amounts-hidden');
+
+  await openRoute(page, 'PaycheckPlanner');
+  await captureScreen(page, 'paychecks-planner-amounts-hidden');
 });
 
 test('first run', async ({ openPlan }) => {

@@ -11,7 +11,7 @@ export default function HeroAmountField({ control, name, label, hint, ...textInp
 
   return (
     <View>
-      <AppText variant="footnoteStrong" align="center">
+      <AppText variant="footnote" color="textSecondary" align="center">
         {label}
       </AppText>
       <HeroAmountInput label={label} error={error} {...inputProps} {...textInputProps} />
