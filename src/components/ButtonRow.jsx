@@ -13,6 +13,6 @@ export default function ButtonRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });
