@@ -60,7 +60,7 @@ test('paying off a debt', async ({ openPlan, t }) => {
 
   await openRoute(page, 'DebtDetail', { debtId: 'store-card' });
   await pressButton(page, t('debts.archive.action'));
-  await pressButton(page, t('debts.targets.archive.confirm'));
+  await pressButton(page, t('targets.archive.confirm'));
   await waitForRoute(page, 'Debts');
   await openRoute(page, 'ArchivedDebts');
   await captureScreen(page, 'debts-archived');

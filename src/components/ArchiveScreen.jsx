@@ -18,8 +18,8 @@ export default function ArchiveScreen({ title, description, targets, renderRow }
       <Screen header={header}>
         <EmptyState
           illustration="allClear"
-          title={t('debts.targets.archive.emptyTitle')}
-          message={t('debts.targets.archive.emptyMessage')}
+          title={t('targets.archive.emptyTitle')}
+          message={t('targets.archive.emptyMessage')}
           action={{ label: t('common.actions.done'), onPress: () => navigation.goBack() }}
         />
       </Screen>

@@ -36,7 +36,7 @@ export default function ArchiveTargetButton({ target, label, variant, question, 
   const archiveAction = useAsyncAction(async () => {
     const buildChanges = CHANGE_BUILDERS[getTargetType(target)];
     await saveChanges(buildChanges(target.id));
-    showToast(t('debts.targets.archive.done', { name: target.name }));
+    showToast(t('targets.archive.done', { name: target.name }));
     onArchived?.();
     closeTargetScreens(navigation, target.id);
   });
@@ -48,9 +48,7 @@ export default function ArchiveTargetButton({ target, label, variant, question, 
         isVisible={isConfirming}
         title={question}
         message={message}
-        confirmLabel={
-          variant === 'destructive' ? t('common.actions.delete') : t('debts.targets.archive.confirm')
-        }
+        confirmLabel={variant === 'destructive' ? t('common.actions.delete') : t('targets.archive.confirm')}
         isDestructive={variant === 'destructive'}
         isLoading={archiveAction.isRunning}
         onConfirm={archiveAction.run}

@@ -29,8 +29,8 @@ export default function ArchivedRow({ icon, name, description, onOpen, onRestore
         <Button
           size="small"
           variant="secondary"
-          label={t('debts.targets.restore.action')}
-          aria-label={t('debts.targets.restore.actionWithName', { name })}
+          label={t('targets.restore.action')}
+          aria-label={t('targets.restore.actionWithName', { name })}
           onPress={onRestore}
         />
       }

@@ -14,9 +14,9 @@ export default function MissingTargetScreen() {
     <Screen header={<ScreenHeader />}>
       <EmptyState
         illustration="error"
-        title={t('debts.targets.missing.title')}
-        message={t('debts.targets.missing.message')}
-        action={{ label: t('debts.targets.missing.action'), onPress: () => navigation.goBack() }}
+        title={t('targets.missing.title')}
+        message={t('targets.missing.message')}
+        action={{ label: t('targets.missing.action'), onPress: () => navigation.goBack() }}
       />
     </Screen>
   );

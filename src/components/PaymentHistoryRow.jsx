@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PAID_BY_BOTH } from '../domain/payments/paymentIndex';
 import { useFormat } from '../hooks/useFormat';
-import { useMemberName } from '../hooks/useMemberName';
+import { usePayerName } from '../hooks/usePayerName';
 import Amount from './Amount';
 import Avatar from './Avatar';
 import ListRow from './ListRow';
@@ -15,15 +15,15 @@ export default function PaymentHistoryRow({ payment, title, caption }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
-  const getMemberName = useMemberName();
+  const getPayerName = usePayerName();
   const isPaidByBoth = payment.paidBy === PAID_BY_BOTH;
-  const payerName = isPaidByBoth ? t('debts.targets.history.both') : getMemberName(payment.paidBy);
+  const payerName = getPayerName(payment.paidBy);
 
   return (
     <ListRow
       leading={isPaidByBoth ? <Avatar memberId={null} size={20} /> : <Avatar memberId={payment.paidBy} />}
       title={title}
-      subtitle={t('debts.targets.history.memberAndDate', { name: payerName, date: formatDate(payment.date) })}
+      subtitle={t('targets.history.memberAndDate', { name: payerName, date: formatDate(payment.date) })}
       trailing={
         <>
           <Amount amount={payment.amount} color="success" />

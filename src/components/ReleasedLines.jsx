@@ -18,15 +18,15 @@ export default function ReleasedLines({ targetId }) {
 
   return (
     <>
-      <AppText variant="label">{t('debts.targets.archive.releasedLines', { count: lines.length })}</AppText>
+      <AppText variant="label">{t('targets.archive.releasedLines', { count: lines.length })}</AppText>
       <RowGroup variant="dashed">
         {lines.map(({ id, paycheck, dueDate, openAmount }) => (
           <ListRow
             key={id}
             accessible
             leading={<StatusIcon status="assigned" />}
-            title={t('debts.targets.archive.linePaycheck', { date: formatDate(paycheck.date) })}
-            subtitle={dueDate && t('debts.targets.archive.lineDue', { date: formatDate(dueDate) })}
+            title={t('targets.archive.linePaycheck', { date: formatDate(paycheck.date) })}
+            subtitle={dueDate && t('targets.archive.lineDue', { date: formatDate(dueDate) })}
             trailing={<Amount amount={openAmount} />}
           />
         ))}

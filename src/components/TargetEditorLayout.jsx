@@ -36,7 +36,7 @@ export default function TargetEditorLayout({
 
   return (
     <Screen header={<ScreenHeader leading="close" title={title} />} footer={footer}>
-      {target?.archived && <Banner message={t('debts.targets.archive.editorNotice')} />}
+      {target?.archived && <Banner message={t('targets.archive.editorNotice')} />}
       {children}
     </Screen>
   );

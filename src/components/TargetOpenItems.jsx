@@ -29,7 +29,7 @@ export default function TargetOpenItems({ targetId }) {
         <PaymentConflictNotice key={conflict.id} conflict={conflict} />
       ))}
       {pastDueObligations.length + otherCommitments.length > 0 && (
-        <Section title={t('debts.targets.openItems')}>
+        <Section title={t('targets.openItems')}>
           <RowGroup>
             {pastDueObligations.map(renderObligation)}
             {otherCommitments.map((commitment) => (
@@ -39,7 +39,7 @@ export default function TargetOpenItems({ targetId }) {
         </Section>
       )}
       {notDueObligations.length > 0 && (
-        <Section title={t('debts.targets.notDue')}>
+        <Section title={t('targets.notDue')}>
           <RowGroup>{notDueObligations.map(renderObligation)}</RowGroup>
         </Section>
       )}

@@ -9,15 +9,15 @@ export function useReorderActions({ name, index, itemCount, onMove }) {
   const { t } = useTranslation();
 
   const accessibilityActions = [
-    index > 0 && { name: 'moveUp', label: t('paychecks.rescue.moveUp') },
-    index < itemCount - 1 && { name: 'moveDown', label: t('paychecks.rescue.moveDown') },
+    index > 0 && { name: 'moveUp', label: t('common.reorder.moveUp') },
+    index < itemCount - 1 && { name: 'moveDown', label: t('common.reorder.moveDown') },
   ].filter(Boolean);
 
   function moveRow({ nativeEvent }) {
     const toIndex = nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1;
     onMove(toIndex);
     AccessibilityInfo.announceForAccessibility(
-      t('paychecks.rescue.moved', { name, position: toIndex + 1, total: itemCount }),
+      t('common.reorder.moved', { name, position: toIndex + 1, total: itemCount }),
     );
   }
 

@@ -14,7 +14,7 @@ export function useRestoreTarget() {
 
   const restoreAction = useAsyncAction(async ({ name }, changes) => {
     await saveChanges(changes);
-    showToast(t('debts.targets.restore.done', { name }));
+    showToast(t('targets.restore.done', { name }));
   });
   const errorMessage = useErrorMessage(restoreAction.error);
 

@@ -33,9 +33,7 @@ export default function BucketHistoryRow({ entry, bucketKind }) {
       title={isWithdrawal ? t('buckets.history.withdrawal') : t('common.statuses.skipped')}
       subtitle={
         <AppText variant="footnote" color="textSecondary" maxLineCount={2}>
-          {entry.note
-            ? t('buckets.history.withNote', details)
-            : t('debts.targets.history.memberAndDate', details)}
+          {entry.note ? t('buckets.history.withNote', details) : t('targets.history.memberAndDate', details)}
         </AppText>
       }
       trailing={

@@ -44,7 +44,7 @@ export default function DebtHistoryRow({ row }) {
         accessible
         leading={<IconTile icon={RefreshCw} tone="neutral" isRound />}
         title={row.change === null ? t('debts.history.startingBalance') : t('debts.history.balanceUpdated')}
-        subtitle={t('debts.targets.history.memberAndDate', {
+        subtitle={t('targets.history.memberAndDate', {
           name: getMemberName(row.createdBy),
           date: formatDate(row.date),
         })}

@@ -55,7 +55,7 @@ function PaydayCell() {
     );
   }
 
-  const name = payday.earnerIds.length > 1 ? t('home.nextPayday.both') : getMemberName(payday.earnerIds[0]);
+  const name = payday.earnerIds.length > 1 ? t('common.members.both') : getMemberName(payday.earnerIds[0]);
   return (
     <DateCell
       icon={Wallet}

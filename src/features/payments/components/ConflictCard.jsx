@@ -22,7 +22,7 @@ import {
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
-import { usePayerName } from '../hooks/usePayerName';
+import { usePayerName } from '../../../hooks/usePayerName';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 function VersionRow({ version, authorId, isCounted, children }) {

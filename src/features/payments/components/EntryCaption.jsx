@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText';
 import MemberDot from '../../../components/MemberDot';
 import { PAID_BY_BOTH } from '../../../domain/payments/paymentIndex';
 import { useFormat } from '../../../hooks/useFormat';
-import { usePayerName } from '../hooks/usePayerName';
+import { usePayerName } from '../../../hooks/usePayerName';
 
 /** Who paid `entry` and when, or who skipped it and why. */
 export default function EntryCaption({ entry }) {

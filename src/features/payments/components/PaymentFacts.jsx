@@ -12,9 +12,9 @@ import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import { useFormat } from '../../../hooks/useFormat';
+import { usePayerName } from '../../../hooks/usePayerName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPlanIndex } from '../../../store/selectors/ledger';
-import { usePayerName } from '../hooks/usePayerName';
 
 function FactRow({ icon, label, value, ...rowProps }) {
   return (

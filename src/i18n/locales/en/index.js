@@ -21,6 +21,7 @@ import reminders from './reminders.json';
 import settings from './settings.json';
 import subscription from './subscription.json';
 import sync from './sync.json';
+import targets from './targets.json';
 import together from './together.json';
 
 export default {
@@ -47,5 +48,6 @@ export default {
   settings,
   subscription,
   sync,
+  targets,
   together,
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PAID_BY_BOTH } from '../../../domain/payments/paymentIndex';
-import { useMemberName } from '../../../hooks/useMemberName';
+import { PAID_BY_BOTH } from '../domain/payments/paymentIndex';
+import { useMemberName } from './useMemberName';
 
 /** Returns `getPayerName(paidBy)`: a member's name, or "Both of you". */
 export function usePayerName() {
@@ -9,6 +9,6 @@ export function usePayerName() {
   const getMemberName = useMemberName();
 
   return function getPayerName(paidBy) {
-    return paidBy === PAID_BY_BOTH ? t('payments.bothOfYou') : getMemberName(paidBy);
+    return paidBy === PAID_BY_BOTH ? t('common.members.both') : getMemberName(paidBy);
   };
 }
