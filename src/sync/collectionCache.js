@@ -33,13 +33,9 @@ export function createCollectionCache(localStore, collection) {
     if (document.status !== 'readable') skippedDocuments.add(document);
   }
 
-  function listSkippedDocuments(status) {
-    return [...skippedDocuments].filter((document) => document.status === status);
-  }
-
   return {
     getDocuments,
-    listSkippedDocuments,
+    skippedDocuments,
     listRecordIds: () => documentsByRecordId.keys(),
     isComplete: () => cursor !== null,
     needsFlush: () => flushedChangeCount < changeCount,
@@ -77,7 +73,9 @@ export function createCollectionCache(localStore, collection) {
 
     /** Includes documents in a newer format, so that they are read after the app is updated. */
     getListenerStartTime() {
-      const newerFormatTimes = listSkippedDocuments('newerFormat').map((document) => document.receivedAt);
+      const newerFormatTimes = [...skippedDocuments]
+        .filter((document) => document.status === 'newerFormat')
+        .map((document) => document.receivedAt);
       return Math.max(0, Math.min(cursor - CURSOR_OVERLAP_MS, ...newerFormatTimes));
     },
   };

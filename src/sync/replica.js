@@ -97,7 +97,16 @@ export function createReplica(localStore, userId) {
       return records;
     },
 
-    countSkippedDocuments: (status) =>
-      [...caches.values()].flatMap((cache) => cache.listSkippedDocuments(status)).length,
+    /** Returns the numbers of documents that are cached but could not be read. */
+    countSkippedDocuments() {
+      const counts = { unreadableCount: 0, newerFormatCount: 0 };
+      for (const cache of caches.values()) {
+        for (const { status } of cache.skippedDocuments) {
+          if (status === 'unreadable') counts.unreadableCount += 1;
+          if (status === 'newerFormat') counts.newerFormatCount += 1;
+        }
+      }
+      return counts;
+    },
   };
 }

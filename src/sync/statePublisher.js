@@ -27,8 +27,7 @@ export function createStatePublisher({ replica, outbox, onChange }) {
   return function publishState(syncStateUpdates) {
     const syncState = applyUpdates(state.syncState, {
       ...syncStateUpdates,
-      unreadableCount: replica.countSkippedDocuments('unreadable'),
-      newerFormatCount: replica.countSkippedDocuments('newerFormat'),
+      ...replica.countSkippedDocuments(),
     });
     // Balances derived from part of the history would be wrong, so records wait for the last page.
     const records = syncState.phase === 'ready' ? replica.getRecords() : state.records;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { CHANGE_BUILDERS, pickItem } from './userActions';
+import { CHANGE_BUILDERS, getLedger, pickItem } from './userActions';
 
 const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
@@ -15,7 +15,9 @@ const MAX_LAUNCH_STEPS = 200;
 const findRefusedEntry = (device) => device.state.outboxEntries.find((entry) => entry.refusal);
 
 function saveRandomAction({ simulation, device, choice, actionName }) {
-  return simulation.saveAction(device, CHANGE_BUILDERS[actionName], choice);
+  // A device that was killed before it cached the whole first debt has none until its listener reports.
+  const hasDebts = getLedger(device).targets.length > 0;
+  return simulation.saveAction(device, CHANGE_BUILDERS[hasDebts ? actionName : 'createDebt'], choice);
 }
 
 export const COMMANDS = {

@@ -39,6 +39,7 @@ export async function createEmulatorBackend(fields) {
   return {
     householdId,
     memberIds,
+    clock: Date,
     advanceTime,
 
     connectDatabase(userId) {

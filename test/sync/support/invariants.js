@@ -1,43 +1,56 @@
+// These use node:assert, because the simulation also runs outside Jest.
+import assert from 'node:assert/strict';
+
 import { sumBy } from '../../../src/domain/arrays';
 import { getLedger, OPENING_BALANCE } from './userActions';
 
-/** Every saved field is present or replaced by a later edit, and there is no other record. */
-export function expectRecordsToMatchModel(device, model) {
-  const recordEntries = Object.entries(device.state.records).flatMap(([collection, records]) =>
-    records.map((record) => [`${collection}/${record.id}`, record]),
-  );
-  const fieldsByPath = model.getFieldsByPath();
+function omitMetadata({ id, createdBy, createdAt, updatedBy, updatedAt, receivedAt, isPending, ...fields }) {
+  return fields;
+}
 
-  expect(recordEntries.map(([path]) => path).sort()).toEqual(Object.keys(fieldsByPath).sort());
-  expect(Object.fromEntries(recordEntries)).toMatchObject(fieldsByPath);
+/** Every saved field is present or replaced by a later edit, and there is no other record or field. */
+export function assertRecordsMatchModel(device, model) {
+  const recordEntries = Object.entries(device.state.records).flatMap(([collection, records]) =>
+    records.map((record) => [`${collection}/${record.id}`, omitMetadata(record)]),
+  );
+
+  assert.deepEqual(Object.fromEntries(recordEntries), model.getFieldsByPath());
+}
+
+export function assertActionHoldsChanges(action, expectedChanges) {
+  const queuedChanges = action.changes.map(({ isCreation, ...change }) => change);
+
+  assert.deepEqual(queuedChanges, expectedChanges);
 }
 
 /** Whatever the clocks say, `action` is later than every edit that its author could see. */
-export function expectActionToFollowSeenEdits(action, seenRecords) {
+export function assertActionFollowsSeenEdits(action, seenRecords) {
   for (const { collection, recordId } of action.changes) {
     const seenRecord = seenRecords[collection].find((record) => record.id === recordId);
-    if (seenRecord) expect(action.editTime).toBeGreaterThan(seenRecord.updatedAt);
+    if (!seenRecord) continue;
+    assert.ok(action.editTime > seenRecord.updatedAt, `editTime precedes a seen edit of ${recordId}`);
   }
 }
 
-export function expectOwnPaymentsToBeVisible(device, model) {
+export function assertOwnPaymentsAreVisible(device, model) {
+  const visibleIds = new Set(device.state.records.confirmations.map(({ id }) => id));
   const ownPayments = model.listPayments().filter((payment) => payment.device === device);
-  const visibleIds = device.state.records.confirmations.map(({ id }) => id);
-
-  expect(visibleIds).toEqual(expect.arrayContaining(ownPayments.map(({ id }) => id)));
+  for (const { id } of ownPayments) {
+    assert.ok(visibleIds.has(id), `Payment ${id} is missing on the device that saved it`);
+  }
 }
 
-export function expectPlansToBalance(device) {
+export function assertPlansBalance(device) {
   const { plannedPaychecks, assignmentsById } = getLedger(device).planIndex;
   for (const paycheck of plannedPaychecks) {
     const assignments = paycheck.assignmentIds.map((id) => assignmentsById.get(id));
-    expect(sumBy(assignments, 'planned')).toBe(paycheck.amount);
+    assert.equal(sumBy(assignments, 'planned'), paycheck.amount);
   }
 }
 
-export function expectEachPaymentToCountOnce(device, model) {
+export function assertEachPaymentCountsOnce(device, model) {
   for (const debt of getLedger(device).targets) {
     const payments = model.listPayments().filter((payment) => payment.targetId === debt.id);
-    expect(debt.balance).toBe(OPENING_BALANCE - sumBy(payments, 'amount'));
+    assert.equal(debt.balance, OPENING_BALANCE - sumBy(payments, 'amount'));
   }
 }

@@ -45,7 +45,11 @@ export function createSimulatedDevice({ backend, userId, householdKey, crypto, g
 
     const faultyServices = createFaultyServices({ ...device, database, passStep });
     const engine = createSyncEngine({
-      services: { ...faultyServices, crypto, clock: { now: () => Date.now() + device.clockOffsetMs } },
+      services: {
+        ...faultyServices,
+        crypto,
+        clock: { now: () => backend.clock.now() + device.clockOffsetMs },
+      },
       userId,
       householdId: backend.householdId,
       householdKey,

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createCipheriv } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { buildBothPaidChanges } from '../../../src/domain/payments/revisionChanges';
@@ -13,11 +13,8 @@ const POLL_INTERVAL_MS = 5;
 const TIMEOUT_MS = 20_000;
 
 function createDeterministicCrypto() {
-  let callCount = 0;
-  return createNodeCrypto((length) => {
-    callCount += 1;
-    return createHash('sha256').update(String(callCount)).digest().subarray(0, length);
-  });
+  const keystream = createCipheriv('aes-128-ctr', Buffer.alloc(16), Buffer.alloc(16));
+  return createNodeCrypto((length) => keystream.update(Buffer.alloc(length)));
 }
 
 function buildConflictResolutions({ ledger, createId }) {
@@ -68,7 +65,7 @@ function createSimulation(backend, latenciesMs) {
 
   async function ensureAppIsRunning(device) {
     while (!device.engine) await waitForOperation(device, device.launchApp());
-    if (device.state.syncState.phase === 'ready') invariants.expectOwnPaymentsToBeVisible(device, model);
+    if (device.state.syncState.phase === 'ready') invariants.assertOwnPaymentsAreVisible(device, model);
   }
 
   async function saveAction(device, buildChanges, choice) {
@@ -85,8 +82,8 @@ function createSimulation(backend, latenciesMs) {
     const isSaved = await waitForOperation(device, device.engine.saveChanges(changes));
     if (!isSaved) return;
     const action = model.getLastRecordedAction();
-    expect(action.changes).toMatchObject(changes);
-    invariants.expectActionToFollowSeenEdits(action, records);
+    invariants.assertActionHoldsChanges(action, changes);
+    invariants.assertActionFollowsSeenEdits(action, records);
   }
 
   async function discardEntry(device, entryId) {
@@ -122,7 +119,7 @@ function createSimulation(backend, latenciesMs) {
 }
 
 /**
- * Runs one generated scenario and asserts the invariants. `backend` is `{ householdId, memberIds,
+ * Runs one generated scenario and asserts the invariants. `backend` is `{ householdId, memberIds, clock,
  * connectDatabase(userId, network), advanceTime(durationMs), recoverMissedWrites? }`.
  */
 export async function runScenario(backend, { commands, latenciesMs }) {
@@ -148,9 +145,9 @@ export async function runScenario(backend, { commands, latenciesMs }) {
       await simulation.convergeDevices();
     }
 
-    invariants.expectRecordsToMatchModel(devices[0], model);
-    invariants.expectPlansToBalance(devices[0]);
-    invariants.expectEachPaymentToCountOnce(devices[0], model);
+    invariants.assertRecordsMatchModel(devices[0], model);
+    invariants.assertPlansBalance(devices[0]);
+    invariants.assertEachPaymentCountsOnce(devices[0], model);
   } finally {
     for (const device of devices) device.killApp();
   }
