@@ -1,12 +1,19 @@
 // 12 months × 100 percent × 1,000 milli-percent.
 const MONTHLY_RATE_DIVISOR = 1_200_000;
 
+// A forecast calls `calculateMonthlyInterest` per debt and month. An interpreter repeats each global lookup.
+const { floor, round } = Math;
+const { MAX_SAFE_INTEGER } = Number;
+
 /** Returns one month's interest on `balance` in minor units, rounded half up. */
 export function calculateMonthlyInterest(balance, aprMilliPercent) {
-  // `balance` is split at the divisor because `balance * aprMilliPercent` can exceed 2^53.
-  const quotient = Math.floor(balance / MONTHLY_RATE_DIVISOR);
+  const product = balance * aprMilliPercent;
+  if (product <= MAX_SAFE_INTEGER) return round(product / MONTHLY_RATE_DIVISOR);
+
+  // Above 2^53 `product` is inexact, so `balance` is split at the divisor.
+  const quotient = floor(balance / MONTHLY_RATE_DIVISOR);
   const remainder = balance % MONTHLY_RATE_DIVISOR;
-  return quotient * aprMilliPercent + Math.round((remainder * aprMilliPercent) / MONTHLY_RATE_DIVISOR);
+  return quotient * aprMilliPercent + round((remainder * aprMilliPercent) / MONTHLY_RATE_DIVISOR);
 }
 
 /** Returns the APR of `debt` in `month`, in milli-percent. A promotion applies through its `endMonth`. */
