@@ -87,9 +87,9 @@ function pruneHistory(builder) {
  * Generates about `recordCount` records for a two-member `household`, with one paycheck a week. The last is
  * dated `today` and is still open. Returns the plan store's `state` and the `actions` that produce it.
  */
-export function generateHousehold({ household, today, recordCount }) {
+export function generateHousehold({ household, today, recordCount, createId }) {
   const weekCount = Math.ceil(recordCount / RECORDS_PER_WEEK);
-  const builder = new PlanBuilder({ household, today: addDays(today, -7 * weekCount) });
+  const builder = new PlanBuilder({ household, today: addDays(today, -7 * weekCount), createId });
   addMembers(builder);
   const extraAmounts = Object.fromEntries(addTargets(builder).map((bucketId) => [bucketId, 60_00]));
 

@@ -52,7 +52,13 @@ export class PlanBuilder {
   #idCount = 0;
 
   /** `household` requires `memberIds`. The first member acts until `setUser` names another. */
-  constructor({ household, today, records = createEmptyRecords() }) {
+  constructor({
+    household,
+    today,
+    records = createEmptyRecords(),
+    createId = () => this.#createSequentialId(),
+  }) {
+    this.createId = createId;
     this.state = {
       userId: household.memberIds[0],
       household,
@@ -62,10 +68,10 @@ export class PlanBuilder {
     };
   }
 
-  createId = () => {
+  #createSequentialId() {
     this.#idCount += 1;
     return `record-${String(this.#idCount).padStart(6, '0')}`;
-  };
+  }
 
   /** The last argument of the `build…Changes` functions. */
   get changeOptions() {

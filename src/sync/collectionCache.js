@@ -2,7 +2,7 @@ import { mergeEdits } from './edits';
 import { createPageStore } from './pageStore';
 
 /** Server timestamps may commit out of order, so a listener starts this long before the cursor. */
-const CURSOR_OVERLAP_MS = 3 * 60_000;
+export const CURSOR_OVERLAP_MS = 3 * 60_000;
 
 /** A commit's result and a listener's snapshot arrive in either order, so versions merge. */
 function mergeVersions(cached, incoming) {

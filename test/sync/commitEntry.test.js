@@ -2,7 +2,9 @@ import { commitEntry } from '../../src/sync/commitEntry';
 import { decryptDocument } from '../../src/sync/documents';
 import { createNodeCrypto } from '../support/nodeCrypto';
 import { buildAnswerChange, buildChange } from '../support/syncHousehold';
-import { createEmulatorBackend } from './support/emulatorBackend';
+import { createEmulatorBackend, disconnectClients } from './support/emulatorBackend';
+
+afterAll(disconnectClients);
 
 const crypto = createNodeCrypto();
 

@@ -4,7 +4,9 @@ import { disableNetwork, doc, getDoc } from 'firebase/firestore';
 
 import { adminFirestore } from '../../dev/backend/admin';
 import { createDatabaseService } from '../../src/services/database';
-import { connectFirestore, createEmulatorBackend } from './support/emulatorBackend';
+import { connectFirestore, createEmulatorBackend, disconnectClients } from './support/emulatorBackend';
+
+afterAll(disconnectClients);
 
 /** Starts a listener and returns a function that resolves with its next value or error. */
 function queueReports(startListener) {

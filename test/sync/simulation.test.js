@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { scenarioArbitrary } from './support/commands';
-import { createEmulatorBackend } from './support/emulatorBackend';
+import { createEmulatorBackend, disconnectClients } from './support/emulatorBackend';
 import { runScenario } from './support/simulation';
+
+afterAll(disconnectClients);
 
 test.each([1, 2, 3])('loses no edit and counts each payment once on Firestore with seed %i', async (seed) => {
   const [{ commands }] = fc.sample(

@@ -15,8 +15,11 @@ const openApps = [];
 // The SDK logs every denied request, and these tests provoke them.
 setLogLevel('silent');
 
-afterEach(() => Promise.all(openApps.splice(0).map(deleteApp)));
-afterAll(() => adminFirestore.terminate());
+/** Closes every connection to the emulator, the Admin SDK's included. */
+export async function disconnectClients() {
+  await Promise.all(openApps.splice(0).map(deleteApp));
+  await adminFirestore.terminate();
+}
 
 /** Returns a Firestore client of its own that is signed in to the emulator as `userId`. */
 export function connectFirestore(userId) {
