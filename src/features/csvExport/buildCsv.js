@@ -86,12 +86,13 @@ export async function buildCsv(tables, options, onProgress) {
 
   for (const rows of generateRowBatches(tables, context)) {
     const cellRows = rows.map((row) => columns.map((column) => formatCell(column, row[column], context)));
-    chunks.push(serializeRows(cellRows, context));
+    // Unlike `+`, `join` flattens the string now instead of in one long task at the end.
+    chunks.push([LINE_END, serializeRows(cellRows, context)].join(''));
     rowCount += rows.length;
     onProgress?.(rowCount / totalRowCount);
     await yieldToEventLoop();
   }
 
   // Excel reads a file as UTF-8 only if it starts with a byte order mark.
-  return Papa.BYTE_ORDER_MARK + chunks.join(LINE_END);
+  return Papa.BYTE_ORDER_MARK + chunks.join('');
 }

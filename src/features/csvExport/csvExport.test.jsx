@@ -9,9 +9,12 @@ const ROUTE = { name: 'CsvExport' };
 test('shares one table from its row', async () => {
   const fields = { name: 'Fuel', kind: 'spending', icon: 'spending' };
   const changes = [{ collection: 'buckets', recordId: 'fuel', fields }];
+  // The export yields through a timer after each batch.
+  jest.useFakeTimers();
   const app = await renderApp({ isPro: true, route: ROUTE, changes });
 
   await pressButton(app, /^Buckets/);
+  await app.runAction(() => jest.advanceTimersByTimeAsync(1));
 
   expect(app.services.files.sharedFiles).toEqual([
     {
