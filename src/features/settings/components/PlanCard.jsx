@@ -30,8 +30,16 @@ export default function PlanCard() {
       <ListRow
         hasChevron
         leading={<AvatarPair size={40} />}
-        title={<AppText variant="subheading">{planName}</AppText>}
-        subtitle={memberSummary}
+        title={
+          <AppText variant="subheading" numberOfLines={2}>
+            {planName}
+          </AppText>
+        }
+        subtitle={
+          <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+            {memberSummary}
+          </AppText>
+        }
       />
     </Card>
   );

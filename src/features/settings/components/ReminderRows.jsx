@@ -10,7 +10,7 @@ import SettingsRow from './SettingsRow';
 export default function ReminderRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isEnabled, setEnabled } = useReminderSettings();
+  const { isEnabled, isInAppOnly, setEnabled } = useReminderSettings();
   const title = t('settings.data.reminders');
 
   return (
@@ -18,6 +18,7 @@ export default function ReminderRows() {
       <SettingsRow
         icon={Bell}
         title={title}
+        subtitle={isInAppOnly && t('reminders.status.title')}
         trailing={<Switch label={title} value={isEnabled} onChange={setEnabled} />}
       />
       <SettingsRow

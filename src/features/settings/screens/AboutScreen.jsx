@@ -25,7 +25,7 @@ export default function AboutScreen({ navigation }) {
         <AppText variant="title" color="onHero">
           {t('common.appName')}
         </AppText>
-        <AppText variant="bodySmall" color="onHeroSecondary" align="center">
+        <AppText variant="bodySmall" color="onHeroSecondary" align="center" style={styles.tagline}>
           {t('settings.about.tagline')}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">
@@ -33,16 +33,16 @@ export default function AboutScreen({ navigation }) {
         </AppText>
       </HeroCard>
       <RowGroup>
-        <SettingsRow
-          icon={Scale}
-          title={t('settings.about.adviceTitle')}
-          subtitle={t('settings.about.adviceMessage')}
-        />
-        <SettingsRow
-          icon={LockKeyhole}
-          title={t('settings.about.encryptionTitle')}
-          subtitle={t('settings.about.encryptionMessage')}
-        />
+        <SettingsRow icon={Scale} title={t('settings.about.adviceTitle')}>
+          <AppText variant="footnote" color="textSecondary">
+            {t('settings.about.adviceMessage')}
+          </AppText>
+        </SettingsRow>
+        <SettingsRow icon={LockKeyhole} title={t('settings.about.encryptionTitle')}>
+          <AppText variant="footnote" color="textSecondary">
+            {t('settings.about.encryptionMessage')}
+          </AppText>
+        </SettingsRow>
       </RowGroup>
       <RowGroup>
         <SettingsRow
@@ -64,4 +64,5 @@ export default function AboutScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxxl },
+  tagline: { maxWidth: '70%' },
 });
