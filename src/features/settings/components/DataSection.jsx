@@ -46,7 +46,7 @@ export default function DataSection() {
           hasChevron
           icon={CalendarDays}
           title={t('settings.data.paySchedule')}
-          trailing={t(`settings.data.frequencies.${payFrequency}`)}
+          subtitle={t(`settings.data.frequencies.${payFrequency}`)}
           onPress={() => navigation.navigate('PaySchedule')}
         />
         <SyncRow />

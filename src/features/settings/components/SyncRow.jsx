@@ -12,21 +12,18 @@ export default function SyncRow() {
   const [notice] = usePlan(selectSyncNotices);
   const unsentCount = usePlan(selectOutboxEntries).length;
 
-  function getWarning() {
+  function describeStatus() {
     if (notice) return t(`sync.notices.${notice.id}.title`, { count: notice.count });
-    return unsentCount > 0 ? t('settings.data.unsent', { count: unsentCount }) : null;
+    return unsentCount > 0 ? t('settings.data.unsent', { count: unsentCount }) : t('sync.synced.title');
   }
-
-  const warning = getWarning();
 
   return (
     <SettingsRow
       hasChevron
       icon={RefreshCw}
       title={t('sync.title')}
-      subtitle={warning}
+      subtitle={describeStatus()}
       subtitleColor={notice?.tone === 'error' ? 'error' : 'textSecondary'}
-      trailing={!warning && t('sync.synced.title')}
       onPress={() => navigation.navigate('SyncStatus')}
     />
   );
