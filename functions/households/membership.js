@@ -45,6 +45,14 @@ export async function getFormerHouseholdIds(firestore, uid) {
   return user.get('formerHouseholdIds') ?? [];
 }
 
+/** Deletes the household document last, so that nobody can create it again over records that remain. */
+async function deleteHousehold(firestore, householdRef) {
+  for (const collectionRef of await householdRef.listCollections()) {
+    await firestore.recursiveDelete(collectionRef);
+  }
+  await householdRef.delete();
+}
+
 /**
  * Recomputes the tier of each former household of `uid`, or deletes it if no member is left. A
  * household is too large to delete atomically, so its id stays in `formerHouseholdIds` for a retry.
@@ -59,7 +67,7 @@ export async function cleanUpFormerHouseholds(dependencies, uid) {
     if (memberIds.length > 0) {
       await refreshEntitlement(dependencies, householdId);
     } else {
-      await firestore.recursiveDelete(household.ref);
+      await deleteHousehold(firestore, household.ref);
       await userRef.update({ formerHouseholdIds: FieldValue.arrayRemove(householdId) });
     }
   }

@@ -1,16 +1,21 @@
+import { BulkWriter } from 'firebase-admin/firestore';
+
 import { dumpHousehold, readFields, seedRecord } from './support/documents';
-import { repeatCall } from './support/outcomes';
+import { getOutcome, repeatCall } from './support/outcomes';
 import { createTestServer, createUser } from './support/testServer';
 
 const server = createTestServer();
 
 let creator;
 let partner;
+let householdId;
 let householdPath;
 
 beforeEach(async () => {
-  ({ creator, partner, householdPath } = await server.createFullHousehold());
+  ({ creator, partner, householdId, householdPath } = await server.createFullHousehold());
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('ends the membership of the caller', async () => {
   await server.call('leaveHousehold', partner);
@@ -55,4 +60,13 @@ test('deletes the household when the last member leaves', async () => {
   await server.call('leaveHousehold', creator);
 
   expect(await dumpHousehold(householdPath)).toEqual({});
+});
+
+test('keeps the id of the household reserved while one of its records remains', async () => {
+  await seedRecord(`${householdPath}/debts`, creator);
+  await server.call('leaveHousehold', partner);
+  jest.spyOn(BulkWriter.prototype, 'delete').mockRejectedValueOnce(new Error('interrupted'));
+  await expect(server.call('leaveHousehold', creator)).rejects.toThrow('1 delete failed');
+
+  expect(await getOutcome(server.call('createHousehold', partner, { householdId }))).toBe('invalidArgument');
 });
