@@ -16,11 +16,17 @@ import { verifyEmailCode, verifyEmailCodeSchema } from './signIn/verifyEmailCode
 
 const emptySchema = z.strictObject({});
 
+// Google's front end appends the peer's address to the header. The caller controls any earlier entry, and
+// `rawRequest.ip` is the first one.
+function getIpAddress({ headers }) {
+  return headers['x-forwarded-for']?.split(',').at(-1).trim() ?? 'unknown';
+}
+
 function getCaller(request) {
   return {
     uid: request.auth?.uid,
     authTime: request.auth?.token.auth_time,
-    ipAddress: request.rawRequest.ip ?? 'unknown',
+    ipAddress: getIpAddress(request.rawRequest),
   };
 }
 

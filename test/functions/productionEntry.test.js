@@ -11,7 +11,7 @@ test('exports every callable', () => {
 test('fails with the name of a missing secret', async () => {
   // The SDK also logs a warning for an unset secret, but not for an empty one.
   process.env.SERVER_SECRET = '';
-  const request = { data: { email: 'sam@example.com' }, rawRequest: {} };
+  const request = { data: { email: 'sam@example.com' }, rawRequest: { headers: {} } };
 
   await expect(productionFunctions.requestEmailCode.run(request)).rejects.toThrow(
     'Missing required configuration value SERVER_SECRET',

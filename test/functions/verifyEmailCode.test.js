@@ -78,6 +78,17 @@ describe('checking the code', () => {
 
     expect(await getOutcome(verifyCode(email, code))).toBe('rateLimited');
   });
+
+  test('limits by the last X-Forwarded-For entry, which the caller cannot set', async () => {
+    jest.replaceProperty(RATE_LIMITS.codeGuessesPerIp, 'maxCount', 1);
+    const data = { email, code: wrongCode };
+    const sendGuess = (addresses) =>
+      getOutcome(server.call('verifyEmailCode', null, data, { 'x-forwarded-for': addresses }));
+    await sendGuess('192.0.2.1');
+
+    expect(await sendGuess('192.0.2.2, 192.0.2.1')).toBe('rateLimited');
+    expect(await sendGuess('192.0.2.1, 192.0.2.3')).toBe('codeMismatch');
+  });
 });
 
 describe('the account', () => {

@@ -23,7 +23,11 @@ test.each(['appStore', 'googlePlay'])('the production entry refuses a fake %s pu
   });
   const auth = { uid: creator.uid, token: { auth_time: creator.authTime } };
 
-  const call = setEntitlement.run({ data: { purchase: { store, reference } }, auth, rawRequest: {} });
+  const call = setEntitlement.run({
+    data: { purchase: { store, reference } },
+    auth,
+    rawRequest: { headers: {} },
+  });
 
   expect(await getOutcome(call)).toBe('purchaseInvalid');
 });

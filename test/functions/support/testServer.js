@@ -47,9 +47,9 @@ export function createTestServer() {
   const callables = createFunctions(dependencies);
 
   /** `user` is null for a signed-out caller. */
-  function call(name, user, data = {}) {
+  function call(name, user, data = {}, headers = {}) {
     const auth = user && { uid: user.uid, token: { auth_time: user.authTime } };
-    return callables[name].run({ data, auth, rawRequest: { ip: '127.0.0.1' } });
+    return callables[name].run({ data, auth, rawRequest: { headers } });
   }
 
   function advanceClock(durationMs) {
