@@ -124,6 +124,20 @@ describe('on a running device', () => {
     expect(device.getPlan().records).toMatchObject(EXPECTED_RECORDS);
   });
 
+  test('opens the complete plan when the user retries at once after a lost response', async () => {
+    const { call } = device.services.functions;
+    jest.spyOn(device.services.functions, 'call').mockImplementationOnce(async (...args) => {
+      await call(...args);
+      await device.waitForIdle();
+      throw new ServiceError('unreachable');
+    });
+    await expect(device.getSession().createHousehold(SETUP)).rejects.toMatchObject({ code: 'unreachable' });
+
+    await device.runAction('createHousehold', SETUP);
+
+    expect(device.getPlan().records).toMatchObject(EXPECTED_RECORDS);
+  });
+
   describe('after a failed call', () => {
     beforeEach(async () => {
       device.services.functions.refuseNextCall('createHousehold');

@@ -68,10 +68,10 @@ test('shows the inviter who joined', async () => {
 });
 
 test('takes the first colour if the remaining member has the second', async () => {
-  const samsBackend = createSeededBackend({ members: [SAM] });
-  const device = await launchNewDevice(samsBackend, ALEX);
+  const otherBackend = createSeededBackend({ members: [SAM] });
+  const device = await launchNewDevice(otherBackend, ALEX);
 
-  await device.runAction('joinHousehold', { code: createInviteAs(samsBackend, SAM), displayName: 'Alex' });
+  await device.runAction('joinHousehold', { code: createInviteAs(otherBackend, SAM), displayName: 'Alex' });
 
   expect(findProfile(device, ALEX).colorKey).toBe('partnerA');
 });

@@ -52,9 +52,14 @@ function buildProfileChanges({ displayName, savedAt }, { userId, household, reco
  * Resolves with whether the setup is the one that created this plan.
  */
 export async function applyPendingSetup(services, planState) {
-  const { userId, household, saveChanges } = planState;
+  const { userId, household, records, saveChanges } = planState;
   const setup = await readPendingSetup(services, userId);
-  if (!setup || setup.sourceHouseholdId === household.id) return false;
+  if (!setup) return false;
+
+  // Without a profile, the setup is a retry that was stored after the first attempt had already succeeded.
+  const hasProfile = records.profiles.some(({ id }) => id === userId);
+  const isForAnotherPlan = setup.sourceHouseholdId === household.id && hasProfile;
+  if (isForAnotherPlan) return false;
 
   const isNewPlan = setup.creation?.householdId === household.id;
   const creationChanges = isNewPlan ? setup.creation.changes : [];
