@@ -1,4 +1,5 @@
 import { buildStarterBucketChanges } from '../../src/domain/buckets/bucketChanges';
+import { SETTINGS_RECORD_ID } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/dates';
 import { PlanBuilder } from './planBuilder';
 
@@ -12,7 +13,7 @@ const STARTER_BUCKET_NAMES = {
 function addSetupRecords(builder, { currency, names }) {
   const settings = { name: 'Our fresh start', currency, payoffPlan: null };
   builder.applyChanges([
-    { collection: 'settings', recordId: 'plan', fields: settings },
+    { collection: 'settings', recordId: SETTINGS_RECORD_ID, fields: settings },
     ...buildStarterBucketChanges(STARTER_BUCKET_NAMES, builder.changeOptions),
   ]);
 

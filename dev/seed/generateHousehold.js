@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../functions/shared/durations';
 import { createEmptyRecords, SETTINGS_RECORD_ID } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/dates';
 import { buildConfirmAsPlannedChanges } from '../../src/domain/payments/paymentChanges';
@@ -15,7 +16,7 @@ const WEEKS_PER_BALANCE_UPDATE = 5;
 const RECORDS_PER_WEEK = 38;
 
 const HISTORY_COLLECTIONS = ['paychecks', 'assignments', 'confirmations', 'balanceUpdates'];
-const WORKING_HISTORY_MILLISECONDS = 70 * 24 * 60 * 60 * 1000;
+const WORKING_HISTORY_MS = 70 * DAY_MS;
 
 function addMembers(builder) {
   builder.applyChanges([
@@ -75,7 +76,7 @@ function updateBalances(builder) {
 
 // Settled history does not affect the next plan. Dropping it keeps generation linear in `recordCount`.
 function pruneHistory(builder) {
-  const startTime = builder.state.currentTime - WORKING_HISTORY_MILLISECONDS;
+  const startTime = builder.state.currentTime - WORKING_HISTORY_MS;
   const records = { ...builder.state.records };
   for (const collection of HISTORY_COLLECTIONS) {
     records[collection] = records[collection].filter((record) => record.createdAt >= startTime);

@@ -1,4 +1,5 @@
 // Adds agreements and private questions to a `PlanBuilder`. `ageDays` backdates an action.
+import { DAY_MS } from '../../functions/shared/durations';
 import {
   buildProposalChanges,
   buildResponseChanges,
@@ -11,7 +12,6 @@ import { createAnswerKey, encryptAnswer } from '../../src/features/questions/ans
 import { selectMembers } from '../../src/store/selectors/members';
 import { createNodeCrypto } from '../../test/support/nodeCrypto';
 
-const DAY_MS = 24 * 3_600_000;
 const crypto = createNodeCrypto();
 
 function getActionOptions(builder, { userId = builder.state.userId, ageDays = 0 }) {

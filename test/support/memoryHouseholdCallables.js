@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
+import { DAY_MS } from '../../functions/shared/durations';
 import { ServiceError } from '../../src/services/ServiceError';
 
-const INVITE_LIFETIME_MS = 7 * 24 * 3_600_000;
+const INVITE_LIFETIME_MS = 7 * DAY_MS;
 
 // Codes are issued in this order: K7M2QA, K7M2QB and so on.
 const CODE_PREFIX = 'K7M2Q';
