@@ -17,9 +17,7 @@ const STEPS_BY_SUITE = {
     options: ['--selectProjects', 'timezone'],
     env: { TZ: timeZone },
   })),
-  emulator: [
-    { runner: 'jest', options: ['--runInBand', '--selectProjects', 'emulator'], needsBackend: true },
-  ],
+  emulator: [{ runner: 'jest', options: ['--selectProjects', 'emulator'], needsBackend: true }],
   e2e: [{ runner: 'playwright', options: ['--project', 'journeys'], needsBackend: true }],
   screenshots: [{ runner: 'playwright', options: ['--project', 'screenshots*'], needsBackend: true }],
 };
