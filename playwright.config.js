@@ -21,7 +21,8 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // Chromium treats a page that `restartApp` served as a public site, which needs permission to call loopback.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
   },

@@ -3,6 +3,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseServices, initializeFirebase } from '../src/services/firebase';
+import { withListenerProbe } from './listenerProbe';
 import { DEFAULT_PORTS, getPorts } from './ports';
 import { PROJECT_ID } from './project';
 
@@ -21,5 +22,6 @@ export function createEmulatorServices({ bundleUrl, persistence }) {
   connectAuthEmulator(clients.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, hostname, ports.firestore);
   connectFunctionsEmulator(clients.functions, hostname, ports.functions);
-  return createFirebaseServices(clients);
+  const services = createFirebaseServices(clients);
+  return { ...services, database: withListenerProbe(services.database) };
 }

@@ -2,9 +2,8 @@ import { expect } from '@playwright/test';
 
 import { addDebt } from './support/debts';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openRoute } from './support/phone';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function enterLenderBalance(page, balanceText) {
   await getButton(page, /^Store card/).click();

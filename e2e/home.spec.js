@@ -3,9 +3,10 @@ import { expect } from '@playwright/test';
 import { DEMO_PLAN } from '../dev/seed/demoPlan';
 import { dragRow } from './support/dragRow';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { confirmLine } from './support/payments';
+import { restartApp } from './support/phone';
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getProCards = (page) =>
   getButton(page, /^(Debt-free countdown|Shared progress|Partner Balance|Insights)/);
 
@@ -21,7 +22,7 @@ test('each partner arranges their own Home, and both see the same progress', asy
       getButton(alexPage, 'Reorder Debt-free countdown'),
     );
     await getButton(alexPage, 'Done').click();
-    await alexPage.reload();
+    await restartApp(alexPage);
 
     await expect(getProCards(alexPage)).toHaveText([/^Shared/, /^Debt-free/, /^Partner/]);
     await expect(getProCards(samPage)).toHaveText([/^Debt-free/, /^Shared/, /^Partner/, /^Insights/]);

@@ -1,13 +1,14 @@
 import { expect } from '@playwright/test';
 
+import { getDebtRow } from './support/debts';
 import { dragRow } from './support/dragRow';
 import { test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { FIRST_PAYDAY, REPEAT_PAYDAY } from './support/payCycle';
 import { enterPaycheckAmount, openPlanner } from './support/paychecks';
 import { confirmLine } from './support/payments';
-import { openRoute, waitForRoute } from './support/phone';
+import { goOnline, openRoute, waitForRoute } from './support/phone';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRescueRow = (page, name) => page.getByRole('button', { name: new RegExp(`^\\d ${name}`) });
 const getDragHandle = (page, targetId) => page.getByTestId(`drag-handle-${targetId}`);
 
@@ -86,7 +87,7 @@ test('counts a payment confirmed on both phones once, at the agreed amount', asy
   await samPage.context().setOffline(true);
   await confirmLine(alexPage, 'Visa card');
   await confirmLine(samPage, 'Visa card', { amount: '250' });
-  await samPage.context().setOffline(false);
+  await goOnline(samPage);
   for (const page of pages) await expect(getConflictNote(page)).toBeVisible();
 
   await getConflictNote(samPage).click();
@@ -96,6 +97,6 @@ test('counts a payment confirmed on both phones once, at the agreed amount', asy
   await expect(getConflictNote(alexPage)).toBeHidden();
   for (const page of pages) {
     await openRoute(page, 'Debts');
-    await expect(page.getByRole('button', { name: /^Visa card.*APR/ })).toContainText('$8,615.50');
+    await expect(getDebtRow(page, 'Visa card')).toContainText('$8,615.50');
   }
 });

@@ -1,14 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { addDebt } from './support/debts';
+import { addDebt, getDebtRow } from './support/debts';
 import { dumpFirestore, dumpPhoneStorage, findHouseholdRef } from './support/dumpStoredData';
 import { test } from './support/fixtures';
 import { createPlan, joinPlan, readInviteCode, signUp, submitInviteCode } from './support/onboarding';
 import { enterPaycheckAmount, getLineInput, openPlanner, recordPaycheck } from './support/paychecks';
 import { confirmLine, getLineRow } from './support/payments';
-import { openRoute, restartApp, waitForRoute } from './support/phone';
-
-const getDebtRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}.*APR`) });
+import { goOnline, openRoute, restartApp, waitForRoute } from './support/phone';
 
 /** Signs up on a new phone and creates a plan. Resolves to `{ page, email, inviteCode }`. */
 async function startPlan(openPhone, planValues) {
@@ -132,7 +130,7 @@ test('acceptance check 12: a debt added offline is "Not synced" until back onlin
   await addDebt(page, { name: 'Visa card' });
   await expect(getDebtRow(page, 'Visa card')).toContainText('Not synced');
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(getDebtRow(page, 'Visa card')).not.toContainText('Not synced');
 });
 
@@ -171,7 +169,7 @@ test('merges one partner’s offline APR change with the other’s offline renam
 
   await editDebt(alexPage, 'Visa card', { label: 'APR', text: '12.5' });
   await editDebt(samPage, 'Visa card', { label: 'Name', text: 'Travel card' });
-  for (const page of pages) await page.context().setOffline(false);
+  for (const page of pages) await goOnline(page);
 
   for (const page of pages) await expect(getDebtRow(page, 'Travel card')).toContainText('12.5% APR');
 });

@@ -8,12 +8,10 @@ import { DAY_MS } from '../functions/shared/durations';
 import { setBillingSettings } from './support/billing';
 import { addBucket, submitBucket } from './support/debts';
 import { test } from './support/fixtures';
+import { getButton, getHeading } from './support/locators';
 import { openRoute } from './support/phone';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function openPaywall(page) {
   await openRoute(page, 'Subscription');

@@ -3,12 +3,11 @@ import { expect } from '@playwright/test';
 import { addQuestion } from '../dev/seed/together';
 import { test } from './support/fixtures';
 import { VISA_CARD } from './support/forecast';
+import { getButton } from './support/locators';
 import { openRoute, restartApp, setClock } from './support/phone';
 
 const ALEX_ANSWER = 'Straight to the Visa.';
 const SAM_ANSWER = 'Most to the Visa, and a little for us.';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function expectBothAnswers(page) {
   await expect(page.getByText(/^Revealed together/)).toBeVisible();
@@ -17,7 +16,7 @@ async function expectBothAnswers(page) {
 }
 
 async function pressButtons(page, names) {
-  for (const name of names) await pressButton(page, name);
+  for (const name of names) await getButton(page, name).click();
 }
 
 function addVisaCard(builder) {
@@ -48,8 +47,8 @@ for (const { description, buildPlan, tabName } of PAST_DUE_CASES) {
 
     await setClock(page, '2027-01-16T09:00');
     await page.getByRole('tab', { name: tabName }).click();
-    await pressButton(page, 'Start Meeting');
-    await pressButton(page, 'Next: payments');
+    await getButton(page, 'Start Meeting').click();
+    await getButton(page, 'Next: payments').click();
 
     await expect(page.getByText('Step 2 of 5 · Unconfirmed debt payments')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Visa card Was due Jan 15 \$50/ })).toBeVisible();
@@ -67,9 +66,9 @@ test('the partner completes the next move of a saved meeting', async ({ openCoup
       'Next: agreements',
       'Next: who does what',
     ]);
-    await pressButton(alexPage, /^Ask for a lower APR/);
+    await getButton(alexPage, /^Ask for a lower APR/).click();
     await alexPage.getByRole('radio', { name: 'Sam' }).click();
-    await pressButton(alexPage, 'Save next move');
+    await getButton(alexPage, 'Save next move').click();
     await expect(getCheckbox(alexPage)).toBeVisible();
   });
 
@@ -93,7 +92,7 @@ test('an interrupted meeting resumes from encrypted storage after a restart', as
 
   await restartApp(page);
   await page.getByRole('tab', { name: 'Together' }).click();
-  await pressButton(page, 'Resume Meeting');
+  await getButton(page, 'Resume Meeting').click();
 
   await expect(page.getByText('Step 2 of 5 · Unconfirmed debt payments')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Visa card|stepIndex/);
@@ -102,18 +101,18 @@ test('an interrupted meeting resumes from encrypted storage after a restart', as
 test('acceptance check 9: an answer stays hidden until both have answered', async ({ openCouple }) => {
   const { alexPage, samPage } = await openCouple({ isPro: true });
   await openRoute(alexPage, 'Questions');
-  await pressButton(alexPage, 'Ask a question');
-  await pressButton(alexPage, 'Ask this question');
+  await getButton(alexPage, 'Ask a question').click();
+  await getButton(alexPage, 'Ask this question').click();
   await alexPage.getByRole('textbox', { name: 'Your answer' }).fill(ALEX_ANSWER);
-  await pressButton(alexPage, 'Save my answer');
+  await getButton(alexPage, 'Save my answer').click();
 
   await openRoute(samPage, 'Questions');
-  await pressButton(samPage, /Alex has answered/);
+  await getButton(samPage, /Alex has answered/).click();
   await expect(samPage.getByText('Hidden until you answer')).toBeVisible();
   await expect(samPage.getByText(ALEX_ANSWER)).toHaveCount(0);
 
   await samPage.getByRole('textbox', { name: 'Your answer' }).fill(SAM_ANSWER);
-  await pressButton(samPage, 'Answer and reveal');
+  await getButton(samPage, 'Answer and reveal').click();
 
   await expectBothAnswers(samPage);
   await expectBothAnswers(alexPage);
@@ -131,7 +130,9 @@ test('two simultaneous answers reveal on both phones', async ({ openCouple }) =>
   await typeAnswer(samPage, SAM_ANSWER);
 
   // The button is renamed on whichever phone receives the other's answer first.
-  await Promise.all([alexPage, samPage].map((page) => pressButton(page, /Save my answer|Answer and reveal/)));
+  await Promise.all(
+    [alexPage, samPage].map((page) => getButton(page, /Save my answer|Answer and reveal/).click()),
+  );
 
   await expectBothAnswers(alexPage);
   await expectBothAnswers(samPage);
@@ -144,12 +145,12 @@ test('an agreement accepted across two phones gives both the same shares', async
   }
   const { alexPage, samPage } = await openCouple({ isPro: true, today: '2027-01-19', buildPlan });
   await openRoute(alexPage, 'Agreements');
-  await pressButton(alexPage, /Propose a split/);
-  await pressButton(alexPage, 'Send proposal');
+  await getButton(alexPage, /Propose a split/).click();
+  await getButton(alexPage, 'Send proposal').click();
 
   await openRoute(samPage, 'Agreements');
-  await pressButton(samPage, /Alex’s proposal is waiting for you/);
-  await pressButton(samPage, 'Accept');
+  await getButton(samPage, /Alex’s proposal is waiting for you/).click();
+  await getButton(samPage, 'Accept').click();
 
   await expect(alexPage.getByRole('heading', { name: '1 of 1 debt agreed' })).toBeVisible();
   for (const page of [alexPage, samPage]) {

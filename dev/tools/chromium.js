@@ -7,6 +7,8 @@ export function getLaunchOptions() {
     executablePath: findChromium(),
     args: [
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+      // A proxy would resolve host names itself, past the rule above.
+      '--no-proxy-server',
       '--disable-gpu',
       '--disable-quic',
       // Hinting changes glyph widths, so text would wrap differently from a phone.

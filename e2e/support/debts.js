@@ -1,9 +1,11 @@
 // Steps through the debt and bucket editors, in English. Amounts and rates are the text that a user types.
+import { getButton, getRadio, getTextbox } from './locators';
 import { openRoute, waitForRoute } from './phone';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
-const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+/** Returns the row of the debt `name` on the Debts tab. */
+export function getDebtRow(page, name) {
+  return getButton(page, new RegExp(`^${name}.*APR`));
+}
 
 async function chooseDueDay(page, dueDay) {
   await getButton(page, /^Due day/).click();

@@ -1,9 +1,9 @@
 import { expect, test as baseTest } from '@playwright/test';
 
-import { LOOPBACK_HOST } from '../../dev/ports';
 import { seedCouple } from '../../dev/seed/seedCouple';
 import { i18n } from '../../src/i18n';
 import { checkAccessibility } from './accessibility';
+import { attachListeners } from './attachListeners';
 import { buildLocalStorage } from './buildLocalStorage';
 import { signIn, waitForApp, waitForRoute } from './phone';
 import { waitForStableScreen } from './waitForStableScreen';
@@ -27,19 +27,16 @@ export const test = baseTest.extend({
       const localStorage = await buildLocalStorage({ user, couple, time, preferences });
       const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
       const context = await browser.newContext({ storageState, ...contextOptions });
-      await context.route(
-        (url) => url.hostname !== LOOPBACK_HOST,
-        (route) => route.abort(),
-      );
-
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error.stack));
 
       await page.goto(path);
       await waitForApp(page);
-      if (user) await signIn(page, user);
-      if (couple) await waitForRoute(page, 'Home');
+      await attachListeners(page, async () => {
+        if (user) await signIn(page, user);
+        if (couple) await waitForRoute(page, 'Home');
+      });
       return page;
     });
 

@@ -1,5 +1,6 @@
 // Steps through the real sign-in and household screens, in English.
 import { createEmail } from '../../dev/seed/seedUser';
+import { attachListeners } from './attachListeners';
 import { waitForRoute } from './phone';
 import { readEmailCode } from './readEmailCode';
 
@@ -32,7 +33,10 @@ export async function readInviteCode(page) {
 export async function createPlan(page, { displayName = 'Alex', planName = 'Our fresh start' } = {}) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(displayName);
   await page.getByRole('textbox', { name: 'Plan name' }).fill(planName);
-  await page.getByRole('button', { name: 'Create our plan' }).click();
+  await attachListeners(page, async () => {
+    await page.getByRole('button', { name: 'Create our plan' }).click();
+    await waitForRoute(page, 'InvitePartner');
+  });
   const code = await readInviteCode(page);
   await page.getByRole('button', { name: 'Do this later' }).click();
   await waitForRoute(page, 'Home');
@@ -49,6 +53,8 @@ export async function submitInviteCode(page, code, { displayName = 'Sam' } = {})
 
 /** From Household Setup, joins the plan of `code` and stops on Home. */
 export async function joinPlan(page, code, options) {
-  await submitInviteCode(page, code, options);
-  await waitForRoute(page, 'Home');
+  await attachListeners(page, async () => {
+    await submitInviteCode(page, code, options);
+    await waitForRoute(page, 'Home');
+  });
 }

@@ -2,6 +2,7 @@
 import { expect } from '@playwright/test';
 
 import { CLOCK_OFFSET_KEY } from '../../dev/browser/browserClock';
+import { attachListeners } from './attachListeners';
 
 const TAB_ROUTE_NAMES = ['Home', 'Debts', 'Buckets', 'Together'];
 // Covers a sign-in and a first sync on an emulator that has just started.
@@ -44,20 +45,35 @@ export async function signIn(page, user) {
  * `time` is in milliseconds, or a local time such as '2027-03-01T09:00'. The server keeps the real time.
  */
 export async function setClock(page, time) {
-  await page.evaluate(
-    ([offsetKey, targetTime]) => {
-      localStorage.setItem(offsetKey, new Date(targetTime) - Date.now());
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    [CLOCK_OFFSET_KEY, time],
+  await attachListeners(page, () =>
+    page.evaluate(
+      ([offsetKey, targetTime]) => {
+        localStorage.setItem(offsetKey, new Date(targetTime) - Date.now());
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      [CLOCK_OFFSET_KEY, time],
+    ),
   );
+}
+
+/** Reverses `page.context().setOffline(true)`, and resolves once the phone receives changes again. */
+export async function goOnline(page) {
+  await attachListeners(page, async () => {
+    const events = await page.evaluateHandle(() => ({
+      online: new Promise((resolve) => window.addEventListener('online', () => resolve(), { once: true })),
+    }));
+    await page.context().setOffline(false);
+    await events.evaluate(({ online }) => online);
+  });
 }
 
 /** Restarts the app with its stored data. This also works after `page.context().setOffline(true)`. */
 export async function restartApp(page) {
   // A phone has its bundle installed, so the test process, which is still online, fetches it.
   await page.route('/**', async (route) => route.fulfill({ response: await route.fetch() }));
-  await page.goto('/');
-  await waitForApp(page);
+  await attachListeners(page, async () => {
+    await page.goto('/');
+    await waitForApp(page);
+  });
   await page.unrouteAll({ behavior: 'wait' });
 }
