@@ -1,3 +1,4 @@
+import { sumBy } from '../arrays';
 import { listPaycheckLines } from '../ledger/paycheckSummary';
 import { listAssignments } from '../ledger/planIndex';
 import { createPlanLine, getLineKey } from './planLines';
@@ -67,6 +68,19 @@ function limitToSavedRequirements(lines, savedLines) {
   });
 }
 
+// Later funding can end a past Debt Rescue. Its lines must not then require the money that it kept for buckets.
+function limitToSavedCoverage(lines, paycheck) {
+  const protectedLines = lines.filter((line) => line.kind === 'protected');
+  const hasRescueEnded = paycheck.isRescue && sumBy(protectedLines, 'requiredAmount') <= paycheck.amount;
+  if (!hasRescueEnded) return lines;
+
+  return lines.map((line) =>
+    line.kind === 'protected'
+      ? { ...line, requiredAmount: Math.min(line.requiredAmount, line.defaultAmount) }
+      : line,
+  );
+}
+
 /**
  * Returns the plan `lines` of `period` with the amounts of the draft or planned `paycheck` as their
  * `defaultAmount`.
@@ -77,6 +91,8 @@ export function restoreSavedAmounts(ledger, paycheck, period, lines) {
   }
 
   const savedLines = listPaycheckLines(ledger, paycheck);
-  const isPast = isPastPeriod(ledger.planIndex, paycheck, period);
-  return restorePlannedAmounts(isPast ? limitToSavedRequirements(lines, savedLines) : lines, savedLines);
+  if (!isPastPeriod(ledger.planIndex, paycheck, period)) return restorePlannedAmounts(lines, savedLines);
+
+  const restoredLines = restorePlannedAmounts(limitToSavedRequirements(lines, savedLines), savedLines);
+  return limitToSavedCoverage(restoredLines, paycheck);
 }

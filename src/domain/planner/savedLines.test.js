@@ -108,6 +108,19 @@ describe('correcting a saved paycheck', () => {
     expect(builder.openPlanner({ paycheckId }).essentialsTotal).toBe(100_00);
   });
 
+  test('still balances after a later paycheck funds part of its Debt Rescue shortfall', () => {
+    const amounts = { 'visa-protected-2027-03': 50_00, 'groceries-extra': 40_00 };
+    const savedPlan = builder.openPlanner();
+    builder.applyChanges(buildSavePlanChanges(savedPlan, { paycheckAmount: 90_00, amounts }));
+    builder.setToday('2027-03-08');
+    builder.recordPaycheck({ amount: 20_00 });
+
+    const plan = builder.openPlanner({ paycheckId: savedPlan.paycheckId });
+
+    const input = resolveRegularInput(plan, { paycheckAmount: 90_00, amounts: {} });
+    expect(checkPlan(plan, input).leftToAssign).toBe(0);
+  });
+
   test('cannot turn it into a draft', () => {
     const plan = builder.openPlanner({ paycheckId: builder.recordPaycheck({ amount: 900_00 }) });
 
