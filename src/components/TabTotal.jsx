@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Amount from './Amount';
 import AppText from './AppText';
 
-/** The hero figure of a tab, with a `caption` that says what it totals. */
+/** The hero figure of a tab or list, with a `caption` that says what it totals. */
 export default function TabTotal({ amount, caption }) {
   return (
     <View accessible>

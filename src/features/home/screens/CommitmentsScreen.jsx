@@ -1,9 +1,8 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import CommitmentRow from '../../../components/CommitmentRow';
+import ConfirmSeveralButton from '../../../components/ConfirmSeveralButton';
 import DetailTotal from '../../../components/DetailTotal';
 import EmptyState from '../../../components/EmptyState';
 import HideAmountsButton from '../../../components/HideAmountsButton';
@@ -62,15 +61,7 @@ export default function CommitmentsScreen({ navigation }) {
               {t('home.commitments.hint')}
             </AppText>
           </DetailTotal>
-          {canConfirmSeveral && (
-            <Button
-              label={t('payments.several.open')}
-              icon={CheckCheck}
-              variant="secondary"
-              size="pill"
-              onPress={() => navigation.navigate('ConfirmSeveral')}
-            />
-          )}
+          {canConfirmSeveral && <ConfirmSeveralButton />}
         </>
       }
     />

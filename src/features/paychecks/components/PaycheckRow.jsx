@@ -5,13 +5,13 @@ import Amount from '../../../components/Amount';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';
+import ChipRow from '../../../components/ChipRow';
 import ListRow from '../../../components/ListRow';
 import NotSyncedBadge from '../../../components/NotSyncedBadge';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPaycheckOverride, selectPaycheckSummary } from '../../../store/selectors/paychecks';
-import ChipRow from './ChipRow';
 
 const STATUSES = {
   draft: { labelKey: 'paychecks.history.draft', color: 'primaryText', routeName: 'PaycheckPlanner' },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import Banner from '../../../components/Banner';
 import Chip from '../../../components/Chip';
+import ChipRow from '../../../components/ChipRow';
 import AmountField from '../../../components/form/AmountField';
 import DateField from '../../../components/form/DateField';
 import DueDayField from '../../../components/form/DueDayField';
@@ -11,7 +12,6 @@ import Field from '../../../components/form/Field';
 import SwitchField from '../../../components/form/SwitchField';
 import { PAY_FREQUENCIES } from '../../../domain/paySchedule';
 import { IRREGULAR, usesAnchorDate } from '../scheduleForm';
-import ChipRow from './ChipRow';
 
 const FREQUENCY_LABEL_KEYS = {
   weekly: 'paychecks.schedule.frequencies.weekly',

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import Amount from '../../../components/Amount';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import HideAmountsButton from '../../../components/HideAmountsButton';
 import ListScreen from '../../../components/ListScreen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import TabTotal from '../../../components/TabTotal';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPaycheckHistory } from '../../../store/selectors/paycheckHistory';
@@ -32,12 +30,7 @@ export default function PaycheckHistoryScreen({ navigation }) {
   };
 
   const summary = (
-    <View accessible>
-      <Amount amount={plannedTotal} variant="display" />
-      <AppText variant="bodySmall" color="textSecondary">
-        {t('paychecks.history.summary', { count: plannedCount })}
-      </AppText>
-    </View>
+    <TabTotal amount={plannedTotal} caption={t('paychecks.history.summary', { count: plannedCount })} />
   );
 
   return (

@@ -20,6 +20,7 @@ import {
   buildSamePaymentChanges,
 } from '../../../domain/payments/revisionChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useChangeOptions } from '../../../hooks/useChangeOptions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePayerName } from '../../../hooks/usePayerName';
@@ -59,7 +60,7 @@ function PaymentConflict({ conflict, onResolve }) {
   const { t } = useTranslation();
   const { formatUnmaskedAmount } = useFormat();
   const getMemberName = useMemberName();
-  const { changeOptions } = usePaymentActions();
+  const changeOptions = useChangeOptions();
   const [isChoosingAmount, setIsChoosingAmount] = useState(false);
   const { counted, other } = conflict;
 
@@ -108,7 +109,7 @@ function PaymentConflict({ conflict, onResolve }) {
 function RevisionConflict({ conflict, onResolve }) {
   const { t } = useTranslation();
   const getMemberName = useMemberName();
-  const { changeOptions } = usePaymentActions();
+  const changeOptions = useChangeOptions();
 
   return (
     <>

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import CommitmentRow from '../../../components/CommitmentRow';
+import ConfirmSeveralButton from '../../../components/ConfirmSeveralButton';
 import ObligationRow from '../../../components/ObligationRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
@@ -43,7 +42,6 @@ function SettledLineRow({ line }) {
 /** The sections of lines of a result of `selectPaydayPromise`. An empty section is omitted. */
 export default function PromiseLines({ paycheck }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { openLines, setAsideLines, settledLines, notDueObligations } = paycheck;
 
   return (
@@ -51,15 +49,7 @@ export default function PromiseLines({ paycheck }) {
       {openLines.length > 0 && (
         <Section title={t('payments.promise.openTitle')} trailing={t('payments.promise.openHint')}>
           <OpenLineGroup lines={openLines} />
-          {openLines.length > 1 && (
-            <Button
-              label={t('payments.several.open')}
-              icon={CheckCheck}
-              variant="secondary"
-              size="pill"
-              onPress={() => navigation.navigate('ConfirmSeveral', { paycheckId: paycheck.id })}
-            />
-          )}
+          {openLines.length > 1 && <ConfirmSeveralButton paycheckId={paycheck.id} />}
         </Section>
       )}
       <RescueSection paycheck={paycheck} />

@@ -1,12 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import Chip from '../../../components/Chip';
+import ChipRow from '../../../components/ChipRow';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import ErrorBanner from '../../../components/ErrorBanner';
 import TextField from '../../../components/form/TextField';
-import { spacing } from '../../../constants/theme';
 import { buildSkipChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
@@ -56,7 +55,7 @@ export default function SkipSheet({ commitment, form, onSkipped, ...sheetProps }
         label={t('payments.skip.reason')}
         placeholder={t('payments.skip.reasonPlaceholder')}
       />
-      <View role="radiogroup" aria-label={t('payments.skip.suggestions')} style={styles.suggestions}>
+      <ChipRow role="radiogroup" aria-label={t('payments.skip.suggestions')}>
         {suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
@@ -65,12 +64,8 @@ export default function SkipSheet({ commitment, form, onSkipped, ...sheetProps }
             onPress={() => form.setValue('reason', suggestion, { shouldValidate: true })}
           />
         ))}
-      </View>
+      </ChipRow>
       <ErrorBanner error={skip.error} />
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

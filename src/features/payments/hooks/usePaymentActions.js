@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildUndoPaymentChanges } from '../../../domain/payments/revisionChanges';
-import { usePlan } from '../../../hooks/usePlan';
+import { useChangeOptions } from '../../../hooks/useChangeOptions';
 import { useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { AppContext } from '../../../store/AppContext';
@@ -18,9 +18,8 @@ export function usePaymentActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { planStore, services } = useContext(AppContext);
-  const today = usePlan((state) => state.today);
-  const changeOptions = { today, createId: services.crypto.createId };
+  const { planStore } = useContext(AppContext);
+  const changeOptions = useChangeOptions();
 
   async function undoChanges(buildUndoChanges) {
     try {

@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import Amount from '../../../../components/Amount';
 import Button from '../../../../components/Button';
+import ChipRow from '../../../../components/ChipRow';
 import IconTile from '../../../../components/IconTile';
 import ListRow from '../../../../components/ListRow';
 import RowGroup from '../../../../components/RowGroup';
@@ -13,7 +14,6 @@ import Sheet from '../../../../components/Sheet';
 import { DEBT_ICONS } from '../../../../constants/debtIcons';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlanner } from '../../hooks/usePlanner';
-import ChipRow from '../ChipRow';
 
 /** Adds a row for one of `debtLines`, or for a new bucket. */
 export default function AddLineButtons({ debtLines }) {

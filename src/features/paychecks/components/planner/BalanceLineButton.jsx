@@ -15,11 +15,11 @@ const TOUCH_PADDING = (size.minTouchTarget - typography.footnoteStrong.lineHeigh
 export default function BalanceLineButton({ line, title }) {
   const { t } = useTranslation();
   const { plan, actions } = usePlanner();
-  const hasRest = usePlannerInput((input) => checkPlan(plan, input).leftToAssign > 0);
-  const canGiveBack = usePlannerInput(
+  const canIncrease = usePlannerInput((input) => checkPlan(plan, input).leftToAssign > 0);
+  const canDecrease = usePlannerInput(
     (input) => checkPlan(plan, input).leftToAssign < 0 && getLineAmount(line, input.amounts) > 0,
   );
-  if (!hasRest && !canGiveBack) return null;
+  if (!canIncrease && !canDecrease) return null;
 
   function balancePlan() {
     playSelectionHaptic();
@@ -29,7 +29,7 @@ export default function BalanceLineButton({ line, title }) {
   return (
     <Touchable accessibilityHint={title} onPress={balancePlan} style={styles.button}>
       <AppText variant="footnoteStrong" color="primaryText">
-        {hasRest ? t('paychecks.lines.putRestHere') : t('paychecks.lines.takeFromHere')}
+        {canIncrease ? t('paychecks.lines.putRestHere') : t('paychecks.lines.takeFromHere')}
       </AppText>
     </Touchable>
   );

@@ -22,7 +22,7 @@ function EssentialOptions({ line }) {
   const { plan, isRescue, actions } = usePlanner();
   const leftToAssign = usePlannerInput((input) => checkPlan(plan, input).leftToAssign);
   const shortfall = usePlannerInput(({ amounts }) => line.requiredAmount - amounts[line.key]);
-  const canTakeRest = leftToAssign > 0 && (!isRescue || leftToAssign <= shortfall);
+  const canAssignRemainder = leftToAssign > 0 && (!isRescue || leftToAssign <= shortfall);
 
   function applyEdit(getEdits) {
     actions.updateEdits(getEdits);
@@ -36,7 +36,7 @@ function EssentialOptions({ line }) {
 
   return (
     <RowGroup variant="plain">
-      {canTakeRest && (
+      {canAssignRemainder && (
         <ListRow
           leading={<IconTile icon={ArrowDownToLine} />}
           title={t('paychecks.lines.putRestHere')}

@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import Avatar from '../../../../components/Avatar';
 import Button from '../../../../components/Button';
 import Chip from '../../../../components/Chip';
+import ChipRow from '../../../../components/ChipRow';
 import DateTimeSheet from '../../../../components/form/DateTimeSheet';
 import OptionSheet from '../../../../components/form/OptionSheet';
 import { size, spacing } from '../../../../constants/theme';
@@ -16,7 +17,6 @@ import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectMembers } from '../../../../store/selectors/members';
 import { usePlanner } from '../../hooks/usePlanner';
-import ChipRow from '../ChipRow';
 
 // Allows quarterly pay, and keeps a mistyped year from protecting years of Essentials.
 const MAX_DAYS_AHEAD = 93;

@@ -3,6 +3,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../../components/Chip';
+import ChipRow from '../../../../components/ChipRow';
 import { getFlexibleAmount } from '../../../../domain/planner/planAmounts';
 import { repeatPreviousPlan, setLineAmount } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -10,7 +11,6 @@ import { usePlan } from '../../../../hooks/usePlan';
 import { playSelectionHaptic } from '../../../../services/haptics';
 import { selectOfferedExtra } from '../../../../store/selectors/forecast';
 import { usePlanner, usePlannerInput } from '../../hooks/usePlanner';
-import ChipRow from '../ChipRow';
 
 /** "Same as last time" and the chosen payoff plan's extra, each of which fills lines in one tap. */
 export default function QuickFillChips() {

@@ -3,11 +3,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../../components/Chip';
+import ChipRow from '../../../../components/ChipRow';
 import { hasSameOrder, listRescueLines, setRescueOrder } from '../../../../domain/planner/plannerEdits';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectLastRescueOverride } from '../../../../store/selectors/paychecks';
 import { usePlanner } from '../../hooks/usePlanner';
-import ChipRow from '../ChipRow';
 
 /** Offers the last saved order and the default one, where they differ from that of `items`. */
 export default function RescueOrderChips({ items }) {

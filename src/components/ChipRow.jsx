@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
+import { spacing } from '../constants/theme';
 
 /** Lays out chips or small buttons in a row that wraps. */
 export default function ChipRow(viewProps) {
