@@ -57,6 +57,18 @@ describe('the Buckets tab', () => {
   });
 });
 
+test('a spending bucket records spending instead of a deposit', async () => {
+  const route = { name: 'BucketDetail', params: { bucketId: 'fuel' } };
+  const app = await renderPlan(
+    (builder) => builder.addBucket({ id: 'fuel', name: 'Fuel', kind: 'spending' }),
+    { route },
+  );
+
+  await pressButton(app, 'Record spending');
+
+  expect(screen.getByLabelText('How much went to this?')).toBeOnTheScreen();
+});
+
 describe('after a lapse', () => {
   test('only the goals after the oldest are read-only', async () => {
     await renderPlan(addTwoGoals, { route: TAB_ROUTE, hasLapsed: true });

@@ -6,6 +6,7 @@ export const KIND_TEXT_KEYS = {
     hint: 'buckets.kinds.bill.hint',
     examples: 'buckets.kinds.bill.examples',
     payment: 'buckets.kinds.bill.payment',
+    recordAction: 'buckets.detail.recordPayment',
   },
   spending: {
     name: 'buckets.kinds.spending.name',
@@ -13,6 +14,7 @@ export const KIND_TEXT_KEYS = {
     hint: 'buckets.kinds.spending.hint',
     examples: 'buckets.kinds.spending.examples',
     payment: 'buckets.kinds.spending.payment',
+    recordAction: 'buckets.detail.recordSpending',
   },
   savings: {
     name: 'buckets.kinds.savings.name',
@@ -20,6 +22,7 @@ export const KIND_TEXT_KEYS = {
     hint: 'buckets.kinds.savings.hint',
     examples: 'buckets.kinds.savings.examples',
     payment: 'buckets.kinds.savings.payment',
+    recordAction: 'buckets.detail.addMoney',
   },
   goal: {
     name: 'buckets.kinds.goal.name',
@@ -27,5 +30,6 @@ export const KIND_TEXT_KEYS = {
     hint: 'buckets.kinds.goal.hint',
     examples: 'buckets.kinds.goal.examples',
     payment: 'buckets.kinds.goal.payment',
+    recordAction: 'buckets.detail.addMoney',
   },
 };

@@ -7,6 +7,7 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { useRestoreBucket } from '../hooks/useRestoreBucket';
+import { KIND_TEXT_KEYS } from '../kindTextKeys';
 
 export default function BucketActions({ bucket, isReadOnly }) {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export default function BucketActions({ bucket, isReadOnly }) {
     <ButtonRow>
       {canRecordPayment && (
         <Button
-          label={bucket.kind === 'bill' ? t('buckets.detail.recordPayment') : t('buckets.detail.addMoney')}
+          label={t(KIND_TEXT_KEYS[bucket.kind].recordAction)}
           onPress={() => navigation.navigate('ConfirmAction', { targetType: 'bucket', targetId: bucket.id })}
         />
       )}
