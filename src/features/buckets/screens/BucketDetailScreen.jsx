@@ -9,6 +9,7 @@ import IconButton from '../../../components/IconButton';
 import MissingTargetScreen from '../../../components/MissingTargetScreen';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import ShowAmountsButton from '../../../components/ShowAmountsButton';
 import TargetOpenItems from '../../../components/TargetOpenItems';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectBucket, selectBucketHistory } from '../../../store/selectors/buckets';
@@ -29,16 +30,21 @@ export default function BucketDetailScreen({ navigation, route }) {
   const isReadOnly = usePlan((state) => selectReadOnlyBucketIds(state).has(bucketId));
   if (!bucket) return <MissingTargetScreen />;
 
-  const editButton = !bucket.archived && !isReadOnly && (
-    <IconButton
-      icon={Pencil}
-      label={t('buckets.edit')}
-      onPress={() => navigation.navigate('BucketEditor', { bucketId })}
-    />
+  const headerActions = (
+    <>
+      <ShowAmountsButton />
+      {!bucket.archived && !isReadOnly && (
+        <IconButton
+          icon={Pencil}
+          label={t('buckets.edit')}
+          onPress={() => navigation.navigate('BucketEditor', { bucketId })}
+        />
+      )}
+    </>
   );
 
   return (
-    <Screen header={<ScreenHeader title={bucket.name} trailing={editButton} />}>
+    <Screen header={<ScreenHeader title={bucket.name} trailing={headerActions} />}>
       <BucketTotal bucket={bucket} />
       {isReadOnly && <ReadOnlyBanner bucket={bucket} />}
       {bucket.archived && (

@@ -7,6 +7,7 @@ import IconButton from '../../../components/IconButton';
 import MissingTargetScreen from '../../../components/MissingTargetScreen';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import ShowAmountsButton from '../../../components/ShowAmountsButton';
 import TargetOpenItems from '../../../components/TargetOpenItems';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectDebt, selectDebtHistory } from '../../../store/selectors/debts';
@@ -23,16 +24,21 @@ export default function DebtDetailScreen({ navigation, route }) {
   const historyRows = usePlan((state) => selectDebtHistory(state, debtId));
   if (!debt) return <MissingTargetScreen />;
 
-  const editButton = !debt.archived && (
-    <IconButton
-      icon={Pencil}
-      label={t('debts.edit')}
-      onPress={() => navigation.navigate('DebtEditor', { debtId })}
-    />
+  const headerActions = (
+    <>
+      <ShowAmountsButton />
+      {!debt.archived && (
+        <IconButton
+          icon={Pencil}
+          label={t('debts.edit')}
+          onPress={() => navigation.navigate('DebtEditor', { debtId })}
+        />
+      )}
+    </>
   );
 
   return (
-    <Screen header={<ScreenHeader title={debt.name} trailing={editButton} />}>
+    <Screen header={<ScreenHeader title={debt.name} trailing={headerActions} />}>
       <DetailTotal label={t('debts.detail.balance')} amount={debt.balance} isPending={debt.isPending}>
         <DebtOwner debt={debt} />
       </DetailTotal>

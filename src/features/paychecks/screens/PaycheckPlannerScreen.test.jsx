@@ -42,6 +42,14 @@ test('protects what is due before a changed next payday', async () => {
   expect(getCounter()).toHaveAccessibleName('$750.00 left to assign');
 });
 
+test('reveals hidden amounts without leaving the planner', async () => {
+  const app = await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
+
+  await pressButton(app, 'Show amounts');
+
+  expect(screen.getByRole('button', { name: /^Visa/ })).toHaveTextContent(/\$50\.00/);
+});
+
 test('disables Save while 10 is left to assign', async () => {
   await renderPayday();
 

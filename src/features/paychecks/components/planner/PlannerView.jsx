@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../../../components/Banner';
 import Screen from '../../../../components/Screen';
 import ScreenHeader from '../../../../components/ScreenHeader';
+import ShowAmountsButton from '../../../../components/ShowAmountsButton';
 import { spacing } from '../../../../constants/theme';
 import { usePlanner, usePlannerState } from '../../hooks/usePlanner';
 import BucketsSection from './BucketsSection';
@@ -31,7 +32,12 @@ export default function PlannerView() {
     <ScreenHeader
       title={t(TITLE_KEYS_BY_STATUS[status])}
       leading="close"
-      trailing={status !== 'new' && <DeletePaycheckButton />}
+      trailing={
+        <>
+          <ShowAmountsButton />
+          {status !== 'new' && <DeletePaycheckButton />}
+        </>
+      }
     />
   );
 

@@ -6,6 +6,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import Button from '../../../../components/Button';
 import Screen from '../../../../components/Screen';
 import ScreenHeader from '../../../../components/ScreenHeader';
+import ShowAmountsButton from '../../../../components/ShowAmountsButton';
 import { listRescueLines } from '../../../../domain/planner/plannerEdits';
 import { summarizeRescue } from '../../../../domain/planner/rescue';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
@@ -34,7 +35,13 @@ export default function RescueView() {
   return (
     <Screen
       ref={scrollViewRef}
-      header={<ScreenHeader title={t('paychecks.rescue.title')} onBack={actions.dismissRescue} />}
+      header={
+        <ScreenHeader
+          title={t('paychecks.rescue.title')}
+          onBack={actions.dismissRescue}
+          trailing={<ShowAmountsButton />}
+        />
+      }
       footer={<PlannerFooter isRescueOpen />}
       isFooterRaised={areBucketsVisible}
     >
