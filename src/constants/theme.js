@@ -145,7 +145,6 @@ export const size = {
   header: 56,
   divider: 1,
   row: 60,
-  rowCompact: 54,
   rowSingleLine: 52,
   iconTile: 36,
   icon: 20,
@@ -157,7 +156,6 @@ export const size = {
   tabBarHeight: 64,
   tabBarInset: 16,
   addButton: 48,
-  tabBarBlurRadius: 20,
 };
 
 // Each weight is a separate family: Android ignores `fontWeight` on fonts loaded at runtime.
