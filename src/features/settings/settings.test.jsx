@@ -102,7 +102,7 @@ describe('signing out', () => {
 
     await pressButton(app, 'Sign out');
 
-    expect(screen.getByText('1 edit waiting to sync')).toBeOnTheScreen();
+    expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
   });
 
   test('links to an unsaved recovery key', async () => {
