@@ -1,14 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet, Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text } from 'react-native';
 
 import { renderComponent } from '../../test/support/renderComponent';
 import { BUCKET_ICONS, getBucketIcon } from '../constants/bucketIcons';
 import { typography } from '../constants/theme';
 import { useMemberName } from '../hooks/useMemberName';
 import Amount from './Amount';
+import AppText from './AppText';
 import Avatar from './Avatar';
 import HideAmountsButton from './HideAmountsButton';
 import ProgressBar from './ProgressBar';
+
+describe('AppText', () => {
+  test.each([
+    [1, 2],
+    [2, undefined],
+  ])('at font scale %d limits its lines to %s', (fontScale, expectedLineCount) => {
+    const getFontScale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+    renderComponent(<AppText maxLineCount={2}>Visa card</AppText>);
+    getFontScale.mockRestore();
+
+    expect(screen.getByText('Visa card').props.numberOfLines).toBe(expectedLineCount);
+  });
+});
 
 describe('Amount', () => {
   const getFontSize = (text) => StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
