@@ -15,6 +15,13 @@ jest.mock('expo', () => ({
 // Firestore's phone build is an ES module that Jest cannot load, and a signed-out app only initializes it.
 jest.mock('firebase/firestore', () => ({ initializeFirestore: () => ({}) }));
 
+// jest-expo does not mock the Android channel modules that expo-notifications loads on import.
+jest.mock('expo-notifications', () => ({
+  cancelAllScheduledNotificationsAsync: async () => {},
+  getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  setNotificationHandler() {},
+}));
+
 beforeAll(() => {
   Object.assign(process.env, {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
