@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createMemoryBiometrics } from '../../../test/support/memoryBiometrics';
 import { renderApp } from '../../../test/support/renderApp';
@@ -108,11 +109,11 @@ test('does not lock the sign-in screens', async () => {
   expect(queryLockScreen()).toBeNull();
 });
 
-test('covers the app only while it is inactive when app lock is off', async () => {
+test('on iOS, covers the app only while it is inactive when app lock is off', async () => {
   const app = await renderApp();
 
   await app.setAppState('inactive');
-  expect(screen.getByRole('heading', { name: 'Zeroward' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Zeroward' }) !== null).toBe(Platform.OS === 'ios');
 
   await app.setAppState('active');
   expect(screen.queryByRole('heading', { name: 'Zeroward' })).toBeNull();

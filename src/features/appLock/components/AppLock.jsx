@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppLockContext } from '../../../components/AppLockContext';
 import { usePreferences } from '../../../hooks/usePreferences';
@@ -7,6 +7,9 @@ import { useAppLock } from '../hooks/useAppLock';
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import PrivacyCover from './PrivacyCover';
 import WindowOverlay from './WindowOverlay';
+
+// Android's preview is hidden by plugins/withHiddenRecentsPreview. A cover would only flash on each return.
+const NEEDS_SWITCHER_COVER = Platform.OS !== 'android';
 
 /**
  * Covers a signed-in app while it is locked and, with or without app lock, in the app switcher.
@@ -17,7 +20,7 @@ export default function AppLock({ children }) {
   const isAppLockEnabled = usePreferences((state) => state.isAppLockEnabled);
   const isAppActive = useIsAppActive();
   const { isLocked, hasFailed, unlockApp } = useAppLock(isSignedIn && isAppLockEnabled);
-  const isCovered = isLocked || (isSignedIn && !isAppActive);
+  const isCovered = isLocked || (NEEDS_SWITCHER_COVER && isSignedIn && !isAppActive);
 
   return (
     <>
