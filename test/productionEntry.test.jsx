@@ -15,7 +15,8 @@ jest.mock('expo', () => ({
 // Firestore's phone build is an ES module that Jest cannot load, and a signed-out app only initializes it.
 jest.mock('firebase/firestore', () => ({ initializeFirestore: () => ({}) }));
 
-// jest-expo does not mock the Android channel modules that expo-notifications loads on import.
+// On import, these two load Android modules that jest-expo does not mock.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: async () => {},
   getPermissionsAsync: async () => ({ status: 'undetermined' }),
