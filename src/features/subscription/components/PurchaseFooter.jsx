@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import LegalLinks from '../../../components/LegalLinks';
 import { typography } from '../../../constants/theme';
 import { getBillingErrorMessage } from '../../../i18n/billingErrors';
 import { describePurchase } from '../planText';
-import LegalLinks from './LegalLinks';
 
 // Outcomes after which the purchase can still complete.
 const INFO_CODES = ['purchasePending', 'activationDelayed'];

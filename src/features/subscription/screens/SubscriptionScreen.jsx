@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import IconTile from '../../../components/IconTile';
+import LegalLinks from '../../../components/LegalLinks';
 import ListRow from '../../../components/ListRow';
 import ManageSubscriptionRow from '../../../components/ManageSubscriptionRow';
 import RowGroup from '../../../components/RowGroup';
@@ -18,7 +19,6 @@ import { useTheme } from '../../../hooks/useTheme';
 import { selectSubscription, selectTier } from '../../../store/selectors/entitlement';
 import { selectUserId } from '../../../store/selectors/members';
 import { listBenefits } from '../benefits';
-import LegalLinks from '../components/LegalLinks';
 import SubscriptionDetails from '../components/SubscriptionDetails';
 import SubscriptionHero from '../components/SubscriptionHero';
 
