@@ -7,6 +7,7 @@ import ErrorBoundary from './components/ErrorBoundary';
 import ThemeProvider from './components/ThemeProvider';
 import ToastProvider from './components/ToastProvider';
 import AppLock from './features/appLock/components/AppLock';
+import { useInviteLinkListener } from './features/household/hooks/useInviteLinkListener';
 import { useStartup } from './hooks/useStartup';
 import RootNavigator from './navigation/RootNavigator';
 import { AppContext } from './store/AppContext';
@@ -16,6 +17,7 @@ import { createStores } from './store/createStores';
 export default function App({ services, navigationRef }) {
   const [stores] = useState(() => createStores(services));
   const isStarted = useStartup(stores);
+  useInviteLinkListener(stores.sessionStore);
 
   if (!isStarted) {
     return null;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useSession } from '../../../hooks/useSession';
-import { useInviteLinkListener } from '../hooks/useInviteLinkListener';
 
 const ROUTE_NAMES_BY_STAGE = { noHousehold: 'JoinPlan', ready: 'JoinPlan', locked: 'UnlockWithCode' };
 
@@ -12,7 +11,6 @@ export default function InviteLinkHandler() {
   const routeName = useSession((state) => ROUTE_NAMES_BY_STAGE[state.stage]);
   const code = useSession((state) => state.pendingInviteCode);
   const setPendingInviteCode = useSession((state) => state.setPendingInviteCode);
-  useInviteLinkListener();
 
   useEffect(() => {
     if (!code || !routeName) return;
