@@ -44,26 +44,36 @@ function describeUnsentEdits(t, unsentCount) {
   };
 }
 
-function describeSubscription(t, subscription, userId) {
-  if (!subscription) {
+function describeSubscription(t, household, userId) {
+  const isSubscriber = Boolean(household?.subscription) && household.subscription.subscriberId === userId;
+
+  // This includes a lapsed subscription whose payment the store is still retrying.
+  if (isSubscriber && household.subscription.willRenew) {
+    return {
+      icon: Sparkles,
+      tone: 'warning',
+      title: t('account.consequences.ownSubscription.title'),
+      message: t('account.consequences.ownSubscription.message'),
+    };
+  }
+  if (household?.entitlement !== 'pro') {
     return {
       icon: Sparkles,
       title: t('account.consequences.noSubscription.title'),
       message: t('account.consequences.noSubscription.message'),
     };
   }
-  if (subscription.subscriberId !== userId) {
+  if (isSubscriber) {
     return {
       icon: Sparkles,
-      title: t('account.consequences.partnerSubscription.title'),
-      message: t('account.consequences.partnerSubscription.message'),
+      title: t('account.consequences.canceledSubscription.title'),
+      message: t('account.consequences.canceledSubscription.message'),
     };
   }
   return {
     icon: Sparkles,
-    tone: 'warning',
-    title: t('account.consequences.ownSubscription.title'),
-    message: t('account.consequences.ownSubscription.message'),
+    title: t('account.consequences.partnerSubscription.title'),
+    message: t('account.consequences.partnerSubscription.message'),
   };
 }
 
@@ -72,7 +82,7 @@ function describeSubscription(t, subscription, userId) {
  * `unsentCount` is `null` on a locked phone, which cannot read its outbox.
  */
 export function listConsequences(t, { userId, household, unsentCount }) {
-  const subscriptionConsequence = describeSubscription(t, household?.subscription, userId);
+  const subscriptionConsequence = describeSubscription(t, household, userId);
   if (!household) return [subscriptionConsequence];
   if (household.memberIds.length === 1) return [describeSoloPlan(t), subscriptionConsequence];
   return [describeSharedPlan(t), describeUnsentEdits(t, unsentCount), subscriptionConsequence];
