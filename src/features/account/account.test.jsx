@@ -4,9 +4,6 @@ import { renderApp } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/screenActions';
 import { ALEX, HOUSEHOLD_ID, SAM } from '../../../test/support/testHousehold';
 
-// The tab navigator sets state from a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const RENAME_PLAN_CHANGES = [{ collection: 'settings', recordId: 'plan', fields: { name: 'Team zero' } }];
 
 describe('Members', () => {

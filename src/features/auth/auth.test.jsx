@@ -5,9 +5,6 @@ import { renderApp } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/screenActions';
 import { ALEX } from '../../../test/support/testHousehold';
 
-// The tab navigator sets state from a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const NEW_EMAIL = 'jo@example.com';
 
 async function renderWelcome(email = ALEX.email) {

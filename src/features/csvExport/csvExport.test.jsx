@@ -9,11 +9,10 @@ const ROUTE = { name: 'CsvExport' };
 test('shares one table from its row', async () => {
   const fields = { name: 'Fuel', kind: 'spending', icon: 'spending' };
   const changes = [{ collection: 'buckets', recordId: 'fuel', fields }];
-  // The export yields through a timer after each batch.
-  jest.useFakeTimers();
   const app = await renderApp({ isPro: true, route: ROUTE, changes });
 
   await pressButton(app, /^Buckets/);
+  // The export yields through a timer after each batch.
   await app.runAction(() => jest.advanceTimersByTimeAsync(1));
 
   expect(app.services.files.sharedFiles).toEqual([
@@ -31,8 +30,8 @@ test('is locked after a lapse', async () => {
   expect(screen.getByRole('heading', { name: 'CSV export is part of Pro' })).toBeOnTheScreen();
 });
 
-test('is free before leaving the household', async () => {
-  const app = await renderApp({ route: { name: 'LeaveHousehold' } });
+test.each(['LeaveHousehold', 'DeleteAccount'])('is free when opened from %s', async (routeName) => {
+  const app = await renderApp({ route: { name: routeName } });
 
   await pressButton(app, /^Export the plan as CSV/);
   await pressButton(app, 'Export everything');

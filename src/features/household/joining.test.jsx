@@ -6,9 +6,6 @@ import { renderApp } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/screenActions';
 import { ALEX, DAY_MS, HOUSEHOLD_ID, SAM } from '../../../test/support/testHousehold';
 
-// The tab navigator sets state from a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 const FIRST_CODE = 'K7M2QA';
@@ -214,6 +211,16 @@ describe('an invite link', () => {
     await pressButton(app, 'Delete my plan and join');
 
     expect(app.planStore.getState().household.memberIds).toEqual([SAM.id, ALEX.id]);
+  });
+
+  test('offers the free export before replacing a plan of one', async () => {
+    const app = await renderCreatedPlan();
+    await openInviteLink(app, app.createPartnerInvite());
+    await pressButton(app, 'Join plan');
+
+    await pressButton(app, /^Export/);
+
+    expect(screen.getByRole('button', { name: 'Export everything' })).toBeVisible();
   });
 
   test('is not used up by its sender', async () => {

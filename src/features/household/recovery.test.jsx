@@ -14,9 +14,6 @@ import { formatRecoveryKey, parseRecoveryKey } from '../../domain/recoveryKey';
 import { selectInvite } from '../../store/selectors/invite';
 import { selectRecoveryKeySavedAt } from '../../store/selectors/recoveryKey';
 
-// The tab navigator sets state from a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 describe('Recovery Key', () => {
