@@ -58,6 +58,9 @@ test('lapsed subscription', async ({ openPlan }) => {
 
   await openRoute(page, 'Subscription');
   await captureScreen(page, 'subscription-lapsed');
+
+  await openRoute(page, 'Settings');
+  await captureScreen(page, 'settings-lapsed');
 });
 
 test('free tier and legal texts', { tag: '@regular-width-only' }, async ({ openPlan }) => {

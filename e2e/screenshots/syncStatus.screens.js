@@ -14,6 +14,9 @@ test('synced, then offline with an unsent edit', async ({ openPlan, t }) => {
   await page.getByRole('button', { name: t('common.actions.saveChanges') }).click();
   await waitForRoute(page, 'SyncStatus');
   await captureScreen(page, 'sync-status-offline');
+
+  await openRoute(page, 'Settings');
+  await captureScreen(page, 'settings-offline');
 });
 
 test('the first sync', async ({ openPhone }) => {
