@@ -3,6 +3,7 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { buildForecastSeed, SMALL_LOAN, VISA_CARD } from '../support/forecast';
 import { openRoute } from '../support/phone';
+import { hideAmounts, removePartner } from '../support/planStates';
 
 const NEW_PLAN = buildForecastSeed([VISA_CARD, SMALL_LOAN]);
 const SEEDS_BY_STATE = {
@@ -52,7 +53,7 @@ test('agreements of the demo plan', async ({ openPlan, t }) => {
 });
 
 test('Partner Balance of the demo plan', async ({ openPlan, t }) => {
-  const { page } = await openPlan({ ...DEMO_PLAN, isPro: true, today: '2027-01-19' });
+  const { couple, page } = await openPlan({ ...DEMO_PLAN, isPro: true, today: '2027-01-19' });
 
   await openRoute(page, 'PartnerBalance');
   await captureScreen(page, 'partner-balance-month');
@@ -60,4 +61,12 @@ test('Partner Balance of the demo plan', async ({ openPlan, t }) => {
   await page.getByRole('button', { name: t('agreements.balance.period') }).click();
   await page.getByRole('radio', { name: t('agreements.balance.allTime') }).click();
   await captureScreen(page, 'partner-balance-all-time');
+
+  await hideAmounts(page, t);
+  await openRoute(page, 'PartnerBalance');
+  await captureScreen(page, 'partner-balance-amounts-hidden');
+
+  await removePartner(couple);
+  await openRoute(page, 'AgreementDetail', { debtId: 'visa' });
+  await captureScreen(page, 'agreements-former-partner');
 });

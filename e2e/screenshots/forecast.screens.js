@@ -52,4 +52,8 @@ test('forecast of the demo plan', async ({ openPlan, t }) => {
 
   await openRoute(page, 'Scenarios');
   await captureScreen(page, 'forecast-scenarios');
+
+  await openRoute(page, 'StrategyCompare');
+  await pressButton('common.amounts.hide');
+  await captureScreen(page, 'forecast-amounts-hidden');
 });

@@ -3,7 +3,8 @@ import { buildArchiveBucketChanges } from '../../src/domain/buckets/bucketChange
 import { addDays, getDayOfMonth } from '../../src/domain/dates';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openRoute } from '../support/phone';
+import { goOnline, openRoute } from '../support/phone';
+import { hideAmounts, removePartner } from '../support/planStates';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
 
@@ -36,7 +37,7 @@ test('a meeting with a full agenda', async ({ openPlan, t }) => {
 });
 
 test('history and next moves on the free tier', async ({ openPlan, t }) => {
-  const { page } = await openPlan(DEMO_PLAN);
+  const { couple, page } = await openPlan(DEMO_PLAN);
 
   await openRoute(page, 'MeetingHistory');
   await captureScreen(page, 'meeting-history');
@@ -48,6 +49,15 @@ test('history and next moves on the free tier', async ({ openPlan, t }) => {
 
   await page.getByRole('button', { name: 'Check Store card balance' }).click();
   await captureScreen(page, 'next-move-editor');
+
+  await removePartner(couple);
+  await goOnline(page);
+  await hideAmounts(page, t);
+  await openRoute(page, 'Together');
+  await captureScreen(page, 'together-former-partner');
+
+  await openRoute(page, 'Activity');
+  await captureScreen(page, 'activity-amounts-hidden');
 });
 
 test('a new plan with no partner', { tag: '@regular-width-only' }, async ({ openPlan }) => {

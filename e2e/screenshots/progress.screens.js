@@ -2,9 +2,10 @@ import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openRoute, setClock } from '../support/phone';
+import { hideAmounts } from '../support/planStates';
 import { ALL_INSIGHTS_PLAN } from '../support/progress';
 
-test('progress of the demo plan', async ({ openPlan }) => {
+test('progress of the demo plan', async ({ openPlan, t }) => {
   const { page } = await openPlan({ ...DEMO_PLAN, today: '2027-01-19', isPro: true });
 
   await openRoute(page, 'Insights');
@@ -15,6 +16,10 @@ test('progress of the demo plan', async ({ openPlan }) => {
 
   await setClock(page, '2027-05-19T09:41');
   await captureScreen(page, 'progress-behind');
+
+  await hideAmounts(page, t);
+  await openRoute(page, 'DebtProgress');
+  await captureScreen(page, 'progress-amounts-hidden');
 });
 
 test('every insight', async ({ openPlan }) => {

@@ -1,10 +1,11 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openRoute } from '../support/phone';
+import { goOnline, openRoute } from '../support/phone';
+import { removePartner } from '../support/planStates';
 
 test('questions of the demo plan', async ({ openPlan, t }) => {
-  const { page } = await openPlan({ ...DEMO_PLAN, isPro: true });
+  const { couple, page } = await openPlan({ ...DEMO_PLAN, isPro: true });
 
   await openRoute(page, 'Questions');
   await captureScreen(page, 'questions-list');
@@ -26,4 +27,10 @@ test('questions of the demo plan', async ({ openPlan, t }) => {
   await page.getByRole('button', { name: t('questions.waiting.change') }).click();
   await page.context().setOffline(true);
   await captureScreen(page, 'questions-change-offline');
+
+  await removePartner(couple);
+  await goOnline(page);
+  await openRoute(page, 'Together');
+  await openRoute(page, 'Questions');
+  await captureScreen(page, 'questions-former-partner');
 });
