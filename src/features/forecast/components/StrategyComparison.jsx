@@ -61,8 +61,8 @@ export default function StrategyComparison({ initialChoices }) {
           onChangeExtra={changeExtra}
         />
       )}
-      <PlanControls choices={choices} onChange={updateChoices} />
       <EstimateDisclaimer />
+      <PlanControls choices={choices} onChange={updateChoices} />
       <WhatIfSection
         input={input}
         choices={choices}
