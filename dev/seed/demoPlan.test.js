@@ -1,4 +1,5 @@
 import { selectOpenCommitments, selectPastDueObligations } from '../../src/store/selectors/commitments';
+import { selectPartnerBalance } from '../../src/store/selectors/partnerBalance';
 import { buildCoupleActions } from './buildCoupleActions';
 import { DEMO_PLAN } from './demoPlan';
 
@@ -24,4 +25,8 @@ test.each(DATES)('leaves the Visa extra partly paid on %s', (today) => {
   expect(selectOpenCommitments(buildDemoState(today))).toContainEqual(
     expect.objectContaining({ targetId: 'visa', status: 'partial', openAmount: 100_00 }),
   );
+});
+
+test.each(DATES)('keeps the all-time Partner Balance close on %s', (today) => {
+  expect(selectPartnerBalance(buildDemoState(today), null).status).toBe('close');
 });

@@ -11,11 +11,14 @@ function recordTodaysPaychecks(builder, getPaycheckValues) {
   }
 }
 
-function confirmDueCommitments(builder, shouldConfirm) {
+function confirmDueCommitments(builder, { shouldConfirm, getPayerId }) {
   const isDue = ({ dueDate }) => dueDate === null || dueDate <= builder.state.today;
   for (const commitment of selectOpenCommitments(builder.state).filter(isDue).filter(shouldConfirm)) {
-    builder.setUser(commitment.earnerId);
-    builder.applyChanges(buildConfirmAsPlannedChanges([commitment], builder.changeOptions));
+    const payerId = getPayerId(commitment);
+    builder.setUser(payerId);
+    builder.applyChanges(
+      buildConfirmAsPlannedChanges([{ ...commitment, earnerId: payerId }], builder.changeOptions),
+    );
   }
 }
 
@@ -24,16 +27,22 @@ function confirmDueCommitments(builder, shouldConfirm) {
  * scheduled paychecks, and confirms obligations on their due dates and other lines on payday.
  * - `getPaycheckValues(payday)` returns further arguments for `recordPaycheck`.
  * - `shouldConfirm(commitment)` returns false to leave a commitment open.
+ * - `getPayerId(commitment)` returns the uid of the member who pays it. The default is its earner.
  */
 export function simulatePaydays(
   builder,
-  { endDate, getPaycheckValues = () => ({}), shouldConfirm = () => true },
+  {
+    endDate,
+    getPaycheckValues = () => ({}),
+    shouldConfirm = () => true,
+    getPayerId = ({ earnerId }) => earnerId,
+  },
 ) {
   const { userId } = builder.state;
   for (let date = builder.state.today; date <= endDate; date = addDays(date, 1)) {
     builder.setToday(date);
     recordTodaysPaychecks(builder, getPaycheckValues);
-    confirmDueCommitments(builder, shouldConfirm);
+    confirmDueCommitments(builder, { shouldConfirm, getPayerId });
   }
   builder.setUser(userId);
 }

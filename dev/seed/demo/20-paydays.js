@@ -11,6 +11,8 @@ const ALEX_EXTRA_AMOUNTS = {
   visa: 300_00,
 };
 const SAM_EXTRA_AMOUNTS = { [GROCERIES_ID]: 150_00 };
+// Paying these minimums keeps Sam close to the shares in 35-agreements.js.
+const SAM_MINIMUM_DEBT_IDS = ['visa', 'store-card', 'car-loan'];
 
 const STATEMENT_INTERVAL_DAYS = 30;
 const STATEMENT_COUNT = 5;
@@ -36,18 +38,20 @@ function isLeftOpen({ targetId, dueMonth }) {
   return isVisaExtra || ['store-card', 'weekend-away', EMERGENCY_FUND_ID].includes(targetId);
 }
 
-function simulateHistory(builder, { alex, today }) {
+function simulateHistory(builder, { alex, sam, today }) {
   const statements = listStatements(today);
   const latestPayday = addDays(today, -4);
   const getPaycheckValues = ({ earnerId }) => ({
     extraAmounts: earnerId === alex.id ? ALEX_EXTRA_AMOUNTS : SAM_EXTRA_AMOUNTS,
     restTargetId: EVERYDAY_SPENDING_ID,
   });
+  const getPayerId = ({ targetId, dueMonth, earnerId }) =>
+    dueMonth !== null && SAM_MINIMUM_DEBT_IDS.includes(targetId) ? sam.id : earnerId;
 
   for (let date = builder.state.today; date <= today; date = addDays(date, 1)) {
     const shouldConfirm = (commitment) => date < latestPayday || !isLeftOpen(commitment);
     builder.setToday(date);
-    simulatePaydays(builder, { endDate: date, getPaycheckValues, shouldConfirm });
+    simulatePaydays(builder, { endDate: date, getPaycheckValues, shouldConfirm, getPayerId });
     for (const statement of statements) {
       if (statement.date === date) builder.updateBalance(statement.debtId, statement.balance);
     }
