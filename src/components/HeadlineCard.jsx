@@ -3,20 +3,22 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import AppText from './AppText';
 import HeroCard from './HeroCard';
+import TextSlot from './TextSlot';
 
-/** A `HeroCard` of text alone: the headline `title` between a small `caption` and a sentence, `message`. */
-export default function HeadlineCard({ caption, title, message }) {
+/** A `HeroCard` with the headline `title` between `caption` (text or an element) and a sentence, `message`. */
+export default function HeadlineCard({ caption, title, message, children }) {
   return (
     <HeroCard style={styles.card}>
-      <AppText variant="footnote" color="onHeroSecondary">
+      <TextSlot variant="footnote" color="onHeroSecondary">
         {caption}
-      </AppText>
+      </TextSlot>
       <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.5}>
         {title}
       </AppText>
       <AppText variant="bodySmall" color="onHeroSecondary">
         {message}
       </AppText>
+      {children}
     </HeroCard>
   );
 }

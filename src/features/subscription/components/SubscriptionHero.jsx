@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
-import HeroCard from '../../../components/HeroCard';
+import HeadlineCard from '../../../components/HeadlineCard';
 import Logo from '../../../components/Logo';
 import { spacing } from '../../../constants/theme';
 
@@ -25,24 +24,16 @@ function describeTier(t, tier, isTrial) {
 export default function SubscriptionHero({ tier, isTrial }) {
   const { t } = useTranslation();
   const { badge, title, message } = describeTier(t, tier, isTrial);
-
-  return (
-    <HeroCard style={styles.card}>
-      <View style={styles.logoRow}>
-        <Logo />
-        {badge && <Badge tone="onHero" label={badge} />}
-      </View>
-      <AppText role="heading" variant="heading" color="onHero">
-        {title}
-      </AppText>
-      <AppText variant="bodySmall" color="onHeroSecondary">
-        {message}
-      </AppText>
-    </HeroCard>
+  const logoRow = (
+    <View style={styles.logoRow}>
+      <Logo />
+      {badge && <Badge tone="onHero" label={badge} />}
+    </View>
   );
+
+  return <HeadlineCard caption={logoRow} title={title} message={message} />;
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
   logoRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.md },
 });

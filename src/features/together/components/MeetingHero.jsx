@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import HeroCard from '../../../components/HeroCard';
+import HeadlineCard from '../../../components/HeadlineCard';
 import { spacing } from '../../../constants/theme';
 import { MEETING_STEPS } from '../../../domain/meetings/meetings';
 import { useFormat } from '../../../hooks/useFormat';
@@ -49,27 +48,21 @@ export default function MeetingHero() {
   }
 
   return (
-    <HeroCard style={styles.card}>
-      <AppText variant="footnote" color="onHeroSecondary">
-        {getOverline()}
-      </AppText>
-      <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.5}>
-        {hasItems ? t('together.hero.title', { count: items.length }) : t('together.hero.clearTitle')}
-      </AppText>
-      <AppText variant="bodySmall" color="onHeroSecondary">
-        {hasItems ? describeAgenda(items, t) : t('together.hero.clearMessage')}
-      </AppText>
+    <HeadlineCard
+      caption={getOverline()}
+      title={hasItems ? t('together.hero.title', { count: items.length }) : t('together.hero.clearTitle')}
+      message={hasItems ? describeAgenda(items, t) : t('together.hero.clearMessage')}
+    >
       <Button
         variant="onHero"
         label={draft ? t('meetings.resume') : t('meetings.start')}
         onPress={() => navigation.navigate('MoneyMeeting')}
         style={styles.button}
       />
-    </HeroCard>
+    </HeadlineCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
   button: { marginTop: spacing.md },
 });
