@@ -30,6 +30,8 @@ const QUESTIONS = [
   },
 ];
 
+const READ_QUESTION_IDS = { alex: ['childhood'], sam: ['childhood', 'windfall'] };
+
 /** Adds two revealed questions, and one that waits for each partner. A question's id is its `promptId`. */
 export function addDemoRecords(builder, couple) {
   for (const { promptId, ageDays, answers } of QUESTIONS) {
@@ -38,6 +40,12 @@ export function addDemoRecords(builder, couple) {
     addQuestion(builder, { id: promptId, promptId, text, userId: couple[askerName].id, ageDays });
     Object.entries(answers).forEach(([name, answerText], index) => {
       addAnswer(builder, promptId, { text: answerText, userId: couple[name].id, ageDays: ageDays - index });
+    });
+  }
+  for (const [name, readQuestionIds] of Object.entries(READ_QUESTION_IDS)) {
+    const userId = couple[name].id;
+    builder.applyChanges([{ collection: 'profiles', recordId: userId, fields: { readQuestionIds } }], {
+      userId,
     });
   }
 }

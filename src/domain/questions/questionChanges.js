@@ -22,3 +22,8 @@ export function buildAnswerChanges(question, { userId, ciphertext, answeredAt })
 export function buildWithdrawQuestionChanges(questionId) {
   return buildFieldChanges('questions', questionId, { withdrawn: true });
 }
+
+/** Records that `userId` has read a reveal. It goes in their profile, which is writable without Pro. */
+export function buildMarkReadChanges(questionId, { userId, readQuestionIds = [] }) {
+  return buildFieldChanges('profiles', userId, { readQuestionIds: [...readQuestionIds, questionId] });
+}

@@ -11,7 +11,7 @@ function getStatus(question, { hasUserAnswered, hasPartnerAnswered, isPartnerMem
   return hasUserAnswered ? 'waiting' : 'yourTurn';
 }
 
-function resolveQuestion(question, { userId, memberIds }) {
+function resolveQuestion(question, { userId, memberIds, readQuestionIds }) {
   const partnerId = question.memberIds.find((memberId) => memberId !== userId);
   const answers = question.memberIds
     .map((memberId) => ({ memberId, answeredAt: question[getAnsweredAtField(memberId)] }))
@@ -22,20 +22,31 @@ function resolveQuestion(question, { userId, memberIds }) {
   const isPartnerMember = memberIds.includes(partnerId);
   const status = getStatus(question, { hasUserAnswered, hasPartnerAnswered, isPartnerMember });
   const revealedAt = status === 'revealed' ? answers[1].answeredAt : null;
+  const isUnread = status === 'revealed' && isPartnerMember && !readQuestionIds.includes(question.id);
 
-  return { ...question, partnerId, answers, hasUserAnswered, hasPartnerAnswered, status, revealedAt };
+  return {
+    ...question,
+    partnerId,
+    answers,
+    hasUserAnswered,
+    hasPartnerAnswered,
+    status,
+    revealedAt,
+    isUnread,
+  };
 }
 
 /**
  * Returns the questions addressed to `userId`, newest first, each with:
  * - `status`: 'yourTurn', 'waiting', 'revealed', 'withdrawn' or 'ended' (the partner left before the reveal).
  * - `answers`: `{ memberId, answeredAt }` for each answer so far, oldest first. It never holds their text.
+ * - `isUnread`: it is revealed, its other member is still in the plan, and `readQuestionIds` lacks it.
  * - `partnerId`, `hasUserAnswered`, `hasPartnerAnswered`, and `revealedAt` (ms, or `null`).
  */
-export function resolveQuestions(questions, { userId, memberIds }) {
+export function resolveQuestions(questions, { userId, memberIds, readQuestionIds }) {
   return questions
     .filter((question) => question.memberIds.includes(userId))
-    .map((question) => resolveQuestion(question, { userId, memberIds }))
+    .map((question) => resolveQuestion(question, { userId, memberIds, readQuestionIds }))
     .reverse();
 }
 

@@ -8,7 +8,7 @@ import { selectAgreements, selectAgreementsAwaitingUser } from './agreements';
 import { selectIsPro } from './entitlement';
 import { selectMeetingHistory } from './meetings';
 import { selectNextMoves, selectOpenNextMoves } from './nextMoves';
-import { selectQuestions, selectQuestionsAwaitingUser } from './questions';
+import { selectQuestions, selectQuestionsAwaitingUser, selectUnreadQuestions } from './questions';
 
 const selectActivitySources = createStructuredSelector({
   debts: (state) => state.records.debts,
@@ -34,15 +34,12 @@ export const selectTargetRecordsById = createSelector(
   (debts, buckets) => indexById([...debts, ...buckets]),
 );
 
-/** Counts the user's next moves that are due and, while Pro allows a reply, the proposals and questions. */
+/** Counts the user's due next moves and unread reveals and, while Pro allows a reply, proposals and questions. */
 export function selectAwaitingUserCount(state) {
   const dueNextMoves = selectOpenNextMoves(state).filter(
     ({ assigneeId, dueDate }) => assigneeId === state.userId && dueDate <= state.today,
   );
-  if (!selectIsPro(state)) return dueNextMoves.length;
-  return (
-    dueNextMoves.length +
-    selectAgreementsAwaitingUser(state).length +
-    selectQuestionsAwaitingUser(state).length
-  );
+  const baseCount = dueNextMoves.length + selectUnreadQuestions(state).length;
+  if (!selectIsPro(state)) return baseCount;
+  return baseCount + selectAgreementsAwaitingUser(state).length + selectQuestionsAwaitingUser(state).length;
 }

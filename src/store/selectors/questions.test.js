@@ -1,6 +1,7 @@
 import { addAnswer, addQuestion } from '../../../dev/seed/together';
 import { createTestPlan } from '../../../test/support/testPlan';
-import { buildWithdrawQuestionChanges } from '../../domain/questions/questionChanges';
+import { buildMarkReadChanges, buildWithdrawQuestionChanges } from '../../domain/questions/questionChanges';
+import { selectAwaitingUserCount } from './activity';
 import { selectQuestion, selectQuestions } from './questions';
 
 function buildAnsweredQuestion(answererIds) {
@@ -49,4 +50,23 @@ test('hides earlier questions from a later partner', () => {
   builder.setState({ userId: 'robin', household: { memberIds: ['alex', 'robin'] } });
 
   expect(selectQuestions(builder.state)).toEqual([]);
+});
+
+describe('a reveal', () => {
+  test('awaits the user until it is read', () => {
+    const builder = buildAnsweredQuestion(['alex', 'sam']);
+    expect(selectAwaitingUserCount(builder.state)).toBe(1);
+
+    builder.applyChanges(buildMarkReadChanges('question', { userId: 'alex' }));
+
+    expect(selectAwaitingUserCount(builder.state)).toBe(0);
+  });
+
+  test('stays unread when only the partner has read it', () => {
+    const builder = buildAnsweredQuestion(['alex', 'sam']);
+
+    builder.applyChanges(buildMarkReadChanges('question', { userId: 'sam' }), { userId: 'sam' });
+
+    expect(selectQuestion(builder.state, 'question').isUnread).toBe(true);
+  });
 });

@@ -27,6 +27,7 @@ export default function QuestionRow({ question }) {
 
   function getSubtitle() {
     const name = getMemberName(question.partnerId);
+    if (question.isUnread) return t('questions.list.unread');
     if (question.status === 'revealed')
       return t('questions.list.revealedOn', { date: formatDay(question.revealedAt) });
     if (question.hasPartnerAnswered) return t('questions.list.partnerAnswered', { name });
@@ -41,7 +42,7 @@ export default function QuestionRow({ question }) {
     <LedgerRow
       title={getQuestionText(question)}
       subtitle={getSubtitle()}
-      subtitleColor={question.status === 'yourTurn' ? 'primaryText' : 'textSecondary'}
+      subtitleColor={question.status === 'yourTurn' || question.isUnread ? 'primaryText' : 'textSecondary'}
       leading={<IconTile {...TILES_BY_STATUS[question.status]} />}
       isPending={question.isPending}
       hasChevron

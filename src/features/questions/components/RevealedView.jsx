@@ -19,6 +19,7 @@ import { playSuccessHaptic } from '../../../services/haptics';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 import { selectPartner } from '../../../store/selectors/members';
 import { useAnswerTexts } from '../hooks/useAnswerTexts';
+import { useMarkRead } from '../hooks/useMarkRead';
 import AnswerBubble from './AnswerBubble';
 import AnswerText from './AnswerText';
 import QuestionHeading from './QuestionHeading';
@@ -32,8 +33,10 @@ export default function RevealedView({ question, isLive }) {
   const isPro = usePlan(selectIsPro);
   const partner = usePlan(selectPartner);
   const { textsByMemberId, error, retry } = useAnswerTexts(question);
-  const hasJustRevealed = isLive && textsByMemberId !== null;
+  const areAnswersShown = textsByMemberId !== null;
+  const hasJustRevealed = isLive && areAnswersShown;
 
+  useMarkRead(question, areAnswersShown);
   useAnnouncement(hasJustRevealed ? t('questions.reveal.announcement') : null);
   useEffect(() => {
     if (hasJustRevealed) playSuccessHaptic();

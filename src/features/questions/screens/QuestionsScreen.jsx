@@ -12,7 +12,11 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 import { selectPartner } from '../../../store/selectors/members';
-import { selectQuestions, selectQuestionsAwaitingUser } from '../../../store/selectors/questions';
+import {
+  selectQuestions,
+  selectQuestionsAwaitingUser,
+  selectUnreadQuestions,
+} from '../../../store/selectors/questions';
 import QuestionRow from '../components/QuestionRow';
 
 const SECTION_TITLE_KEYS = {
@@ -27,6 +31,7 @@ export default function QuestionsScreen({ navigation }) {
   const partner = usePlan(selectPartner);
   const questions = usePlan(selectQuestions);
   const openCount = usePlan(selectQuestionsAwaitingUser).length;
+  const hasUnreadQuestions = usePlan(selectUnreadQuestions).length > 0;
 
   const sections = Object.entries(SECTION_TITLE_KEYS)
     .map(([key, titleKey]) => ({
@@ -43,8 +48,6 @@ export default function QuestionsScreen({ navigation }) {
     title: t('questions.intro.title'),
     message: t('questions.intro.message'),
   };
-  const headline =
-    openCount > 0 ? t('questions.list.toAnswer', { count: openCount }) : t('questions.list.allAnswered');
   const askButton = isPro && (
     <Button
       icon={Plus}
@@ -52,6 +55,11 @@ export default function QuestionsScreen({ navigation }) {
       onPress={() => navigation.navigate('QuestionComposer')}
     />
   );
+
+  function getHeadline() {
+    if (openCount > 0) return t('questions.list.toAnswer', { count: openCount });
+    return hasUnreadQuestions ? t('questions.list.unread') : t('questions.list.allAnswered');
+  }
 
   return (
     <CoupleFeatureGuard feature="questions" header={header} intro={intro} hasHistory={hasQuestions}>
@@ -64,7 +72,7 @@ export default function QuestionsScreen({ navigation }) {
           <>
             <LapseBanner feature="questions" />
             {hasQuestions && (
-              <HeadlineCard caption={intro.title} title={headline} message={t('questions.list.rule')} />
+              <HeadlineCard caption={intro.title} title={getHeadline()} message={t('questions.list.rule')} />
             )}
           </>
         }

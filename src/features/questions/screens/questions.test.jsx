@@ -76,6 +76,17 @@ test('loads revealed answers when the connection returns', async () => {
   expect(await screen.findByText('The tent')).toBeOnTheScreen();
 });
 
+test('clears the badge on the Together tab once a reveal is read', async () => {
+  const app = await renderQuestion({ alex: 'The bikes', sam: 'The tent' }, { route: { name: 'Together' } });
+
+  await pressButton(app, /1 to read/);
+  await pressButton(app, /Both answers are in/);
+  await screen.findByText('The tent');
+  await app.waitForIdle();
+
+  expect(screen.queryByText('1 to read', { includeHiddenElements: true })).toBeNull();
+});
+
 describe('changing an answer', () => {
   async function renderAnswerEditor() {
     const app = await renderQuestion({ alex: 'The bikes' });

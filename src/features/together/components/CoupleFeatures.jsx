@@ -13,7 +13,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { selectAgreementSummaries } from '../../../store/selectors/agreements';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 import { selectPartner } from '../../../store/selectors/members';
-import { selectQuestionsAwaitingUser } from '../../../store/selectors/questions';
+import { selectQuestionsAwaitingUser, selectUnreadQuestions } from '../../../store/selectors/questions';
 import FeatureRow from './FeatureRow';
 
 function needsReview({ isAwaitingUser, isStale, isNewDebt, proposal }) {
@@ -27,6 +27,12 @@ export default function CoupleFeatures() {
   const isPro = usePlan(selectIsPro);
   const reviewCount = usePlan(selectAgreementSummaries).filter(needsReview).length;
   const questionCount = usePlan(selectQuestionsAwaitingUser).length;
+  const unreadCount = usePlan(selectUnreadQuestions).length;
+
+  function renderQuestionsBadge() {
+    if (isPro && questionCount > 0) return <Badge label={t('together.features.yourTurn')} />;
+    return unreadCount > 0 && <Badge label={t('together.features.toRead', { count: unreadCount })} />;
+  }
 
   return (
     <Section title={t('together.features.title')}>
@@ -58,7 +64,7 @@ export default function CoupleFeatures() {
           icon={MessagesSquare}
           title={t('together.features.questions')}
           hint={t('together.features.questionsHint')}
-          badge={isPro && questionCount > 0 && <Badge label={t('together.features.yourTurn')} />}
+          badge={renderQuestionsBadge()}
         />
         <FeatureRow
           feature="partnerBalance"
