@@ -11,8 +11,8 @@ const ALEX_EXTRA_AMOUNTS = {
   visa: 300_00,
 };
 const SAM_EXTRA_AMOUNTS = { [GROCERIES_ID]: 150_00 };
-// Paying these minimums keeps Sam close to the shares in 35-agreements.js.
-const SAM_MINIMUM_DEBT_IDS = ['visa', 'store-card', 'car-loan'];
+// Alex has paid the Visa minimum since taking the larger share of it.
+const VISA_PAYER_CHANGE_AGE_DAYS = 70;
 
 const STATEMENT_INTERVAL_DAYS = 30;
 const STATEMENT_COUNT = 5;
@@ -38,15 +38,28 @@ function isLeftOpen({ targetId, dueMonth }) {
   return isVisaExtra || ['store-card', 'weekend-away', EMERGENCY_FUND_ID].includes(targetId);
 }
 
-function simulateHistory(builder, { alex, sam, today }) {
+/** Assigns the debt minimums so that both members stay close to the shares in 35-agreements.js. */
+function getDemoPayerId({ targetId, dueDate, earnerId }, { alex, sam, today }) {
+  if (dueDate === null) return earnerId;
+
+  const payerIdsByDebtId = {
+    visa: dueDate < addDays(today, -VISA_PAYER_CHANGE_AGE_DAYS) ? sam.id : alex.id,
+    'store-card': sam.id,
+    'car-loan': sam.id,
+    'student-loan': alex.id,
+  };
+  return payerIdsByDebtId[targetId] ?? earnerId;
+}
+
+function simulateHistory(builder, couple) {
+  const { alex, today } = couple;
   const statements = listStatements(today);
   const latestPayday = addDays(today, -4);
   const getPaycheckValues = ({ earnerId }) => ({
     extraAmounts: earnerId === alex.id ? ALEX_EXTRA_AMOUNTS : SAM_EXTRA_AMOUNTS,
     restTargetId: EVERYDAY_SPENDING_ID,
   });
-  const getPayerId = ({ targetId, dueMonth, earnerId }) =>
-    dueMonth !== null && SAM_MINIMUM_DEBT_IDS.includes(targetId) ? sam.id : earnerId;
+  const getPayerId = (commitment) => getDemoPayerId(commitment, couple);
 
   for (let date = builder.state.today; date <= today; date = addDays(date, 1)) {
     const shouldConfirm = (commitment) => date < latestPayday || !isLeftOpen(commitment);
