@@ -6,6 +6,9 @@ import RowGroupItem from './RowGroupItem';
 import ScreenFrame from './ScreenFrame';
 import SectionHeader from './SectionHeader';
 
+// In screen heights. The default of 21 mounts over a hundred rows of a long history when it opens.
+const WINDOW_SIZE = 7;
+
 /**
  * A `Screen` whose content is a virtualized list that looks like a `RowGroup`. Pass either `data` or
  * `sections` (`[{ key, title, trailing?, data }]`); items are keyed by `key` or `id`. `renderRow(item)` returns a
@@ -25,6 +28,7 @@ export default function ListScreen({ header, footer, data, sections, renderRow, 
 
   const sharedProps = {
     renderItem,
+    windowSize: WINDOW_SIZE,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: contentStyle,
     ListHeaderComponentStyle: styles.listHeader,
