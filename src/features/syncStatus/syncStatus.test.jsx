@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/screenActions';
+import { HOUSEHOLD_ID, HOUSEHOLD_KEY } from '../../../test/support/testHousehold';
+import { encryptText } from '../../services/secretbox';
 
 const ROUTE = { name: 'SyncStatus' };
 const RENAME_PLAN = [{ collection: 'settings', recordId: 'plan', fields: { name: 'Year of zero' } }];
@@ -11,6 +13,11 @@ async function renderRefusedEdit(options) {
   app.services.database.refuseNextCommit();
   await app.saveChanges(RENAME_PLAN);
   return app;
+}
+
+function receiveDebtPayload(app, payload) {
+  const document = { collection: 'debts', recordId: 'visa', ownerId: 'sam', payload };
+  return app.runAction(() => app.backend.server.writeDocuments(HOUSEHOLD_ID, [document]));
 }
 
 test('lists an edit that was made offline', async () => {
@@ -55,6 +62,30 @@ test('reports full storage', async () => {
   await app.savePartnerChanges(RENAME_PLAN);
 
   expect(screen.getByText('Your phone is out of space')).toBeOnTheScreen();
+});
+
+test('reports an undecryptable document', async () => {
+  const app = await renderApp({ route: ROUTE });
+
+  await receiveDebtPayload(app, 'corrupt');
+
+  expect(screen.getByText('1 item couldn’t be opened')).toBeOnTheScreen();
+});
+
+test('reports a document in a newer format', async () => {
+  const app = await renderApp({ route: ROUTE });
+
+  await receiveDebtPayload(app, encryptText('{"formatVersion":2}', HOUSEHOLD_KEY, app.services.crypto));
+
+  expect(screen.getByText('1 item needs a newer Zeroward')).toBeOnTheScreen();
+});
+
+test('reports an expired sign-in', async () => {
+  const app = await renderApp();
+
+  await app.runAction(() => app.services.auth.signOut());
+
+  expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
 });
 
 test('offers a retry when the first launch has no connection', async () => {
