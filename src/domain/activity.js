@@ -1,10 +1,10 @@
 // An event is `{ key, subject, action, time, memberId, record }`: `memberId` did `action` to `record`, which
 // is of the kind `subject`, at `time` (ms). An editable record keeps only its creation and its latest edit.
 
-import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { indexById } from './arrays';
+import { getLocalDate } from './localTime';
 
 function createEvent(subject, action, record, time = record.createdAt, memberId = record.createdBy) {
   return { key: `${subject}-${action}-${record.id}-${memberId}`, subject, action, time, memberId, record };
@@ -99,7 +99,7 @@ export function groupEventsByDay(events) {
     if (event.time < dayStartTime) {
       dayStartTime = startOfDay(event.time).getTime();
       dayEvents = [];
-      days.push({ date: lightFormat(event.time, 'yyyy-MM-dd'), events: dayEvents });
+      days.push({ date: getLocalDate(event.time), events: dayEvents });
     }
     dayEvents.push(event);
   }

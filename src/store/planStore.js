@@ -1,7 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { createStore } from 'zustand/vanilla';
 
 import { createEmptyRecords } from '../domain/collections';
+import { getLocalDate } from '../domain/localTime';
 import { ServiceError } from '../services/ServiceError';
 import { INITIAL_SYNC_STATE } from '../sync/statePublisher';
 import { createSyncEngine } from '../sync/syncEngine';
@@ -25,7 +25,7 @@ const CLOSED_PLAN_STATE = {
 
 export function readClockState(clock) {
   const currentTime = clock.now();
-  return { currentTime, today: lightFormat(currentTime, 'yyyy-MM-dd') };
+  return { currentTime, today: getLocalDate(currentTime) };
 }
 
 /** The open plan: its records, their sync status, the actions that write them, and the current date. */

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import Clock from 'lucide-react-native/icons/clock';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import { size, spacing } from '../../../constants/theme';
+import { getLocalDate } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPlanName } from '../../../store/selectors/settings';
@@ -26,7 +26,7 @@ export default function CodeCard({ invite, isExpired = false, onCopy, children }
   function describeStatus() {
     if (!invite) return t('household.code.creating');
     if (isExpired) return t('household.code.expired');
-    const expiryDate = lightFormat(invite.expiresAt, 'yyyy-MM-dd');
+    const expiryDate = getLocalDate(invite.expiresAt);
     return t('household.code.expires', { relativeDay: formatRelativeDays(expiryDate) });
   }
 

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import ErrorBanner from '../../../components/ErrorBanner';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { buildRecoveryKeySavedChanges } from '../../../domain/householdChanges';
+import { getLocalDate } from '../../../domain/localTime';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
@@ -57,7 +57,7 @@ export default function RecoveryKeyScreen({ navigation }) {
     <Badge
       tone="success"
       icon={Check}
-      label={t('household.recoveryKey.savedOn', { date: formatDate(lightFormat(savedAt, 'yyyy-MM-dd')) })}
+      label={t('household.recoveryKey.savedOn', { date: formatDate(getLocalDate(savedAt)) })}
     />
   );
 

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 
 import Amount from '../../../components/Amount';
@@ -6,6 +5,7 @@ import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
+import { getLocalDate, getLocalTime } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
@@ -34,8 +34,8 @@ export default function PaymentHistory({ entry }) {
               name: getMemberName(createdBy),
             })}
             subtitle={t('payments.history.time', {
-              date: formatDate(lightFormat(createdAt, 'yyyy-MM-dd')),
-              time: formatTime(lightFormat(createdAt, 'HH:mm')),
+              date: formatDate(getLocalDate(createdAt)),
+              time: formatTime(getLocalTime(createdAt)),
             })}
             trailing={amount > 0 && !isUndone && <Amount amount={amount} color="textSecondary" />}
           />

@@ -1,10 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import { radius, spacing } from '../../../constants/theme';
+import { getLocalDate } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useMemberName } from '../../../hooks/useMemberName';
@@ -30,7 +30,7 @@ export default function AnswerBubble({ question, memberId, children }) {
         {answer && (
           <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.date}>
             {t('questions.answer.answeredOn', {
-              date: formatDate(lightFormat(answer.answeredAt, 'yyyy-MM-dd')),
+              date: formatDate(getLocalDate(answer.answeredAt)),
             })}
           </AppText>
         )}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { lightFormat } from 'date-fns/lightFormat';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
 import LedgerRow from '../../../components/LedgerRow';
+import { getLocalDate } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { useQuestionText } from '../../../hooks/useQuestionText';
@@ -23,7 +23,7 @@ export default function QuestionRow({ question }) {
   const { formatDate } = useFormat();
   const getMemberName = useMemberName();
   const getQuestionText = useQuestionText();
-  const formatDay = (time) => formatDate(lightFormat(time, 'yyyy-MM-dd'));
+  const formatDay = (time) => formatDate(getLocalDate(time));
 
   function getSubtitle() {
     const name = getMemberName(question.partnerId);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { lightFormat } from 'date-fns/lightFormat';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/ErrorBanner';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import { getLocalDate } from '../../../domain/localTime';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
@@ -47,7 +47,7 @@ export default function RevealedView({ question, isLive }) {
     navigation.navigate('NextMoveEditor', { text });
   }
 
-  const date = formatDate(lightFormat(question.revealedAt, 'yyyy-MM-dd'));
+  const date = formatDate(getLocalDate(question.revealedAt));
   const badge = (
     <Animated.View entering={ZoomIn}>
       <Badge icon={LockOpen} label={t('questions.reveal.badge', { date })} />

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import RowGroup from '../../../components/RowGroup';
+import { getLocalDate } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 
@@ -40,7 +40,7 @@ export default function SubscriptionDetails({ subscription, expiresAt }) {
         accessible
         leading={<IconTile icon={CalendarClock} />}
         title={getExpiryLabel(t, subscription)}
-        subtitle={formatDate(lightFormat(expiresAt, 'yyyy-MM-dd'))}
+        subtitle={formatDate(getLocalDate(expiresAt))}
       />
     </RowGroup>
   );

@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
 import NotSyncedBadge from '../../../components/NotSyncedBadge';
 import { spacing } from '../../../constants/theme';
+import { getLocalDate } from '../../../domain/localTime';
 import { getOutboxSubject } from '../../../domain/outboxSubject';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
@@ -22,7 +22,7 @@ export default function OutboxRow({ entry, onDiscard }) {
 
   const { collection, targetName } = getOutboxSubject(entry.changes, records);
   const isReadable = entry.changes.length > 0;
-  const savedDate = isReadable ? formatRelativeDate(lightFormat(entry.savedAt, 'yyyy-MM-dd')) : null;
+  const savedDate = isReadable ? formatRelativeDate(getLocalDate(entry.savedAt)) : null;
   const subject = t(`sync.subjects.${collection}`);
   const rowProps = {
     title: targetName ?? subject,

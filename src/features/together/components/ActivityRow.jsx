@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 
 import Amount from '../../../components/Amount';
@@ -7,6 +6,7 @@ import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import LedgerRow from '../../../components/LedgerRow';
 import TextSlot from '../../../components/TextSlot';
+import { getLocalTime } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { EVENT_TITLE_KEYS } from '../eventTitles';
@@ -33,7 +33,7 @@ export default function ActivityRow({ event }) {
         <>
           {amount !== null && <Amount amount={amount} />}
           <AppText variant="caption" color="textSecondary">
-            {formatTime(lightFormat(event.time, 'HH:mm'))}
+            {formatTime(getLocalTime(event.time))}
           </AppText>
         </>
       }

@@ -1,10 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
 import MemberDot from '../../../../components/MemberDot';
 import { spacing } from '../../../../constants/theme';
+import { getLocalDate } from '../../../../domain/localTime';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
@@ -28,7 +28,7 @@ export default function RescueNotes() {
           memberId={override.createdBy}
           label={t('paychecks.rescue.overrideLog', {
             name: getMemberName(override.createdBy),
-            date: formatDate(lightFormat(override.createdAt, 'yyyy-MM-dd')),
+            date: formatDate(getLocalDate(override.createdAt)),
           })}
         />
       )}
