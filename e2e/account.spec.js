@@ -7,7 +7,9 @@ import { seedUser } from '../dev/seed/seedUser';
 import { RECORD_COLLECTIONS } from '../src/domain/collections';
 import { test } from './support/fixtures';
 import { joinPlan, readInviteCode } from './support/onboarding';
+import { getLineRow } from './support/payments';
 import { openRoute, waitForRoute } from './support/phone';
+import { setPushState } from './support/push';
 
 const PLAN_WITH_DEBT = {
   buildPlan: (builder, { sam }) =>
@@ -193,4 +195,46 @@ test('the CSV export parses back to the plan', async ({ openPlan }) => {
     { Record: 'Assignment', Name: '家賃, "joint"', Amount: 940.5, Paid: 0 },
     { Record: 'Payment', Name: 'Store card', Amount: 60, Note: "'=2+3" },
   ]);
+});
+
+test('with permission denied, a reminder shows in the app until the partner pays', async ({ openCouple }) => {
+  const { alexPage, samPage } = await openCouple({
+    today: '2027-01-19',
+    buildPlan(builder) {
+      builder.addBucket({
+        id: 'phone',
+        name: 'Phone bill',
+        kind: 'bill',
+        icon: 'bill',
+        amount: 60_00,
+        dueDay: 20,
+      });
+    },
+  });
+
+  await test.step('Alex enables reminders and denies the permission', async () => {
+    await setPushState(alexPage, { promptResult: 'denied' });
+    await openRoute(alexPage, 'Reminders');
+    await alexPage.getByRole('switch', { name: 'Remind me' }).click();
+
+    await expect(alexPage.getByRole('button', { name: /Open your phone’s settings/ })).toBeVisible();
+  });
+
+  await test.step('Home links to the reminder', async () => {
+    await alexPage.getByRole('button', { name: 'Back' }).click();
+    await alexPage.getByRole('button', { name: /^1 reminder/ }).click();
+
+    await expect(getLineRow(alexPage, 'Phone bill')).toContainText('$60 due tomorrow');
+  });
+
+  await test.step('Sam’s confirmation removes it', async () => {
+    await openRoute(samPage, 'ConfirmAction', {
+      targetType: 'bucket',
+      targetId: 'phone',
+      dueMonth: '2027-01',
+    });
+    await samPage.getByRole('button', { name: /^Confirm .* paid$/ }).click();
+
+    await expect(getLineRow(alexPage, 'Phone bill')).toBeHidden();
+  });
 });
