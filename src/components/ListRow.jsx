@@ -10,6 +10,9 @@ import { RowDividerContext } from './RowDividerContext';
 import TextSlot from './TextSlot';
 import Touchable from './Touchable';
 
+// In points. A narrower text column holds about one word a line.
+const MIN_TEXT_WIDTH = 108;
+
 /**
  * A row of a `RowGroup` or `ListScreen`. With `onPress`, the whole row is one button.
  * `title`, `subtitle` and `trailing` take a string or elements; several `trailing` elements stack,
@@ -31,6 +34,7 @@ export default function ListRow({
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const hasDivider = useContext(RowDividerContext);
+  const canTrailingWrap = isLargeText || !hasChevron;
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
@@ -44,7 +48,7 @@ export default function ListRow({
           { borderTopColor: colors.divider },
         ]}
       >
-        <View style={[styles.summary, isLargeText && styles.wrappingSummary]}>
+        <View style={[styles.summary, canTrailingWrap && styles.wrappingSummary]}>
           <View style={[styles.text, isLargeText && styles.wideText]}>
             <TextSlot variant="label" color={titleColor} maxLineCount={3}>
               {title}
@@ -76,9 +80,9 @@ const styles = StyleSheet.create({
   tallBody: { paddingVertical: spacing.lg },
   divider: { borderTopWidth: size.divider },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: 1 },
   trailing: { alignItems: 'flex-end', gap: 1, maxWidth: '58%' },
-  // At large text sizes, a `trailing` that would squeeze the title wraps below it.
+  // `trailing` wraps below the text when less than the text's `flexBasis` would remain beside it.
   wrappingSummary: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wideText: { flexBasis: '60%' },
   wideTrailing: { maxWidth: '85%' },

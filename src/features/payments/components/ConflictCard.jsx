@@ -45,7 +45,7 @@ function VersionRow({ version, authorId, isCounted, children }) {
       trailing={
         <>
           {!version.isUndone && version.amount > 0 && <Amount amount={version.amount} />}
-          <AppText variant="caption" color={isCounted ? 'success' : 'textSecondary'}>
+          <AppText variant="caption" color={isCounted ? 'success' : 'textSecondary'} align="right">
             {isCounted ? t('payments.conflict.counted') : t('payments.conflict.notCounted')}
           </AppText>
         </>
