@@ -33,21 +33,13 @@ function estimateEmWidth(text) {
 /**
  * Shows `amount` (minor units) in tabular figures with smaller cents. `variant` and `color` are those of
  * `AppText`. The font shrinks to fit `maxWidth` points; pass it where the space is narrower than usual.
- * While amounts are hidden it is masked, for screen readers too, unless `isAlwaysVisible`.
+ * While amounts are hidden it is masked, for screen readers too.
  */
-export default function Amount({
-  amount,
-  variant = 'label',
-  maxWidth,
-  isAlwaysVisible = false,
-  style,
-  ...textProps
-}) {
+export default function Amount({ amount, variant = 'label', maxWidth, style, ...textProps }) {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
-  const { areAmountsHidden, getAmountParts, getUnmaskedAmountParts } = useFormat();
-  const isMasked = areAmountsHidden && !isAlwaysVisible;
-  const { leading, fraction, trailing } = isMasked ? getAmountParts(amount) : getUnmaskedAmountParts(amount);
+  const { areAmountsHidden, getAmountParts } = useFormat();
+  const { leading, fraction, trailing } = getAmountParts(amount);
 
   const { fractionRatio, widthRatio } = LARGE_LAYOUTS[variant] ?? ROW_LAYOUT;
   const availableWidth = maxWidth ?? (windowWidth - CONTENT_INSET) * widthRatio;
@@ -55,7 +47,7 @@ export default function Amount({
   const maxFontSize = Math.floor(availableWidth / emWidth);
   const fontSize = Math.min(typography[variant].fontSize, maxFontSize);
   const letterSpacing = typography[variant].letterSpacing * (fontSize / typography[variant].fontSize);
-  const maskProps = isMasked && { role: 'img', 'aria-label': t('common.amounts.hidden') };
+  const maskProps = areAmountsHidden && { role: 'img', 'aria-label': t('common.amounts.hidden') };
 
   return (
     <AppText

@@ -15,7 +15,8 @@ const UNMARKED_NUMBER = /^[\d\s.,']*$/;
 /**
  * The base of the amount inputs. It shows `value` as typed while focused or invalid, and formatted
  * otherwise. The formatted text lies under the input and never replaces `value`, because deleting digits
- * from "1,860" would leave "1,86", a different amount. Other props go to the TextInput.
+ * from "1,860" would leave "1,86", a different amount. With `isMaskable`, the formatted text is masked while
+ * amounts are hidden. Other props go to the TextInput.
  */
 export default function AmountInput({
   ref,
@@ -23,6 +24,7 @@ export default function AmountInput({
   variant = 'body',
   fractionScale = 1,
   isFullWidth = false,
+  isMaskable = false,
   maxFontSizeMultiplier = fontScaleLimit.max,
   trailing,
   onFocus,
@@ -38,7 +40,8 @@ export default function AmountInput({
   useImperativeHandle(ref, () => inputRef.current);
 
   const { amount, error } = format.parseAmountInput(value);
-  const parts = isFocused || error ? null : format.getUnmaskedAmountParts(amount);
+  const getParts = isMaskable ? format.getAmountParts : format.getUnmaskedAmountParts;
+  const parts = isFocused || error ? null : getParts(amount);
   const needsSymbol = !parts && UNMARKED_NUMBER.test(value);
   const { fontSize, letterSpacing } = typography[variant];
   const fractionStyle = { fontSize: fontSize * fractionScale, letterSpacing: letterSpacing * fractionScale };

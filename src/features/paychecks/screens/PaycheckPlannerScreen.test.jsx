@@ -42,6 +42,12 @@ test('protects what is due before a changed next payday', async () => {
   expect(getCounter()).toHaveAccessibleName('$750.00 left to assign');
 });
 
+test('masks the paycheck and the counter while amounts are hidden', async () => {
+  await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
+
+  expect(screen.queryByText(/\$(1,000|950)/, { includeHiddenElements: true })).toBeNull();
+});
+
 test('reveals hidden amounts without leaving the planner', async () => {
   const app = await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
 

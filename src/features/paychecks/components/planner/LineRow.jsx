@@ -69,6 +69,7 @@ export default function LineRow({ line, isActiveByDefault = false }) {
             label={title}
             value={text}
             error={visibleError}
+            isMaskable
             onChangeText={changeText}
             {...focusProps}
           />

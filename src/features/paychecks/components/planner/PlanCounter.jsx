@@ -36,11 +36,9 @@ export default function PlanCounter({ status, amount }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { labelKey, spokenKey, hintKey, color } = APPEARANCES_BY_STATUS[status];
-  const spokenText = t(spokenKey, { amount: format.getUnmaskedAmountParts(amount).text });
+  const spokenText = t(spokenKey, { amount: format.getAmountParts(amount).text });
   const hint = t(hintKey, { zero: format.formatUnmaskedAmount(0) });
-  const amountElement = (
-    <Amount amount={amount} variant="heading" color={color} maxWidth={MIN_WIDTH} isAlwaysVisible />
-  );
+  const amountElement = <Amount amount={amount} variant="heading" color={color} maxWidth={MIN_WIDTH} />;
 
   useEffect(() => {
     const announceTotal = () => AccessibilityInfo.announceForAccessibility(spokenText);
