@@ -6,9 +6,13 @@ import ScreenHeader from './ScreenHeader';
 
 /** A virtualized list of `rows` with a section for each month of their `date`. */
 export default function MonthlyHistoryScreen({ title, rows, renderRow }) {
-  const { formatMonth } = useFormat();
+  const { formatMonthHeading } = useFormat();
   const rowsByMonth = groupBy(rows, (row) => getMonth(row.date));
-  const sections = [...rowsByMonth].map(([month, data]) => ({ key: month, title: formatMonth(month), data }));
+  const sections = [...rowsByMonth].map(([month, data]) => ({
+    key: month,
+    title: formatMonthHeading(month),
+    data,
+  }));
 
   return <ListScreen header={<ScreenHeader title={title} />} sections={sections} renderRow={renderRow} />;
 }

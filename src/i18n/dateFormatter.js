@@ -76,6 +76,12 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     return formatIsoText(`${month}-01`, MONTH_STYLES[style]);
   }
 
+  /** The 'long' month as a heading, capitalized in every language: "Mars 2029". */
+  function formatMonthHeading(month) {
+    const text = formatMonth(month);
+    return text[0].toUpperCase() + text.slice(1);
+  }
+
   /** "6:30 PM" or "18:30". */
   function formatTime(time) {
     return formatIsoText(`${today}T${time}:00Z`, { hour: 'numeric', minute: '2-digit', hourCycle });
@@ -86,5 +92,13 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     return t('forms.format.dueDay', { count: dueDay, ordinal: true });
   }
 
-  return { formatDate, formatRelativeDate, formatRelativeDays, formatMonth, formatTime, formatDueDay };
+  return {
+    formatDate,
+    formatRelativeDate,
+    formatRelativeDays,
+    formatMonth,
+    formatMonthHeading,
+    formatTime,
+    formatDueDay,
+  };
 }

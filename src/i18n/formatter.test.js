@@ -96,6 +96,10 @@ describe('dates', () => {
     expect(createTestFormatter({ locale: 'de-DE' }).formatMonth('2029-03')).toBe('March 2029');
   });
 
+  test('capitalizes a French month in a heading', () => {
+    expect(createTestFormatter({ language: 'fr' }).formatMonthHeading('2029-03')).toBe('Mars 2029');
+  });
+
   test.each([
     ['2027-01-16', '3 days ago'],
     ['2027-01-18', 'yesterday'],

@@ -13,13 +13,13 @@ import PaycheckRow from '../components/PaycheckRow';
 
 export default function PaycheckHistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatAmount, formatMonth } = useFormat();
+  const { formatAmount, formatMonthHeading } = useFormat();
   const { drafts, months, plannedCount, plannedTotal } = usePlan(selectPaycheckHistory);
 
   const draftSection = { key: 'drafts', title: t('paychecks.history.drafts'), data: drafts };
   const monthSections = months.map(({ month, paychecks, total }) => ({
     key: month,
-    title: formatMonth(month),
+    title: formatMonthHeading(month),
     trailing: formatAmount(total),
     data: paychecks,
   }));

@@ -34,7 +34,7 @@ function CountTile({ count, unit }) {
 
 export default function CountdownContent() {
   const { t } = useTranslation();
-  const { formatMonth } = useFormat();
+  const { formatMonthHeading } = useFormat();
   const forecast = usePlan(selectPlanForecast);
   const { balance } = usePlan(selectDebtTotals);
 
@@ -63,7 +63,7 @@ export default function CountdownContent() {
   return (
     <View style={styles.content}>
       <View style={styles.text}>
-        <AppText variant="heading">{formatMonth(forecast.debtFreeMonth)}</AppText>
+        <AppText variant="heading">{formatMonthHeading(forecast.debtFreeMonth)}</AppText>
         <AppText variant="footnote" color="textSecondary">
           {t('home.cards.countdown.estimate')}
         </AppText>
