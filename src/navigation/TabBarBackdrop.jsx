@@ -21,5 +21,6 @@ export default function TabBarBackdrop() {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  // The overhang covers the last pixel row, which a fractional pixel ratio would leave partly transparent.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: -1, pointerEvents: 'none' },
 });
