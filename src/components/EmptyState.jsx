@@ -32,7 +32,7 @@ export default function EmptyState({ illustration, title, message, action, isCom
       </View>
       {(action || children) && (
         <View style={styles.actions}>
-          {action && <Button {...action} />}
+          {action && <Button {...action} style={styles.mainAction} />}
           {children}
         </View>
       )}
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
   compact: { gap: spacing.lg },
   text: { gap: spacing.sm, maxWidth: 300 },
   actions: { gap: spacing.sm, minWidth: 220, maxWidth: '100%' },
+  mainAction: { paddingHorizontal: spacing.xl },
 });

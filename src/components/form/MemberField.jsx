@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { size } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMemberName';
 import { usePlan } from '../../hooks/usePlan';
@@ -6,6 +8,9 @@ import Avatar from '../Avatar';
 import AvatarPair from '../AvatarPair';
 import SegmentedField from './SegmentedField';
 
+// In points. In a narrower window, two avatars would truncate `sharedLabel`.
+const AVATAR_PAIR_MIN_WINDOW_WIDTH = 375;
+
 /**
  * A field whose value is a member's id. `sharedLabel`, such as "Joint" or "Both", adds an option for the
  * two together, whose value is `sharedValue`.
@@ -13,6 +18,8 @@ import SegmentedField from './SegmentedField';
 export default function MemberField({ sharedLabel, sharedValue = null, ...fieldProps }) {
   const getMemberName = useMemberName();
   const members = usePlan(selectMembers);
+  const { width: windowWidth } = useWindowDimensions();
+  const hasAvatarPair = members.length > 1 && windowWidth >= AVATAR_PAIR_MIN_WINDOW_WIDTH;
 
   const options = members.map((member) => ({
     value: member.id,
@@ -23,7 +30,7 @@ export default function MemberField({ sharedLabel, sharedValue = null, ...fieldP
     options.push({
       value: sharedValue,
       label: sharedLabel,
-      leading: <AvatarPair size={size.avatarSmall} ringColor="disabled" />,
+      leading: hasAvatarPair && <AvatarPair size={size.avatarSmall} ringColor="disabled" />,
     });
   }
 

@@ -42,7 +42,7 @@ export default function BucketsScreen({ navigation }) {
   const headerActions = hasBuckets && (
     <>
       <HideAmountsButton />
-      <Button size="pill" variant="secondary" {...addAction} />
+      <Button size="pill" variant="secondary" label={t('buckets.addShort')} onPress={addAction.onPress} />
     </>
   );
 

@@ -35,7 +35,10 @@ export default function DebtTermsCard({ debt }) {
     { label: t('debts.detail.minimum'), value: <Amount amount={debt.minimum} /> },
     nextObligation
       ? { label: t('debts.detail.nextDue'), value: formatDate(nextObligation.dueDate) }
-      : { label: t('debts.editor.dueDay'), value: formatDueDay(debt.dueDay) },
+      : {
+          label: t('debts.editor.dueDay'),
+          value: t('forms.fields.dueDayValue', { day: formatDueDay(debt.dueDay) }),
+        },
   ];
   const notes = (
     <>

@@ -56,7 +56,7 @@ export default function DebtsScreen({ navigation }) {
   const headerActions = (
     <>
       <HideAmountsButton />
-      <Button size="pill" variant="secondary" {...addAction} />
+      <Button size="pill" variant="secondary" label={t('debts.addShort')} onPress={addAction.onPress} />
     </>
   );
 
