@@ -10,6 +10,8 @@ const CACHE_SIZE = 2;
 function readDeviceRegion() {
   const [{ languageCode, regionCode }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
+  // `null` means unknown, which leaves the hour cycle to the locale.
+  if (uses24hourClock === null) return { languageCode, regionCode };
   return { languageCode, regionCode, hourCycle: uses24hourClock ? 'h23' : 'h12' };
 }
 
