@@ -11,6 +11,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectAgreementSummary } from '../../../store/selectors/agreements';
 import { selectIsPro } from '../../../store/selectors/entitlement';
+import { selectPartner } from '../../../store/selectors/members';
 import AgreementActions from '../components/AgreementActions';
 import AgreementBadge from '../components/AgreementBadge';
 import DebtHeading from '../components/DebtHeading';
@@ -22,6 +23,7 @@ export default function AgreementDetailScreen({ route }) {
   const { t } = useTranslation();
   const { intro } = useAgreementText();
   const isPro = usePlan(selectIsPro);
+  const partner = usePlan(selectPartner);
   const summary = usePlan((state) => selectAgreementSummary(state, route.params.debtId));
   if (!summary) return <MissingTargetScreen />;
 
@@ -34,6 +36,11 @@ export default function AgreementDetailScreen({ route }) {
     { key: 'history', title: t('agreements.detail.history'), data: pastAgreements },
   ].filter((section) => section.data.length > 0);
 
+  // Without a partner, the guard renders this screen only for a debt that had an agreement or proposal.
+  const emptyStateText = partner
+    ? { title: t('agreements.list.missing'), message: isEditable && t('agreements.detail.emptyMessage') }
+    : { title: t('agreements.detail.endedTitle'), message: t('agreements.detail.endedMessage') };
+
   const header = <ScreenHeader title={t('agreements.detail.title')} />;
   const overview = (
     <>
@@ -43,14 +50,7 @@ export default function AgreementDetailScreen({ route }) {
       {isStale && !proposal && (
         <Banner tone="warning" icon={CalendarClock} message={t('agreements.detail.staleMessage')} />
       )}
-      {!terms && (
-        <EmptyState
-          isCompact
-          illustration="conversation"
-          title={t('agreements.list.missing')}
-          message={isEditable && t('agreements.detail.emptyMessage')}
-        />
-      )}
+      {!terms && <EmptyState isCompact illustration="conversation" {...emptyStateText} />}
     </>
   );
 

@@ -4,6 +4,7 @@ import { addAgreement, addProposal } from '../../../../dev/seed/together';
 import { chooseOption } from '../../../../test/support/formActions';
 import { renderCouple } from '../../../../test/support/renderCouple';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
+import { SAM } from '../../../../test/support/testHousehold';
 
 function renderRoute(name, buildPlan, options) {
   function buildPlanWithVisa(builder) {
@@ -98,6 +99,14 @@ describe('responding', () => {
   });
 });
 
+test('says that an agreement has ended when the partner leaves', async () => {
+  const app = await renderRoute('AgreementDetail', (builder) => addAgreement(builder, { debtId: 'visa' }));
+
+  await app.runAction(() => app.backend.callables.leaveHousehold(SAM));
+
+  expect(screen.getByText('This agreement has ended')).toBeOnTheScreen();
+});
+
 describe('Partner Balance', () => {
   function addDecemberPayment(builder) {
     addAgreement(builder, { debtId: 'visa', ageDays: 60 });
@@ -121,6 +130,14 @@ describe('Partner Balance', () => {
 
   test('offers the invite with no partner', async () => {
     await renderRoute('PartnerBalance', null, { hasPartner: false });
+
+    expect(screen.getByRole('button', { name: 'Invite your partner' })).toBeOnTheScreen();
+  });
+
+  test('offers the invite when the partner leaves while it is open', async () => {
+    const app = await renderRoute('PartnerBalance', addDecemberPayment);
+
+    await app.runAction(() => app.backend.callables.leaveHousehold(SAM));
 
     expect(screen.getByRole('button', { name: 'Invite your partner' })).toBeOnTheScreen();
   });
