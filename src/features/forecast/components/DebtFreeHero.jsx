@@ -8,8 +8,8 @@ import Badge from '../../../components/Badge';
 import { spacing, typography } from '../../../constants/theme';
 import { useForecastText } from '../hooks/useForecastText';
 
-// The average advance of Inter Bold, in em.
-const CHARACTER_WIDTH = 0.56;
+// The average advance of Inter Bold in a wide headline such as "November 2028", in em.
+const CHARACTER_WIDTH = 0.61;
 
 /** Shrinks the display font, at most to the heading's size, until `headline` fits in `availableWidth`. */
 function getHeadlineStyle(headline, availableWidth) {

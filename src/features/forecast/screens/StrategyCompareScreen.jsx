@@ -12,13 +12,11 @@ import StrategyComparison from '../components/StrategyComparison';
 export default function StrategyCompareScreen({ route }) {
   const { t } = useTranslation();
   const scenario = usePlan((state) => selectScenario(state, route.params?.scenarioId));
-  const header = (
-    <ScreenHeader title={scenario?.name ?? t('forecast.title')} trailing={<HideAmountsButton />} />
-  );
+  const title = scenario?.name ?? t('forecast.title');
 
   return (
-    <ForecastGuard header={header}>
-      <Screen header={header}>
+    <ForecastGuard header={<ScreenHeader title={title} />}>
+      <Screen header={<ScreenHeader title={title} trailing={<HideAmountsButton />} />}>
         <StrategyComparison initialChoices={scenario?.choices} />
       </Screen>
     </ForecastGuard>
