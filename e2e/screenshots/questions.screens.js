@@ -28,6 +28,11 @@ test('questions of the demo plan', async ({ openPlan, t }) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'questions-change-offline');
 
+  await openRoute(page, 'Together');
+  await openRoute(page, 'Question', { questionId: 'childhood' });
+  await page.getByText(t('questions.answer.loadFailed')).waitFor();
+  await captureScreen(page, 'questions-revealed-offline');
+
   await removePartner(couple);
   await goOnline(page);
   await openRoute(page, 'Together');

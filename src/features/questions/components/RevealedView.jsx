@@ -70,11 +70,12 @@ export default function RevealedView({ question, isLive }) {
     <Screen header={<ScreenHeader title={t('questions.detailTitle')} />} footer={footer}>
       <QuestionHeading question={question} badge={badge} />
       <ErrorBanner error={error} title={t('questions.answer.loadFailed')} onRetry={retry} />
-      {question.memberIds.map((memberId) => (
-        <AnswerBubble key={memberId} question={question} memberId={memberId}>
-          <AnswerText text={textsByMemberId?.[memberId]} />
-        </AnswerBubble>
-      ))}
+      {!error &&
+        question.memberIds.map((memberId) => (
+          <AnswerBubble key={memberId} question={question} memberId={memberId}>
+            <AnswerText text={textsByMemberId?.[memberId]} />
+          </AnswerBubble>
+        ))}
       <AppText variant="footnote" color="textSecondary" align="center">
         {t('questions.reveal.note')}
       </AppText>

@@ -49,9 +49,11 @@ export default function WaitingView({ question }) {
       <LapseBanner feature="questions" />
       <QuestionHeading question={question} badge={badge} />
       <ErrorBanner error={error} title={t('questions.answer.loadFailed')} onRetry={retry} />
-      <AnswerBubble question={question} memberId={userId}>
-        <AnswerText text={text} />
-      </AnswerBubble>
+      {!error && (
+        <AnswerBubble question={question} memberId={userId}>
+          <AnswerText text={text} />
+        </AnswerBubble>
+      )}
       <AnswerBubble question={question} memberId={partnerId}>
         {hasPartnerAnswered ? (
           <AnswerNotice icon={Lock} message={t('questions.waiting.unsent')} />

@@ -76,6 +76,15 @@ test('loads revealed answers when the connection returns', async () => {
   expect(await screen.findByText('The tent')).toBeOnTheScreen();
 });
 
+test('shows no loading indicator after answers fail to load', async () => {
+  const app = await renderQuestion({ alex: 'The bikes', sam: 'The tent' }, { route: null });
+  await app.goOffline();
+
+  await app.navigate('Question', { questionId: 'question' });
+
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
 test('clears the badge on the Together tab once a reveal is read', async () => {
   const app = await renderQuestion({ alex: 'The bikes', sam: 'The tent' }, { route: { name: 'Together' } });
 

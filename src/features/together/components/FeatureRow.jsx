@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
@@ -7,12 +7,10 @@ import ListRow from '../../../components/ListRow';
 import ProBadge from '../../../components/ProBadge';
 import { spacing } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { selectPartner } from '../../../store/selectors/members';
-
-// In points. In a narrower window, a badge beside the title would break the title within a word.
-const MIN_INLINE_BADGE_WINDOW_WIDTH = 360;
 
 /** The entry to the Pro `feature` at `routeName`. `badge` is an optional element. */
 export default function FeatureRow({ feature, routeName, icon, title, hint, badge }) {
@@ -20,7 +18,9 @@ export default function FeatureRow({ feature, routeName, icon, title, hint, badg
   const { isFeatureLocked, openProRoute } = useProAccess();
   const partner = usePlan(selectPartner);
   const isLargeText = useIsLargeText();
-  const isBadgeInline = useWindowDimensions().width >= MIN_INLINE_BADGE_WINDOW_WIDTH && !isLargeText;
+  const isNarrowWindow = useIsNarrowWindow();
+  // With less room, a badge beside the title would break the title within a word.
+  const isBadgeInline = !isNarrowWindow && !isLargeText;
 
   // Without a partner, the feature's own screen explains it and offers the invite instead of the Paywall.
   function openFeature() {
