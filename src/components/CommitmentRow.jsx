@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
 import { isSavingsKind } from '../domain/buckets/bucketKinds';
@@ -14,9 +14,6 @@ import LedgerRow from './LedgerRow';
 import MemberDot from './MemberDot';
 import StatusIcon from './StatusIcon';
 import StatusLabel from './StatusLabel';
-
-// The part of the window's width beyond which "left" wraps below its amount.
-const MAX_AMOUNT_WIDTH_RATIO = 0.31;
 
 function PurposeText({ item }) {
   const { t } = useTranslation();
@@ -58,12 +55,11 @@ function ProgressText({ item }) {
 
 function LineAmount({ line }) {
   const { t } = useTranslation();
-  const maxWidth = useWindowDimensions().width * MAX_AMOUNT_WIDTH_RATIO;
 
   return (
     <>
-      <View style={[styles.amount, { maxWidth }]}>
-        <Amount amount={line.openAmount} maxWidth={maxWidth} />
+      <View style={styles.amount}>
+        <Amount amount={line.openAmount} />
         {line.status === 'partial' && (
           <AppText variant="footnote" color="textSecondary">
             {t('payments.rows.left')}
@@ -112,5 +108,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'flex-end',
     columnGap: spacing.xs,
+    maxWidth: '100%',
   },
 });

@@ -58,7 +58,7 @@ export default function ListRow({
             </TextSlot>
           </View>
           {Boolean(trailing) && (
-            <View style={[styles.trailing, isLargeText && styles.wideTrailing]}>
+            <View style={[styles.trailing, canTrailingWrap && styles.wideTrailing]}>
               <TextSlot variant="footnote" color="textSecondary" align="right">
                 {trailing}
               </TextSlot>

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     minHeight: size.input,
     paddingLeft: ICON_SLOT_WIDTH,
   },
-  iconSlot: { width: ICON_SLOT_WIDTH, alignItems: 'flex-end', paddingTop: spacing.md, pointerEvents: 'none' },
+  iconSlot: { width: ICON_SLOT_WIDTH, alignItems: 'flex-end', paddingTop: spacing.xs, pointerEvents: 'none' },
 });

@@ -6,7 +6,7 @@ import AppText from '../../../../components/AppText';
 import { useFormat } from '../../../../hooks/useFormat';
 
 /** How much of a Debt Rescue `item` the paycheck covers, and what stays short. */
-export default function RescueCoverage({ item, style }) {
+export default function RescueCoverage({ item }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const { coveredAmount, requiredAmount, shortfall } = item;
@@ -14,7 +14,7 @@ export default function RescueCoverage({ item, style }) {
   const partValues = { covered: formatAmount(coveredAmount), required: formatAmount(requiredAmount) };
 
   return (
-    <View style={[styles.coverage, style]}>
+    <View style={styles.coverage}>
       {isShort ? (
         <AppText variant="footnoteStrong" color="warning" align="right">
           <Trans

@@ -46,7 +46,8 @@ export default function RescueRow({ item, index, itemCount }) {
           }
           title={item.name}
           subtitle={describeEssential(item, { t, format })}
-          trailing={<RescueCoverage item={item} style={itemCount > 1 && styles.handleClearance} />}
+          trailing={<RescueCoverage item={item} />}
+          style={itemCount > 1 && styles.handleClearance}
           {...reorderProps}
           onPress={() => actions.openEssentialSheet(item.key)}
         />
@@ -87,5 +88,5 @@ const styles = StyleSheet.create({
   },
   // The handle lies over the row's end and outside its button, so that a drag is never also a press.
   handleSlot: { position: 'absolute', top: 0, bottom: 0, right: 0 },
-  handleClearance: { paddingRight: spacing.xxl },
+  handleClearance: { paddingRight: spacing.cardPadding + spacing.xxl },
 });
