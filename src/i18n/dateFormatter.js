@@ -16,6 +16,10 @@ const MONTH_STYLES = {
   shortName: { month: 'short' },
 };
 
+function capitalizeText(text) {
+  return text[0].toUpperCase() + text.slice(1);
+}
+
 /**
  * Returns the date and time functions of a formatter. Dates are 'YYYY-MM-DD', months 'YYYY-MM' and times
  * 'HH:mm'. They carry no time zone, so they are both parsed and formatted as UTC.
@@ -78,8 +82,12 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
 
   /** The 'long' month as a heading, capitalized in every language: "Mars 2029". */
   function formatMonthHeading(month) {
-    const text = formatMonth(month);
-    return text[0].toUpperCase() + text.slice(1);
+    return capitalizeText(formatMonth(month));
+  }
+
+  /** The 'long' date as a heading: "Mardi 19 janvier". */
+  function formatDateHeading(date) {
+    return capitalizeText(formatDate(date, 'long'));
   }
 
   /** "6:30 PM" or "18:30". */
@@ -98,6 +106,7 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     formatRelativeDays,
     formatMonth,
     formatMonthHeading,
+    formatDateHeading,
     formatTime,
     formatDueDay,
   };

@@ -100,6 +100,10 @@ describe('dates', () => {
     expect(createTestFormatter({ language: 'fr' }).formatMonthHeading('2029-03')).toBe('Mars 2029');
   });
 
+  test('capitalizes a French date in a heading', () => {
+    expect(createTestFormatter({ language: 'fr' }).formatDateHeading('2027-01-19')).toBe('Mardi 19 janvier');
+  });
+
   test.each([
     ['2027-01-16', '3 days ago'],
     ['2027-01-18', 'yesterday'],

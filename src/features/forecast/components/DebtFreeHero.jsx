@@ -23,8 +23,8 @@ function getHeadlineStyle(headline, availableWidth) {
 export default function DebtFreeHero({ forecast, workingExtra, minimumsForecast }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { describeDate, formatEstimate } = useForecastText();
-  const headline = describeDate(forecast);
+  const { describeDateHeading, formatEstimate } = useForecastText();
+  const headline = describeDateHeading(forecast);
   const headlineStyle = getHeadlineStyle(headline, (width - 2 * spacing.screenHorizontal) / fontScale);
 
   function getBadgeProps() {

@@ -12,11 +12,11 @@ import { useForecastText } from '../hooks/useForecastText';
 /** The date and totals of `forecast`, or why it has none. */
 export default function ScheduleSummary({ forecast }) {
   const { t } = useTranslation();
-  const { describeDate } = useForecastText();
+  const { describeDateHeading } = useForecastText();
 
   if (forecast.outcome !== 'paidOff') {
     const message = t('forecast.schedule.unpaid', { yearCount: UNPAID_SCHEDULE_YEAR_COUNT });
-    return <Banner tone="warning" title={describeDate(forecast)} message={message} />;
+    return <Banner tone="warning" title={describeDateHeading(forecast)} message={message} />;
   }
 
   const totals = [
@@ -31,7 +31,7 @@ export default function ScheduleSummary({ forecast }) {
         {t('forecast.hero.label')}
       </AppText>
       <AppText variant="title" color="onHero">
-        {describeDate(forecast)}
+        {describeDateHeading(forecast)}
       </AppText>
       <View style={styles.totals}>
         {totals.map(({ label, amount }) => (

@@ -6,7 +6,7 @@ import { useFormat } from '../../../hooks/useFormat';
 /** Returns the user's words for strategies, forecasts and choices. */
 export function useForecastText() {
   const { t } = useTranslation();
-  const { currency, formatAmount, formatMonth } = useFormat();
+  const { currency, formatAmount, formatMonth, formatMonthHeading } = useFormat();
   const scale = getMinorUnitScale(currency);
 
   const strategyNames = {
@@ -27,6 +27,11 @@ export function useForecastText() {
   /** "June 2029", or why there is no date. `monthStyle` is that of `formatMonth`. */
   function describeDate({ outcome, debtFreeMonth }, monthStyle) {
     return unpaidTexts[outcome] ?? formatMonth(debtFreeMonth, monthStyle);
+  }
+
+  /** Like `describeDate`, capitalized in every language. */
+  function describeDateHeading({ outcome, debtFreeMonth }) {
+    return unpaidTexts[outcome] ?? formatMonthHeading(debtFreeMonth);
   }
 
   /** "29 months", or why there is no end. */
@@ -58,6 +63,7 @@ export function useForecastText() {
     strategyNames,
     formatEstimate,
     describeDate,
+    describeDateHeading,
     describeDuration,
     describeInterest,
     describeResult,

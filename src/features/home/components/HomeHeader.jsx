@@ -19,7 +19,7 @@ const MAX_NAMES_LENGTH = 18;
 export default function HomeHeader({ isFirstRun }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormat();
+  const { formatDateHeading } = useFormat();
   const members = usePlan(selectMembers);
   const planName = usePlan(selectPlanName);
   const today = usePlan((state) => state.today);
@@ -39,7 +39,7 @@ export default function HomeHeader({ isFirstRun }) {
 
   return (
     <TabHeader
-      overline={isFirstRun ? planName : formatDate(today, 'long')}
+      overline={isFirstRun ? planName : formatDateHeading(today)}
       title={getGreeting()}
       trailing={
         <>

@@ -16,7 +16,7 @@ import MeetingRecap from '../components/MeetingRecap';
 
 export default function MeetingDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDateHeading } = useFormat();
   const getMemberName = useMemberName();
   const meeting = usePlan((state) => selectMeeting(state, route.params.meetingId));
   if (!meeting) return <MissingTargetScreen />;
@@ -40,7 +40,7 @@ export default function MeetingDetailScreen({ navigation, route }) {
   return (
     <Screen header={header}>
       <ScreenTitle
-        title={formatDate(meeting.heldOn, 'long')}
+        title={formatDateHeading(meeting.heldOn)}
         message={t('meetings.history.savedBy', { name: getMemberName(meeting.savedBy) })}
       />
       {meeting.isPending && <NotSyncedBadge style={styles.badge} />}
