@@ -11,13 +11,13 @@ import Sheet from '../../../../components/Sheet';
 import { checkPlan } from '../../../../domain/planner/planAmounts';
 import { balanceOnLine, moveRescueLine } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useSheetDismissal } from '../../../../hooks/useSheetDismissal';
 import { usePlanner, usePlannerInput, usePlannerState } from '../../hooks/usePlanner';
 import { describeEssential } from '../../lineText';
 import EssentialAmountForm from './EssentialAmountForm';
 
-function EssentialOptions({ line }) {
+function EssentialOptions({ line, onOpenObligation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatUnmaskedAmount } = useFormat();
   const { plan, isRescue, actions } = usePlanner();
   const leftToAssign = usePlannerInput((input) => checkPlan(plan, input).leftToAssign);
@@ -27,11 +27,6 @@ function EssentialOptions({ line }) {
   function applyEdit(getEdits) {
     actions.updateEdits(getEdits);
     actions.closeEssentialSheet();
-  }
-
-  function openObligation() {
-    actions.closeEssentialSheet();
-    navigation.navigate('Obligation', { targetId: line.targetId, dueMonth: line.dueMonth });
   }
 
   return (
@@ -57,7 +52,7 @@ function EssentialOptions({ line }) {
         title={t('paychecks.essentials.adjust')}
         subtitle={t('paychecks.essentials.adjustHint')}
         hasChevron
-        onPress={openObligation}
+        onPress={onOpenObligation}
       />
     </RowGroup>
   );
@@ -66,7 +61,9 @@ function EssentialOptions({ line }) {
 /** Edits the protected line that the user tapped, in the planner or in Debt Rescue. */
 export default function EssentialSheet() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
+  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
   const { plan, actions } = usePlanner();
   const { isVisible, lineKey } = usePlannerState((state) => state.essentialSheet);
 
@@ -74,15 +71,23 @@ export default function EssentialSheet() {
   const line = plan.protectedLines.find(({ key }) => key === lineKey);
   if (!line) return null;
 
+  function openObligation() {
+    actions.closeEssentialSheet();
+    runAfterDismissal(() =>
+      navigation.navigate('Obligation', { targetId: line.targetId, dueMonth: line.dueMonth }),
+    );
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
       title={line.name}
       subtitle={describeEssential(line, { t, format })}
       onClose={actions.closeEssentialSheet}
+      {...dismissalProps}
     >
       <EssentialAmountForm key={line.key} line={line} />
-      <EssentialOptions line={line} />
+      <EssentialOptions line={line} onOpenObligation={openObligation} />
     </Sheet>
   );
 }
