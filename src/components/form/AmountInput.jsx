@@ -1,10 +1,12 @@
 import { useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
 
 import { fontScaleLimit, typography } from '../../constants/theme';
 import { useFocusState } from '../../hooks/useFocusState';
 import { useFormat } from '../../hooks/useFormat';
 import { useKeypadProps } from '../../hooks/useKeypadProps';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import { getInputTextStyle, getInputThemeProps, inputStyles } from './inputStyles';
@@ -32,7 +34,9 @@ export default function AmountInput({
   style,
   ...textInputProps
 }) {
+  const { t } = useTranslation();
   const theme = useTheme();
+  const isMasked = usePreferences((state) => isMaskable && state.areAmountsHidden);
   const format = useFormat();
   const keypadProps = useKeypadProps(textInputProps.returnKeyType);
   const inputRef = useRef(null);
@@ -85,7 +89,8 @@ export default function AmountInput({
         <View style={[StyleSheet.absoluteFill, isFocused && overhangStyle]}>
           <TextInput
             ref={inputRef}
-            value={value}
+            // Screen readers speak the input's value even while it is drawn invisibly.
+            value={isMasked && parts ? t('common.amounts.hidden') : value}
             inputMode="decimal"
             autoComplete="off"
             // Android selects at the first layout after focus. Without the overhang, that can follow a keystroke.

@@ -48,6 +48,12 @@ test('masks the paycheck and the counter while amounts are hidden', async () => 
   expect(screen.queryByText(/\$(1,000|950)/, { includeHiddenElements: true })).toBeNull();
 });
 
+test('hides the paycheck from screen readers while amounts are hidden', async () => {
+  await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
+
+  expect(screen.getByLabelText('Paycheck amount')).toHaveDisplayValue('Amount hidden');
+});
+
 test('reveals hidden amounts without leaving the planner', async () => {
   const app = await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
 
