@@ -50,7 +50,9 @@ export default function AgreementDetailScreen({ route }) {
       {isStale && !proposal && (
         <Banner tone="warning" icon={CalendarClock} message={t('agreements.detail.staleMessage')} />
       )}
-      {!terms && <EmptyState isCompact illustration="conversation" {...emptyStateText} />}
+      {!terms && (
+        <EmptyState isCompact illustration={partner ? 'conversation' : 'debts'} {...emptyStateText} />
+      )}
     </>
   );
 
