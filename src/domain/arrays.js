@@ -1,8 +1,11 @@
+// These run over a household's whole history. They use indexes, because without a JIT compiler an iterator
+// costs more than their loop bodies.
+
 /** Sums the numeric property `key` of `items`. */
 export function sumBy(items, key) {
   let total = 0;
-  for (const item of items) {
-    total += item[key];
+  for (let index = 0; index < items.length; index += 1) {
+    total += items[index][key];
   }
   return total;
 }
@@ -10,7 +13,8 @@ export function sumBy(items, key) {
 /** Returns a Map from each result of `getKey` to its items, in their original order. */
 export function groupBy(items, getKey) {
   const groups = new Map();
-  for (const item of items) {
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index];
     const key = getKey(item);
     const group = groups.get(key);
     if (group) {
@@ -24,8 +28,8 @@ export function groupBy(items, getKey) {
 
 export function indexById(items) {
   const itemsById = new Map();
-  for (const item of items) {
-    itemsById.set(item.id, item);
+  for (let index = 0; index < items.length; index += 1) {
+    itemsById.set(items[index].id, items[index]);
   }
   return itemsById;
 }

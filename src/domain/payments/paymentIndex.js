@@ -70,8 +70,8 @@ export function indexPayments(confirmations) {
     .flatMap(findPaymentConflicts);
   const revisionConflicts = entries.filter((entry) => entry.conflictingRevision).map(createRevisionConflict);
 
-  const conflictingIds = new Set(paymentConflicts.map((conflict) => conflict.other.id));
-  const isCounted = (entry) => !entry.isUndone && !conflictingIds.has(entry.id);
+  const conflictingPayments = new Set(paymentConflicts.map((conflict) => conflict.other));
+  const isCounted = (entry) => !entry.isUndone && !conflictingPayments.has(entry);
   const countedEntries = entries.filter(isCounted);
 
   return {
