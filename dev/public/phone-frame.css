@@ -20,6 +20,11 @@ body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
+/* As on a phone, a modal blocks touches until it has closed. Its focus trap would cancel a press behind it. */
+body > div:not(#root) > div:has([aria-modal]) {
+  pointer-events: auto !important;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;
