@@ -42,7 +42,7 @@ export default function SplitFields({ form, minimum }) {
         options={options}
       />
       {values.splitMethod === 'income' && (
-        <FieldRow>
+        <>
           <AmountField
             control={control}
             name="firstIncome"
@@ -53,7 +53,7 @@ export default function SplitFields({ form, minimum }) {
             name="secondIncome"
             label={t('agreements.editor.income', { name: secondName })}
           />
-        </FieldRow>
+        </>
       )}
       {values.splitMethod === 'custom' && (
         <FieldRow>
