@@ -31,14 +31,14 @@ export default function PlanDetailsSection() {
           hasChevron
           leading={<Icon icon={UserRound} color="primaryText" />}
           title={t('household.fields.displayName')}
-          trailing={displayName}
+          subtitle={displayName}
           onPress={() => navigation.navigate('PlanDetails', { focusedField: 'displayName' })}
         />
         <ListRow
           hasChevron
           leading={<Icon icon={PencilLine} color="primaryText" />}
           title={t('household.fields.planName')}
-          trailing={name}
+          subtitle={name}
           onPress={() => navigation.navigate('PlanDetails', { focusedField: 'name' })}
         />
         <ListRow
