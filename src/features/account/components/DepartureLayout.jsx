@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
@@ -24,14 +25,16 @@ export default function DepartureLayout({ actionLabel, confirmation, onConfirm, 
   }
 
   return (
-    <Screen
-      header={<ScreenHeader />}
-      footer={
-        <Button variant="destructiveFilled" label={actionLabel} onPress={() => setIsConfirming(true)} />
-      }
-    >
+    <Screen header={<ScreenHeader />}>
       {children}
       <PreparationSection />
+      {/* Not a pinned footer: in a short window, the user must scroll past the free export to reach it. */}
+      <Button
+        variant="destructiveFilled"
+        label={actionLabel}
+        onPress={() => setIsConfirming(true)}
+        style={styles.action}
+      />
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming}
@@ -45,3 +48,7 @@ export default function DepartureLayout({ actionLabel, confirmation, onConfirm, 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginTop: 'auto' },
+});
