@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import AppText from './AppText';
 
-/** The large headline at the top of a screen's content, with the sentence `message` below it. */
+/** The large headline at the top of a screen's content, with the optional sentence `message` below it. */
 export default function ScreenTitle({ title, message, align }) {
   return (
     <View style={styles.container}>
       <AppText role="heading" variant="title" align={align} maxFontSizeMultiplier={1.5}>
         {title}
       </AppText>
-      <AppText color="textSecondary" align={align} style={align === 'center' && styles.centeredMessage}>
-        {message}
-      </AppText>
+      {Boolean(message) && (
+        <AppText color="textSecondary" align={align} style={align === 'center' && styles.centeredMessage}>
+          {message}
+        </AppText>
+      )}
     </View>
   );
 }

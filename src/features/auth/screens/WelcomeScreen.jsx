@@ -28,9 +28,12 @@ export default function WelcomeScreen({ navigation }) {
     }),
   );
 
+  // A banner replaces the tagline, so that the submit button stays visible in a short window.
+  const tagline = hasSessionExpired || hasPendingInvite ? null : t('auth.welcome.message');
+
   return (
     <WelcomeLayout>
-      <ScreenTitle align="center" title={t('auth.welcome.title')} message={t('auth.welcome.message')} />
+      <ScreenTitle align="center" title={t('auth.welcome.title')} message={tagline} />
       {hasSessionExpired && (
         <Banner
           isAnnounced

@@ -71,7 +71,7 @@ export default function Invitation({ header, isSetupStep, onClose }) {
         title={t('household.invite.title')}
         message={t('household.invite.message')}
       />
-      {!isSetupStep && (
+      {!isSetupStep && !isExpired && (
         <Banner
           icon={History}
           title={t('household.invite.historyTitle')}
