@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import AppText from '../src/components/AppText';
 import Button from '../src/components/Button';
 import Chip from '../src/components/Chip';
-import ErrorBanner from '../src/components/ErrorBanner';
+import ErrorBanner from '../src/components/feedback/ErrorBanner';
 import ControlLabel from '../src/components/form/ControlLabel';
 import Switch from '../src/components/form/Switch';
 import { spacing } from '../src/constants/theme';

@@ -3,9 +3,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import ErrorBoundary from './components/ErrorBoundary';
+import ErrorBoundary from './components/feedback/ErrorBoundary';
+import ToastProvider from './components/feedback/ToastProvider';
 import ThemeProvider from './components/ThemeProvider';
-import ToastProvider from './components/ToastProvider';
 import AppLock from './features/appLock/components/AppLock';
 import { useInviteLinkListener } from './features/household/hooks/useInviteLinkListener';
 import { useStartup } from './hooks/useStartup';

@@ -11,10 +11,10 @@ import { usePlan } from '../hooks/usePlan';
 import { useServices } from '../hooks/useServices';
 import { selectUserId } from '../store/selectors/members';
 import AppText from './AppText';
-import Avatar from './Avatar';
-import ErrorBanner from './ErrorBanner';
+import ErrorBanner from './feedback/ErrorBanner';
 import Checkbox from './form/Checkbox';
-import LedgerRow from './LedgerRow';
+import LedgerRow from './ledger/LedgerRow';
+import Avatar from './members/Avatar';
 
 /** A row of a `RowGroup`. Its checkbox completes `nextMove`, and the rest of it opens the editor. */
 export default function NextMoveRow({ nextMove }) {

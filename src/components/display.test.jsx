@@ -5,10 +5,10 @@ import { renderComponent } from '../../test/support/renderComponent';
 import { BUCKET_ICONS, getBucketIcon } from '../constants/bucketIcons';
 import { typography } from '../constants/theme';
 import { useMemberName } from '../hooks/useMemberName';
-import Amount from './Amount';
+import Amount from './amounts/Amount';
+import HideAmountsButton from './amounts/HideAmountsButton';
 import AppText from './AppText';
-import Avatar from './Avatar';
-import HideAmountsButton from './HideAmountsButton';
+import Avatar from './members/Avatar';
 import ProgressBar from './ProgressBar';
 
 describe('AppText', () => {

@@ -9,12 +9,12 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useToast } from '../hooks/useToast';
 import { ServiceError } from '../services/ServiceError';
 import Button from './Button';
-import ConfirmSheet from './ConfirmSheet';
-import ErrorBanner from './ErrorBanner';
-import ErrorBoundary from './ErrorBoundary';
-import SheetScreen from './SheetScreen';
+import ErrorBanner from './feedback/ErrorBanner';
+import ErrorBoundary from './feedback/ErrorBoundary';
+import ToastProvider from './feedback/ToastProvider';
+import ConfirmSheet from './sheets/ConfirmSheet';
+import SheetScreen from './sheets/SheetScreen';
 import ThemeProvider from './ThemeProvider';
-import ToastProvider from './ToastProvider';
 
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));

@@ -5,7 +5,7 @@ import { Modal, Platform } from 'react-native';
 
 import { renderComponent } from '../../test/support/renderComponent';
 import Button from '../components/Button';
-import ConfirmSheet from '../components/ConfirmSheet';
+import ConfirmSheet from '../components/sheets/ConfirmSheet';
 import { useDiscardPrompt } from './useDiscardPrompt';
 
 const Stack = createNativeStackNavigator();

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '../../test/support/renderComponent';
 import Button from '../components/Button';
-import LapseBanner from '../components/LapseBanner';
+import LapseBanner from '../components/pro/LapseBanner';
 import { useProAccess } from './useProAccess';
 
 const HOUSEHOLDS_BY_TIER = {

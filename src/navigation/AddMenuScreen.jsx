@@ -5,9 +5,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../components/IconTile';
-import ListRow from '../components/ListRow';
-import RowGroup from '../components/RowGroup';
-import SheetScreen from '../components/SheetScreen';
+import ListRow from '../components/lists/ListRow';
+import RowGroup from '../components/lists/RowGroup';
+import SheetScreen from '../components/sheets/SheetScreen';
 
 export default function AddMenuScreen({ navigation }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
-import Amount from '../Amount';
+import Amount from '../amounts/Amount';
 import AppText from '../AppText';
 import LineSwatch from './LineSwatch';
 

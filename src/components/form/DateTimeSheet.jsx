@@ -5,7 +5,7 @@ import { usePlan } from '../../hooks/usePlan';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import Button from '../Button';
-import Sheet from '../Sheet';
+import Sheet from '../sheets/Sheet';
 import { clampToRange } from './clampToRange';
 
 const DEFAULT_TIME = '09:00';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import AppText from '../AppText';
-import Sheet from '../Sheet';
+import Sheet from '../sheets/Sheet';
 import OptionGrid from './OptionGrid';
 import PickerField from './PickerField';
 

@@ -4,8 +4,8 @@ import { size } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMemberName';
 import { usePlan } from '../../hooks/usePlan';
 import { selectMembers } from '../../store/selectors/members';
-import Avatar from '../Avatar';
-import AvatarPair from '../AvatarPair';
+import Avatar from '../members/Avatar';
+import AvatarPair from '../members/AvatarPair';
 import SegmentedField from './SegmentedField';
 
 // In points. In a narrower window, two avatars would truncate `sharedLabel`.

@@ -9,7 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePlan } from '../../hooks/usePlan';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
-import Sheet from '../Sheet';
+import Sheet from '../sheets/Sheet';
 import { clampToRange } from './clampToRange';
 import OptionGrid from './OptionGrid';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import Sheet from '../Sheet';
+import Sheet from '../sheets/Sheet';
 import Radio from './Radio';
 
 /**

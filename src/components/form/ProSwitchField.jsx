@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useProAccess } from '../../hooks/useProAccess';
 import Card from '../Card';
-import ProBadge from '../ProBadge';
+import ProBadge from '../pro/ProBadge';
 import ControlLabel from './ControlLabel';
 import Switch from './Switch';
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import PreparationSection from './PreparationSection';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Avatar from '../../../components/Avatar';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
+import Avatar from '../../../components/members/Avatar';
 import { addDays } from '../../../domain/dates';
 import { getNextPayday } from '../../../domain/paySchedule';
 import { useFormat } from '../../../hooks/useFormat';

@@ -4,11 +4,11 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import {
   selectArePlanDetailsPending,

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import AvatarPair from '../../../components/AvatarPair';
 import Button from '../../../components/Button';
 import HeroCard from '../../../components/HeroCard';
+import AvatarPair from '../../../components/members/AvatarPair';
 import { spacing } from '../../../constants/theme';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectActiveInvite } from '../../../store/selectors/invite';

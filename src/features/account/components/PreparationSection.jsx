@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import ManageSubscriptionRow from '../../../components/ManageSubscriptionRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import ManageSubscriptionRow from '../../../components/pro/ManageSubscriptionRow';
 import { useSession } from '../../../hooks/useSession';
 
 const DEVICE_STORE = Platform.OS === 'android' ? 'googlePlay' : 'appStore';

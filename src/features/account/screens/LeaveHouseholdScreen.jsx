@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import ScreenTitle from '../../../components/ScreenTitle';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import { useSession } from '../../../hooks/useSession';
 import { useToast } from '../../../hooks/useToast';
 import ConsequenceList from '../components/ConsequenceList';

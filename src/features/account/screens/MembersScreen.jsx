@@ -3,11 +3,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import Section from '../../../components/Section';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectMembers, selectPartner } from '../../../store/selectors/members';
 import PayScheduleRow from '../components/PayScheduleRow';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import CurrencyField from '../../../components/form/CurrencyField';
 import TextField from '../../../components/form/TextField';
-import SheetScreen from '../../../components/SheetScreen';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { buildPlanDetailsChanges } from '../../../domain/householdChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';

@@ -3,14 +3,14 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
-import InvitePartnerButton from '../../../components/InvitePartnerButton';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import InvitePartnerButton from '../../../components/members/InvitePartnerButton';
 import { buildRenewalChanges, getReviewDate } from '../../../domain/agreements/agreementChanges';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
-import { selectPartner } from '../../../store/selectors/members';
 import { useSaveProposal } from '../../../hooks/useSaveProposal';
+import { selectPartner } from '../../../store/selectors/members';
 import ProposalActions from './ProposalActions';
 
 /** The footer of a debt's agreement screen. */

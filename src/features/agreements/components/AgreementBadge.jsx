@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../components/Badge';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import { STATUS_BADGES } from '../agreementLabels';
 
 /** The status of `agreement`, which is settled only once the server has it. */

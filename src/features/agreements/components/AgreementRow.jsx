@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import ListRow from '../../../components/lists/ListRow';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Banner from '../../../components/Banner';
-import ScreenTitle from '../../../components/ScreenTitle';
+import Banner from '../../../components/feedback/Banner';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Amount from '../../../components/Amount';
-import Avatar from '../../../components/Avatar';
+import Amount from '../../../components/amounts/Amount';
 import IconTile from '../../../components/IconTile';
 import LabelledGraphic from '../../../components/LabelledGraphic';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
+import Avatar from '../../../components/members/Avatar';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { size } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { spacing } from '../../../constants/theme';
 import { useAgreementText } from '../hooks/useAgreementText';
 import AgreementBadge from './AgreementBadge';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Avatar from '../../../components/Avatar';
+import Avatar from '../../../components/members/Avatar';
 import { spacing } from '../../../constants/theme';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';

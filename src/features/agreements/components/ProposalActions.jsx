@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildOwnerChanges, buildResponseChanges } from '../../../domain/agreements/agreementChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';

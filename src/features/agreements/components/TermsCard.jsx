@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import FactsCard from '../../../components/FactsCard';
-import StatusIcon from '../../../components/StatusIcon';
+import StatusIcon from '../../../components/ledger/StatusIcon';
 import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

@@ -1,13 +1,13 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
-import CoupleFeatureGuard from '../../../components/CoupleFeatureGuard';
-import EmptyState from '../../../components/EmptyState';
-import LapseBanner from '../../../components/LapseBanner';
-import ListScreen from '../../../components/ListScreen';
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import Banner from '../../../components/feedback/Banner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
+import CoupleFeatureGuard from '../../../components/pro/CoupleFeatureGuard';
+import LapseBanner from '../../../components/pro/LapseBanner';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectAgreementSummary } from '../../../store/selectors/agreements';
 import { selectIsPro } from '../../../store/selectors/entitlement';

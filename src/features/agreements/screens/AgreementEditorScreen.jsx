@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import CoupleFeatureGuard from '../../../components/CoupleFeatureGuard';
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
+import CoupleFeatureGuard from '../../../components/pro/CoupleFeatureGuard';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectAgreementSummary } from '../../../store/selectors/agreements';
 import ProposalEditor from '../components/ProposalEditor';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import CoupleFeatureGuard from '../../../components/CoupleFeatureGuard';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import CoupleFeatureGuard from '../../../components/pro/CoupleFeatureGuard';
 import BalanceReport from '../components/BalanceReport';
 
 export default function PartnerBalanceScreen() {

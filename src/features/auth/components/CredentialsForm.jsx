@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
+import RefusalBanner from '../../../components/feedback/RefusalBanner';
 import TextField from '../../../components/form/TextField';
-import RefusalBanner from '../../../components/RefusalBanner';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import EmailField from './EmailField';
 

@@ -3,11 +3,11 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import RefusalBanner from '../../../components/feedback/RefusalBanner';
 import CodeInput from '../../../components/form/CodeInput';
-import RefusalBanner from '../../../components/RefusalBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import { EMAIL_CODE_LENGTH, extractEmailCode } from '../../../domain/emailCode';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import PromptLink from '../../../components/PromptLink';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
 import CredentialsForm from '../components/CredentialsForm';

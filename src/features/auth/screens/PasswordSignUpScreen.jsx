@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import LegalLinks from '../../../components/LegalLinks';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
 import CredentialsForm from '../components/CredentialsForm';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import Banner from '../../../components/feedback/Banner';
+import RefusalBanner from '../../../components/feedback/RefusalBanner';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import LegalLinks from '../../../components/LegalLinks';
-import RefusalBanner from '../../../components/RefusalBanner';
-import ScreenTitle from '../../../components/ScreenTitle';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
-import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import ArchiveTargetButton from '../../../components/ledger/ArchiveTargetButton';
 import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { useRestoreBucket } from '../hooks/useRestoreBucket';
 import { KIND_TEXT_KEYS } from '../kindTextKeys';

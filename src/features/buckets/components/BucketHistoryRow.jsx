@@ -3,12 +3,12 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
-import PaymentHistoryRow from '../../../components/PaymentHistoryRow';
+import PaymentHistoryRow from '../../../components/ledger/PaymentHistoryRow';
+import ListRow from '../../../components/lists/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { KIND_TEXT_KEYS } from '../kindTextKeys';

@@ -3,14 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import StatusLabel from '../../../components/ledger/StatusLabel';
+import ListRow from '../../../components/lists/ListRow';
 import ProgressBar from '../../../components/ProgressBar';
-import StatusLabel from '../../../components/StatusLabel';
 import { getBucketIcon } from '../../../constants/bucketIcons';
 import { spacing } from '../../../constants/theme';
 import { usePlan } from '../../../hooks/usePlan';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import DetailTotal from '../../../components/DetailTotal';
+import DetailTotal from '../../../components/amounts/DetailTotal';
 import IconTile from '../../../components/IconTile';
 import { getBucketIcon } from '../../../constants/bucketIcons';
 import { spacing } from '../../../constants/theme';

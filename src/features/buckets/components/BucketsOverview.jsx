@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import LapseBanner from '../../../components/LapseBanner';
-import TabTotal from '../../../components/TabTotal';
+import TabTotal from '../../../components/amounts/TabTotal';
+import LapseBanner from '../../../components/pro/LapseBanner';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';

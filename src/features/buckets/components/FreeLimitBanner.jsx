@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import { FREE_LIMITS } from '../../../domain/entitlements';
 
 /** Says that saving needs Pro before anything is typed. `feature` is 'buckets' or 'goals'. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import PickerField from '../../../components/form/PickerField';
-import Sheet from '../../../components/Sheet';
+import Sheet from '../../../components/sheets/Sheet';
 import { BUCKET_ICONS, DEFAULT_ICON_KEYS_BY_KIND } from '../../../constants/bucketIcons';
 import { spacing } from '../../../constants/theme';
 import ChoiceTile from './ChoiceTile';

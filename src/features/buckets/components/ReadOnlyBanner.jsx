@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import LapseBanner from '../../../components/LapseBanner';
+import LapseBanner from '../../../components/pro/LapseBanner';
 
 /** Explains why `bucket`, which is beyond the free limits, cannot be edited. */
 export default function ReadOnlyBanner({ bucket }) {

@@ -1,10 +1,10 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectIsPro } from '../../../store/selectors/entitlement';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import FactsCard from '../../../components/FactsCard';
 import ProgressBar from '../../../components/ProgressBar';
 import { getRemainingAmount } from '../../../domain/buckets/bucketRules';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import ArchivedRow from '../../../components/ArchivedRow';
-import ArchiveScreen from '../../../components/ArchiveScreen';
+import ArchivedRow from '../../../components/ledger/ArchivedRow';
+import ArchiveScreen from '../../../components/ledger/ArchiveScreen';
 import { getBucketIcon } from '../../../constants/bucketIcons';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectArchivedBuckets } from '../../../store/selectors/buckets';

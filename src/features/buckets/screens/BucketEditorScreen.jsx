@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import TargetEditorLayout from '../../../components/TargetEditorLayout';
+import ArchiveTargetButton from '../../../components/ledger/ArchiveTargetButton';
+import TargetEditorLayout from '../../../components/ledger/TargetEditorLayout';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildCreateBucketChanges, buildEditBucketChanges } from '../../../domain/buckets/bucketChanges';
 import { MAX_BUCKET_COUNT } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

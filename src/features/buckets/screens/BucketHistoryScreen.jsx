@@ -1,5 +1,5 @@
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
-import MonthlyHistoryScreen from '../../../components/MonthlyHistoryScreen';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
+import MonthlyHistoryScreen from '../../../components/ledger/MonthlyHistoryScreen';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectBucket, selectBucketHistory } from '../../../store/selectors/buckets';
 import BucketHistoryRow from '../components/BucketHistoryRow';

@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ArchiveLink from '../../../components/ArchiveLink';
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import ListScreen from '../../../components/ListScreen';
-import TabHeader from '../../../components/TabHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import TabHeader from '../../../components/layout/TabHeader';
+import ArchiveLink from '../../../components/ledger/ArchiveLink';
 import { spacing } from '../../../constants/theme';
 import { groupBy } from '../../../domain/arrays';
 import { usePlan } from '../../../hooks/usePlan';

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import DateField from '../../../components/form/DateField';
 import HeroAmountField from '../../../components/form/HeroAmountField';
 import TextField from '../../../components/form/TextField';
 import IconTile from '../../../components/IconTile';
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
-import SheetScreen from '../../../components/SheetScreen';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { getBucketIcon } from '../../../constants/bucketIcons';
 import { buildWithdrawalChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

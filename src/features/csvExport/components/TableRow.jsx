@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectLedger } from '../../../store/selectors/ledger';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
+import ArchiveTargetButton from '../../../components/ledger/ArchiveTargetButton';
 
 /** Offers to archive the paid-off `debt`. */
 export default function ArchiveDebtButton({ debt, variant }) {

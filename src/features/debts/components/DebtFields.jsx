@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import AmountField from '../../../components/form/AmountField';
 import DueDayField from '../../../components/form/DueDayField';
 import FieldRow from '../../../components/form/FieldRow';

@@ -2,11 +2,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
-import PaymentHistoryRow from '../../../components/PaymentHistoryRow';
+import PaymentHistoryRow from '../../../components/ledger/PaymentHistoryRow';
+import ListRow from '../../../components/lists/ListRow';
 import TextSlot from '../../../components/TextSlot';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

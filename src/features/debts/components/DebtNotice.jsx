@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** Explains the state of `debt`. Renders nothing for an open debt with a recent lender balance. */

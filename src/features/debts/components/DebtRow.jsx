@@ -4,12 +4,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import ListRow from '../../../components/lists/ListRow';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { spacing } from '../../../constants/theme';
 import { getMonth } from '../../../domain/dates';

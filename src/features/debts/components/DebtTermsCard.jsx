@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
-import AmountProgress from '../../../components/AmountProgress';
+import Amount from '../../../components/amounts/Amount';
+import AmountProgress from '../../../components/amounts/AmountProgress';
 import AppText from '../../../components/AppText';
 import FactsCard from '../../../components/FactsCard';
 import { spacing } from '../../../constants/theme';

@@ -3,8 +3,8 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
-import TabTotal from '../../../components/TabTotal';
+import TabTotal from '../../../components/amounts/TabTotal';
+import Banner from '../../../components/feedback/Banner';
 import { findRecentPayoff } from '../../../domain/debts/recentPayoff';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildRemoveBalanceChanges } from '../../../domain/debts/debtChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormat } from '../../../hooks/useFormat';

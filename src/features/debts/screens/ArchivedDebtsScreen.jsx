@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import ArchivedRow from '../../../components/ArchivedRow';
-import ArchiveScreen from '../../../components/ArchiveScreen';
+import ArchivedRow from '../../../components/ledger/ArchivedRow';
+import ArchiveScreen from '../../../components/ledger/ArchiveScreen';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';

@@ -1,14 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import DetailTotal from '../../../components/DetailTotal';
-import HistoryPreview from '../../../components/HistoryPreview';
+import DetailTotal from '../../../components/amounts/DetailTotal';
+import ShowAmountsButton from '../../../components/amounts/ShowAmountsButton';
 import IconButton from '../../../components/IconButton';
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ShowAmountsButton from '../../../components/ShowAmountsButton';
-import TargetOpenItems from '../../../components/TargetOpenItems';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import HistoryPreview from '../../../components/ledger/HistoryPreview';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
+import TargetOpenItems from '../../../components/ledger/TargetOpenItems';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectDebt, selectDebtHistory } from '../../../store/selectors/debts';
 import DebtActions from '../components/DebtActions';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ArchiveTargetButton from '../../../components/ArchiveTargetButton';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import TargetEditorLayout from '../../../components/TargetEditorLayout';
+import ArchiveTargetButton from '../../../components/ledger/ArchiveTargetButton';
+import TargetEditorLayout from '../../../components/ledger/TargetEditorLayout';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import {
   buildCreateDebtChanges,
   buildEditDebtChanges,

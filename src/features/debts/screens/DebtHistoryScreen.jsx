@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import MonthlyHistoryScreen from '../../../components/MonthlyHistoryScreen';
+import MonthlyHistoryScreen from '../../../components/ledger/MonthlyHistoryScreen';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectDebtHistory } from '../../../store/selectors/debts';
 import DebtHistoryRow from '../components/DebtHistoryRow';

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import GradientFill from '../../../components/GradientFill';
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
 import { spacing } from '../../../constants/theme';
 import { usePlan } from '../../../hooks/usePlan';
 import { playSuccessHaptic } from '../../../services/haptics';

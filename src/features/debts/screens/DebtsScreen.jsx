@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import ArchiveLink from '../../../components/ArchiveLink';
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import ListScreen from '../../../components/ListScreen';
-import Screen from '../../../components/Screen';
-import TabHeader from '../../../components/TabHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import Screen from '../../../components/layout/Screen';
+import TabHeader from '../../../components/layout/TabHeader';
+import ArchiveLink from '../../../components/ledger/ArchiveLink';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectArchivedDebts, selectDebts } from '../../../store/selectors/debts';
 import DebtRow from '../components/DebtRow';

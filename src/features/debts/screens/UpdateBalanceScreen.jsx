@@ -1,4 +1,4 @@
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectDebt } from '../../../store/selectors/debts';
 import UpdateBalanceSheet from '../components/UpdateBalanceSheet';

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import { useFormat } from '../../../hooks/useFormat';
 
 export default function AssumptionsNote({ startMonth }) {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import MemberDot from '../../../components/MemberDot';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import MemberDot from '../../../components/members/MemberDot';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

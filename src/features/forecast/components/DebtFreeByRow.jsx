@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import MonthSheet from '../../../components/form/MonthSheet';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { addMonths } from '../../../domain/dates';
 import { HORIZON_MONTH_COUNT } from '../../../domain/forecast';
 import { areChoicesEqual } from '../../../domain/payoff/payoffPlan';

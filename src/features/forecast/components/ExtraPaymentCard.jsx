@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import FieldError from '../../../components/form/FieldError';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
 import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
-import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { selectCountedDebts } from '../../../store/selectors/debts';

@@ -6,9 +6,9 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { selectScenarios } from '../../../store/selectors/forecast';

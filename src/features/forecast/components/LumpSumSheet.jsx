@@ -4,7 +4,7 @@ import { z } from 'zod';
 import Button from '../../../components/Button';
 import AmountField from '../../../components/form/AmountField';
 import MonthField from '../../../components/form/MonthField';
-import Sheet from '../../../components/Sheet';
+import Sheet from '../../../components/sheets/Sheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 

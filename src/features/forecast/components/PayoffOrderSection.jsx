@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
 import { spacing } from '../../../constants/theme';
 import { STRATEGIES } from '../../../domain/forecast';
 import { listPayoffOrder } from '../../../domain/payoff/comparison';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import {
   areChoicesEqual,
   buildChoosePayoffPlanChanges,

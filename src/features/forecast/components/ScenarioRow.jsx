@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import ListRow from '../../../components/lists/ListRow';
+import Avatar from '../../../components/members/Avatar';
 import { spacing } from '../../../constants/theme';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';

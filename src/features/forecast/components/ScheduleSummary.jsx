@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import HeroCard from '../../../components/HeroCard';
 import { spacing } from '../../../constants/theme';
 import { UNPAID_SCHEDULE_YEAR_COUNT } from '../../../domain/payoff/schedule';

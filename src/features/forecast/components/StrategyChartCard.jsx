@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import LineChart from '../../../components/chart/LineChart';
 import LineSwatch from '../../../components/chart/LineSwatch';
-import LineChart from '../../../components/LineChart';
 import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';

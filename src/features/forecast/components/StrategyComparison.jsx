@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
 import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
-import LapseBanner from '../../../components/LapseBanner';
+import LapseBanner from '../../../components/pro/LapseBanner';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { sumBy } from '../../../domain/arrays';
 import { compareStrategies } from '../../../domain/payoff/comparison';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';

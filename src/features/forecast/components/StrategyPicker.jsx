@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { spacing } from '../../../constants/theme';
 import { STRATEGIES } from '../../../domain/forecast';

@@ -6,12 +6,12 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import IconButton from '../../../components/IconButton';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { addLumpSum } from '../../../domain/payoff/payoffPlan';
 import { useFormat } from '../../../hooks/useFormat';
 import DebtFreeByRow from './DebtFreeByRow';

@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import { SUGGESTED_YEAR_COUNT } from '../../../domain/payoff/solver';
 import { useFormat } from '../../../hooks/useFormat';
 

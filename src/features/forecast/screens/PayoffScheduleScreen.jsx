@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
 import SegmentedControl from '../../../components/form/SegmentedControl';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { groupBy } from '../../../domain/arrays';
 import { STRATEGIES } from '../../../domain/forecast';
 import { buildPayoffSchedule } from '../../../domain/payoff/schedule';

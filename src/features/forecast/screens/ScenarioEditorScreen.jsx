@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import TextField from '../../../components/form/TextField';
-import SheetScreen from '../../../components/SheetScreen';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { buildCreateScenarioChanges, buildEditScenarioChanges } from '../../../domain/payoff/scenarioChanges';
 import { useEditorCommit } from '../../../hooks/useEditorCommit';
 import { usePlan } from '../../../hooks/usePlan';

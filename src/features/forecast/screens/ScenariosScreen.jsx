@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
 import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
-import LapseBanner from '../../../components/LapseBanner';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import LapseBanner from '../../../components/pro/LapseBanner';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectScenarioForecasts } from '../../../store/selectors/forecast';
 import ForecastGuard from '../components/ForecastGuard';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectScenario } from '../../../store/selectors/forecast';
 import ForecastGuard from '../components/ForecastGuard';

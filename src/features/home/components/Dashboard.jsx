@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import InAppReminders from '../../../components/InAppReminders';
-import RecoveryKeyNotice from '../../../components/RecoveryKeyNotice';
-import SyncNotice from '../../../components/SyncNotice';
+import SyncNotice from '../../../components/feedback/SyncNotice';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectMeetingDraft } from '../../../store/selectors/meetings';
 import ProCards from './cards/ProCards';
 import DebtHero from './DebtHero';
 import FirstConflictNotice from './FirstConflictNotice';
+import InAppReminders from './InAppReminders';
 import NextDatesCard from './NextDatesCard';
 import NextMovesSection from './NextMovesSection';
 import OpenCommitmentsSection from './OpenCommitmentsSection';
 import PastDueSection from './PastDueSection';
 import PaycheckPrompts from './PaycheckPrompts';
 import PlanLinks from './PlanLinks';
+import RecoveryKeyNotice from './RecoveryKeyNotice';
 
 /** The content of Home after the first run. Notices and sections render nothing while they are empty. */
 export default function Dashboard() {

@@ -1,4 +1,4 @@
-import PaymentConflictNotice from '../../../components/PaymentConflictNotice';
+import PaymentConflictNotice from '../../../components/ledger/PaymentConflictNotice';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectConflicts } from '../../../store/selectors/payments';
 

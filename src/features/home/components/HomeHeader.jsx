@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import AvatarPair from '../../../components/AvatarPair';
-import HideAmountsButton from '../../../components/HideAmountsButton';
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import LabelledGraphic from '../../../components/LabelledGraphic';
-import TabHeader from '../../../components/TabHeader';
+import TabHeader from '../../../components/layout/TabHeader';
+import AvatarPair from '../../../components/members/AvatarPair';
 import Touchable from '../../../components/Touchable';
 import { size } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

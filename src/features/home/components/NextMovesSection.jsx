@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import NextMoveRow from '../../../components/NextMoveRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectCurrentNextMoves } from '../../../store/selectors/nextMoves';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import ObligationRow from '../../../components/ObligationRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ObligationRow from '../../../components/ledger/ObligationRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectUnfundedPastDue } from '../../../store/selectors/home';
 

@@ -3,10 +3,10 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
-import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import Avatar from '../../../components/members/Avatar';
 import { size } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

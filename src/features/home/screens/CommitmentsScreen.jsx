@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import DetailTotal from '../../../components/amounts/DetailTotal';
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import AppText from '../../../components/AppText';
-import CommitmentRow from '../../../components/CommitmentRow';
-import ConfirmSeveralButton from '../../../components/ConfirmSeveralButton';
-import DetailTotal from '../../../components/DetailTotal';
-import EmptyState from '../../../components/EmptyState';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import ListScreen from '../../../components/ListScreen';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import CommitmentRow from '../../../components/ledger/CommitmentRow';
+import ConfirmSeveralButton from '../../../components/ledger/ConfirmSeveralButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectConfirmableCommitments, selectOpenTotal } from '../../../store/selectors/commitments';

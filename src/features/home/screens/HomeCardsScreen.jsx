@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import ReorderList from '../../../components/ReorderList';
-import RowGroupItem from '../../../components/RowGroupItem';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
+import ReorderList from '../../../components/lists/ReorderList';
+import RowGroupItem from '../../../components/lists/RowGroupItem';
 import { listHomeCards } from '../../../domain/home/homeCards';
 import { moveItem } from '../../../domain/moveItem';
 import { usePreferences } from '../../../hooks/usePreferences';

@@ -1,4 +1,4 @@
-import Screen from '../../../components/Screen';
+import Screen from '../../../components/layout/Screen';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectIsFirstRun } from '../../../store/selectors/home';
 import Dashboard from '../components/Dashboard';

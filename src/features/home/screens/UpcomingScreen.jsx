@@ -1,13 +1,13 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import ListScreen from '../../../components/ListScreen';
-import ObligationRow from '../../../components/ObligationRow';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ObligationRow from '../../../components/ledger/ObligationRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectUpcomingSummary } from '../../../store/selectors/home';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Skeleton from '../../../components/Skeleton';
+import Skeleton from '../../../components/feedback/Skeleton';
 import { radius, size, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
 import { INVITE_CODE_LENGTH } from '../inviteCodeInput';

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import TextField from '../../../components/form/TextField';
-import InitialAvatar from '../../../components/InitialAvatar';
+import InitialAvatar from '../../../components/members/InitialAvatar';
 
 /** The `displayName` field, with a live preview of the avatar in `colorKey`. */
 export default function DisplayNameField({ control, colorKey, ...fieldProps }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import Illustration from '../../../components/Illustration';
-import ScreenTitle from '../../../components/ScreenTitle';
+import Illustration from '../../../components/illustrations/Illustration';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 
 /** A centred `ScreenTitle` under an `illustration` that takes `heightRatio` of the window's height. */
 export default function IllustratedTitle({ illustration, heightRatio, title, message }) {

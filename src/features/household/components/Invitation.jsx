@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Screen from '../../../components/Screen';
-import ScreenTitle from '../../../components/ScreenTitle';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import Screen from '../../../components/layout/Screen';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
 import { usePartnerInvite } from '../hooks/usePartnerInvite';

@@ -5,11 +5,11 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import RefusalBanner from '../../../components/RefusalBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
+import RefusalBanner from '../../../components/feedback/RefusalBanner';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
-import Avatar from '../../../components/Avatar';
 import Icon from '../../../components/Icon';
 import Logo from '../../../components/Logo';
+import Avatar from '../../../components/members/Avatar';
 import { radius, spacing } from '../../../constants/theme';
 import { useMember } from '../../../hooks/useMember';
 import { usePlan } from '../../../hooks/usePlan';

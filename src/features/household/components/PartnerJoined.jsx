@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../../components/Button';
-import Screen from '../../../components/Screen';
-import ScreenTitle from '../../../components/ScreenTitle';
+import Screen from '../../../components/layout/Screen';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { playSuccessHaptic } from '../../../services/haptics';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import StepIndicator from '../../../components/StepIndicator';
 
 const STEP_COUNT = 2;

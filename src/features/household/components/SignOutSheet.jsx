@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Sheet from '../../../components/Sheet';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import Sheet from '../../../components/sheets/Sheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
 

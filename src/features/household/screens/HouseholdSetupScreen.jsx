@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import Banner from '../../../components/feedback/Banner';
+import RefusalBanner from '../../../components/feedback/RefusalBanner';
 import CurrencyField from '../../../components/form/CurrencyField';
 import TextField from '../../../components/form/TextField';
+import Screen from '../../../components/layout/Screen';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import PromptLink from '../../../components/PromptLink';
-import RefusalBanner from '../../../components/RefusalBanner';
-import Screen from '../../../components/Screen';
-import ScreenTitle from '../../../components/ScreenTitle';
 import { buildStarterBucketChanges } from '../../../domain/buckets/bucketChanges';
 import { getDefaultCurrency } from '../../../domain/currencies';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

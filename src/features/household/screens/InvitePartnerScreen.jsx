@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSession } from '../../../hooks/useSession';
 import { selectPartner } from '../../../store/selectors/members';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectCurrentMember, selectPartner } from '../../../store/selectors/members';
 import { selectPlanName } from '../../../store/selectors/settings';

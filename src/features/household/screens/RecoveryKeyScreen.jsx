@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../components/Badge';
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { buildRecoveryKeySavedChanges } from '../../../domain/householdChanges';
 import { getLocalDate } from '../../../domain/localTime';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
+import Screen from '../../../components/layout/Screen';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { spacing } from '../../../constants/theme';
 import AccountLinks from '../components/AccountLinks';
 import IllustratedTitle from '../components/IllustratedTitle';

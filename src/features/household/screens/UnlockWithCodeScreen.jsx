@@ -3,10 +3,10 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import RefusalBanner from '../../../components/RefusalBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
+import RefusalBanner from '../../../components/feedback/RefusalBanner';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';

@@ -6,12 +6,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
+import RefusalBanner from '../../../components/feedback/RefusalBanner';
 import TextField from '../../../components/form/TextField';
-import RefusalBanner from '../../../components/RefusalBanner';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { spacing } from '../../../constants/theme';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';

@@ -1,7 +1,7 @@
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPartner } from '../../../store/selectors/members';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 
 /** Calls `onDelete` once the user has confirmed. */

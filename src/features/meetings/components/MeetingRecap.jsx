@@ -1,17 +1,17 @@
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import Banner from '../../../components/Banner';
 import FactsCard from '../../../components/FactsCard';
+import Banner from '../../../components/feedback/Banner';
 import Icon from '../../../components/Icon';
-import { LEDGER_ICON_SIZE } from '../../../components/LedgerRow';
-import ListRow from '../../../components/ListRow';
+import Section from '../../../components/layout/Section';
+import { LEDGER_ICON_SIZE } from '../../../components/ledger/LedgerRow';
+import StatusIcon from '../../../components/ledger/StatusIcon';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import NextMoveRow from '../../../components/NextMoveRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
-import StatusIcon from '../../../components/StatusIcon';
 import { useTopicText } from '../hooks/useTopicText';
 
 function ItemRow({ item }) {

@@ -4,8 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
-import LedgerRow from '../../../components/LedgerRow';
-import ProBadge from '../../../components/ProBadge';
+import LedgerRow from '../../../components/ledger/LedgerRow';
+import ProBadge from '../../../components/pro/ProBadge';
 import { useFormat } from '../../../hooks/useFormat';
 import { useProAccess } from '../../../hooks/useProAccess';
 

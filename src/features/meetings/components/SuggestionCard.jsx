@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectSuggestedTopic } from '../../../store/selectors/meetings';
 import { useTopicText } from '../hooks/useTopicText';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import EmptyState from '../../../components/EmptyState';
-import MissingTargetScreen from '../../../components/MissingTargetScreen';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import ScreenTitle from '../../../components/ScreenTitle';
+import EmptyState from '../../../components/feedback/EmptyState';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ScreenTitle from '../../../components/layout/ScreenTitle';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
 import { FREE_LIMITS } from '../../../domain/entitlements';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
-import EmptyState from '../../../components/EmptyState';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import Banner from '../../../components/feedback/Banner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { FREE_LIMITS } from '../../../domain/entitlements';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectMeetingHistory } from '../../../store/selectors/meetings';

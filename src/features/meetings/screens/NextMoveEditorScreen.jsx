@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import DateField from '../../../components/form/DateField';
 import MemberField from '../../../components/form/MemberField';
 import TextField from '../../../components/form/TextField';
-import SheetScreen from '../../../components/SheetScreen';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import {
   buildCreateNextMoveChanges,
   buildDeleteNextMoveChanges,

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';
 import ChipRow from '../../../components/ChipRow';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
+import ListRow from '../../../components/lists/ListRow';
+import Avatar from '../../../components/members/Avatar';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';

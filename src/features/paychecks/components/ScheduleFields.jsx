@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Banner from '../../../components/Banner';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
+import Banner from '../../../components/feedback/Banner';
 import AmountField from '../../../components/form/AmountField';
 import DateField from '../../../components/form/DateField';
 import DueDayField from '../../../components/form/DueDayField';

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { addDays } from '../../../domain/dates';
 import { listScheduledDates } from '../../../domain/paySchedule';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
+import TabTotal from '../../../components/amounts/TabTotal';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import TabTotal from '../../../components/TabTotal';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPaycheckHistory } from '../../../store/selectors/paycheckHistory';

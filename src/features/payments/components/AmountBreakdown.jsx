@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
+import StatusIcon from '../../../components/ledger/StatusIcon';
 import SegmentedBar from '../../../components/SegmentedBar';
-import StatusIcon from '../../../components/StatusIcon';
 import { radius, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';

@@ -2,9 +2,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import Icon from '../../../components/Icon';
 import { fontFamily, spacing } from '../../../constants/theme';
 import { isSavingsKind } from '../../../domain/buckets/bucketKinds';

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import Field from '../../../components/form/Field';
 import HeroAmountField from '../../../components/form/HeroAmountField';
-import RowGroup from '../../../components/RowGroup';
-import SheetScreen from '../../../components/SheetScreen';
+import RowGroup from '../../../components/lists/RowGroup';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { buildPaymentChanges } from '../../../domain/payments/paymentChanges';
 import { previewPayment } from '../../../domain/payments/paymentPreview';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

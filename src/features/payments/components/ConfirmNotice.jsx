@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import Avatar from '../../../components/Avatar';
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
-import ErrorBanner from '../../../components/ErrorBanner';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import OptionSheet from '../../../components/form/OptionSheet';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import Avatar from '../../../components/members/Avatar';
 import { spacing } from '../../../constants/theme';
 import {
   buildBothPaidChanges,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import HeroAmountField from '../../../components/form/HeroAmountField';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildCorrectObligationChanges } from '../../../domain/ledger/obligationChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormat } from '../../../hooks/useFormat';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import MemberDot from '../../../components/MemberDot';
+import MemberDot from '../../../components/members/MemberDot';
 import { PAID_BY_BOTH } from '../../../domain/payments/paymentIndex';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePayerName } from '../../../hooks/usePayerName';

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Field from '../../../components/form/Field';
-import LedgerRow from '../../../components/LedgerRow';
-import MemberDot from '../../../components/MemberDot';
-import RowGroup from '../../../components/RowGroup';
-import StatusIcon from '../../../components/StatusIcon';
+import LedgerRow from '../../../components/ledger/LedgerRow';
+import StatusIcon from '../../../components/ledger/StatusIcon';
+import RowGroup from '../../../components/lists/RowGroup';
+import MemberDot from '../../../components/members/MemberDot';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';

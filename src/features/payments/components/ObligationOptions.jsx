@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { radius, size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';

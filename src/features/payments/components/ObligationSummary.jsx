@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import DetailTotal from '../../../components/amounts/DetailTotal';
 import Badge from '../../../components/Badge';
-import DetailTotal from '../../../components/DetailTotal';
 import { spacing } from '../../../constants/theme';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import AmountBreakdown from './AmountBreakdown';

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePayerName } from '../../../hooks/usePayerName';

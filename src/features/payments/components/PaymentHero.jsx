@@ -5,10 +5,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import { spacing } from '../../../constants/theme';
 import { sumBy } from '../../../domain/arrays';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
-import Avatar from '../../../components/Avatar';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Amount from '../../../components/amounts/Amount';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import Avatar from '../../../components/members/Avatar';
 import { getLocalDate, getLocalTime } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
-import CommitmentRow from '../../../components/CommitmentRow';
-import ConfirmSeveralButton from '../../../components/ConfirmSeveralButton';
-import ObligationRow from '../../../components/ObligationRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import CommitmentRow from '../../../components/ledger/CommitmentRow';
+import ConfirmSeveralButton from '../../../components/ledger/ConfirmSeveralButton';
+import ObligationRow from '../../../components/ledger/ObligationRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
 import RescueSection from './RescueSection';
 import SettledRow from './SettledRow';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
-import PaymentConflictNotice from '../../../components/PaymentConflictNotice';
+import Banner from '../../../components/feedback/Banner';
+import PaymentConflictNotice from '../../../components/ledger/PaymentConflictNotice';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 

@@ -2,12 +2,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
+import Avatar from '../../../components/members/Avatar';
 import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

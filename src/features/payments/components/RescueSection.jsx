@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import MemberDot from '../../../components/MemberDot';
-import ObligationRow from '../../../components/ObligationRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ObligationRow from '../../../components/ledger/ObligationRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import MemberDot from '../../../components/members/MemberDot';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPaycheckOverride } from '../../../store/selectors/paychecks';

@@ -1,7 +1,7 @@
-import Amount from '../../../components/Amount';
-import LedgerRow from '../../../components/LedgerRow';
-import StatusIcon from '../../../components/StatusIcon';
-import StatusLabel from '../../../components/StatusLabel';
+import Amount from '../../../components/amounts/Amount';
+import LedgerRow from '../../../components/ledger/LedgerRow';
+import StatusIcon from '../../../components/ledger/StatusIcon';
+import StatusLabel from '../../../components/ledger/StatusLabel';
 import EntryCaption from './EntryCaption';
 
 /** Confirmed or skipped money. `entry` is the payment or skip that settled it; an `amount` of 0 is omitted. */

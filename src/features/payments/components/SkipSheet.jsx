@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import TextField from '../../../components/form/TextField';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildSkipChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import SheetScreen from '../../../components/SheetScreen';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 
 /** Replaces a sheet route whose record is not on this device. */
 export default function UnavailableSheet() {

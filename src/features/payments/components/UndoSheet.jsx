@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildUndoPaymentChanges } from '../../../domain/payments/revisionChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import CheckIndicator from '../../../components/form/CheckIndicator';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import SheetScreen from '../../../components/SheetScreen';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { sumBy } from '../../../domain/arrays';
 import { buildConfirmAsPlannedChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

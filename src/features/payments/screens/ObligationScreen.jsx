@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
-import SheetScreen from '../../../components/SheetScreen';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { buildNotDueChanges } from '../../../domain/ledger/obligationChanges';
 import { buildAlreadyPaidChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

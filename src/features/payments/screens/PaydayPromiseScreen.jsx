@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPaydayPromise } from '../../../store/selectors/paydayPromise';
 import PromiseLines from '../components/PromiseLines';

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import HeroAmountField from '../../../components/form/HeroAmountField';
 import TextField from '../../../components/form/TextField';
-import SheetScreen from '../../../components/SheetScreen';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { previewDeposit } from '../../../domain/buckets/depositPreview';
 import { getLaterDate } from '../../../domain/dates';
 import { buildEditPaymentChanges } from '../../../domain/payments/revisionChanges';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import LineChart from '../../../components/chart/LineChart';
 import LineSwatch from '../../../components/chart/LineSwatch';
-import LineChart from '../../../components/LineChart';
 import { size, spacing } from '../../../constants/theme';
 import { addMonths, countMonthsBetween, getMonth } from '../../../domain/dates';
 import { useFormat } from '../../../hooks/useFormat';

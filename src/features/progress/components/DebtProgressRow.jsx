@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import AmountProgress from '../../../components/AmountProgress';
+import AmountProgress from '../../../components/amounts/AmountProgress';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { useProAccess } from '../../../hooks/useProAccess';
 
 /** Describes the Pro `feature`. It offers the Paywall while that is locked, and otherwise a first debt. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import CaptionedAmount from '../../../components/amounts/CaptionedAmount';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import CaptionedAmount from '../../../components/CaptionedAmount';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { spacing } from '../../../constants/theme';
 import { useInsightText } from '../../../hooks/useInsightText';
 

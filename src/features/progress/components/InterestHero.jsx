@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import HeroCard from '../../../components/HeroCard';

@@ -4,10 +4,10 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import ProgressBar from '../../../components/ProgressBar';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
 import { MILESTONE_TITLE_KEYS } from '../../../constants/progress';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

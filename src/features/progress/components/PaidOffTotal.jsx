@@ -1,8 +1,8 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
+import DetailTotal from '../../../components/amounts/DetailTotal';
 import Badge from '../../../components/Badge';
-import DetailTotal from '../../../components/DetailTotal';
 import { roundToWholePercent } from '../../../domain/wholePercent';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';

@@ -3,12 +3,12 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ErrorBanner from '../../../components/ErrorBanner';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { STANDING_APPEARANCES } from '../../../constants/progress';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { selectCountedDebts } from '../../../store/selectors/debts';

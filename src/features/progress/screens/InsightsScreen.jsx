@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import Card from '../../../components/Card';
-import EmptyState from '../../../components/EmptyState';
 import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
-import HideAmountsButton from '../../../components/HideAmountsButton';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { spacing } from '../../../constants/theme';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';

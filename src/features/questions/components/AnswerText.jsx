@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import AppText from '../../../components/AppText';
-import Skeleton from '../../../components/Skeleton';
+import Skeleton from '../../../components/feedback/Skeleton';
 import { motion, spacing } from '../../../constants/theme';
 import AnswerNotice from './AnswerNotice';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 
 /** A question that was withdrawn, or whose other member left, before the reveal. */
 export default function ClosedView() {

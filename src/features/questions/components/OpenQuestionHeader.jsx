@@ -3,10 +3,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import IconButton from '../../../components/IconButton';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildWithdrawQuestionChanges } from '../../../domain/questions/questionChanges';
 import { canWithdrawQuestion } from '../../../domain/questions/questionStatus';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

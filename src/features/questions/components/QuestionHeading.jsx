@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import { spacing } from '../../../constants/theme';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useQuestionText } from '../../../hooks/useQuestionText';

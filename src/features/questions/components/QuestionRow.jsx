@@ -5,7 +5,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
-import LedgerRow from '../../../components/LedgerRow';
+import LedgerRow from '../../../components/ledger/LedgerRow';
 import { getLocalDate } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

@@ -3,13 +3,13 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../components/Badge';
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import TextField from '../../../components/form/TextField';
-import LapseBanner from '../../../components/LapseBanner';
-import Screen from '../../../components/Screen';
+import Screen from '../../../components/layout/Screen';
+import LapseBanner from '../../../components/pro/LapseBanner';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectIsPro } from '../../../store/selectors/entitlement';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import TextField from '../../../components/form/TextField';
-import SheetScreen from '../../../components/SheetScreen';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import SheetScreen from '../../../components/sheets/SheetScreen';
 import { usePlan } from '../../../hooks/usePlan';
 import { useQuestionText } from '../../../hooks/useQuestionText';
 import { useToast } from '../../../hooks/useToast';

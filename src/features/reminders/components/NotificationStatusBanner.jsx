@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import { useReminderSettings } from '../../../hooks/useReminderSettings';
 import { useServices } from '../../../hooks/useServices';
 

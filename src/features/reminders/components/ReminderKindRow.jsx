@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Switch from '../../../components/form/Switch';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { STALE_BALANCE_DAYS } from '../../../domain/debts/debtSummary';
 import { DUE_SOON_LEAD_DAYS } from '../../../domain/reminders/reminders';
 import { useReminderSettings } from '../../../hooks/useReminderSettings';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { useReminderText } from '../../../hooks/useReminderText';
 import { KIND_CONFIGS, openReminder } from '../reminderKinds';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import DateTimeSheet from '../../../components/form/DateTimeSheet';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useReminderSettings } from '../../../hooks/useReminderSettings';
 

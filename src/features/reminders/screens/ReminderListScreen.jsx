@@ -1,10 +1,10 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState';
+import EmptyState from '../../../components/feedback/EmptyState';
 import IconButton from '../../../components/IconButton';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { groupReminders } from '../../../domain/reminders/reminders';
 import { useEnabledReminders } from '../../../hooks/useEnabledReminders';
 import { usePlan } from '../../../hooks/usePlan';

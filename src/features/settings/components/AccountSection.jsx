@@ -5,8 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import { useSession } from '../../../hooks/useSession';
 import SettingsRow from './SettingsRow';
 import SignOutConfirmSheet from './SignOutConfirmSheet';

@@ -4,9 +4,9 @@ import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
-import ProBadge from '../../../components/ProBadge';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
+import ProBadge from '../../../components/pro/ProBadge';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { selectCurrentMember } from '../../../store/selectors/members';

@@ -2,8 +2,8 @@ import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import { LANGUAGES } from '../../../i18n';
 import AppLockRow from './AppLockRow';
 import PreferenceRow from './PreferenceRow';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import AvatarPair from '../../../components/AvatarPair';
 import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
+import AvatarPair from '../../../components/members/AvatarPair';
 import { spacing } from '../../../constants/theme';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';

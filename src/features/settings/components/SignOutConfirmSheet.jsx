@@ -3,9 +3,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ErrorBanner from '../../../components/ErrorBanner';
+import Banner from '../../../components/feedback/Banner';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSession } from '../../../hooks/useSession';

@@ -4,8 +4,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import { useRestorePurchase } from '../../../hooks/useRestorePurchase';
 import { useTheme } from '../../../hooks/useTheme';

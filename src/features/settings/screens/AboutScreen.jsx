@@ -8,10 +8,10 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import HeroCard from '../../../components/HeroCard';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import RowGroup from '../../../components/lists/RowGroup';
 import Logo from '../../../components/Logo';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
 import { spacing } from '../../../constants/theme';
 import SettingsRow from '../components/SettingsRow';
 

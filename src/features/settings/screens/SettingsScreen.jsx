@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import RowGroup from '../../../components/lists/RowGroup';
 import Logo from '../../../components/Logo';
-import RowGroup from '../../../components/RowGroup';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
 import { spacing } from '../../../constants/theme';
 import AccountSection from '../components/AccountSection';
 import DataSection from '../components/DataSection';

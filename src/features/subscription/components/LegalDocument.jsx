@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
-import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
+import Screen from '../../../components/layout/Screen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
 import { spacing } from '../../../constants/theme';
 
 /** `sections` is a list of `{ title, body }`. */

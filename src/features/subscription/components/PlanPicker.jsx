@@ -2,8 +2,8 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Banner from '../../../components/Banner';
-import Skeleton from '../../../components/Skeleton';
+import Banner from '../../../components/feedback/Banner';
+import Skeleton from '../../../components/feedback/Skeleton';
 import { radius, spacing } from '../../../constants/theme';
 import { describePlan } from '../planText';
 import PlanOption, { PLAN_OPTION_MIN_HEIGHT } from './PlanOption';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import Banner from '../../../components/feedback/Banner';
 import LegalLinks from '../../../components/LegalLinks';
 import { typography } from '../../../constants/theme';
 import { getBillingErrorMessage } from '../../../i18n/billingErrors';

@@ -2,10 +2,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 
-import Avatar from '../../../components/Avatar';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import Avatar from '../../../components/members/Avatar';
 import { getLocalDate } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
+import Banner from '../../../components/feedback/Banner';
 import { usePlan } from '../../../hooks/usePlan';
 import { useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../services/haptics';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import NotSyncedBadge from '../../../components/NotSyncedBadge';
+import ListRow from '../../../components/lists/ListRow';
 import { spacing } from '../../../constants/theme';
 import { getLocalDate } from '../../../domain/localTime';
 import { getOutboxSubject } from '../../../domain/outboxSubject';

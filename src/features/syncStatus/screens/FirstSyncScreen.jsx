@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import EmptyState from '../../../components/feedback/EmptyState';
+import SkeletonRows from '../../../components/feedback/SkeletonRows';
 import HeroCard from '../../../components/HeroCard';
+import Screen from '../../../components/layout/Screen';
 import Logo from '../../../components/Logo';
 import ProgressBar from '../../../components/ProgressBar';
-import Screen from '../../../components/Screen';
-import SkeletonRows from '../../../components/SkeletonRows';
 import { spacing } from '../../../constants/theme';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { usePlan } from '../../../hooks/usePlan';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import EmptyState from '../../../components/EmptyState';
-import ErrorBanner from '../../../components/ErrorBanner';
-import ListScreen from '../../../components/ListScreen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import SyncBanner from '../../../components/SyncBanner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import SyncBanner from '../../../components/feedback/SyncBanner';
+import ListScreen from '../../../components/layout/ListScreen';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectOutboxEntries, selectSyncNotices } from '../../../store/selectors/syncStatus';

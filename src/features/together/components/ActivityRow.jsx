@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../components/Amount';
+import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import Avatar from '../../../components/Avatar';
-import LedgerRow from '../../../components/LedgerRow';
+import LedgerRow from '../../../components/ledger/LedgerRow';
+import Avatar from '../../../components/members/Avatar';
 import TextSlot from '../../../components/TextSlot';
 import { getLocalTime } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';

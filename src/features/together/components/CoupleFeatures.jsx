@@ -6,9 +6,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
 import Badge from '../../../components/Badge';
-import Banner from '../../../components/Banner';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Banner from '../../../components/feedback/Banner';
+import Section from '../../../components/layout/Section';
+import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectAgreementSummaries } from '../../../store/selectors/agreements';
 import { selectIsPro } from '../../../store/selectors/entitlement';

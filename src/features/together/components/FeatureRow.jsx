@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import ProBadge from '../../../components/ProBadge';
+import ListRow from '../../../components/lists/ListRow';
+import ProBadge from '../../../components/pro/ProBadge';
 import { spacing } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';

@@ -4,9 +4,9 @@ import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 
 export default function HistoryLinks() {
   const { t } = useTranslation();

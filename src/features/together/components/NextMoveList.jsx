@@ -3,10 +3,10 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/ListRow';
+import Section from '../../../components/layout/Section';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import NextMoveRow from '../../../components/NextMoveRow';
-import RowGroup from '../../../components/RowGroup';
-import Section from '../../../components/Section';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectCurrentNextMoves } from '../../../store/selectors/nextMoves';
 

@@ -2,8 +2,8 @@ import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/IconButton';
-import Screen from '../../../components/Screen';
-import TabHeader from '../../../components/TabHeader';
+import Screen from '../../../components/layout/Screen';
+import TabHeader from '../../../components/layout/TabHeader';
 import CoupleFeatures from '../components/CoupleFeatures';
 import HistoryLinks from '../components/HistoryLinks';
 import MeetingHero from '../components/MeetingHero';

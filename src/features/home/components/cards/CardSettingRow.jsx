@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import DragHandle from '../../../../components/DragHandle';
 import Switch from '../../../../components/form/Switch';
 import IconTile from '../../../../components/IconTile';
-import ListRow from '../../../../components/ListRow';
+import DragHandle from '../../../../components/lists/DragHandle';
+import ListRow from '../../../../components/lists/ListRow';
 import { useReorderActions } from '../../../../hooks/useReorderActions';
 import { HOME_CARDS } from '../../homeCards';
 

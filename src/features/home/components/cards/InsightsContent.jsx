@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import CaptionedAmount from '../../../../components/amounts/CaptionedAmount';
 import AppText from '../../../../components/AppText';
-import CaptionedAmount from '../../../../components/CaptionedAmount';
 import { useInsightText } from '../../../../hooks/useInsightText';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectInsights } from '../../../../store/selectors/progress';

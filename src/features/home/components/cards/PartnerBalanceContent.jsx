@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CaptionedAmount from '../../../../components/CaptionedAmount';
-import MemberDot from '../../../../components/MemberDot';
+import CaptionedAmount from '../../../../components/amounts/CaptionedAmount';
+import MemberDot from '../../../../components/members/MemberDot';
 import SegmentedBar from '../../../../components/SegmentedBar';
 import { spacing } from '../../../../constants/theme';
 import { getMonth } from '../../../../domain/dates';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
 import IconTile from '../../../../components/IconTile';
-import ListRow from '../../../../components/ListRow';
-import ProBadge from '../../../../components/ProBadge';
-import RowGroup from '../../../../components/RowGroup';
-import Section from '../../../../components/Section';
+import Section from '../../../../components/layout/Section';
+import ListRow from '../../../../components/lists/ListRow';
+import RowGroup from '../../../../components/lists/RowGroup';
+import ProBadge from '../../../../components/pro/ProBadge';
 import { listHomeCards } from '../../../../domain/home/homeCards';
 import { usePlan } from '../../../../hooks/usePlan';
 import { usePreferences } from '../../../../hooks/usePreferences';

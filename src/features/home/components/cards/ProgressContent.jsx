@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import CaptionedAmount from '../../../../components/amounts/CaptionedAmount';
 import AppText from '../../../../components/AppText';
 import Badge from '../../../../components/Badge';
-import CaptionedAmount from '../../../../components/CaptionedAmount';
 import ProgressBar from '../../../../components/ProgressBar';
 import { MILESTONE_TITLE_KEYS, STANDING_APPEARANCES } from '../../../../constants/progress';
 import { spacing } from '../../../../constants/theme';

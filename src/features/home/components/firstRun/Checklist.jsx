@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
-import Avatar from '../../../../components/Avatar';
 import Button from '../../../../components/Button';
-import RowGroup from '../../../../components/RowGroup';
-import Section from '../../../../components/Section';
+import Section from '../../../../components/layout/Section';
+import RowGroup from '../../../../components/lists/RowGroup';
+import Avatar from '../../../../components/members/Avatar';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectDebts } from '../../../../store/selectors/debts';

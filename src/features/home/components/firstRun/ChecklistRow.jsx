@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
-import ListRow from '../../../../components/ListRow';
-import StatusIcon from '../../../../components/StatusIcon';
+import StatusIcon from '../../../../components/ledger/StatusIcon';
+import ListRow from '../../../../components/lists/ListRow';
 import { radius, spacing } from '../../../../constants/theme';
 import { useTheme } from '../../../../hooks/useTheme';
 

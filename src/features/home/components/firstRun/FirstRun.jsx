@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
-import ErrorBanner from '../../../../components/ErrorBanner';
-import InAppReminders from '../../../../components/InAppReminders';
-import RecoveryKeyNotice from '../../../../components/RecoveryKeyNotice';
-import SyncNotice from '../../../../components/SyncNotice';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
+import SyncNotice from '../../../../components/feedback/SyncNotice';
 import { buildSkipChecklistChanges } from '../../../../domain/home/checklist';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectChecklistSteps } from '../../../../store/selectors/home';
 import { selectUserId } from '../../../../store/selectors/members';
 import FirstConflictNotice from '../FirstConflictNotice';
+import InAppReminders from '../InAppReminders';
 import NextMovesSection from '../NextMovesSection';
 import PastDueSection from '../PastDueSection';
 import PaycheckPrompts from '../PaycheckPrompts';
+import RecoveryKeyNotice from '../RecoveryKeyNotice';
 import Checklist from './Checklist';
 import ChecklistHero from './ChecklistHero';
 import OptionalSteps from './OptionalSteps';

@@ -5,9 +5,9 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../../components/IconTile';
-import ListRow from '../../../../components/ListRow';
-import RowGroup from '../../../../components/RowGroup';
-import Section from '../../../../components/Section';
+import Section from '../../../../components/layout/Section';
+import ListRow from '../../../../components/lists/ListRow';
+import RowGroup from '../../../../components/lists/RowGroup';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectBuckets } from '../../../../store/selectors/buckets';
 import { selectCurrentMember } from '../../../../store/selectors/members';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../../components/Amount';
+import Amount from '../../../../components/amounts/Amount';
 import AppText from '../../../../components/AppText';
-import Avatar from '../../../../components/Avatar';
-import { LEDGER_ICON_SIZE } from '../../../../components/LedgerRow';
-import ListRow from '../../../../components/ListRow';
+import { LEDGER_ICON_SIZE } from '../../../../components/ledger/LedgerRow';
+import ListRow from '../../../../components/lists/ListRow';
+import Avatar from '../../../../components/members/Avatar';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';

@@ -3,11 +3,11 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import Amount from '../../../../components/Amount';
+import Amount from '../../../../components/amounts/Amount';
+import DetailTotal from '../../../../components/amounts/DetailTotal';
 import Badge from '../../../../components/Badge';
-import Banner from '../../../../components/Banner';
-import DetailTotal from '../../../../components/DetailTotal';
 import FactsCard from '../../../../components/FactsCard';
+import Banner from '../../../../components/feedback/Banner';
 import SegmentedBar from '../../../../components/SegmentedBar';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlan } from '../../../../hooks/usePlan';

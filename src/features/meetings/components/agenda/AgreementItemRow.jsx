@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import { useTranslation } from 'react-i18next';
 
-import ErrorBanner from '../../../../components/ErrorBanner';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import { buildRenewalChanges } from '../../../../domain/agreements/agreementChanges';
 import { useChangeOptions } from '../../../../hooks/useChangeOptions';
 import { useMemberName } from '../../../../hooks/useMemberName';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import CommitmentRow from '../../../../components/CommitmentRow';
-import ObligationRow from '../../../../components/ObligationRow';
+import CommitmentRow from '../../../../components/ledger/CommitmentRow';
+import ObligationRow from '../../../../components/ledger/ObligationRow';
 import ItemActions from './ItemActions';
 
 export default function PastDueRow({ item }) {

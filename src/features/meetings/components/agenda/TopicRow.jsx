@@ -1,6 +1,6 @@
-import Amount from '../../../../components/Amount';
+import Amount from '../../../../components/amounts/Amount';
 import Icon from '../../../../components/Icon';
-import LedgerRow, { LEDGER_ICON_SIZE } from '../../../../components/LedgerRow';
+import LedgerRow, { LEDGER_ICON_SIZE } from '../../../../components/ledger/LedgerRow';
 import { useTopicText } from '../../hooks/useTopicText';
 
 /** The row of an agenda `item` that is not an obligation. `rowProps` go to its `LedgerRow`. */

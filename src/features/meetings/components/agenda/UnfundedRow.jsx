@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import ObligationRow from '../../../../components/ObligationRow';
+import ObligationRow from '../../../../components/ledger/ObligationRow';
 import ItemActions from './ItemActions';
 
 export default function UnfundedRow({ item }) {

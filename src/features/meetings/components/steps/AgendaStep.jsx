@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import Card from '../../../../components/Card';
-import EmptyState from '../../../../components/EmptyState';
-import ScreenTitle from '../../../../components/ScreenTitle';
+import EmptyState from '../../../../components/feedback/EmptyState';
+import ScreenTitle from '../../../../components/layout/ScreenTitle';
 import { spacing } from '../../../../constants/theme';
 import StepLayout from './StepLayout';
 

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
+import ScreenTitle from '../../../../components/layout/ScreenTitle';
 import NextMoveRow from '../../../../components/NextMoveRow';
-import ScreenTitle from '../../../../components/ScreenTitle';
 import SuggestionCard from '../SuggestionCard';
 import StepLayout from './StepLayout';
 

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
-import AvatarPair from '../../../../components/AvatarPair';
 import Button from '../../../../components/Button';
-import ErrorBanner from '../../../../components/ErrorBanner';
-import ListScreen from '../../../../components/ListScreen';
-import ScreenHeader from '../../../../components/ScreenHeader';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
+import ListScreen from '../../../../components/layout/ListScreen';
+import ScreenHeader from '../../../../components/layout/ScreenHeader';
+import AvatarPair from '../../../../components/members/AvatarPair';
 import StepIndicator from '../../../../components/StepIndicator';
 import { spacing } from '../../../../constants/theme';
 import { MEETING_STEPS } from '../../../../domain/meetings/meetings';

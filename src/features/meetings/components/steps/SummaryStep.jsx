@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import ScreenTitle from '../../../../components/ScreenTitle';
+import ScreenTitle from '../../../../components/layout/ScreenTitle';
 import MeetingRecap from '../MeetingRecap';
 import StepLayout from './StepLayout';
 

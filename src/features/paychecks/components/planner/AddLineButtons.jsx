@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import Amount from '../../../../components/Amount';
+import Amount from '../../../../components/amounts/Amount';
 import Button from '../../../../components/Button';
 import ChipRow from '../../../../components/ChipRow';
 import IconTile from '../../../../components/IconTile';
-import ListRow from '../../../../components/ListRow';
-import RowGroup from '../../../../components/RowGroup';
-import Sheet from '../../../../components/Sheet';
+import ListRow from '../../../../components/lists/ListRow';
+import RowGroup from '../../../../components/lists/RowGroup';
+import Sheet from '../../../../components/sheets/Sheet';
 import { DEBT_ICONS } from '../../../../constants/debtIcons';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlanner } from '../../hooks/usePlanner';

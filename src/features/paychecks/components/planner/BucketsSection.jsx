@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../../components/AppText';
-import RowGroup from '../../../../components/RowGroup';
-import Section from '../../../../components/Section';
+import Section from '../../../../components/layout/Section';
+import RowGroup from '../../../../components/lists/RowGroup';
 import { usePlanner } from '../../hooks/usePlanner';
 import { useVisibleLines } from '../../hooks/useVisibleLines';
 import AddLineButtons from './AddLineButtons';

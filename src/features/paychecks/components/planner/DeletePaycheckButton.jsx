@@ -3,9 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../../components/ConfirmSheet';
-import ErrorBanner from '../../../../components/ErrorBanner';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import IconButton from '../../../../components/IconButton';
+import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import { buildDeletePaycheckChanges } from '../../../../domain/planner/planChanges';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { useToast } from '../../../../hooks/useToast';

@@ -2,7 +2,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import Amount from '../../../../components/Amount';
+import Amount from '../../../../components/amounts/Amount';
 import AppText from '../../../../components/AppText';
 import Icon from '../../../../components/Icon';
 import Touchable from '../../../../components/Touchable';

@@ -5,9 +5,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../../components/IconTile';
-import ListRow from '../../../../components/ListRow';
-import RowGroup from '../../../../components/RowGroup';
-import Sheet from '../../../../components/Sheet';
+import ListRow from '../../../../components/lists/ListRow';
+import RowGroup from '../../../../components/lists/RowGroup';
+import Sheet from '../../../../components/sheets/Sheet';
 import { checkPlan } from '../../../../domain/planner/planAmounts';
 import { balanceOnLine, moveRescueLine } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';

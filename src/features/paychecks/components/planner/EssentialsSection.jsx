@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Badge from '../../../../components/Badge';
-import Banner from '../../../../components/Banner';
 import Card from '../../../../components/Card';
-import Section from '../../../../components/Section';
+import Banner from '../../../../components/feedback/Banner';
+import Section from '../../../../components/layout/Section';
 import { spacing } from '../../../../constants/theme';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlanner } from '../../hooks/usePlanner';

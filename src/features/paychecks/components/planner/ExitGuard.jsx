@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import ConfirmSheet from '../../../../components/ConfirmSheet';
+import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import { buildDraftChangesFromEdits } from '../../../../domain/planner/plannerEdits';
 import { useDiscardPrompt } from '../../../../hooks/useDiscardPrompt';
 import { useToast } from '../../../../hooks/useToast';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import FieldError from '../../../../components/form/FieldError';
 import InlineAmountInput from '../../../../components/form/InlineAmountInput';
 import Icon from '../../../../components/Icon';
-import ListRow from '../../../../components/ListRow';
+import ListRow from '../../../../components/lists/ListRow';
 import TextSlot from '../../../../components/TextSlot';
 import { getBucketIcon } from '../../../../constants/bucketIcons';
 import { spacing } from '../../../../constants/theme';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import Amount from '../../../../components/Amount';
+import Amount from '../../../../components/amounts/Amount';
 import { spacing } from '../../../../constants/theme';
 import { sumLineAmounts } from '../../../../domain/planner/planAmounts';
 import { usePlannerInput } from '../../hooks/usePlanner';

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import Avatar from '../../../../components/Avatar';
 import Button from '../../../../components/Button';
 import Chip from '../../../../components/Chip';
 import ChipRow from '../../../../components/ChipRow';
 import DateTimeSheet from '../../../../components/form/DateTimeSheet';
 import OptionSheet from '../../../../components/form/OptionSheet';
+import Avatar from '../../../../components/members/Avatar';
 import { size, spacing } from '../../../../constants/theme';
 import { addDays } from '../../../../domain/dates';
 import { useFormat } from '../../../../hooks/useFormat';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import Amount from '../../../../components/Amount';
+import Amount from '../../../../components/amounts/Amount';
 import AppText from '../../../../components/AppText';
 import { typography } from '../../../../constants/theme';
 import { useFormat } from '../../../../hooks/useFormat';

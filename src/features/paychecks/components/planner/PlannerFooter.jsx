@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../components/Button';
-import ErrorBanner from '../../../../components/ErrorBanner';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import { spacing } from '../../../../constants/theme';
 import { usePlanner } from '../../hooks/usePlanner';
 import { usePlanStatus } from '../../hooks/usePlanStatus';

@@ -2,10 +2,10 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Banner from '../../../../components/Banner';
-import Screen from '../../../../components/Screen';
-import ScreenHeader from '../../../../components/ScreenHeader';
-import ShowAmountsButton from '../../../../components/ShowAmountsButton';
+import ShowAmountsButton from '../../../../components/amounts/ShowAmountsButton';
+import Banner from '../../../../components/feedback/Banner';
+import Screen from '../../../../components/layout/Screen';
+import ScreenHeader from '../../../../components/layout/ScreenHeader';
 import { spacing } from '../../../../constants/theme';
 import { usePlanner, usePlannerState } from '../../hooks/usePlanner';
 import BucketsSection from './BucketsSection';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../../components/Banner';
-import RowGroup from '../../../../components/RowGroup';
-import Section from '../../../../components/Section';
+import Banner from '../../../../components/feedback/Banner';
+import Section from '../../../../components/layout/Section';
+import RowGroup from '../../../../components/lists/RowGroup';
 import { acceptSetAside } from '../../../../domain/planner/plannerEdits';
 import { suggestSetAside } from '../../../../domain/planner/setAside';
 import { useFormat } from '../../../../hooks/useFormat';

@@ -1,8 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../../components/Banner';
-import ErrorBanner from '../../../../components/ErrorBanner';
+import Banner from '../../../../components/feedback/Banner';
+import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlanStatus } from '../../hooks/usePlanStatus';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 
-import ReorderList from '../../../../components/ReorderList';
-import RowGroupItem from '../../../../components/RowGroupItem';
-import Section from '../../../../components/Section';
+import Section from '../../../../components/layout/Section';
+import ReorderList from '../../../../components/lists/ReorderList';
+import RowGroupItem from '../../../../components/lists/RowGroupItem';
 import { hasSameOrder, setRescueOrder } from '../../../../domain/planner/plannerEdits';
 import { usePlanner } from '../../hooks/usePlanner';
 import CutoffMarker from './CutoffMarker';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
-import MemberDot from '../../../../components/MemberDot';
+import MemberDot from '../../../../components/members/MemberDot';
 import { spacing } from '../../../../constants/theme';
 import { getLocalDate } from '../../../../domain/localTime';
 import { useFormat } from '../../../../hooks/useFormat';

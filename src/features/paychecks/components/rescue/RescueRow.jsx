@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
-import DragHandle from '../../../../components/DragHandle';
-import ListRow from '../../../../components/ListRow';
-import MemberDot from '../../../../components/MemberDot';
+import DragHandle from '../../../../components/lists/DragHandle';
+import ListRow from '../../../../components/lists/ListRow';
+import MemberDot from '../../../../components/members/MemberDot';
 import { radius, spacing } from '../../../../constants/theme';
 import { moveRescueLine } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';

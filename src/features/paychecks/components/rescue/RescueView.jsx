@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import ShowAmountsButton from '../../../../components/amounts/ShowAmountsButton';
 import Button from '../../../../components/Button';
-import Screen from '../../../../components/Screen';
-import ScreenHeader from '../../../../components/ScreenHeader';
-import ShowAmountsButton from '../../../../components/ShowAmountsButton';
+import Screen from '../../../../components/layout/Screen';
+import ScreenHeader from '../../../../components/layout/ScreenHeader';
 import { listRescueLines } from '../../../../domain/planner/plannerEdits';
 import { summarizeRescue } from '../../../../domain/planner/rescue';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';

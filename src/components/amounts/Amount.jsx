@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+
+import { fontScaleLimit, fractionScale, spacing, typography } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import AppText from '../AppText';
+
+// Upper bounds of Inter Bold's advance widths, in em.
+const DIGIT_WIDTH = 0.65;
+const SEPARATOR_WIDTH = 0.3;
+const SYMBOL_WIDTH = 0.78;
+
+// The horizontal padding of a screen and of a hero card, on both sides.
+const CONTENT_INSET = 2 * (spacing.screenHorizontal + spacing.xl);
+
+// `widthRatio` is the part of a card's content width that an amount may take by default.
+const LARGE_LAYOUTS = {
+  display: { fractionRatio: fractionScale.large, widthRatio: 1 },
+  title: { fractionRatio: fractionScale.medium, widthRatio: 1 },
+  heading: { fractionRatio: fractionScale.small, widthRatio: 0.6 },
+};
+const ROW_LAYOUT = { fractionRatio: fractionScale.small, widthRatio: 0.45 };
+
+function getCharacterWidth(character) {
+  if (/\d/.test(character)) return DIGIT_WIDTH;
+  return /[\s.,’]/.test(character) ? SEPARATOR_WIDTH : SYMBOL_WIDTH;
+}
+
+function estimateEmWidth(text) {
+  return [...text].reduce((width, character) => width + getCharacterWidth(character), 0);
+}
+
+/**
+ * Shows `amount` (minor units) in tabular figures with smaller cents. `variant` and `color` are those of
+ * `AppText`. The font shrinks to fit `maxWidth` points; pass it where the space is narrower than usual.
+ * While amounts are hidden it is masked, for screen readers too.
+ */
+export default function Amount({ amount, variant = 'label', maxWidth, style, ...textProps }) {
+  const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
+  const { areAmountsHidden, getAmountParts } = useFormat();
+  const { leading, fraction, trailing } = getAmountParts(amount);
+
+  const { fractionRatio, widthRatio } = LARGE_LAYOUTS[variant] ?? ROW_LAYOUT;
+  const availableWidth = maxWidth ?? (windowWidth - CONTENT_INSET) * widthRatio;
+  const emWidth = estimateEmWidth(leading + trailing) + estimateEmWidth(fraction) * fractionRatio;
+  const maxFontSize = Math.floor(availableWidth / emWidth);
+  const fontSize = Math.min(typography[variant].fontSize, maxFontSize);
+  const letterSpacing = typography[variant].letterSpacing * (fontSize / typography[variant].fontSize);
+  const maskProps = areAmountsHidden && { role: 'img', 'aria-label': t('common.amounts.hidden') };
+
+  return (
+    <AppText
+      variant={variant}
+      maxFontSizeMultiplier={Math.min(maxFontSize / fontSize, fontScaleLimit.max)}
+      style={[styles.amount, { fontSize, letterSpacing }, style]}
+      {...maskProps}
+      {...textProps}
+    >
+      {leading}
+      <Text style={[styles.fraction, { fontSize: fontSize * fractionRatio }]}>{fraction}</Text>
+      {trailing}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontVariant: ['tabular-nums'] },
+  fraction: { letterSpacing: -0.2 },
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../feedback/EmptyState';
+import Screen from '../layout/Screen';
+import ScreenHeader from '../layout/ScreenHeader';
+
+/** Replaces the screen of a debt or bucket that is not on this device, such as one that has not synced yet. */
+export default function MissingTargetScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <EmptyState
+        illustration="error"
+        title={t('targets.missing.title')}
+        message={t('targets.missing.message')}
+        action={{ label: t('targets.missing.action'), onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { usePlan } from '../../hooks/usePlan';
+import { selectOpenTargetLines } from '../../store/selectors/targets';
+import Amount from '../amounts/Amount';
+import AppText from '../AppText';
+import ListRow from '../lists/ListRow';
+import RowGroup from '../lists/RowGroup';
+import StatusIcon from './StatusIcon';
+
+/** Lists the open lines that archiving the debt or bucket `targetId` releases. Renders nothing without any. */
+export default function ReleasedLines({ targetId }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const lines = usePlan((state) => selectOpenTargetLines(state, targetId));
+  if (lines.length === 0) return null;
+
+  return (
+    <>
+      <AppText variant="label">{t('targets.archive.releasedLines', { count: lines.length })}</AppText>
+      <RowGroup variant="dashed">
+        {lines.map(({ id, paycheck, dueDate, openAmount }) => (
+          <ListRow
+            key={id}
+            accessible
+            leading={<StatusIcon status="assigned" />}
+            title={t('targets.archive.linePaycheck', { date: formatDate(paycheck.date) })}
+            subtitle={dueDate && t('targets.archive.lineDue', { date: formatDate(dueDate) })}
+            trailing={<Amount amount={openAmount} />}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import Badge from '../Badge';
+
+/** Marks a feature of the paid tier. */
+export default function ProBadge({ style }) {
+  const { t } = useTranslation();
+  return <Badge label={t('common.pro')} style={style} />;
+}
