@@ -57,6 +57,7 @@ const RESTRICTED_APP_IMPORTS = [
     name: '@expo-google-fonts/inter',
     message: 'Import one weight, such as @expo-google-fonts/inter/400Regular.',
   },
+  { name: 'zod', message: 'Import zod/v3. The main entry point adds 0.5 MB to the bundle.' },
   { name: 'react-native', importNames: ['Alert'], message: 'Use a sheet or a toast.' },
   {
     name: 'expo-crypto',

@@ -1,13 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
+import { countCharacters, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
 import { extractEmailAddress } from '../../domain/pastedEmail';
 import { parseApr, PERCENT_DECIMAL_COUNT } from '../../domain/percent';
 
 const EXAMPLE_APR_MILLI_PERCENT = 19990;
 
 function rejectValue(context, message) {
-  context.addIssue({ code: 'custom', message });
+  // `fatal` skips the refinements chained after this check, which expect a parsed value.
+  context.addIssue({ code: 'custom', message, fatal: true });
   return z.NEVER;
 }
 
@@ -42,13 +43,15 @@ export function createFieldSchemas({ t, format }) {
     }
   }
 
-  function createTextSchema(maxLength) {
+  function createTextSchema(maxLength, emptyMessage) {
     return z
       .string()
       .trim()
       .superRefine((text, context) => {
-        // Counts code points, since `text.length` counts most emoji twice.
-        const excessCount = [...text].length - maxLength;
+        if (emptyMessage && text === '') {
+          rejectValue(context, emptyMessage);
+        }
+        const excessCount = countCharacters(text) - maxLength;
         if (excessCount > 0) {
           rejectValue(context, t('forms.errors.tooLong', { count: excessCount, max: maxLength }));
         }
@@ -79,10 +82,10 @@ export function createFieldSchemas({ t, format }) {
 
     /** Required trimmed text of up to MAX_NAME_LENGTH characters. */
     name: ({ emptyMessage = t('forms.errors.nameEmpty') } = {}) =>
-      createTextSchema(MAX_NAME_LENGTH).min(1, emptyMessage),
+      createTextSchema(MAX_NAME_LENGTH, emptyMessage),
 
-    /** Trimmed text of up to MAX_NOTE_LENGTH characters. Chain `.min(1, message)` to require it. */
-    note: () => createTextSchema(MAX_NOTE_LENGTH),
+    /** Trimmed text of up to MAX_NOTE_LENGTH characters. An `emptyMessage` makes it required. */
+    note: ({ emptyMessage } = {}) => createTextSchema(MAX_NOTE_LENGTH, emptyMessage),
 
     /** Typed or pasted text to a lowercase address. */
     email: () =>
@@ -91,23 +94,29 @@ export function createFieldSchemas({ t, format }) {
         .trim()
         .min(1, t('forms.errors.emailEmpty'))
         .transform(extractEmailAddress)
-        .pipe(z.email(t('forms.errors.emailInvalid'))),
+        .pipe(z.string().email(t('forms.errors.emailInvalid'))),
 
     /** A 'YYYY-MM-DD' date. `min` and `max` are inclusive. Chain `.nullable()` to make it optional. */
     date: ({ min, max } = {}) =>
-      z.iso.date(t('forms.errors.dateEmpty')).superRefine((date, context) => {
-        if (min && date < min) {
-          rejectValue(context, t('forms.errors.dateBeforeMin', { min: format.formatDate(min) }));
-        }
-        if (max && date > max) {
-          rejectValue(context, t('forms.errors.dateAfterMax', { max: format.formatDate(max) }));
-        }
-      }),
+      z
+        .string({ message: t('forms.errors.dateEmpty') })
+        .date(t('forms.errors.dateEmpty'))
+        .superRefine((date, context) => {
+          if (min && date < min) {
+            rejectValue(context, t('forms.errors.dateBeforeMin', { min: format.formatDate(min) }));
+          }
+          if (max && date > max) {
+            rejectValue(context, t('forms.errors.dateAfterMax', { max: format.formatDate(max) }));
+          }
+        }),
 
     /** A 'YYYY-MM' month. Chain `.nullable()` to make it optional. */
-    month: () => z.string(t('forms.errors.monthEmpty')).min(1),
+    month: () => z.string({ message: t('forms.errors.monthEmpty') }).min(1, t('forms.errors.monthEmpty')),
 
     /** A day of the month from 1 to 31. */
-    dueDay: () => z.int(t('forms.errors.dueDayEmpty')).min(1).max(31),
+    dueDay: () => {
+      const message = t('forms.errors.dueDayEmpty');
+      return z.number({ message }).int(message).min(1, message).max(31, message);
+    },
   };
 }

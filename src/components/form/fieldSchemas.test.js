@@ -31,6 +31,14 @@ describe('amount', () => {
     expect(getErrorMessage(fields.amount(range), text)).toBe(expected);
   });
 
+  test('skips a chained refinement when the text is not an amount', () => {
+    const isAllowed = jest.fn();
+
+    fields.amount().refine(isAllowed).safeParse('abc');
+
+    expect(isAllowed).not.toHaveBeenCalled();
+  });
+
   test('parses a blank optional amount to null', () => {
     expect(fields.amount({ isOptional: true }).parse(' ')).toBeNull();
   });
@@ -49,6 +57,10 @@ describe('text', () => {
 
   test('counts a surrogate pair as one character', () => {
     expect(fields.name().safeParse('🏠'.repeat(60)).success).toBe(true);
+  });
+
+  test('rejects a blank note with its emptyMessage', () => {
+    expect(getErrorMessage(fields.note({ emptyMessage: 'Add a reason.' }), ' ')).toBe('Add a reason.');
   });
 
   test('says by how much a note is too long', () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { renderComponent } from '../../../test/support/renderComponent';
 import TestDateTimePicker from '../../../test/support/TestDateTimePicker';

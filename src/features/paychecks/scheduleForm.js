@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { addDays } from '../../domain/dates';
 import { getNextPayday } from '../../domain/paySchedule';
@@ -30,14 +30,16 @@ export function getFormValues(schedule, { today, format }) {
 
 /** Validates the fields that `frequency` shows, and passes the others through. */
 export function buildScheduleSchema(fields, { frequency, firstDay }, t) {
-  if (frequency === IRREGULAR) return z.looseObject({});
+  if (frequency === IRREGULAR) return z.object({}).passthrough();
 
   const isDistinctDay = (day) => frequency !== 'semimonthly' || day !== firstDay;
-  return z.looseObject({
-    anchorDate: usesAnchorDate(frequency) ? fields.date() : z.any(),
-    secondDay: fields.dueDay().refine(isDistinctDay, t('paychecks.schedule.sameDayError')),
-    expectedAmount: fields.amount({ isPositive: true }),
-  });
+  return z
+    .object({
+      anchorDate: usesAnchorDate(frequency) ? fields.date() : z.any(),
+      secondDay: fields.dueDay().refine(isDistinctDay, t('paychecks.schedule.sameDayError')),
+      expectedAmount: fields.amount({ isPositive: true }),
+    })
+    .passthrough();
 }
 
 /** Returns the schedule that the form's values describe, or `null` for irregular pay or a missing payday. */

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import ScreenTitle from '../../../components/layout/ScreenTitle';
 import LegalLinks from '../../../components/LegalLinks';
+import { countCharacters } from '../../../domain/limits';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
 import CredentialsForm from '../components/CredentialsForm';
@@ -21,7 +22,10 @@ export default function PasswordSignUpScreen({ route }) {
         email: fields.email(),
         password: z
           .string()
-          .min(MIN_PASSWORD_LENGTH, t('auth.fields.passwordTooShort', { min: MIN_PASSWORD_LENGTH })),
+          .refine(
+            (password) => countCharacters(password) >= MIN_PASSWORD_LENGTH,
+            t('auth.fields.passwordTooShort', { min: MIN_PASSWORD_LENGTH }),
+          ),
       }),
     { email: route.params.email, password: '' },
   );

@@ -1,7 +1,7 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import Banner from '../../../components/feedback/Banner';

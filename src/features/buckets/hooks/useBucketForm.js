@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DEFAULT_ICON_KEYS_BY_KIND } from '../../../constants/bucketIcons';
 import { BUCKET_KINDS, isSavingsKind } from '../../../domain/buckets/bucketKinds';
@@ -11,7 +11,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 function buildSchema(fields, inputs) {
   const { kind, isRecurring } = inputs;
   // A hidden field keeps its text in case the user switches back, but is neither validated nor saved.
-  const hiddenField = z.transform(() => null);
+  const hiddenField = z.any().transform(() => null);
   const recurring = z.object({
     interval: z.enum(RECURRING_INTERVALS),
     amount: fields.amount({ isPositive: true }),
@@ -21,7 +21,7 @@ function buildSchema(fields, inputs) {
   return z.object({
     kind: z.enum(BUCKET_KINDS),
     name: fields.name(),
-    icon: z.transform((icon) => icon ?? DEFAULT_ICON_KEYS_BY_KIND[kind]),
+    icon: z.any().transform((icon) => icon ?? DEFAULT_ICON_KEYS_BY_KIND[kind]),
     amount: kind === 'bill' ? fields.amount({ isPositive: true }) : hiddenField,
     dueDay: kind === 'bill' ? fields.dueDay() : hiddenField,
     essential: z.boolean(),

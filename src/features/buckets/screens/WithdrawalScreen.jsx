@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/feedback/ErrorBanner';

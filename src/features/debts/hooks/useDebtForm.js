@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DEBT_TYPES, getMinimumError } from '../../../domain/debts/debtChanges';
 import { useFormat } from '../../../hooks/useFormat';
@@ -41,7 +41,7 @@ export function useDebtForm(debt) {
       borrowerId: z.string().nullable(),
       promotion: inputs.hasPromotion
         ? z.object({ aprMilliPercent: fields.apr(), endMonth: fields.month() })
-        : z.transform(() => null),
+        : z.any().transform(() => null),
     });
   }
 

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import Banner from '../../../components/feedback/Banner';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import RefusalBanner from '../../../components/feedback/RefusalBanner';

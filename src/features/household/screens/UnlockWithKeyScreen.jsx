@@ -3,7 +3,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import RefusalBanner from '../../../components/feedback/RefusalBanner';

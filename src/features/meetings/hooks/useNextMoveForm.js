@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getDefaultDueDate } from '../../../domain/meetings/nextMoves';
 import { usePlan } from '../../../hooks/usePlan';
@@ -17,7 +17,7 @@ export function useNextMoveForm(nextMove, initialText = '') {
   return useSchemaForm(
     (fields) =>
       z.object({
-        text: fields.note().min(1, t('meetings.editor.textEmpty')),
+        text: fields.note({ emptyMessage: t('meetings.editor.textEmpty') }),
         assigneeId: z.string(),
         dueDate: fields.date(),
       }),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useFormat } from '../../../hooks/useFormat';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';

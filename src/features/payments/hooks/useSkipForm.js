@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 
@@ -8,7 +8,7 @@ export function useSkipForm() {
   const { t } = useTranslation();
 
   return useSchemaForm(
-    (fields) => z.object({ reason: fields.note().min(1, t('payments.skip.reasonEmpty')) }),
+    (fields) => z.object({ reason: fields.note({ emptyMessage: t('payments.skip.reasonEmpty') }) }),
     { reason: '' },
   );
 }

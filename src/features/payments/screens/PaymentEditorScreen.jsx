@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import Banner from '../../../components/feedback/Banner';
@@ -27,7 +27,8 @@ import { usePaymentActions } from '../hooks/usePaymentActions';
 import { getWordingKeys } from '../paymentWording';
 
 function buildSchema(fields, { entry, target, today, t }) {
-  if (entry.kind === 'skip') return z.object({ note: fields.note().min(1, t('payments.skip.reasonEmpty')) });
+  if (entry.kind === 'skip')
+    return z.object({ note: fields.note({ emptyMessage: t('payments.skip.reasonEmpty') }) });
 
   // A partner in a later time zone may have dated the entry after `today`.
   const sharedShape = { date: fields.date({ max: getLaterDate(today, entry.date) }), note: fields.note() };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { buildAnswerChanges } from '../../../domain/questions/questionChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -18,7 +18,7 @@ export function useAnswerForm(question, { initialText = '', commitChanges }) {
   const { runProAction } = useProAccess();
   const userId = usePlan(selectUserId);
   const form = useSchemaForm(
-    (fields) => z.object({ text: fields.note().min(1, t('questions.answer.empty')) }),
+    (fields) => z.object({ text: fields.note({ emptyMessage: t('questions.answer.empty') }) }),
     { text: initialText },
   );
   const { isDirty } = form.formState;

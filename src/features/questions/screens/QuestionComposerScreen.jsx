@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/feedback/ErrorBanner';
@@ -11,6 +11,7 @@ import ScreenTitle from '../../../components/layout/ScreenTitle';
 import InvitePartnerButton from '../../../components/members/InvitePartnerButton';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { PROMPT_TOPICS } from '../../../constants/questionPrompts';
+import { countCharacters } from '../../../domain/limits';
 import { buildQuestionChanges } from '../../../domain/questions/questionChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
@@ -48,7 +49,10 @@ export default function QuestionComposerScreen({ navigation }) {
     .string()
     .trim()
     .min(1, t('questions.composer.empty'))
-    .max(MAX_QUESTION_LENGTH, t('questions.composer.tooLong', { max: MAX_QUESTION_LENGTH }));
+    .refine(
+      (text) => countCharacters(text) <= MAX_QUESTION_LENGTH,
+      t('questions.composer.tooLong', { max: MAX_QUESTION_LENGTH }),
+    );
   const form = useSchemaForm(() => z.object({ text: textSchema }), { text: '' });
   const { promptProps, skipPrompt } = useDiscardPrompt(form.formState.isDirty);
 
