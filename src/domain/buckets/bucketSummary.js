@@ -4,10 +4,10 @@ import { listTargetEntries } from '../payments/paymentIndex';
 import { BUCKET_KINDS, isSavingsKind } from './bucketKinds';
 
 function calculateSavedAmount(entries) {
-  let savedAmount = 0;
-  for (const entry of entries) {
-    savedAmount += entry.kind === 'withdrawal' ? -entry.amount : entry.amount;
-  }
+  const savedAmount = entries.reduce(
+    (total, { kind, amount }) => (kind === 'withdrawal' ? total - amount : total + amount),
+    0,
+  );
   return Math.max(0, savedAmount);
 }
 

@@ -2,19 +2,24 @@ import { indexById, sumBy } from '../arrays';
 import { getAssignmentCommitment } from './commitments';
 import { compareByPriority } from './obligations';
 
-function namesEveryLine(entry, assignments) {
-  return assignments.every(({ id, planned }) => planned === 0 || entry.assignmentIds.includes(id));
+function namesEveryLine({ assignmentIds }, assignments) {
+  for (let index = 0; index < assignments.length; index += 1) {
+    const assignment = assignments[index];
+    if (!assignmentIds.includes(assignment.id) && assignment.planned !== 0) return false;
+  }
+  return true;
 }
 
 // A sufficient condition for a commitment to have nothing open, unpaid or released. Nearly all history
-// meets it, and it costs a small fraction of deriving the commitment.
+// meets it, and it costs a small fraction of deriving the commitment. As in arrays.js, loops use indexes.
 function isTriviallySettled({ paymentIndex, adjustmentsById }, commitmentId, assignments) {
   const entries = paymentIndex.entriesByCommitmentId.get(commitmentId);
   if (!entries || adjustmentsById.has(commitmentId)) return false;
 
   let paidAmount = 0;
   let isSkipped = false;
-  for (const entry of entries) {
+  for (let index = 0; index < entries.length; index += 1) {
+    const entry = entries[index];
     if (!paymentIndex.isCounted(entry) || !namesEveryLine(entry, assignments)) return false;
     paidAmount += entry.amount;
     isSkipped ||= entry.kind === 'skip';

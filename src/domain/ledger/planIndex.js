@@ -23,9 +23,10 @@ export function indexPlans(paycheckRecords, assignments) {
   const paychecks = paycheckRecords.filter((paycheck) => !paycheck.deleted).sort(compareChronologically);
   const plannedPaychecks = paychecks.filter((paycheck) => paycheck.status === 'planned');
   const assignmentsById = indexById(assignments);
-  const plannedAssignments = plannedPaychecks.flatMap((paycheck) =>
-    listAssignments(paycheck, assignmentsById),
-  );
+  const plannedAssignments = [];
+  for (const paycheck of plannedPaychecks) {
+    plannedAssignments.push(...listAssignments(paycheck, assignmentsById));
+  }
 
   return {
     paychecks,

@@ -47,19 +47,33 @@ function createRevisionConflict(entry) {
   return { id: other.id, type: 'revision', counted: entry, other };
 }
 
+function partitionConfirmations(confirmations) {
+  const recordedEntries = [];
+  const revisions = [];
+  confirmations.forEach((confirmation) => {
+    if (confirmation.paymentId) revisions.push(confirmation);
+    else recordedEntries.push(confirmation);
+  });
+  return { recordedEntries, revisions };
+}
+
 /**
  * Derives the entries in force from the `confirmations` collection. `entries` and `entriesByCommitmentId`
  * include undone and conflicting entries; `countedEntries` and `countedEntriesByTargetId` do not.
  */
 export function indexPayments(confirmations) {
-  const revisions = confirmations.filter((confirmation) => confirmation.paymentId);
+  const { recordedEntries, revisions } = partitionConfirmations(confirmations);
   const revisionsByPaymentId = groupBy(revisions, (revision) => revision.paymentId);
-  const entries = confirmations
-    .filter((confirmation) => !confirmation.paymentId)
-    .map((entry) => {
-      const entryRevisions = revisionsByPaymentId.get(entry.id);
-      return entryRevisions ? applyRevisions(entry, entryRevisions) : entry;
-    });
+
+  const revisionConflicts = [];
+  const entries = recordedEntries.map((entry) => {
+    const entryRevisions = revisionsByPaymentId.get(entry.id);
+    if (!entryRevisions) return entry;
+
+    const revisedEntry = applyRevisions(entry, entryRevisions);
+    if (revisedEntry.conflictingRevision) revisionConflicts.push(createRevisionConflict(revisedEntry));
+    return revisedEntry;
+  });
 
   const entriesByCommitmentId = groupBy(entries, (entry) => entry.commitmentId);
   // Withdrawals and extras with no paycheck share no commitment, so they cannot conflict.
@@ -68,7 +82,6 @@ export function indexPayments(confirmations) {
   const paymentConflicts = [...entriesByCommitmentId.values()]
     .filter((commitmentEntries) => commitmentEntries.length > 1)
     .flatMap(findPaymentConflicts);
-  const revisionConflicts = entries.filter((entry) => entry.conflictingRevision).map(createRevisionConflict);
 
   const conflictingPayments = new Set(paymentConflicts.map((conflict) => conflict.other));
   const isCounted = (entry) => !entry.isUndone && !conflictingPayments.has(entry);

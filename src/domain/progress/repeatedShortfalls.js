@@ -21,12 +21,14 @@ function listShortObligations({ planIndex, targetsById, adjustmentsById, today }
 
   for (const paycheck of paychecks) {
     for (const line of listAssignments(paycheck, planIndex.assignmentsById)) {
+      if (line.kind !== 'protected' || line.dueMonth < firstMonth) continue;
       const target = targetsById.get(line.targetId);
-      const isRecentEssential =
-        line.kind === 'protected' && line.dueMonth >= firstMonth && target && isEssentialTarget(target);
-      const isDue = !adjustmentsById.get(getCommitmentId(line))?.isNotDue;
-      if (isRecentEssential && isDue && paycheck.date <= getDueDate(line.dueMonth, target.dueDay)) {
-        obligationsById.set(getCommitmentId(line), { target, shortfall: line.requiredAmount - line.planned });
+      if (!target || !isEssentialTarget(target)) continue;
+
+      const obligationId = getCommitmentId(line);
+      const isDue = !adjustmentsById.get(obligationId)?.isNotDue;
+      if (isDue && paycheck.date <= getDueDate(line.dueMonth, target.dueDay)) {
+        obligationsById.set(obligationId, { target, shortfall: line.requiredAmount - line.planned });
       }
     }
   }
