@@ -5,7 +5,10 @@ import { createRetryTimer, createTaskQueue, yieldToEventLoop } from './schedulin
 const DOWNLOAD_PAGE_SIZE = 200;
 
 /** Payload characters decrypted between yields: about 10 ms without a JIT. */
-const DECRYPTION_BATCH_LENGTH = 12_000;
+const SNAPSHOT_BATCH_LENGTH = 12_000;
+
+/** Shorter, because a download triggers garbage collections that add about 20 ms to a batch. */
+const DOWNLOAD_BATCH_LENGTH = 6_000;
 
 /** Downloads the collections that the cache lacks, then keeps `replica` current through listeners. */
 export function createReceiver({ context, replica, flushCache, publishState }) {
@@ -16,11 +19,11 @@ export function createReceiver({ context, replica, flushCache, publishState }) {
   let status = 'idle';
   let stopListeners;
 
-  async function applyDocuments(encryptedDocuments) {
+  async function applyDocuments(encryptedDocuments, maxBatchLength) {
     let batchLength = 0;
     for (const document of encryptedDocuments) {
       if (replica.getCache(document.collection).hasVersion(document)) continue;
-      if (batchLength > DECRYPTION_BATCH_LENGTH) {
+      if (batchLength > maxBatchLength) {
         await yieldToEventLoop();
         batchLength = 0;
       }
@@ -36,7 +39,7 @@ export function createReceiver({ context, replica, flushCache, publishState }) {
     do {
       const options = { pageSize: DOWNLOAD_PAGE_SIZE, pageToken };
       const { documents, nextPageToken } = await database.listDocuments(householdId, collection, options);
-      await applyDocuments(documents);
+      await applyDocuments(documents, DOWNLOAD_BATCH_LENGTH);
       await flushCache();
       onPage(documents.length);
       newestTime = Math.max(newestTime, ...documents.map((document) => document.updatedAt));
@@ -66,7 +69,7 @@ export function createReceiver({ context, replica, flushCache, publishState }) {
   }
 
   async function applySnapshot(encryptedDocuments) {
-    await applyDocuments(encryptedDocuments);
+    await applyDocuments(encryptedDocuments, SNAPSHOT_BATCH_LENGTH);
     for (const { collection, updatedAt } of encryptedDocuments) {
       replica.getCache(collection).advanceCursor(updatedAt);
     }
