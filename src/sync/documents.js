@@ -1,6 +1,5 @@
 import { decryptText, encryptText } from '../services/secretbox';
 import { ServiceError } from '../services/ServiceError';
-import { normalizeChanges } from './changes';
 
 const PAYLOAD_FORMAT_VERSION = 1;
 
@@ -52,17 +51,4 @@ function parsePayload(payload, householdKey) {
   } catch {
     return null;
   }
-}
-
-/**
- * Returns the encrypted documents of one action by `ownerId` that creates the records in `changes`, without
- * reading the server. Each belongs at `households/{householdId}/{collection}/{recordId}_{ownerId}`, with
- * `collection` removed and `updatedAt` added. `context` is as for `encryptDocument`.
- */
-export function buildEncryptedDocuments(changes, { ownerId, editTime, ...context }) {
-  const actionId = context.crypto.createId();
-  return normalizeChanges(changes).map((change) => {
-    const edit = { time: editTime, actionId, isCreation: true, fields: change.fields };
-    return encryptDocument({ ...change, ownerId, edits: [edit] }, context);
-  });
 }

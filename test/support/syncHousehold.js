@@ -1,5 +1,5 @@
-import { buildEncryptedDocuments } from '../../src/sync/documents';
 import { createSyncEngine } from '../../src/sync/syncEngine';
+import { buildEncryptedDocuments } from './buildEncryptedDocuments';
 import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryNetwork } from './memoryNetwork';
 import { createMemoryServer } from './memoryServer';
