@@ -28,6 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.js' },
+    { name: 'households', testDir: 'e2e/households', testMatch: '*.household.js', timeout: 900_000 },
     { name: 'benchmark', testDir: 'bench/system', testMatch: 'screens.bench.js', timeout: 900_000 },
     { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 1.25 } },
     {

@@ -19,6 +19,7 @@ const STEPS_BY_SUITE = {
   })),
   emulator: [{ runner: 'jest', options: ['--selectProjects', 'emulator'], needsBackend: true }],
   e2e: [{ runner: 'playwright', options: ['--project', 'journeys'], needsBackend: true }],
+  households: [{ runner: 'playwright', options: ['--project', 'households'], needsBackend: true }],
   screenshots: [{ runner: 'playwright', options: ['--project', 'screenshots*'], needsBackend: true }],
 };
 
