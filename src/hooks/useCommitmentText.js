@@ -11,22 +11,22 @@ export function useCommitmentText() {
 
   /** "Extra to Visa card" for a debt payment that serves no obligation, otherwise `name`. */
   function getTitle({ targetType, dueMonth, name }) {
-    return targetType === 'debt' && !dueMonth ? t('payments.rows.extraTo', { name }) : name;
+    return targetType === 'debt' && !dueMonth ? t('ledger.rows.extraTo', { name }) : name;
   }
 
   /** "Was due Jan 18", "Due today" or "Due Jan 22". */
   function describeDueDate({ dueDate, isPastDue }) {
-    if (dueDate === today) return t('payments.rows.dueToday');
+    if (dueDate === today) return t('ledger.rows.dueToday');
     const date = formatDate(dueDate);
-    return isPastDue ? t('payments.rows.wasDue', { date }) : t('payments.rows.due', { date });
+    return isPastDue ? t('ledger.rows.wasDue', { date }) : t('ledger.rows.due', { date });
   }
 
   /** "January minimum" or "January bill". */
   function describeObligation({ targetType, dueMonth }) {
     const month = formatMonth(dueMonth, 'name');
     return targetType === 'debt'
-      ? t('payments.purpose.minimum', { month })
-      : t('payments.purpose.bill', { month });
+      ? t('ledger.obligation.minimum', { month })
+      : t('ledger.obligation.bill', { month });
   }
 
   return { getTitle, describeDueDate, describeObligation };

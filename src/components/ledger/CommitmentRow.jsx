@@ -21,11 +21,11 @@ function PurposeText({ item }) {
   const { describeDueDate } = useCommitmentText();
 
   function describePurpose() {
-    if (item.isSetAside) return t('payments.rows.setAsideFor', { date: formatDate(item.dueDate) });
+    if (item.isSetAside) return t('ledger.rows.setAsideFor', { date: formatDate(item.dueDate) });
     if (item.dueDate) return describeDueDate(item);
-    if (item.targetType === 'debt') return t('payments.rows.extraPayment');
-    if (isSavingsKind(item.target.kind)) return t('payments.rows.moveToSavings');
-    return item.target.kind === 'bill' ? t('payments.rows.bill') : t('payments.rows.spending');
+    if (item.targetType === 'debt') return t('ledger.rows.extraPayment');
+    if (isSavingsKind(item.target.kind)) return t('ledger.rows.moveToSavings');
+    return item.target.kind === 'bill' ? t('ledger.rows.bill') : t('ledger.rows.spending');
   }
 
   return (
@@ -43,12 +43,12 @@ function ProgressText({ item }) {
   const amounts = { actual: formatAmount(item.actual), planned: formatAmount(item.planned) };
 
   if (payerId) {
-    const label = t('payments.rows.memberPaidPart', { name: getMemberName(payerId), ...amounts });
+    const label = t('ledger.rows.memberPaidPart', { name: getMemberName(payerId), ...amounts });
     return <MemberDot memberId={payerId} label={label} />;
   }
   return (
     <AppText variant="footnote" color="textSecondary">
-      {t('payments.rows.paidPart', amounts)}
+      {t('ledger.rows.paidPart', amounts)}
     </AppText>
   );
 }
@@ -62,7 +62,7 @@ function LineAmount({ line }) {
         <Amount amount={line.openAmount} />
         {line.status === 'partial' && (
           <AppText variant="footnote" color="textSecondary">
-            {t('payments.rows.left')}
+            {t('ledger.rows.left')}
           </AppText>
         )}
       </View>

@@ -11,7 +11,7 @@ export default function ConfirmSeveralButton({ paycheckId }) {
 
   return (
     <Button
-      label={t('payments.several.open')}
+      label={t('ledger.confirmSeveral')}
       icon={CheckCheck}
       variant="secondary"
       size="pill"

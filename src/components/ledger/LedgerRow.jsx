@@ -32,7 +32,7 @@ export default function LedgerRow({
       </TextSlot>
       {(isPending || hasConflict) && (
         <View style={styles.badges}>
-          {hasConflict && <Badge tone="warning" icon={TriangleAlert} label={t('payments.conflict.badge')} />}
+          {hasConflict && <Badge tone="warning" icon={TriangleAlert} label={t('ledger.conflict.badge')} />}
           {isPending && <NotSyncedBadge />}
         </View>
       )}

@@ -11,33 +11,33 @@ import StatusIcon from './StatusIcon';
 
 // `amountField` names the obligation's amount that the row shows.
 const APPEARANCES = {
-  short: { labelKey: 'payments.funding.short', color: 'warning', amountField: 'shortfall' },
-  unfunded: { labelKey: 'payments.funding.unfunded', color: 'textSecondary', amountField: 'unfundedAmount' },
+  short: { labelKey: 'ledger.funding.short', color: 'warning', amountField: 'shortfall' },
+  unfunded: { labelKey: 'ledger.funding.unfunded', color: 'textSecondary', amountField: 'unfundedAmount' },
   partlyFunded: {
-    labelKey: 'payments.funding.partlyFunded',
+    labelKey: 'ledger.funding.partlyFunded',
     color: 'textSecondary',
     amountField: 'unfundedAmount',
   },
   funded: {
-    labelKey: 'payments.funding.funded',
+    labelKey: 'ledger.funding.funded',
     color: 'primaryText',
     amountField: 'unpaidAmount',
     status: 'assigned',
   },
   setAside: {
-    labelKey: 'payments.funding.setAside',
+    labelKey: 'ledger.funding.setAside',
     color: 'primaryText',
     amountField: 'setAsideAmount',
     status: 'assigned',
   },
   paid: {
-    labelKey: 'payments.funding.paid',
+    labelKey: 'ledger.funding.paid',
     color: 'success',
     amountField: 'paidAmount',
     status: 'confirmed',
   },
   notDue: {
-    labelKey: 'payments.funding.notDue',
+    labelKey: 'ledger.funding.notDue',
     color: 'textSecondary',
     amountField: 'originalAmount',
     status: 'skipped',

@@ -20,11 +20,11 @@ export default function PaymentConflictNotice({ conflict }) {
       tone="warning"
       title={
         isPaymentConflict
-          ? t('payments.conflict.paymentNotice', { name })
-          : t('payments.conflict.revisionNotice', { name })
+          ? t('ledger.conflict.paymentNotice', { name })
+          : t('ledger.conflict.revisionNotice', { name })
       }
       message={
-        isPaymentConflict ? t('payments.conflict.paymentQuestion') : t('payments.conflict.revisionQuestion')
+        isPaymentConflict ? t('ledger.conflict.paymentQuestion') : t('ledger.conflict.revisionQuestion')
       }
       onPress={() => navigation.navigate('PaymentDetail', { paymentId: conflict.counted.id })}
     />

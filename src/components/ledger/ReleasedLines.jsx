@@ -25,8 +25,8 @@ export default function ReleasedLines({ targetId }) {
             key={id}
             accessible
             leading={<StatusIcon status="assigned" />}
-            title={t('targets.archive.linePaycheck', { date: formatDate(paycheck.date) })}
-            subtitle={dueDate && t('targets.archive.lineDue', { date: formatDate(dueDate) })}
+            title={t('ledger.paycheck', { date: formatDate(paycheck.date) })}
+            subtitle={dueDate && t('ledger.rows.due', { date: formatDate(dueDate) })}
             trailing={<Amount amount={openAmount} />}
           />
         ))}

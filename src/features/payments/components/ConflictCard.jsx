@@ -76,7 +76,7 @@ function PaymentConflict({ conflict, onResolve }) {
       <Banner
         tone="warning"
         title={t('payments.conflict.paymentTitle')}
-        message={t('payments.conflict.paymentQuestion')}
+        message={t('ledger.conflict.paymentQuestion')}
       />
       <RowGroup variant="plain">
         <VersionRow version={counted} authorId={counted.createdBy} isCounted />
@@ -116,7 +116,7 @@ function RevisionConflict({ conflict, onResolve }) {
       <Banner
         tone="warning"
         title={t('payments.conflict.revisionTitle')}
-        message={t('payments.conflict.revisionQuestion')}
+        message={t('ledger.conflict.revisionQuestion')}
       />
       <RowGroup variant="plain">
         {[conflict.counted, conflict.other].map((version) => (

@@ -18,8 +18,8 @@ export default function EntryCaption({ entry }) {
   const caption = (
     <AppText variant="footnote" color="textSecondary" maxLineCount={2} style={styles.caption}>
       {entry.kind === 'skip' && entry.note
-        ? t('payments.rows.memberReason', { name, reason: entry.note })
-        : t('payments.rows.memberDate', { name, date: formatDate(entry.date) })}
+        ? t('payments.skip.memberReason', { name, reason: entry.note })
+        : t('targets.history.memberAndDate', { name, date: formatDate(entry.date) })}
     </AppText>
   );
   return memberId === PAID_BY_BOTH ? caption : <MemberDot memberId={memberId} label={caption} />;

@@ -26,13 +26,13 @@ function FundingRow({ line }) {
   return (
     <LedgerRow
       leading={<StatusIcon status="assigned" />}
-      title={t('payments.paycheck', { date: formatDate(date) })}
+      title={t('ledger.paycheck', { date: formatDate(date) })}
       subtitle={<MemberDot memberId={earnerId} label={getMemberName(earnerId)} />}
       trailing={
         <>
           <Amount amount={line.openAmount} />
           <AppText variant="caption" color="primaryText">
-            {line.kind === 'setAside' ? t('payments.funding.setAside') : t('common.statuses.assigned')}
+            {line.kind === 'setAside' ? t('ledger.funding.setAside') : t('common.statuses.assigned')}
           </AppText>
         </>
       }

@@ -56,7 +56,10 @@ export default function PaymentFacts({ entry, lines }) {
             key={id}
             icon={Wallet}
             label={t('payments.detail.paycheck')}
-            value={t('payments.rows.memberDate', { name: getPayerName(earnerId), date: formatDate(date) })}
+            value={t('targets.history.memberAndDate', {
+              name: getPayerName(earnerId),
+              date: formatDate(date),
+            })}
             hasChevron
             onPress={() => navigation.navigate('PaydayPromise', { paycheckId }, { pop: true })}
           />

@@ -36,7 +36,7 @@ export default function PromiseSummary({ paycheck, onEdit }) {
         >
           <Avatar memberId={paycheck.earnerId} size={size.avatarSmall} />
           <AppText variant="footnote" color="textSecondary">
-            {t('payments.paycheck', { date })}
+            {t('ledger.paycheck', { date })}
           </AppText>
         </View>
       </View>

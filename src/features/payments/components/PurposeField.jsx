@@ -26,12 +26,12 @@ export default function PurposeField({ options, selectedId, onSelect }) {
     if (option.paycheckId) {
       return {
         label: isDebt ? t('payments.purpose.plannedExtra') : t('payments.purpose.planned'),
-        hint: t('payments.paycheck', { date: formatDate(paychecksById.get(option.paycheckId).date) }),
+        hint: t('ledger.paycheck', { date: formatDate(paychecksById.get(option.paycheckId).date) }),
       };
     }
     return {
       label: t(getWordingKeys(option.target).unplanned),
-      hint: isDebt ? t('payments.rows.extraPayment') : t('payments.purpose.unplannedHint'),
+      hint: isDebt ? t('ledger.rows.extraPayment') : t('payments.purpose.unplannedHint'),
     };
   }
 

@@ -54,7 +54,7 @@ export default function ConfirmSeveralScreen({ route }) {
 
   function describeDate(commitment) {
     if (commitment.dueDate) return describeDueDate(commitment);
-    return paycheckId ? null : t('payments.several.paycheck', { date: formatDate(commitment.paycheckDate) });
+    return paycheckId ? null : t('ledger.paycheck', { date: formatDate(commitment.paycheckDate) });
   }
 
   if (!listedCommitments) return <UnavailableSheet />;

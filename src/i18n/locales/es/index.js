@@ -10,6 +10,7 @@ import forecast from './forecast.json';
 import forms from './forms.json';
 import home from './home.json';
 import household from './household.json';
+import ledger from './ledger.json';
 import legal from './legal.json';
 import meetings from './meetings.json';
 import navigation from './navigation.json';
@@ -37,6 +38,7 @@ export default {
   forms,
   home,
   household,
+  ledger,
   legal,
   meetings,
   navigation,

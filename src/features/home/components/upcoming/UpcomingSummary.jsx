@@ -22,9 +22,9 @@ export default function UpcomingSummary({ summary }) {
   const { dueAmount, expectedPay, endDate } = summary;
 
   const segments = [
-    { variant: 'covered', label: t('payments.funding.funded'), value: summary.fundedAmount },
-    { variant: 'assigned', label: t('payments.funding.setAside'), value: summary.setAsideAmount },
-    { variant: 'empty', label: t('payments.funding.unfunded'), value: summary.unfundedAmount },
+    { variant: 'covered', label: t('ledger.funding.funded'), value: summary.fundedAmount },
+    { variant: 'assigned', label: t('ledger.funding.setAside'), value: summary.setAsideAmount },
+    { variant: 'empty', label: t('ledger.funding.unfunded'), value: summary.unfundedAmount },
   ];
 
   return (
