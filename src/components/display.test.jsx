@@ -70,7 +70,7 @@ describe('members', () => {
     { memberId: 'sam', profiles: [SAM], expectedName: 'Sam' },
     { memberId: null, profiles: [], expectedName: 'Joint' },
     { memberId: 'sam', profiles: [], expectedName: 'Your partner' },
-    { memberId: 'alex', profiles: [], expectedName: 'You' },
+    { memberId: 'alex', profiles: [], expectedName: 'New member' },
     { memberId: 'kim', profiles: [{ id: 'kim', displayName: 'Kim' }], expectedName: 'Former partner' },
   ])('names member $memberId "$expectedName"', ({ memberId, profiles, expectedName }) => {
     renderComponent(<MemberName memberId={memberId} />, { plan: buildPlan(profiles) });

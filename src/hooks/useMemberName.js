@@ -5,7 +5,8 @@ import { usePlan } from './usePlan';
 
 /**
  * Returns `getMemberName(memberId)`: the member's name, "Joint" for `null`, "Former partner" for someone who
- * has left, and "Your partner" or "You" while a profile has not synced.
+ * has left, and "Your partner" or "New member" while a profile has not synced. Each is in the third
+ * person, because sentences interpolate it as they would a name.
  */
 export function useMemberName() {
   const { t } = useTranslation();
@@ -18,6 +19,6 @@ export function useMemberName() {
     const member = members.find(({ id }) => id === memberId);
     if (!member) return t('common.members.formerPartner');
     if (member.displayName) return member.displayName;
-    return memberId === userId ? t('common.members.you') : t('common.members.partner');
+    return memberId === userId ? t('common.members.unnamed') : t('common.members.partner');
   };
 }

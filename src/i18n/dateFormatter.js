@@ -16,6 +16,11 @@ const MONTH_STYLES = {
   shortName: { month: 'short' },
 };
 
+/** Puts a no-break space between the day and the month, in either order: "19 janv." or "Jan 19". */
+function joinDayToMonth(dateText) {
+  return dateText.replace(/\b(\d{1,2}) /, '$1\u00a0').replace(/ (\d{1,2}(,|$))/, '\u00a0$1');
+}
+
 function capitalizeText(text) {
   return text[0].toUpperCase() + text.slice(1);
 }
@@ -41,7 +46,7 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     const isNearby = Math.abs(countDaysBetween(today, date)) <= NEARBY_DAY_COUNT;
     const options =
       isCurrentYear || isNearby ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
-    return formatIsoText(date, options);
+    return joinDayToMonth(formatIsoText(date, options));
   }
 
   /** "Today, Jan 19", "Yesterday, Jan 18", "Tomorrow, Jan 20", otherwise "Fri, Jan 29". */

@@ -100,7 +100,7 @@ describe('pickers', () => {
 
   test('names the latest allowed date', () => {
     expect(getErrorMessage(fields.date({ max: '2027-01-19' }), '2027-01-20')).toBe(
-      'Choose Jan 19 or earlier.',
+      'Choose Jan\u00a019 or earlier.',
     );
   });
 });

@@ -33,7 +33,7 @@ test('previews paydays moved before weekends', async () => {
   await toggleSwitch(app, 'Paid early before weekends');
 
   const dates = screen.getAllByText(/^\w{3}, \w{3} \d+$/).map((text) => text.props.children);
-  expect(dates).toEqual(['Fri, Jan 29', 'Mon, Feb 15', 'Fri, Feb 26', 'Mon, Mar 15']);
+  expect(dates).toEqual(['Fri, Jan\u00a029', 'Mon, Feb\u00a015', 'Fri, Feb\u00a026', 'Mon, Mar\u00a015']);
 });
 
 test('requires a payday for weekly pay', async () => {
