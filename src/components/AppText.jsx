@@ -2,6 +2,7 @@ import { PixelRatio, Text } from 'react-native';
 
 import { fontScaleLimit, typography } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
+import { getSpokenText, hasMaskedAmount } from '../i18n/amountMask';
 
 /**
  * `variant` is a key of `typography`; `color` is a key of the theme's `colors`. `maxLineCount` truncates like
@@ -13,6 +14,7 @@ export default function AppText({
   align,
   maxLineCount,
   style,
+  children,
   ...textProps
 }) {
   const { colors } = useTheme();
@@ -21,10 +23,13 @@ export default function AppText({
 
   return (
     <Text
+      aria-label={hasMaskedAmount(children) ? getSpokenText(children) : undefined}
       numberOfLines={isLargeText ? undefined : maxLineCount}
       maxFontSizeMultiplier={fontScaleLimit.max}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {children}
+    </Text>
   );
 }

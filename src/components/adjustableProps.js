@@ -1,3 +1,5 @@
+import { getSpokenText } from '../i18n/amountMask';
+
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Returns the View props with which a screen reader's swipes call `onAdjust(1)` and `onAdjust(-1)`. */
@@ -6,11 +8,11 @@ export function getAdjustableProps({ label, value, max, valueText, onAdjust }) {
     accessible: true,
     // `role="slider"` does not set the adjustable trait on iOS.
     accessibilityRole: 'adjustable',
-    'aria-label': label,
+    'aria-label': getSpokenText(label),
     'aria-valuemin': 0,
     'aria-valuemax': max,
     'aria-valuenow': value,
-    'aria-valuetext': valueText,
+    'aria-valuetext': getSpokenText(valueText),
     accessibilityActions: ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) => onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
   };

@@ -2,6 +2,7 @@ import { assert, integer, property } from 'fast-check';
 
 import { CURRENCY_CODES } from '../domain/currencies';
 import { getMaxAmount } from '../domain/money';
+import { getSpokenText } from './amountMask';
 import { createFormatter } from './formatter';
 
 const LOCALES = [
@@ -70,6 +71,16 @@ describe('hidden amounts', () => {
     expect(maskingFormat.getAmountParts(186025).text).toBe('$••••');
   });
 
+  test.each([
+    ['en-US', 'USD'],
+    ['fr-FR', 'USD'],
+    ['de-CH', 'CHF'],
+    ['pl-PL', 'PLN'],
+  ])('are spoken as words in %s with %s', (locale, currency) => {
+    const { formatAmount } = createTestFormatter({ locale, currency, areAmountsHidden: true });
+    expect(getSpokenText(`Sam paid ${formatAmount(6000)}.`)).toBe('Sam paid Amount hidden.');
+  });
+
   test('stay readable in an input', () => {
     expect(maskingFormat.formatAmountInput(186025)).toBe('1860.25');
   });
@@ -77,19 +88,27 @@ describe('hidden amounts', () => {
 
 describe('dates', () => {
   test.each([
-    ['short', 'Jan 19'],
-    ['weekday', 'Tue, Jan 19'],
-    ['long', 'Tuesday, January 19'],
+    ['short', 'Jan\u00a019'],
+    ['weekday', 'Tue, Jan\u00a019'],
+    ['long', 'Tuesday, January\u00a019'],
   ])('formats the %s style as "%s"', (style, expected) => {
     expect(format.formatDate('2027-01-19', style)).toBe(expected);
   });
 
+  test.each([
+    ['fr', 'mar. 30\u00a0juin 2026'],
+    ['es', 'mar, 30\u00a0jun 2026'],
+  ])('allows no line break between the day and the month in %s', (language, expected) => {
+    const { formatDate } = createTestFormatter({ language, locale: 'es-ES' });
+    expect(formatDate('2026-06-30', 'weekday')).toBe(expected);
+  });
+
   test('names the year of a distant date outside the current year', () => {
-    expect(format.formatDate('2026-06-30')).toBe('Jun 30, 2026');
+    expect(format.formatDate('2026-06-30')).toBe('Jun\u00a030, 2026');
   });
 
   test('omits the year of a recent date in the previous year', () => {
-    expect(format.formatDate('2026-12-31')).toBe('Dec 31');
+    expect(format.formatDate('2026-12-31')).toBe('Dec\u00a031');
   });
 
   test('uses the app language on a device in another language', () => {
@@ -101,7 +120,9 @@ describe('dates', () => {
   });
 
   test('capitalizes a French date in a heading', () => {
-    expect(createTestFormatter({ language: 'fr' }).formatDateHeading('2027-01-19')).toBe('Mardi 19 janvier');
+    expect(createTestFormatter({ language: 'fr' }).formatDateHeading('2027-01-19')).toBe(
+      'Mardi 19\u00a0janvier',
+    );
   });
 
   test.each([

@@ -1,8 +1,8 @@
 import { CURRENCIES, getMinorUnitScale } from '../domain/currencies';
 import { getMaxAmount, parseAmount } from '../domain/money';
 import { MILLI_PERCENT_SCALE, PERCENT_DECIMAL_COUNT } from '../domain/percent';
+import { AMOUNT_MASK } from './amountMask';
 
-const AMOUNT_MASK = '••••';
 const EXAMPLE_MAJOR_UNITS = 1250;
 const THOUSAND = 1000;
 const MILLION = 1_000_000;

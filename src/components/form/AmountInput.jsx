@@ -2,12 +2,12 @@ import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
 
-import { fontScaleLimit, typography } from '../../constants/theme';
+import { fontScaleLimit, spacing, typography } from '../../constants/theme';
 import { useFocusState } from '../../hooks/useFocusState';
 import { useFormat } from '../../hooks/useFormat';
 import { useKeypadProps } from '../../hooks/useKeypadProps';
-import { usePreferences } from '../../hooks/usePreferences';
 import { useTheme } from '../../hooks/useTheme';
+import { getSpokenText } from '../../i18n/amountMask';
 import AppText from '../AppText';
 import { getInputTextStyle, getInputThemeProps, inputStyles } from './inputStyles';
 
@@ -17,16 +17,17 @@ const UNMARKED_NUMBER = /^[\d\s.,']*$/;
 /**
  * The base of the amount inputs. It shows `value` as typed while focused or invalid, and formatted
  * otherwise. The formatted text lies under the input and never replaces `value`, because deleting digits
- * from "1,860" would leave "1,86", a different amount. With `isMaskable`, the formatted text is masked while
- * amounts are hidden. Other props go to the TextInput.
+ * from "1,860" would leave "1,86", a different amount. The formatted text is masked while amounts are hidden.
+ * Other props go to the TextInput.
  */
 export default function AmountInput({
   ref,
   value,
+  accessibilityHint,
   variant = 'body',
   fractionScale = 1,
   isFullWidth = false,
-  isMaskable = false,
+  paddingVertical = spacing.md,
   maxFontSizeMultiplier = fontScaleLimit.max,
   trailing,
   onFocus,
@@ -36,7 +37,6 @@ export default function AmountInput({
 }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const isMasked = usePreferences((state) => isMaskable && state.areAmountsHidden);
   const format = useFormat();
   const keypadProps = useKeypadProps(textInputProps.returnKeyType);
   const inputRef = useRef(null);
@@ -44,8 +44,7 @@ export default function AmountInput({
   useImperativeHandle(ref, () => inputRef.current);
 
   const { amount, error } = format.parseAmountInput(value);
-  const getParts = isMaskable ? format.getAmountParts : format.getUnmaskedAmountParts;
-  const parts = isFocused || error ? null : getParts(amount);
+  const parts = isFocused || error ? null : format.getAmountParts(amount);
   const needsSymbol = !parts && UNMARKED_NUMBER.test(value);
   const { fontSize, letterSpacing } = typography[variant];
   const fractionStyle = { fontSize: fontSize * fractionScale, letterSpacing: letterSpacing * fractionScale };
@@ -70,7 +69,7 @@ export default function AmountInput({
       style={[styles.row, style]}
     >
       {renderSymbol(format.currencyPrefix)}
-      <View style={[styles.valueContainer, isFullWidth && styles.fullWidth]}>
+      <View style={[styles.valueContainer, { paddingVertical }, isFullWidth && styles.fullWidth]}>
         {parts ? (
           <AppText {...textProps} style={styles.text}>
             {parts.leading}
@@ -89,8 +88,9 @@ export default function AmountInput({
         <View style={[StyleSheet.absoluteFill, isFocused && overhangStyle]}>
           <TextInput
             ref={inputRef}
+            accessibilityHint={getSpokenText(accessibilityHint)}
             // Screen readers speak the input's value even while it is drawn invisibly.
-            value={isMasked && parts ? t('common.amounts.hidden') : value}
+            value={format.areAmountsHidden && parts ? t('common.amounts.hidden') : value}
             inputMode="decimal"
             autoComplete="off"
             // Android selects at the first layout after focus. Without the overhang, that can follow a keystroke.

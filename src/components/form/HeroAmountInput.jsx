@@ -43,6 +43,7 @@ export default function HeroAmountInput({ label, value, error, onFocus, onBlur, 
         value={value}
         variant={displayWidth <= availableWidth ? 'display' : 'title'}
         fractionScale={fractionScale.large}
+        paddingVertical={0}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         trailing={
           <View style={styles.iconSlot}>

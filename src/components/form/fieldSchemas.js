@@ -19,10 +19,10 @@ export function createFieldSchemas({ t, format }) {
       return t('forms.errors.amountZero', { zero: format.formatUnmaskedAmount(0) });
     }
     if (amount < min) {
-      return t('forms.errors.amountBelowMin', { min: format.formatUnmaskedAmount(min) });
+      return t('forms.errors.amountBelowMin', { min: format.formatAmount(min) });
     }
     if (amount > max) {
-      return t('forms.errors.amountAboveMax', { max: format.formatUnmaskedAmount(max) });
+      return t('forms.errors.amountAboveMax', { max: format.formatAmount(max) });
     }
     return null;
   }

@@ -69,7 +69,6 @@ export default function LineRow({ line, isActiveByDefault = false }) {
             label={title}
             value={text}
             error={visibleError}
-            isMaskable
             onChangeText={changeText}
             {...focusProps}
           />

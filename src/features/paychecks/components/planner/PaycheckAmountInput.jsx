@@ -16,7 +16,6 @@ export default function PaycheckAmountInput() {
       label={t('paychecks.planner.amount')}
       value={text}
       error={isEditing ? undefined : errorMessage}
-      isMaskable
       autoFocus={isEditing}
       onChangeText={changeText}
       onFocus={() => actions.setIsEditingAmount(true)}
