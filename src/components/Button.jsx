@@ -80,11 +80,11 @@ export default function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', paddingHorizontal: 14, paddingVertical: 6 },
-  regular: { minHeight: sizes.button, borderRadius: radius.md },
+  button: { justifyContent: 'center', maxWidth: '100%', paddingHorizontal: 14, paddingVertical: 6 },
+  regular: { minHeight: sizes.button, borderRadius: radius.md, paddingVertical: spacing.md },
   small: { minHeight: sizes.buttonSmall, borderRadius: radius.sm },
   pill: { minHeight: sizes.iconButton, borderRadius: radius.full },
-  textOnly: { minHeight: sizes.minTouchTarget, paddingHorizontal: spacing.sm },
+  textOnly: { minHeight: sizes.minTouchTarget, paddingHorizontal: spacing.sm, paddingVertical: 6 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   transparent: { opacity: 0 },
   label: { flexShrink: 1 },

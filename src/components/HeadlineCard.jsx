@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../constants/theme';
+import { fontScaleLimit, spacing } from '../constants/theme';
 import AppText from './AppText';
 import HeroCard from './HeroCard';
 import TextSlot from './TextSlot';
@@ -12,7 +12,7 @@ export default function HeadlineCard({ caption, title, message, children }) {
       <TextSlot variant="footnote" color="onHeroSecondary">
         {caption}
       </TextSlot>
-      <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={fontScaleLimit.title}>
         {title}
       </AppText>
       <AppText variant="bodySmall" color="onHeroSecondary">

@@ -1,7 +1,11 @@
 import { size as sizes } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
+import { scaleWithText } from './scaleWithText';
 
-/** A decorative icon. `icon` is a Lucide component; `color` is a key of the theme's `colors`. */
+/**
+ * A decorative icon. `icon` is a Lucide component; `color` is a key of the theme's `colors`. A `size` below
+ * `iconLarge` grows with the system's text size.
+ */
 export default function Icon({
   icon: LucideIcon,
   color = 'textPrimary',
@@ -9,5 +13,7 @@ export default function Icon({
   strokeWidth = sizes.iconStrokeWidth,
 }) {
   const { colors } = useTheme();
-  return <LucideIcon aria-hidden color={colors[color]} size={size} strokeWidth={strokeWidth} />;
+  const scaledSize = scaleWithText(size, sizes.iconLarge);
+
+  return <LucideIcon aria-hidden color={colors[color]} size={scaledSize} strokeWidth={strokeWidth} />;
 }

@@ -149,8 +149,10 @@ export const size = {
   iconTile: 36,
   icon: 20,
   iconSmall: 16,
+  iconLarge: 24,
   iconStrokeWidth: 1.75,
   avatar: 36,
+  avatarMedium: 28,
   avatarSmall: 20,
   progressBar: 12,
   tabBarHeight: 64,
@@ -181,8 +183,8 @@ export const typography = {
   tabLabel: { fontFamily: fontFamily.semiBold, fontSize: 11, lineHeight: 14, letterSpacing: 0 },
 };
 
-/** Limits on the system's text scale: layouts stack above `regular`, and text grows no further than `max`. */
-export const fontScaleLimit = { regular: 1.3, max: 2 };
+/** Limits on the system's text scale: layouts stack above `regular`, titles stop at `title`, other text at `max`. */
+export const fontScaleLimit = { regular: 1.3, title: 1.5, max: 2 };
 
 /** Font size of the fraction digits of an amount, relative to its integer digits. */
 export const fractionScale = { large: 0.55, medium: 0.66, small: 0.8 };

@@ -20,6 +20,8 @@ const LARGE_LAYOUTS = {
   heading: { fractionRatio: fractionScale.small, widthRatio: 0.6 },
 };
 const ROW_LAYOUT = { fractionRatio: fractionScale.small, widthRatio: 0.45 };
+// At large text sizes, rows give an amount a line of its own.
+const LARGE_TEXT_MIN_WIDTH_RATIO = 0.75;
 
 function getCharacterWidth(character) {
   if (/\d/.test(character)) return DIGIT_WIDTH;
@@ -37,24 +39,24 @@ function estimateEmWidth(text) {
  */
 export default function Amount({ amount, variant = 'label', maxWidth, style, ...textProps }) {
   const { t } = useTranslation();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const { areAmountsHidden, getAmountParts } = useFormat();
   const { leading, fraction, trailing } = getAmountParts(amount);
 
   const { fractionRatio, widthRatio } = LARGE_LAYOUTS[variant] ?? ROW_LAYOUT;
-  const availableWidth = maxWidth ?? (windowWidth - CONTENT_INSET) * widthRatio;
+  const minWidthRatio = fontScale > fontScaleLimit.regular ? LARGE_TEXT_MIN_WIDTH_RATIO : 0;
+  const availableWidth = maxWidth ?? (windowWidth - CONTENT_INSET) * Math.max(widthRatio, minWidthRatio);
   const emWidth = estimateEmWidth(leading + trailing) + estimateEmWidth(fraction) * fractionRatio;
   const maxFontSize = Math.floor(availableWidth / emWidth);
   const fontSize = Math.min(typography[variant].fontSize, maxFontSize);
   const letterSpacing = typography[variant].letterSpacing * (fontSize / typography[variant].fontSize);
-  const maskProps = areAmountsHidden && { role: 'img', 'aria-label': t('common.amounts.hidden') };
 
   return (
     <AppText
+      aria-label={areAmountsHidden ? t('common.amounts.hidden') : undefined}
       variant={variant}
       maxFontSizeMultiplier={Math.min(maxFontSize / fontSize, fontScaleLimit.max)}
       style={[styles.amount, { fontSize, letterSpacing }, style]}
-      {...maskProps}
       {...textProps}
     >
       {leading}

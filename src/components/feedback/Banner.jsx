@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import Button from '../Button';
 import Icon from '../Icon';
+import LineMarker from '../LineMarker';
 import TextSlot from '../TextSlot';
 import Touchable from '../Touchable';
 
@@ -32,6 +33,7 @@ export default function Banner({
   const bannerStyle = [styles.banner, { backgroundColor: colors[background] }];
   const textParts = [title, message].filter((part) => typeof part === 'string');
   useAnnouncement(isAnnounced ? textParts.join('\n') : null);
+  const iconElement = icon && <Icon icon={icon} color={foreground} />;
 
   const content = (
     <View
@@ -39,7 +41,7 @@ export default function Banner({
       role={isAnnounced ? 'alert' : undefined}
       style={[styles.content, onPress && styles.linkContent]}
     >
-      {icon && <Icon icon={icon} color={foreground} />}
+      {icon && !onPress ? <LineMarker textVariant="label">{iconElement}</LineMarker> : iconElement}
       <View style={styles.text}>
         <TextSlot variant="label" color={foreground}>
           {title}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { fontScaleLimit, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import AppText from '../AppText';
 import Button from '../Button';
 import Illustration from '../illustrations/Illustration';
@@ -17,13 +18,22 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.29;
  */
 export default function EmptyState({ illustration, title, message, action, isCompact = false, children }) {
   const { height: windowHeight } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const fullHeight = Math.min(ILLUSTRATION_HEIGHT, windowHeight * MAX_WINDOW_HEIGHT_RATIO);
 
   return (
     <View style={[styles.container, isCompact ? styles.compact : styles.full]}>
-      <Illustration name={illustration} height={isCompact ? COMPACT_ILLUSTRATION_HEIGHT : fullHeight} />
-      <View style={styles.text}>
-        <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} align="center">
+      <Illustration
+        name={illustration}
+        height={isCompact || isLargeText ? COMPACT_ILLUSTRATION_HEIGHT : fullHeight}
+      />
+      <View style={[styles.text, !isLargeText && styles.narrowText]}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'subheading' : 'heading'}
+          align="center"
+          maxFontSizeMultiplier={isCompact ? fontScaleLimit.max : fontScaleLimit.title}
+        >
           {title}
         </AppText>
         <TextSlot variant={isCompact ? 'bodySmall' : 'body'} color="textSecondary" align="center">
@@ -44,7 +54,8 @@ const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   full: { flexGrow: 1, gap: spacing.xxl, paddingBottom: spacing.xxxl },
   compact: { gap: spacing.lg },
-  text: { gap: spacing.sm, maxWidth: 300 },
+  text: { gap: spacing.sm, maxWidth: '100%' },
+  narrowText: { maxWidth: 300 },
   actions: { gap: spacing.sm, minWidth: 220, maxWidth: '100%' },
   mainAction: { paddingHorizontal: spacing.xl },
 });

@@ -56,10 +56,14 @@ const styles = StyleSheet.create({
     left: spacing.screenHorizontal,
     right: spacing.screenHorizontal,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     borderRadius: radius.md,
   },
+  // The action wraps below the message when less than `flexBasis` would remain beside it.
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '60%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

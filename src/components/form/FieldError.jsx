@@ -5,6 +5,7 @@ import { size, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import LineMarker from '../LineMarker';
 
 /** Shows a validation `message` and announces it to screen readers. Renders nothing without one. */
 export default function FieldError({ message }) {
@@ -15,9 +16,9 @@ export default function FieldError({ message }) {
   }
   return (
     <View accessible role="alert" style={styles.row}>
-      <View style={styles.icon}>
+      <LineMarker textVariant="footnote">
         <Icon icon={CircleAlert} color="error" size={size.iconSmall} />
-      </View>
+      </LineMarker>
       <AppText variant="footnote" color="error" style={styles.message}>
         {message}
       </AppText>
@@ -26,7 +27,6 @@ export default function FieldError({ message }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { paddingTop: 1, paddingRight: spacing.xxs },
+  row: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
   message: { flexShrink: 1 },
 });

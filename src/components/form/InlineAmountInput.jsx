@@ -37,7 +37,7 @@ export default function InlineAmountInput({ label, error, onFocus, onBlur, ...te
 }
 
 const styles = StyleSheet.create({
-  container: { minWidth: 92, maxWidth: 200 },
+  container: { minWidth: 92, maxWidth: 224 },
   pill: {
     position: 'absolute',
     top: PILL_INSET,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '../../constants/theme';
@@ -18,14 +18,12 @@ export default function Screen({
   header,
   footer,
   isFooterRaised = false,
-  isScrollable = true,
   contentStyle,
   children,
   ...scrollViewProps
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingStyle = useScreenContentStyle({ hasFooter: Boolean(footer) });
-  const containerStyle = [paddingStyle, styles.content, contentStyle];
 
   return (
     <ScreenFrame
@@ -34,23 +32,18 @@ export default function Screen({
       isFooterRaised={isFooterRaised}
       onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={containerStyle}
-          {...scrollViewProps}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={[styles.staticContent, containerStyle]}>{children}</View>
-      )}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[paddingStyle, styles.content, contentStyle]}
+        {...scrollViewProps}
+      >
+        {children}
+      </KeyboardAwareScrollView>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
-  staticContent: { flex: 1 },
 });

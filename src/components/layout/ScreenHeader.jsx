@@ -5,7 +5,7 @@ import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { size, spacing } from '../../constants/theme';
+import { fontScaleLimit, size, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import IconButton from '../IconButton';
 import TextSlot from '../TextSlot';
@@ -36,13 +36,13 @@ export default function ScreenHeader({ title, leading = 'back', onBack, trailing
           variant="subheading"
           align="center"
           maxLineCount={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={fontScaleLimit.title}
         >
           {title}
         </TextSlot>
       </View>
       <View onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)} style={styles.trailing}>
-        <TextSlot variant="footnote" color="textSecondary">
+        <TextSlot variant="footnote" color="textSecondary" maxFontSizeMultiplier={fontScaleLimit.title}>
           {trailing}
         </TextSlot>
       </View>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { fontScaleLimit, spacing } from '../../constants/theme';
 import AppText from '../AppText';
 
 /** The large headline at the top of a screen's content, with the optional sentence `message` below it. */
 export default function ScreenTitle({ title, message, align }) {
   return (
     <View style={styles.container}>
-      <AppText role="heading" variant="title" align={align} maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="title" align={align} maxFontSizeMultiplier={fontScaleLimit.title}>
         {title}
       </AppText>
       {Boolean(message) && (

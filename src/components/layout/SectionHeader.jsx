@@ -8,6 +8,7 @@ import Touchable from '../Touchable';
 /**
  * The heading above a card; in a `Screen`, use `Section` to keep the two together. `badge` follows the
  * title. At the right goes `trailing` (a string or an element) or the link `action` (`{ label, onPress }`).
+ * Either wraps below a title that leaves it no room.
  */
 export default function SectionHeader({ title, badge, trailing, action }) {
   return (
@@ -18,11 +19,11 @@ export default function SectionHeader({ title, badge, trailing, action }) {
         </AppText>
         {badge}
       </View>
-      <TextSlot variant="footnote" color="textSecondary" align="right" style={styles.text}>
+      <TextSlot variant="footnote" color="textSecondary" style={styles.text}>
         {trailing}
       </TextSlot>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable accessibilityHint={title} onPress={action.onPress} style={styles.action}>
           <AppText variant="footnoteStrong" color="primaryText">
             {action.label}
           </AppText>
@@ -35,8 +36,9 @@ export default function SectionHeader({ title, badge, trailing, action }) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingTop: spacing.xxs,
     paddingBottom: spacing.sm,
   },
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
   action: {
     minWidth: size.minTouchTarget,
     minHeight: size.minTouchTarget,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
     alignItems: 'flex-end',
     justifyContent: 'center',

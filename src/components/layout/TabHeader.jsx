@@ -1,30 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
-import { size, spacing } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { fontScaleLimit, size, spacing } from '../../constants/theme';
 import AppText from '../AppText';
 import TextSlot from '../TextSlot';
 
 /** The large title of a tab. With an `overline` above it, the title is smaller. `trailing` holds its actions. */
 export default function TabHeader({ title, overline, trailing }) {
-  const isLargeText = useIsLargeText();
-
   return (
-    <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
-      <View style={[styles.titles, isLargeText && styles.wideTitles]}>
-        <TextSlot variant="footnote" color="textSecondary" maxLineCount={1}>
+    <View style={styles.header}>
+      <View style={overline ? styles.sentenceTitle : styles.wordTitle}>
+        <TextSlot
+          variant="footnote"
+          color="textSecondary"
+          maxLineCount={1}
+          maxFontSizeMultiplier={fontScaleLimit.title}
+        >
           {overline}
         </TextSlot>
         <AppText
           role="heading"
           variant={overline ? 'heading' : 'title'}
           maxLineCount={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={fontScaleLimit.regular}
         >
           {title}
         </AppText>
       </View>
-      {trailing}
+      <View style={styles.actions}>{trailing}</View>
     </View>
   );
 }
@@ -35,11 +37,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screenHorizontal,
     paddingVertical: spacing.sm,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  titles: { flex: 1 },
-  // At large text sizes, a button that would squeeze the title wraps below it.
-  wrappingHeader: { flexWrap: 'wrap' },
-  wideTitles: { flexBasis: '50%' },
+  // A sentence wraps beside the actions. A single word cannot, so the actions wrap below it.
+  sentenceTitle: { flex: 1 },
+  wordTitle: { flexGrow: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { fontFamily, radius, size as sizes } from '../../constants/theme';
 import { getInitial } from '../../domain/initials';
 import { useTheme } from '../../hooks/useTheme';
 import Icon from '../Icon';
+import { scaleWithText } from '../scaleWithText';
 
 const MIN_FONT_SIZE = 11;
 const FONT_SCALE = 0.4;
@@ -14,12 +15,13 @@ const ICON_SCALE = 0.56;
 export default function InitialAvatar({ name, colorKey, size = sizes.avatar }) {
   const { colors } = useTheme();
   const initial = getInitial(name ?? '');
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * FONT_SCALE));
+  const diameter = scaleWithText(size, sizes.avatarMedium);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.round(diameter * FONT_SCALE));
 
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: colors[colorKey] }]}
+      style={[styles.circle, { width: diameter, height: diameter, backgroundColor: colors[colorKey] }]}
     >
       {initial ? (
         <Text allowFontScaling={false} style={[styles.initial, { fontSize, color: colors.onPartner }]}>

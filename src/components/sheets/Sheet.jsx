@@ -7,7 +7,7 @@ import SheetPanel from './SheetPanel';
 
 /**
  * A bottom sheet inside a screen. The close button, the scrim, a drag and Android's back call `onClose`.
- * `panelProps` are those of `SheetPanel`: `title`, `subtitle`, `leading`, `footer`, `isScrollable`.
+ * `panelProps` are those of `SheetPanel`: `title`, `subtitle`, `leading` and `footer`.
  * iOS presents one modal per parent, so a sheet that opens over another must be among its `children`.
  * `onShow` and `onDismiss` are for `useSheetDismissal`.
  */

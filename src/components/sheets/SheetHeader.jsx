@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
+import { fontScaleLimit, radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import IconButton from '../IconButton';
 import TextSlot from '../TextSlot';
@@ -18,10 +18,15 @@ export default function SheetHeader({ title, subtitle, leading, onClose }) {
       <View style={styles.titleRow}>
         {leading}
         <View style={styles.titles}>
-          <TextSlot role="heading" variant="subheading" maxLineCount={3} maxFontSizeMultiplier={1.5}>
+          <TextSlot
+            role="heading"
+            variant="subheading"
+            maxLineCount={3}
+            maxFontSizeMultiplier={fontScaleLimit.title}
+          >
             {title}
           </TextSlot>
-          <TextSlot variant="footnote" color="textSecondary">
+          <TextSlot variant="footnote" color="textSecondary" maxFontSizeMultiplier={fontScaleLimit.title}>
             {subtitle}
           </TextSlot>
         </View>

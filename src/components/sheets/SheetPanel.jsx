@@ -6,28 +6,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../constants/theme';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { useTheme } from '../../hooks/useTheme';
 import SheetHeader from './SheetHeader';
 
 /**
  * The scrim and panel of `Sheet` and `SheetScreen`. `children` are spaced 16 points apart and scroll when
- * tall; pass `isScrollable={false}` if they include their own list. `footer` stays visible below them.
+ * tall. `footer` stays visible below them, except at large text sizes, where it would leave them no room.
  */
-export default function SheetPanel({
-  isOpen,
-  onClose,
-  title,
-  subtitle,
-  leading,
-  footer,
-  isScrollable = true,
-  children,
-}) {
+export default function SheetPanel({ isOpen, onClose, title, subtitle, leading, footer, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { dragGesture, panelStyle, scrimStyle } = useSheetMotion(isOpen, onClose);
   const scrollViewProps = useFocusedInputScroll();
+  const isFooterPinned = !useIsLargeText();
+  const footerElement = footer && <View style={styles.footer}>{footer}</View>;
   const surfaceStyle = {
     backgroundColor: colors.surface,
     marginTop: insets.top + spacing.md,
@@ -56,19 +50,11 @@ export default function SheetPanel({
               <SheetHeader title={title} subtitle={subtitle} leading={leading} onClose={onClose} />
             </View>
           </GestureDetector>
-          {isScrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-              {...scrollViewProps}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.staticContent]}>{children}</View>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+            <View style={styles.content}>{children}</View>
+            {!isFooterPinned && footerElement}
+          </ScrollView>
+          {isFooterPinned && footerElement}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -85,7 +71,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
-  staticContent: { flexShrink: 1 },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: spacing.screenHorizontal,

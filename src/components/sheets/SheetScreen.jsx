@@ -6,7 +6,7 @@ import SheetPanel from './SheetPanel';
 
 /**
  * The root of a route with presentation 'sheet'. It closes with `goBack`, which `usePreventRemove` can veto.
- * `panelProps` are those of `SheetPanel`: `title`, `subtitle`, `leading`, `footer`, `isScrollable`.
+ * `panelProps` are those of `SheetPanel`: `title`, `subtitle`, `leading` and `footer`.
  */
 export default function SheetScreen(panelProps) {
   const navigation = useNavigation();
