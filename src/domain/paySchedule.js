@@ -54,6 +54,11 @@ export function listScheduledDates(schedule, startDate, endDate) {
   return dates;
 }
 
+/** Returns the date on which the weekend-adjusted `payday` of `schedule` would otherwise fall. */
+export function getUnadjustedPayday(schedule, payday) {
+  return getNextUnadjustedPayday(schedule, addDays(payday, -1));
+}
+
 function normalizeSchedule({ frequency, anchorDate, daysOfMonth, weekendAdjustment = null, expectedAmount }) {
   const hasInterval = frequency in INTERVAL_DAYS_BY_FREQUENCY;
   return {

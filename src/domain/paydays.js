@@ -2,8 +2,8 @@
 // paychecks, without drafts and deleted ones.
 
 import { compareStrings, sumBy } from './arrays';
-import { addDays } from './dates';
-import { getNextPayday, listScheduledDates } from './paySchedule';
+import { addDays, getMonth } from './dates';
+import { getNextPayday, getUnadjustedPayday, listScheduledDates } from './paySchedule';
 
 /** A paycheck stands for its earner's scheduled payday within this many days of it. */
 const PAYDAY_TOLERANCE_DAYS = 3;
@@ -23,10 +23,26 @@ function compareByDate(left, right) {
   return compareStrings(left.date, right.date);
 }
 
+function getToleranceRange(date) {
+  return { startDate: addDays(date, -PAYDAY_TOLERANCE_DAYS), endDate: addDays(date, PAYDAY_TOLERANCE_DAYS) };
+}
+
+/**
+ * Returns the month whose pay a paycheck or payday is. That is the month of the scheduled payday that it stands
+ * for, even when a weekend or an early or late deposit puts `date` in another.
+ */
+export function getPayMonth(members, { earnerId, date }) {
+  const schedule = members.find((member) => member.id === earnerId)?.paySchedule;
+  if (!schedule) return getMonth(date);
+
+  const { startDate, endDate } = getToleranceRange(date);
+  const [payday] = listScheduledDates(schedule, startDate, endDate);
+  return getMonth(payday ? getUnadjustedPayday(schedule, payday) : date);
+}
+
 /** Returns the element of `paychecks` that stands for `payday`, or `undefined`. */
 export function findPaycheckForPayday(paychecks, payday) {
-  const startDate = addDays(payday.date, -PAYDAY_TOLERANCE_DAYS);
-  const endDate = addDays(payday.date, PAYDAY_TOLERANCE_DAYS);
+  const { startDate, endDate } = getToleranceRange(payday.date);
   return paychecks.find(
     ({ date, earnerId }) => date >= startDate && date <= endDate && earnerId === payday.earnerId,
   );

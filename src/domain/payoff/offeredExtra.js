@@ -1,30 +1,38 @@
 import { sumBy } from '../arrays';
-import { getMonth } from '../dates';
+import { addMonths, getMonth } from '../dates';
 import { findCommitment } from '../ledger/commitments';
 import { summarizePaycheck } from '../ledger/paycheckSummary';
-import { getTargetType } from '../ledger/targets';
+import { getPayMonth } from '../paydays';
 import { listTargetEntries } from '../payments/paymentIndex';
 import { calculateUnassignedBalance } from '../planner/unassignedBalance';
 import { listFreedMinimums } from './payoffPlan';
 import { rankDebts } from './simulation';
 
 // In the month of a debt's payoff, only the part of its minimum that was not paid to it is free.
-function calculateMonthlyExtra(ledger, payoffPlan, debts, month) {
+function calculateMonthlyExtra(ledger, payoffPlan, month) {
   const lumpSums = payoffPlan.lumpSums.filter((lumpSum) => lumpSum.month === month);
   let total = payoffPlan.extraMonthly + sumBy(lumpSums, 'amount');
 
-  for (const { id, minimum } of listFreedMinimums(payoffPlan, debts)) {
+  for (const { id, minimum } of listFreedMinimums(payoffPlan, ledger.debts)) {
     const payments = listTargetEntries(ledger.paymentIndex, id).filter((entry) => entry.dueMonth === month);
     total += Math.max(0, minimum - sumBy(payments, 'amount'));
   }
   return total;
 }
 
+// Only the paychecks from the previous month on are worth the cost of `getPayMonth`.
+function listMonthPaychecks({ ledger, members }, month) {
+  const startDate = `${addMonths(month, -1)}-01`;
+  return ledger.planIndex.plannedPaychecks.filter(
+    (paycheck) => paycheck.date >= startDate && getPayMonth(members, paycheck) === month,
+  );
+}
+
 /** Sums what the other paychecks of `month` have paid or still assign to debts beyond their minimums. */
-function sumAssignedExtra(ledger, month, paycheckId) {
-  return ledger.planIndex.plannedPaychecks
-    .filter((paycheck) => getMonth(paycheck.date) === month && paycheck.id !== paycheckId)
-    .flatMap((paycheck) => summarizePaycheck(ledger, paycheck.id).lines)
+function sumAssignedExtra(context, month, paycheckId) {
+  return listMonthPaychecks(context, month)
+    .filter((paycheck) => paycheck.id !== paycheckId)
+    .flatMap((paycheck) => summarizePaycheck(context.ledger, paycheck.id).lines)
     .filter((line) => line.targetType === 'debt')
     .reduce((total, line) => total + Math.max(0, line.actual + line.openAmount - line.requiredAmount), 0);
 }
@@ -46,23 +54,35 @@ function sumExtraWithoutPaycheck(ledger, month) {
     .reduce((total, payment) => total + getUnplannedExtra(ledger, payment), 0);
 }
 
+/** Whether the pay expected on `date` exceeds the Essentials that fall due before the following payday. */
+function hasSurplus({ expectedPaydays, setAsideLines }, date) {
+  const nextDate = expectedPaydays.find((payday) => payday.date > date)?.date;
+  const dueLines = setAsideLines.filter(
+    ({ dueDate }) => dueDate >= date && (!nextDate || dueDate < nextDate),
+  );
+  const paydays = expectedPaydays.filter((payday) => payday.date === date);
+  return sumBy(paydays, 'expectedAmount') > sumBy(dueLines, 'requiredAmount');
+}
+
 /**
  * Returns the `{ debtId, amount }` that `payoffPlan` asks of one paycheck, or `null`. `plan` is the result of
- * `preparePlan`. `amount` is what is left of the month's extra, divided by the paychecks still expected in
- * that month, this one included, and at most what the debt still needs.
+ * `preparePlan` for `context`. `amount` is what is left of the month's extra, divided among this paycheck and
+ * the month's later ones that have a surplus, and at most what the debt still needs.
  */
-export function getOfferedExtra(ledger, payoffPlan, plan) {
-  const month = getMonth(plan.date);
-  const debts = ledger.targets.filter((target) => getTargetType(target) === 'debt');
+export function getOfferedExtra(context, payoffPlan, plan) {
+  const { ledger, members } = context;
+  const month = getPayMonth(members, plan);
   const remainingExtra =
-    calculateMonthlyExtra(ledger, payoffPlan, debts, month) -
-    sumAssignedExtra(ledger, month, plan.paycheckId) -
+    calculateMonthlyExtra(ledger, payoffPlan, month) -
+    sumAssignedExtra(context, month, plan.paycheckId) -
     sumExtraWithoutPaycheck(ledger, month);
   if (remainingExtra <= 0) return null;
 
-  const laterPaydays = plan.expectedPaydays.filter((payday) => getMonth(payday.date) === month);
+  const laterPaydays = plan.expectedPaydays.filter(
+    (payday) => getPayMonth(members, payday) === month && hasSurplus(plan, payday.date),
+  );
   const share = Math.ceil(remainingExtra / (laterPaydays.length + 1));
-  const activeDebts = debts.filter((debt) => !debt.archived);
+  const activeDebts = ledger.debts.filter((debt) => !debt.archived);
 
   for (const debt of rankDebts(activeDebts, payoffPlan.strategy, month)) {
     const amount = Math.min(share, calculateUnassignedBalance(ledger, plan, debt));

@@ -55,7 +55,7 @@ export const selectOfferedExtra = createSelector(
   (context, payoffPlan, paycheckId, earnerId, date, nextPaydayOverride) => {
     if (!payoffPlan) return null;
     const plan = preparePlan(context, { paycheckId, earnerId, date, nextPaydayOverride });
-    return getOfferedExtra(context.ledger, payoffPlan, plan);
+    return getOfferedExtra(context, payoffPlan, plan);
   },
 );
 
