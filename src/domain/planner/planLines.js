@@ -4,16 +4,18 @@
  * - `kind`: 'protected', 'setAside', 'recurring' or 'extra' (any other bucket line, or extra to a debt).
  * - `targetType`, `targetId`, `name`, `target` (the debt or bucket summary).
  * - `dueMonth`, `dueDate`, `obligationAmount`: `null` unless it serves an obligation.
- * - `requiredAmount`: the part of that obligation that nothing else funds; 0 for other lines.
+ * - `fundedAmount`, `requiredAmount`: the parts of that obligation that other paychecks or payments do and do
+ *   not fund; 0 for other lines.
  * - `isPastDue`; `isCarried`: an earlier paycheck left the obligation short or skipped it.
  * - `occurrenceDate`: `null` unless it is recurring.
  * - `defaultAmount`: its amount until the user enters one.
+ * - `confirmedAmount`, `isSkipped`: what has become of the line in a saved plan.
  */
 
 import { sumBy } from '../arrays';
 import { listOccurrencesToPlan } from '../buckets/recurring';
 import { isDueInPayPeriod, listObligations } from '../ledger/obligations';
-import { describeTarget, getActivationDate, isActiveTarget } from '../ledger/targets';
+import { describeTarget, getActivationDate, isActiveTarget, isEssentialTarget } from '../ledger/targets';
 
 /** Accepts a plan line, a paycheck's line or an assignment. */
 export function getLineKey({ targetId, kind, dueMonth, occurrenceDate }) {
@@ -28,13 +30,22 @@ export function createPlanLine(target, fields) {
     dueDate: null,
     occurrenceDate: null,
     obligationAmount: null,
+    fundedAmount: 0,
     requiredAmount: 0,
     defaultAmount: 0,
+    confirmedAmount: 0,
+    isSkipped: false,
     isPastDue: false,
     isCarried: false,
     ...fields,
   };
   return { ...line, key: getLineKey(line) };
+}
+
+/** Whether money added to `line` could be confirmed. Otherwise it would be skipped or released at once. */
+export function canRaiseLine({ isSkipped, dueMonth, target }) {
+  if (isSkipped) return false;
+  return dueMonth ? isEssentialTarget(target) : isActiveTarget(target);
 }
 
 // Saving replaces the lines of `paycheckId`, so what they fund now counts as unfunded.
@@ -72,6 +83,7 @@ export function listObligationLines(ledger, period) {
       dueMonth: obligation.dueMonth,
       dueDate: obligation.dueDate,
       obligationAmount: obligation.originalAmount,
+      fundedAmount: obligation.amount - requiredAmount,
       requiredAmount,
       defaultAmount: isProtected ? requiredAmount : 0,
       isPastDue: obligation.isPastDue,
@@ -80,11 +92,17 @@ export function listObligationLines(ledger, period) {
   });
 }
 
+// Debt Rescue clears every prefill, which is not a choice to go without an occurrence that is still ahead.
+function wasClearedByRescue({ paychecksById }, assignment, date) {
+  const { planned, occurrenceDate, paycheckId } = assignment;
+  return planned === 0 && occurrenceDate >= date && paychecksById.get(paycheckId).isRescue;
+}
+
 /** Returns a prefilled line for each recurring occurrence in `period` that no other paycheck has planned. */
 export function listRecurringLines({ targets, planIndex }, { paycheckId, date, nextPayday }) {
-  const otherAssignments = planIndex.plannedAssignments.filter(
-    (assignment) => assignment.kind === 'recurring' && assignment.paycheckId !== paycheckId,
-  );
+  const otherAssignments = planIndex.plannedAssignments
+    .filter((assignment) => assignment.kind === 'recurring' && assignment.paycheckId !== paycheckId)
+    .filter((assignment) => !wasClearedByRescue(planIndex, assignment, date));
   const plannedKeys = new Set(otherAssignments.map(getLineKey));
 
   return targets

@@ -11,7 +11,12 @@
 import { moveItem } from '../moveItem';
 import { assignRestToLine, copyPreviousAmounts, getLineAmount, sumLineAmounts } from './planAmounts';
 import { buildSaveDraftChanges, buildSavePlanChanges } from './planChanges';
-import { allocateRescueCoverage, applyRescueOverride, buildRescueOverrideChanges } from './rescue';
+import {
+  allocateRescueCoverage,
+  applyRescueOverride,
+  buildRescueOverrideChanges,
+  describeOrder,
+} from './rescue';
 import { suggestSetAside } from './setAside';
 
 const NO_EDITS = {
@@ -48,10 +53,6 @@ export function listRescueLines(plan, rescueOrder) {
   return rescueOrder ? applyRescueOverride(plan, rescueOrder) : plan.protectedLines;
 }
 
-export function hasSameOrder(lines, otherLines) {
-  return lines.every((line, index) => line.key === otherLines[index].key);
-}
-
 /** Returns the planner's `input` outside Debt Rescue, where no protected line is below what it requires. */
 export function resolveRegularInput(plan, edits) {
   const protectedAmounts = mapLineAmounts(plan.protectedLines, (line) =>
@@ -63,13 +64,21 @@ export function resolveRegularInput(plan, edits) {
   };
 }
 
+// An obligation can shrink after `coveredAmount` was entered. A saved line keeps what was already paid from it.
+function limitCoverage({ requiredAmount, defaultAmount }, coveredAmount) {
+  return Math.min(coveredAmount, Math.max(requiredAmount, defaultAmount));
+}
+
 /** Returns the planner's `input` in Debt Rescue, where what is not kept covers the protected lines in order. */
 export function resolveRescueInput(plan, edits) {
   const paycheckAmount = getPaycheckAmount(plan, edits);
   const keptTotal = plan.lines.reduce((total, line) => total + (edits.keptAmounts[line.key] ?? 0), 0);
   const orderedLines = listRescueLines(plan, edits.rescueOrder);
   const allocatedAmounts = allocateRescueCoverage(plan, orderedLines, paycheckAmount - keptTotal);
-  return { paycheckAmount, amounts: { ...allocatedAmounts, ...edits.keptAmounts, ...edits.coveredAmounts } };
+  const protectedAmounts = mapLineAmounts(plan.protectedLines, (line) =>
+    limitCoverage(line, edits.coveredAmounts?.[line.key] ?? allocatedAmounts[line.key]),
+  );
+  return { paycheckAmount, amounts: { ...allocatedAmounts, ...edits.keptAmounts, ...protectedAmounts } };
 }
 
 function resolveInput(plan, edits) {
@@ -82,8 +91,9 @@ function resolveInput(plan, edits) {
  */
 export function setLineAmount(plan, edits, line, amount) {
   if (!needsRescue(plan, edits)) return { ...edits, amounts: { ...edits.amounts, [line.key]: amount } };
-  if (line.kind !== 'protected')
+  if (line.kind !== 'protected') {
     return { ...edits, keptAmounts: { ...edits.keptAmounts, [line.key]: amount } };
+  }
 
   const { amounts } = resolveRescueInput(plan, edits);
   const coveredAmounts = mapLineAmounts(plan.protectedLines, ({ key }) => amounts[key]);
@@ -110,9 +120,7 @@ export function acceptSetAside(plan, edits) {
 
 /** Returns `edits` with Debt Rescue filled anew in the order of `orderedLines`. */
 export function setRescueOrder(edits, orderedLines) {
-  const order = orderedLines.map((line) => line.key);
-  const targetIds = orderedLines.map((line) => line.targetId);
-  return { ...edits, coveredAmounts: null, rescueOrder: { order, targetIds } };
+  return { ...edits, coveredAmounts: null, rescueOrder: describeOrder(orderedLines) };
 }
 
 export function moveRescueLine(plan, edits, line, toIndex) {

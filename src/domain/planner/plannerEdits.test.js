@@ -1,5 +1,7 @@
 import { createTestPlan } from '../../../test/support/testPlan';
+import { selectCommitment } from '../../store/selectors/commitments';
 import { selectInitialPlannerState } from '../../store/selectors/planner';
+import { buildCorrectObligationChanges } from '../ledger/obligationChanges';
 import { checkPlan } from './planAmounts';
 import {
   buildDraftChangesFromEdits,
@@ -47,6 +49,15 @@ test('leaves the amount freed from a protected line to assign', () => {
   const input = resolveRescueInput(plan, setLineAmount(plan, edits, rent, 750_00));
 
   expect(checkPlan(plan, input).leftToAssign).toBe(150_00);
+});
+
+test('covers no more than an obligation that was lowered after a line was edited', () => {
+  const { builder, plan, edits, rent, car } = openShortPaycheck();
+  const loweredEdits = setLineAmount(plan, edits, car, 50_00);
+
+  builder.applyChanges(buildCorrectObligationChanges(selectCommitment(builder.state, rent), 800_00));
+
+  expect(listCoveredAmounts({ plan: builder.openPlanner(), edits: loweredEdits })).toEqual([800_00, 50_00]);
 });
 
 test('keeps bucket money through a reorder', () => {

@@ -76,6 +76,15 @@ describe('protected lines', () => {
     expect(builder.openPlanner({ earnerId: 'sam' }).protectedLines).toEqual([]);
   });
 
+  test('say how much of an obligation is funded already', () => {
+    const builder = createPlanWithDebt();
+    builder.confirmPayment(MARCH, { amount: 20_00 });
+
+    expect(builder.openPlanner().protectedLines).toMatchObject([
+      { fundedAmount: 20_00, requiredAmount: 30_00 },
+    ]);
+  });
+
   test('omit a minimum due on 03-15 and paid on 03-10 from a paycheck on 03-12', () => {
     const builder = createPlanWithDebt();
     builder.setToday('2027-03-10');
@@ -146,5 +155,36 @@ describe('carrying forward', () => {
     builder.skipCommitment({ assignmentId: builder.findLine(paycheckId, 'groceries').id });
 
     expect(builder.openPlanner().lines).toMatchObject([{ targetId: 'groceries', defaultAmount: 0 }]);
+  });
+});
+
+describe('a recurring amount on the 1st', () => {
+  function createPlanWithRecurring() {
+    const builder = createTestPlan({ today: '2027-04-01', isPro: true });
+    builder.addBucket({ recurring: { interval: 'monthly', startDate: '2027-04-01', amount: 40_00 } });
+    return builder;
+  }
+
+  const listOccurrenceDates = (plan) => plan.lines.map((line) => line.occurrenceDate).filter(Boolean);
+
+  test('is prefilled on pay that a weekend moves into the previous month', () => {
+    const builder = createPlanWithRecurring();
+    builder.setPaySchedule('alex', {
+      frequency: 'monthly',
+      daysOfMonth: [1],
+      weekendAdjustment: 'previousFriday',
+      expectedAmount: 900_00,
+    });
+    builder.recordPaycheck();
+
+    expect(listOccurrenceDates(builder.openPlanner({ date: '2027-04-30' }))).toEqual(['2027-05-01']);
+  });
+
+  test('is prefilled on the partner’s paycheck of the same day after Debt Rescue cleared it', () => {
+    const builder = createPlanWithRecurring();
+    builder.addBill({ amount: 900_00 });
+    builder.recordPaycheck({ amount: 500_00 });
+
+    expect(listOccurrenceDates(builder.openPlanner({ earnerId: 'sam' }))).toEqual(['2027-04-01']);
   });
 });

@@ -44,17 +44,32 @@ export function summarizeRescue(plan, orderedLines, amounts) {
   };
 }
 
+export function hasSameOrder(lines, otherLines) {
+  return lines.every((line, index) => line.key === otherLines[index].key);
+}
+
+/** Returns the `{ order, targetIds }` with which an override records `orderedLines`. */
+export function describeOrder(orderedLines) {
+  return {
+    order: orderedLines.map((line) => line.key),
+    targetIds: orderedLines.map((line) => line.targetId),
+  };
+}
+
+function getRank({ order, targetIds }, line) {
+  if (order.includes(line.key)) return order.indexOf(line.key);
+
+  // The keys of one target differ only in their due month.
+  const targetKeys = order.filter((key, index) => targetIds[index] === line.targetId).sort();
+  return targetKeys.length > 0 ? order.indexOf(targetKeys.at(-1)) : order.length;
+}
+
 /**
  * Returns `plan.protectedLines` in the order of the `rescueOverrides` record `override`. A line of another
- * month takes the position of its debt or bill, and items that `override` does not name come last.
+ * month takes the position of the latest month of its debt or bill. Items that `override` lacks come last.
  */
 export function applyRescueOverride(plan, override) {
-  const getRank = ({ key, targetId }) => {
-    if (override.order.includes(key)) return override.order.indexOf(key);
-    if (override.targetIds.includes(targetId)) return override.targetIds.indexOf(targetId);
-    return override.order.length;
-  };
-  return [...plan.protectedLines].sort((left, right) => getRank(left) - getRank(right));
+  return [...plan.protectedLines].sort((left, right) => getRank(override, left) - getRank(override, right));
 }
 
 /**
@@ -63,12 +78,8 @@ export function applyRescueOverride(plan, override) {
  */
 export function buildRescueOverrideChanges(plan, { orderedLines, savedOverride }, { createId }) {
   const currentLines = savedOverride ? applyRescueOverride(plan, savedOverride) : plan.protectedLines;
-  if (orderedLines.every((line, index) => line.key === currentLines[index].key)) return [];
+  if (hasSameOrder(orderedLines, currentLines)) return [];
 
-  const fields = {
-    paycheckId: plan.paycheckId,
-    order: orderedLines.map((line) => line.key),
-    targetIds: orderedLines.map((line) => line.targetId),
-  };
+  const fields = { paycheckId: plan.paycheckId, ...describeOrder(orderedLines) };
   return [{ collection: 'rescueOverrides', recordId: createId(), fields }];
 }

@@ -107,4 +107,13 @@ describe('overrides', () => {
 
     expect(listTargetIds(lines)).toEqual(['visa', 'rent', 'power']);
   });
+
+  test('rank a debt by its latest month, not by a remainder that was carried forward', () => {
+    const override = {
+      order: ['visa-protected-2027-01', 'rent-protected-2027-02', 'visa-protected-2027-02'],
+      targetIds: ['visa', 'rent', 'visa'],
+    };
+
+    expect(listTargetIds(applyRescueOverride(builder.openPlanner(), override))).toEqual(['rent', 'visa']);
+  });
 });

@@ -17,24 +17,21 @@ function restoreDraftAmounts(lines, assignments) {
   });
 }
 
-// A saved line that the planner no longer offers, such as one to a deleted debt, keeps its closed part.
-function createClosedLine({
-  target,
-  kind,
-  dueMonth,
-  dueDate,
-  occurrenceDate,
-  commitment,
-  planned,
-  openAmount,
-}) {
+function getSavedFields({ planned, actual, skippedAmount }) {
+  return { defaultAmount: planned, confirmedAmount: actual, isSkipped: skippedAmount > 0 };
+}
+
+// A saved line stays when the planner no longer offers it, but the open part of an obligation is freed.
+function createRetainedLine(savedLine) {
+  const { target, kind, dueMonth, dueDate, occurrenceDate, commitment, planned, openAmount } = savedLine;
   return createPlanLine(target, {
+    ...getSavedFields(savedLine),
     kind,
     dueMonth,
     dueDate,
     occurrenceDate,
     obligationAmount: commitment.originalAmount,
-    defaultAmount: planned - openAmount,
+    defaultAmount: dueMonth ? planned - openAmount : planned,
   });
 }
 
@@ -43,14 +40,14 @@ function restorePlannedAmounts(lines, savedLines) {
   const offeredKeys = new Set(lines.map((line) => line.key));
 
   const offeredLines = lines.map((line) => {
-    const savedAmount = savedLinesByKey.get(line.key)?.planned;
-    const newLineAmount = line.kind === 'protected' ? line.requiredAmount : 0;
-    return { ...line, defaultAmount: savedAmount ?? newLineAmount };
+    const savedLine = savedLinesByKey.get(line.key);
+    if (savedLine) return { ...line, ...getSavedFields(savedLine) };
+    return { ...line, defaultAmount: line.kind === 'protected' ? line.requiredAmount : 0 };
   });
-  const closedLines = savedLines
-    .map(createClosedLine)
+  const retainedLines = savedLines
+    .map(createRetainedLine)
     .filter((line) => !offeredKeys.has(line.key) && line.defaultAmount > 0);
-  return [...offeredLines, ...closedLines];
+  return [...offeredLines, ...retainedLines];
 }
 
 function isPastPeriod({ plannedPaychecks }, paycheck, { date, nextPayday }) {

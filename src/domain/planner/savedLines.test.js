@@ -1,10 +1,13 @@
 import { createTestPlan } from '../../../test/support/testPlan';
+import { selectBucket } from '../../store/selectors/buckets';
 import { selectOpenCommitments } from '../../store/selectors/commitments';
 import { selectDebt } from '../../store/selectors/debts';
 import { selectPaycheckSummary } from '../../store/selectors/paychecks';
+import { buildEditBucketChanges } from '../buckets/bucketChanges';
 import { buildArchiveDebtChanges } from '../debts/debtChanges';
 import { checkPlan } from './planAmounts';
 import { buildSaveDraftChanges, buildSavePlanChanges } from './planChanges';
+import { canRaiseLine } from './planLines';
 import { resolveRegularInput } from './plannerEdits';
 
 const MINIMUM = { targetId: 'visa', dueMonth: '2027-03' };
@@ -72,6 +75,27 @@ describe('correcting a saved paycheck', () => {
     const plan = builder.openPlanner({ paycheckId });
 
     expect(checkPlan(plan, { paycheckAmount: 900_00, amounts: {} }).leftToAssign).toBe(40_00);
+  });
+
+  test('keeps the open line of a bucket that no longer recurs', () => {
+    const recurring = { interval: 'monthly', startDate: '2027-03-05', amount: 40_00 };
+    builder = createTestPlan({ today: '2027-03-01', isPro: true });
+    builder.addBucket({ id: 'gym', recurring });
+    const paycheckId = builder.recordPaycheck({ amount: 900_00, restTargetId: 'groceries' });
+    const bucket = selectBucket(builder.state, 'gym');
+    builder.applyChanges(buildEditBucketChanges(bucket, { recurring: null }, builder.changeOptions));
+
+    const plan = builder.openPlanner({ paycheckId });
+
+    expect(checkPlan(plan, { paycheckAmount: 900_00, amounts: {} }).leftToAssign).toBe(0);
+  });
+
+  test('does not offer to raise a skipped line', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00 });
+
+    builder.skipCommitment(MINIMUM);
+
+    expect(canRaiseLine(builder.openPlanner({ paycheckId }).protectedLines[0])).toBe(false);
   });
 
   test('keeps its next payday after that payday was recorded', () => {

@@ -4,7 +4,8 @@ import Sortable from 'react-native-sortables';
 import Section from '../../../../components/layout/Section';
 import ReorderList from '../../../../components/lists/ReorderList';
 import RowGroupItem from '../../../../components/lists/RowGroupItem';
-import { hasSameOrder, setRescueOrder } from '../../../../domain/planner/plannerEdits';
+import { setRescueOrder } from '../../../../domain/planner/plannerEdits';
+import { hasSameOrder } from '../../../../domain/planner/rescue';
 import { usePlanner } from '../../hooks/usePlanner';
 import CutoffMarker from './CutoffMarker';
 import RescueOrderChips from './RescueOrderChips';
@@ -38,8 +39,8 @@ export default function RescueList({ items, scrollViewRef }) {
 
   function applyDraggedOrder(cells) {
     const orderedItems = cells.map((cell) => cell.item).filter(Boolean);
-    if (!hasSameOrder(orderedItems, items))
-      actions.updateEdits((edits) => setRescueOrder(edits, orderedItems));
+    if (hasSameOrder(orderedItems, items)) return;
+    actions.updateEdits((edits) => setRescueOrder(edits, orderedItems));
   }
 
   function renderCell({ item: cell }) {

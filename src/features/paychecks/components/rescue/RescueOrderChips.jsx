@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../../components/Chip';
 import ChipRow from '../../../../components/ChipRow';
-import { hasSameOrder, listRescueLines, setRescueOrder } from '../../../../domain/planner/plannerEdits';
+import { listRescueLines, setRescueOrder } from '../../../../domain/planner/plannerEdits';
+import { hasSameOrder } from '../../../../domain/planner/rescue';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectLastRescueOverride } from '../../../../store/selectors/paychecks';
 import { usePlanner } from '../../hooks/usePlanner';
