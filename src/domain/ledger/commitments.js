@@ -34,12 +34,13 @@ const NON_OBLIGATION_FIELDS = {
   isSetAside: false,
 };
 
-function findRecords({ planIndex, paymentIndex }, id) {
+function findRecords({ planIndex, paymentIndex, adjustmentsById }, id) {
   const allEntries = paymentIndex.entriesByCommitmentId.get(id) ?? [];
   return {
     id,
     assignments: planIndex.assignmentsByCommitmentId.get(id) ?? [],
     paychecksById: planIndex.paychecksById,
+    adjustment: adjustmentsById.get(id),
     allEntries,
     entries: allEntries.filter(paymentIndex.isCounted),
     conflicts: paymentIndex.conflicts.filter((conflict) => conflict.counted.commitmentId === id),
@@ -64,7 +65,7 @@ function createCommitment(target, records, lines, obligationFields = NON_OBLIGAT
     paycheckDate: latestPaycheck?.date ?? null,
     earnerId: latestPaycheck?.earnerId ?? null,
     suggestedAmount: totals.openAmount || obligationFields.unpaidAmount || null,
-    isPending: [...lines, ...records.allEntries].some((item) => item.isPending),
+    isPending: [...lines, ...records.allEntries, records.adjustment].some((item) => item?.isPending),
     ...describeTarget(target),
     ...totals,
     ...obligationFields,
@@ -76,7 +77,7 @@ export function createUnplannedExtra(target) {
   return createCommitment(target, NO_RECORDS, []);
 }
 
-function getObligationAmounts({ assignments, entries }, { adjustment, defaultAmount, isActive }) {
+function getObligationAmounts({ assignments, entries, adjustment }, { defaultAmount, isActive }) {
   const fixedAmount = assignments[0]?.obligationAmount ?? entries[0]?.obligationAmount;
   const originalAmount = fixedAmount ?? defaultAmount;
   const isNotDue = Boolean(adjustment?.isNotDue);
@@ -115,8 +116,7 @@ export function getObligation(ledger, target, dueMonth, defaultAmount = getMonth
   const isActive = isEssentialTarget(target) && (!target.resumedOn || dueDate >= target.resumedOn);
 
   const records = findRecords(ledger, getObligationId(target.id, dueMonth));
-  const adjustment = ledger.adjustmentsById.get(records.id);
-  const amounts = getObligationAmounts(records, { adjustment, defaultAmount, isActive });
+  const amounts = getObligationAmounts(records, { defaultAmount, isActive });
   const limits = { unpaidAmount: amounts.unpaidAmount, isActive };
   const lines = deriveLines(records.assignments, records.entries, limits);
   const funding = getFunding(lines, amounts, dueDate > ledger.today);

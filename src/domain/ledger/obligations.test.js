@@ -145,6 +145,12 @@ describe('amount', () => {
     expect([getObligation(MARCH).amount, getObligation(APRIL).amount]).toEqual([65_00, 50_00]);
   });
 
+  test('is pending while its correction is unsent', () => {
+    builder.applyChanges(buildCorrectObligationChanges(getObligation(MARCH), 65_00), { receivedAt: null });
+
+    expect(getObligation(MARCH).isPending).toBe(true);
+  });
+
   test('never adds up to more than the balance', () => {
     builder.updateBalance('visa', 70_00);
 

@@ -29,11 +29,12 @@ function isStillShort(line) {
 
 /**
  * Returns the record of the paycheck `paycheckId`, or `null` when it is unknown or deleted, with:
- * - `status`: 'draft', 'planned', or 'closed' when no line is open. A draft has no lines.
+ * - `status`: 'draft', 'planned', or 'closed' when every line has synced and none is open. A draft has no lines.
  * - `lines`: those that hold money (see lines.js), each with `targetType`, `targetId`, `target`, `name`,
  *   `dueMonth`, `dueDate`, `isPastDue`, `isSetAside`, its own `entries` and its `commitment`.
- * - `plannedAmount`, `confirmedAmount`, `openAmount` (of which `setAsideAmount`), `skippedAmount`.
- * - `leftToAssign`: above 0 after a release or overfunding.
+ * - `plannedAmount`, `confirmedAmount`, `skippedAmount`, and `openAmount`, which is `payableAmount` plus
+ *   `setAsideAmount`.
+ * - `leftToAssign`: what its lines have released. A line that has not synced yet releases nothing.
  * - `shortObligations`, `shortfall`: what Debt Rescue left short and nothing has funded since.
  * - `confirmableCommitments`: the open commitments that are not only set aside.
  * - `duplicatePaycheckId`: another paycheck with the same earner and date, or `null`.
@@ -45,23 +46,25 @@ export function summarizePaycheck(ledger, paycheckId) {
   const isDraft = paycheck.status === 'draft';
   const lines = isDraft ? [] : listPaycheckLines(ledger, paycheck);
   const openLines = lines.filter((line) => line.isOpen);
+  const payableLines = openLines.filter((line) => !line.isSetAside);
   const setAsideLines = lines.filter((line) => line.isSetAside);
+  const isClosed = !isDraft && openLines.length === 0 && lines.length === paycheck.assignmentIds.length;
   const shortObligations = lines.filter(isStillShort).map((line) => line.commitment);
-  const plannedAmount = sumBy(lines, 'planned');
 
   return {
     ...paycheck,
-    status: !isDraft && openLines.length === 0 ? 'closed' : paycheck.status,
+    status: isClosed ? 'closed' : paycheck.status,
     lines: lines.filter((line) => line.planned > 0 || line.actual > 0),
-    plannedAmount,
+    plannedAmount: sumBy(lines, 'planned'),
     confirmedAmount: sumBy(lines, 'actual'),
     openAmount: sumBy(openLines, 'openAmount'),
+    payableAmount: sumBy(payableLines, 'openAmount'),
     setAsideAmount: sumBy(setAsideLines, 'openAmount'),
     skippedAmount: sumBy(lines, 'skippedAmount'),
-    leftToAssign: paycheck.amount - plannedAmount,
+    leftToAssign: sumBy(lines, 'releasedAmount'),
     shortObligations,
     shortfall: sumBy(shortObligations, 'shortfall'),
-    confirmableCommitments: openLines.filter((line) => !line.isSetAside).map((line) => line.commitment),
+    confirmableCommitments: payableLines.map((line) => line.commitment),
     duplicatePaycheckId: findDuplicatePaycheckId(ledger.planIndex, paycheck),
   };
 }

@@ -133,6 +133,14 @@ test.each(['assignments', 'debts'])('omits a line while the %s collection has no
   expect(getSummary(paycheckId).lines).toEqual([]);
 });
 
+test('is neither closed nor unbalanced while its lines have not synced', () => {
+  const paycheckId = builder.recordPaycheck({ amount: 100_00 });
+
+  builder.setState({ records: { ...builder.state.records, assignments: [] } });
+
+  expect(getSummary(paycheckId)).toMatchObject({ status: 'planned', leftToAssign: 0 });
+});
+
 test('a confirmation does not re-index the plans', () => {
   builder.recordPaycheck({ amount: 100_00 });
   const planIndex = selectPlanIndex(builder.state);

@@ -40,14 +40,18 @@ function getPlannedPaymentDate({ dueDate, isPastDue, paycheckDate }, today) {
   return countDaysBetween(paycheckDate, today) > LATE_CONFIRMATION_DAYS ? paycheckDate : today;
 }
 
+function getEarnerId(commitment) {
+  return commitment.earnerId;
+}
+
 /**
- * Confirms the open amount of each of `commitments`, as paid by its paycheck's earner: `today`, or for a
- * forgotten one on its due date or payday.
+ * Confirms the open amount of each of `commitments`: `today`, or for a forgotten one on its due date or payday.
+ * `getPayerId(commitment)` defaults to the earner of its paycheck.
  */
-export function buildConfirmAsPlannedChanges(commitments, { today, createId }) {
+export function buildConfirmAsPlannedChanges(commitments, { today, createId, getPayerId = getEarnerId }) {
   return commitments.flatMap((commitment) => {
     const date = getPlannedPaymentDate(commitment, today);
-    const values = { amount: commitment.openAmount, date, paidBy: commitment.earnerId };
+    const values = { amount: commitment.openAmount, date, paidBy: getPayerId(commitment) };
     return buildPaymentChanges(commitment, values, { createId });
   });
 }

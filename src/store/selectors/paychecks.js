@@ -44,7 +44,12 @@ export const selectPlannerContext = createStructuredSelector({
 /** The latest `rescueOverrides` record, for "Use our last order", or `null`. */
 export const selectLastRescueOverride = (state) => state.records.rescueOverrides.at(-1) ?? null;
 
+const selectOverridesByPaycheckId = createSelector(
+  [(state) => state.records.rescueOverrides],
+  (overrides) => new Map(overrides.map((override) => [override.paycheckId, override])),
+);
+
 /** The latest `rescueOverrides` record of one paycheck, or `null`. Its author is `createdBy`. */
 export function selectPaycheckOverride(state, paycheckId) {
-  return state.records.rescueOverrides.findLast((override) => override.paycheckId === paycheckId) ?? null;
+  return selectOverridesByPaycheckId(state).get(paycheckId) ?? null;
 }

@@ -1,6 +1,5 @@
 import { createSelector } from 'reselect';
 
-import { sumBy } from '../../domain/arrays';
 import { groupPaycheckLines } from '../../domain/ledger/lineGroups';
 import { listPaycheckLines } from '../../domain/ledger/paycheckSummary';
 import { selectLedger } from './ledger';
@@ -8,21 +7,19 @@ import { selectPaycheckSummary } from './paychecks';
 
 /**
  * `(state, paycheckId)`: the paycheck's summary, or `null`, with the groups of `groupPaycheckLines` and:
- * - `payableAmount`: the open money that is not set aside.
- * - `conflicts`: those of its lines. `notDueObligations`: those that it planned and a member cancelled.
+ * - `conflicts`: those of its lines.
+ * - `notDueObligations`: those that it planned and a member cancelled.
  */
 export const selectPaydayPromise = createSelector(
   [selectLedger, selectPaycheckSummary],
   (ledger, paycheck) => {
     if (!paycheck) return null;
 
-    const lineGroups = groupPaycheckLines(paycheck.lines);
     const allLines = paycheck.status === 'draft' ? [] : listPaycheckLines(ledger, paycheck);
     const commitments = allLines.map((line) => line.commitment);
     return {
       ...paycheck,
-      ...lineGroups,
-      payableAmount: sumBy(lineGroups.openLines, 'openAmount'),
+      ...groupPaycheckLines(paycheck.lines),
       conflicts: commitments.flatMap((commitment) => commitment.conflicts),
       notDueObligations: commitments.filter((commitment) => commitment.isNotDue),
     };
