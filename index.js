@@ -9,7 +9,7 @@ import { storeBillingModule } from './modules/store-billing';
 import App from './src/App';
 import { createBillingService } from './src/services/billing';
 import { createBiometricsService } from './src/services/biometrics';
-import { readFirebaseConfig } from './src/services/config';
+import { readFirebaseConfig, readOperatorConfig } from './src/services/config';
 import { createCrashReportService } from './src/services/crashReports';
 import { createCryptoService } from './src/services/crypto';
 import { createFilesService } from './src/services/files';
@@ -38,6 +38,7 @@ const services = {
   keyStore: createKeyStoreService(SecureStore),
   nativeAppearance: Appearance,
   network: createNetworkService(),
+  operator: readOperatorConfig(),
   push: createPushService(Notifications),
   screenReader: createScreenReaderService(),
   shareSheet: createShareSheetService(),

@@ -21,6 +21,7 @@ import { browserSecureStore } from './browser/browserSecureStore';
 import { browserShareSheet } from './browser/browserShareSheet';
 import { withDemoKey } from './demoHousehold';
 import { createEmulatorServices } from './emulatorServices';
+import { EXAMPLE_OPERATOR } from './exampleOperator';
 import { createFakeBilling } from './fakeBilling';
 import { createFakePush } from './fakePush';
 
@@ -67,6 +68,7 @@ export function createDevServices() {
     crypto: createCryptoService(),
     keyStore: withDemoKey(platformServices.keyStore),
     network: createNetworkService(),
+    operator: EXAMPLE_OPERATOR,
     storage: AsyncStorage,
   };
 }

@@ -28,7 +28,10 @@ beforeAll(() => {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
     EXPO_PUBLIC_FIREBASE_APP_ID: 'test-app-id',
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-zeroward',
+    EXPO_PUBLIC_OPERATOR_ADDRESS: '1 Example Street',
+    EXPO_PUBLIC_OPERATOR_NAME: 'Example Ltd',
     EXPO_PUBLIC_SENTRY_DSN: '',
+    EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
   });
   globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   jest.useFakeTimers();

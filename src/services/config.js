@@ -19,3 +19,12 @@ export function readFirebaseConfig() {
     forceLongPolling: process.env.EXPO_PUBLIC_FIRESTORE_FORCE_LONG_POLLING === 'true',
   };
 }
+
+/** Reads the identity of the service's operator, which the legal texts and the support link show. */
+export function readOperatorConfig() {
+  return {
+    name: requireVariable('EXPO_PUBLIC_OPERATOR_NAME', process.env.EXPO_PUBLIC_OPERATOR_NAME),
+    address: requireVariable('EXPO_PUBLIC_OPERATOR_ADDRESS', process.env.EXPO_PUBLIC_OPERATOR_ADDRESS),
+    supportEmail: requireVariable('EXPO_PUBLIC_SUPPORT_EMAIL', process.env.EXPO_PUBLIC_SUPPORT_EMAIL),
+  };
+}

@@ -1,13 +1,18 @@
-import { readFirebaseConfig } from './config';
+import { readFirebaseConfig, readOperatorConfig } from './config';
 
-const VARIABLES = {
+const FIREBASE_VARIABLES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project-id',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'app-id',
 };
+const OPERATOR_VARIABLES = {
+  EXPO_PUBLIC_OPERATOR_NAME: 'Example Ltd',
+  EXPO_PUBLIC_OPERATOR_ADDRESS: '1 Example Street',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
+};
 
 beforeEach(() => {
-  Object.assign(process.env, VARIABLES);
+  Object.assign(process.env, FIREBASE_VARIABLES, OPERATOR_VARIABLES);
 });
 
 test('reads the app options from the environment', () => {
@@ -18,8 +23,19 @@ test('reads the app options from the environment', () => {
   });
 });
 
-test.each(Object.keys(VARIABLES))('names %s when it is empty', (name) => {
+test('reads the operator from the environment', () => {
+  expect(readOperatorConfig()).toEqual({
+    name: 'Example Ltd',
+    address: '1 Example Street',
+    supportEmail: 'support@example.com',
+  });
+});
+
+test.each([
+  ...Object.keys(FIREBASE_VARIABLES).map((name) => [name, readFirebaseConfig]),
+  ...Object.keys(OPERATOR_VARIABLES).map((name) => [name, readOperatorConfig]),
+])('names %s when it is empty', (name, readConfig) => {
   Object.assign(process.env, { [name]: '' });
 
-  expect(readFirebaseConfig).toThrow(name);
+  expect(readConfig).toThrow(name);
 });

@@ -1,3 +1,4 @@
+import { EXAMPLE_OPERATOR } from '../../dev/exampleOperator';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakePush } from '../../dev/fakePush';
 import { createKeyStoreService } from '../../src/services/keyStore';
@@ -37,6 +38,7 @@ export function createTestServices(backend, user) {
     keyStore: createKeyStoreService(createMemorySecureStore()),
     nativeAppearance: { setColorScheme() {} },
     network,
+    operator: EXAMPLE_OPERATOR,
     push: createFakePush(),
     screenReader: { announce() {} },
     shareSheet: createMemoryShareSheet(),

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { chooseOption, toggleSwitch } from '../../../test/support/formActions';
 import { renderApp } from '../../../test/support/renderApp';
@@ -60,6 +61,20 @@ test('shows the not-advice notice in About', async () => {
   await pressButton(app, 'About Zeroward');
 
   expect(screen.getByText(/not financial, legal, tax or credit advice/)).toBeOnTheScreen();
+});
+
+test('starts an e-mail to support from About', async () => {
+  await renderApp({ route: { name: 'About' } });
+
+  fireEvent.press(screen.getByRole('link', { name: /Contact support/ }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('mailto:support@example.com?'));
+});
+
+test.each(['Terms', 'Privacy'])('names the operator in %s', async (routeName) => {
+  await renderApp({ stage: 'signedOut', route: { name: routeName } });
+
+  expect(screen.getByText(/Example Software Ltd \(“we”\)/)).toBeOnTheScreen();
 });
 
 describe('the app lock switch', () => {

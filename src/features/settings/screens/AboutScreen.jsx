@@ -12,6 +12,7 @@ import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import RowGroup from '../../../components/lists/RowGroup';
 import Logo from '../../../components/Logo';
+import OperatorContact from '../../../components/OperatorContact';
 import { spacing } from '../../../constants/theme';
 import SettingsRow from '../components/SettingsRow';
 
@@ -21,12 +22,12 @@ export default function AboutScreen({ navigation }) {
   return (
     <Screen header={<ScreenHeader title={t('settings.about.title')} />}>
       <HeroCard style={styles.hero}>
-        <Logo size={64} />
+        <Logo size={56} />
         <AppText variant="title" color="onHero">
           {t('common.appName')}
         </AppText>
-        <AppText variant="bodySmall" color="onHeroSecondary" align="center" style={styles.tagline}>
-          {t('settings.about.tagline')}
+        <AppText variant="bodySmall" color="onHeroSecondary" align="center">
+          {t('auth.welcome.title')}
         </AppText>
         <AppText variant="caption" color="onHeroSecondary">
           {t('settings.about.version', { version: Constants.expoConfig.version })}
@@ -58,11 +59,11 @@ export default function AboutScreen({ navigation }) {
           onPress={() => navigation.navigate('Privacy')}
         />
       </RowGroup>
+      <OperatorContact />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxxl },
-  tagline: { maxWidth: '70%' },
+  hero: { alignItems: 'center', gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
+import OperatorContact from '../../../components/OperatorContact';
 import { spacing } from '../../../constants/theme';
 
 /** `sections` is a list of `{ title, body }`. */
@@ -31,6 +32,7 @@ export default function LegalDocument({ icon, title, summary, sections }) {
           </AppText>
         </View>
       ))}
+      <OperatorContact />
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../../hooks/useServices';
 import LegalDocument from '../components/LegalDocument';
 
 export default function PrivacyScreen() {
   const { t } = useTranslation();
+  const { operator } = useServices();
   const sections = [
     { title: t('legal.privacy.encrypted.title'), body: t('legal.privacy.encrypted.body') },
     { title: t('legal.privacy.visible.title'), body: t('legal.privacy.visible.body') },
@@ -13,7 +15,7 @@ export default function PrivacyScreen() {
     { title: t('legal.privacy.providers.title'), body: t('legal.privacy.providers.body') },
     { title: t('legal.privacy.device.title'), body: t('legal.privacy.device.body') },
     { title: t('legal.privacy.deletion.title'), body: t('legal.privacy.deletion.body') },
-    { title: t('legal.privacy.contact.title'), body: t('legal.privacy.contact.body') },
+    { title: t('legal.privacy.contact.title'), body: t('legal.privacy.contact.body', operator) },
   ];
 
   return (
