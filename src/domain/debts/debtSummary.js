@@ -1,4 +1,4 @@
-import { getRecordingTime, groupBy, sumBy } from '../arrays';
+import { compareStrings, getRecordingTime, groupBy, sumBy } from '../arrays';
 import { addMonths, countDaysBetween, getDayOfMonth, getMonth, listMonths } from '../dates';
 import { getDueDate } from '../dueDates';
 import { calculateMonthlyInterest, getAprInForce } from '../interest';
@@ -6,18 +6,21 @@ import { listTargetEntries } from '../payments/paymentIndex';
 
 export const STALE_BALANCE_DAYS = 45;
 
-function isAfterUpdate(record, date, balanceUpdate) {
-  if (date !== balanceUpdate.asOfDate) return date > balanceUpdate.asOfDate;
-  return getRecordingTime(record) >= getRecordingTime(balanceUpdate);
+// Negative when `record`, which is dated `date`, precedes `balanceUpdate`.
+function compareWithUpdate(record, date, balanceUpdate) {
+  return (
+    compareStrings(date, balanceUpdate.asOfDate) || getRecordingTime(record) - getRecordingTime(balanceUpdate)
+  );
 }
 
+// A payment that was saved together with a lender balance shares its recording time, and is included in it.
 function isPaymentAfter(entry, balanceUpdate) {
-  return entry.kind === 'payment' && isAfterUpdate(entry, entry.date, balanceUpdate);
+  return entry.kind === 'payment' && compareWithUpdate(entry, entry.date, balanceUpdate) > 0;
 }
 
 function findLatestUpdate(balanceUpdates) {
   return balanceUpdates.reduce((latest, update) =>
-    isAfterUpdate(update, update.asOfDate, latest) ? update : latest,
+    compareWithUpdate(update, update.asOfDate, latest) >= 0 ? update : latest,
   );
 }
 
@@ -27,6 +30,8 @@ function getNextRecordingTime(records) {
 
 // As in the forecast, each whole month adds interest on the balance with which that month began.
 function estimateInterest(debt, { balance, asOfDate }, payments, today) {
+  const unappliedPayments = [...payments].sort((left, right) => compareStrings(right.date, left.date));
+  let paidAmount = 0;
   let interest = 0;
   let periodStartDate = asOfDate;
 
@@ -34,8 +39,10 @@ function estimateInterest(debt, { balance, asOfDate }, payments, today) {
     const periodEndDate = getDueDate(month, getDayOfMonth(asOfDate));
     if (periodEndDate > today) break;
 
-    const earlierPayments = payments.filter((payment) => payment.date <= periodStartDate);
-    const runningBalance = Math.max(0, balance + interest - sumBy(earlierPayments, 'amount'));
+    while (unappliedPayments.length > 0 && unappliedPayments.at(-1).date <= periodStartDate) {
+      paidAmount += unappliedPayments.pop().amount;
+    }
+    const runningBalance = Math.max(0, balance + interest - paidAmount);
     interest += calculateMonthlyInterest(runningBalance, getAprInForce(debt, month));
     periodStartDate = periodEndDate;
   }
@@ -50,7 +57,8 @@ function getPayoffProgress(highestBalance, balance) {
 
 function summarizeDebt(debt, balanceUpdates, entries, today) {
   const latestUpdate = findLatestUpdate(balanceUpdates);
-  const payments = entries.filter((entry) => isPaymentAfter(entry, latestUpdate));
+  const recentEntries = entries.filter((entry) => entry.date >= latestUpdate.asOfDate);
+  const payments = recentEntries.filter((entry) => isPaymentAfter(entry, latestUpdate));
   const balance = Math.max(0, latestUpdate.balance - sumBy(payments, 'amount'));
   const highestBalance = Math.max(...balanceUpdates.map((update) => update.balance));
   const estimatedInterest = estimateInterest(debt, latestUpdate, payments, today);
@@ -62,7 +70,7 @@ function summarizeDebt(debt, balanceUpdates, entries, today) {
     lenderBalance: latestUpdate.balance,
     balanceUpdateId: latestUpdate.id,
     asOfDate: latestUpdate.asOfDate,
-    nextRecordingTime: getNextRecordingTime([...balanceUpdates, ...entries]),
+    nextRecordingTime: getNextRecordingTime([latestUpdate, ...recentEntries]),
     estimatedInterest,
     amountDue: Math.min(debt.minimum, balance + estimatedInterest),
     isPaidOff,

@@ -70,6 +70,8 @@ function listIdleMinimums(ledger, { allDebts, openDebts, payoffPlan }) {
   const paidOffDebts = allDebts.filter(
     (debt) => debt.isPaidOff && debt.highestBalance > 0 && !rolledOverById.has(debt.id),
   );
+  if (paidOffDebts.length === 0) return [];
+
   const monthlyExtra = Math.max(payoffPlan?.extraMonthly ?? 0, sumRecentExtras(ledger, openDebts));
   const idleAmount = sumBy(paidOffDebts, 'minimum') - monthlyExtra;
   if (idleAmount <= 0) return [];
