@@ -1,5 +1,6 @@
 import { buildConfirmAsPlannedChanges } from '../payments/paymentChanges';
 import { buildFieldChanges, pickChangedFields } from '../recordChanges';
+import { isLikelyCorrection } from './balanceQuestions';
 
 export const DEBT_TYPES = ['card', 'loan', 'other'];
 
@@ -39,44 +40,34 @@ function getResumeFields(debt, balance, date) {
   return debt.isPaidOff && balance > 0 && date > debt.asOfDate ? { resumedOn: date } : {};
 }
 
-/** Records a lender balance for the debt summary `debt`. A `balance` of 0 marks it paid off. */
-export function buildUpdateBalanceChanges(debt, { balance, asOfDate }, { createId }) {
-  return [
-    ...buildLenderBalanceChanges(debt, balance, asOfDate, createId),
-    ...buildFieldChanges('debts', debt.id, getResumeFields(debt, balance, asOfDate)),
-  ];
+function getRemovalFields({ removedUpdateIds = [] }, balanceUpdateId) {
+  return { removedUpdateIds: [...removedUpdateIds, balanceUpdateId] };
 }
 
 /**
- * Lists those of `confirmableCommitments` that may have paid `debt` off without being confirmed. There are
- * none when its confirmed payments already reach 0.
+ * Records a lender balance for the debt summary `debt`. A `balance` of 0 marks it paid off.
+ * - `isCorrection`: it replaces the latest lender balance.
+ * - `paidCommitments`: open commitments that it already includes, which are confirmed with it.
  */
-export function listPayoffCommitments(debt, confirmableCommitments) {
-  return debt.balance > 0 ? confirmableCommitments.filter(({ targetId }) => targetId === debt.id) : [];
-}
-
-/** Marks `debt` paid off and confirms `paidCommitments`, whose money would otherwise be released. */
-export function buildPayOffChanges(debt, { asOfDate, paidCommitments }, { createId }) {
+export function buildUpdateBalanceChanges(
+  debt,
+  { balance, asOfDate, isCorrection = false, paidCommitments = [] },
+  { createId },
+) {
+  const correctionFields = isCorrection ? getRemovalFields(debt, debt.balanceUpdateId) : {};
   return [
-    ...buildUpdateBalanceChanges(debt, { balance: 0, asOfDate }, { createId }),
+    ...buildLenderBalanceChanges(debt, balance, asOfDate, createId),
+    ...buildFieldChanges('debts', debt.id, {
+      ...getResumeFields(debt, balance, asOfDate),
+      ...correctionFields,
+    }),
     ...buildConfirmAsPlannedChanges(paidCommitments, { today: asOfDate, createId }),
   ];
-}
-
-function getRemovalFields({ removedUpdateIds = [] }, balanceUpdateId) {
-  return { removedUpdateIds: [...removedUpdateIds, balanceUpdateId] };
 }
 
 /** Removes a mistyped lender balance of `debt`, which must have another one. */
 export function buildRemoveBalanceChanges(debt, balanceUpdateId) {
   return buildFieldChanges('debts', debt.id, getRemovalFields(debt, balanceUpdateId));
-}
-
-// Lowering a lender balance on its own date corrects a typo, which would otherwise count as paid off.
-function getCorrectionFields(debt, balance, today) {
-  const isUnchangedSinceEntry = debt.asOfDate === today && debt.balance === debt.lenderBalance;
-  const isCorrection = isUnchangedSinceEntry && balance > 0 && balance < debt.balance;
-  return isCorrection ? getRemovalFields(debt, debt.balanceUpdateId) : {};
 }
 
 /**
@@ -85,10 +76,11 @@ function getCorrectionFields(debt, balance, today) {
  */
 export function buildEditDebtChanges(debt, values, { today, createId }) {
   const editedDebt = { ...debt, ...values };
+  const isCorrection = isLikelyCorrection(debt, { balance: editedDebt.balance, asOfDate: today });
   const changes = buildFieldChanges('debts', debt.id, {
     ...pickChangedFields(debt, pickDebtFields(editedDebt)),
     ...getResumeFields(debt, editedDebt.balance, today),
-    ...getCorrectionFields(debt, editedDebt.balance, today),
+    ...(isCorrection && getRemovalFields(debt, debt.balanceUpdateId)),
   });
   if (editedDebt.balance === debt.balance) return changes;
   return [...changes, ...buildLenderBalanceChanges(debt, editedDebt.balance, today, createId)];

@@ -1,6 +1,12 @@
 import { createTestPlan } from '../../../test/support/testPlan';
+import { selectOpenCommitments } from '../../store/selectors/commitments';
 import { selectDebt, selectDebtHistory } from '../../store/selectors/debts';
-import { buildEditDebtChanges, buildRemoveBalanceChanges, getMinimumError } from './debtChanges';
+import {
+  buildEditDebtChanges,
+  buildRemoveBalanceChanges,
+  buildUpdateBalanceChanges,
+  getMinimumError,
+} from './debtChanges';
 
 function buildEdit(savedValues, editedValues) {
   const builder = createTestPlan({ today: '2027-03-01' });
@@ -59,6 +65,14 @@ describe('a balance of 5,000 that was typed as 50,000', () => {
     expect(getDebt()).toMatchObject({ balance: 5000_00, paidOffAmount: 0 });
   });
 
+  test('is replaced by a lender balance that corrects it', () => {
+    const values = { balance: 5000_00, asOfDate: '2027-03-01', isCorrection: true };
+
+    builder.applyChanges(buildUpdateBalanceChanges(getDebt(), values, builder.changeOptions));
+
+    expect(getDebt()).toMatchObject({ balance: 5000_00, paidOffAmount: 0 });
+  });
+
   test('is kept by an edit on a later date', () => {
     builder.setToday('2027-03-02');
 
@@ -78,5 +92,36 @@ describe('a balance of 5,000 that was typed as 50,000', () => {
 
   test('is not removable while it is the only lender balance', () => {
     expect(selectDebtHistory(builder.state, 'visa')).toMatchObject([{ isRemovable: false }]);
+  });
+});
+
+describe('a lender balance of 960 that includes an open line of 50', () => {
+  let builder;
+
+  beforeEach(() => {
+    builder = createTestPlan({ today: '2027-03-01' });
+    builder.addDebt({ id: 'visa', balance: 1000_00, minimum: 50_00 });
+    builder.recordPaycheck({ amount: 50_00 });
+    builder.setToday('2027-03-10');
+    const paidCommitments = selectOpenCommitments(builder.state);
+    const values = { balance: 960_00, asOfDate: '2027-03-10', paidCommitments };
+    builder.applyChanges(
+      buildUpdateBalanceChanges(selectDebt(builder.state, 'visa'), values, builder.changeOptions),
+    );
+  });
+
+  test('closes the line', () => {
+    expect(selectOpenCommitments(builder.state)).toEqual([]);
+  });
+
+  test('is not lowered by that payment', () => {
+    expect(selectDebt(builder.state, 'visa').balance).toBe(960_00);
+  });
+
+  test('follows that payment in the history', () => {
+    expect(selectDebtHistory(builder.state, 'visa')[0]).toMatchObject({
+      balanceAfter: 960_00,
+      change: 10_00,
+    });
   });
 });

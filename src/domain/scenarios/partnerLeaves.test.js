@@ -15,7 +15,8 @@ import { selectPayments } from '../../store/selectors/payments';
 import { selectBalanceHistory } from '../../store/selectors/progress';
 import { sumBy } from '../arrays';
 import { SETTINGS_RECORD_ID } from '../collections';
-import { buildArchiveDebtChanges, buildPayOffChanges, listPayoffCommitments } from '../debts/debtChanges';
+import { listUnconfirmedCommitments } from '../debts/balanceQuestions';
+import { buildArchiveDebtChanges, buildUpdateBalanceChanges } from '../debts/debtChanges';
 import { buildFieldChanges } from '../recordChanges';
 
 const END_DATE = '2027-05-31';
@@ -47,9 +48,13 @@ function simulateHousehold() {
   const eventsByDate = {
     '2027-04-11': () => {
       const debt = selectDebt(builder.state, 'store');
-      const paidCommitments = listPayoffCommitments(debt, selectConfirmableCommitments(builder.state));
+      const paidCommitments = listUnconfirmedCommitments(debt, selectConfirmableCommitments(builder.state));
       builder.applyChanges(
-        buildPayOffChanges(debt, { asOfDate: '2027-04-11', paidCommitments }, builder.changeOptions),
+        buildUpdateBalanceChanges(
+          debt,
+          { balance: 0, asOfDate: '2027-04-11', paidCommitments },
+          builder.changeOptions,
+        ),
       );
     },
     '2027-04-12': () => builder.applyChanges(buildArchiveDebtChanges('store')),

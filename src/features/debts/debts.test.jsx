@@ -182,6 +182,16 @@ describe('Update balance', () => {
     expect(screen.getByText('Your payments reached zero')).toBeVisible();
   });
 
+  test('replaces a figure that was mistyped on the same day', async () => {
+    const app = await renderVisa({ balance: 50_000_00 }, { route: DETAIL_ROUTE });
+    await pressButton(app, 'Update balance');
+
+    await enterText(app, 'Lender balance', '5000');
+    await pressButton(app, 'Confirm balance');
+
+    expect(screen.getByText('of $5,000 paid off')).toBeVisible();
+  });
+
   function planLastPayment(builder) {
     builder.addDebt({ id: 'visa', balance: 50_00, minimum: 50_00 });
     builder.recordPaycheck({ amount: 1000_00 });

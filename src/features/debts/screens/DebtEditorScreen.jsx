@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 import ArchiveTargetButton from '../../../components/ledger/ArchiveTargetButton';
 import TargetEditorLayout from '../../../components/ledger/TargetEditorLayout';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import {
-  buildCreateDebtChanges,
-  buildEditDebtChanges,
-  listPayoffCommitments,
-} from '../../../domain/debts/debtChanges';
+import { listUnconfirmedCommitments } from '../../../domain/debts/balanceQuestions';
+import { buildCreateDebtChanges, buildEditDebtChanges } from '../../../domain/debts/debtChanges';
 import { MAX_DEBT_COUNT } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
@@ -43,7 +40,7 @@ export default function DebtEditorScreen({ navigation, route }) {
   async function saveDebt(values) {
     const isPayoff = values.balance === 0 && initialDebt?.balance > 0;
     // Update balance records such a payoff, because it asks whether the open lines were paid.
-    const isPayoffDeferred = isPayoff && listPayoffCommitments(initialDebt, commitments).length > 0;
+    const isPayoffDeferred = isPayoff && listUnconfirmedCommitments(initialDebt, commitments).length > 0;
     const savedValues = isPayoffDeferred ? { ...values, balance: initialDebt.balance } : values;
     const changes = isNew
       ? buildCreateDebtChanges(values, changeOptions)
