@@ -1,5 +1,5 @@
 import { buildFieldChanges, pickChangedFields } from '../recordChanges';
-import { isSavingsKind } from './bucketKinds';
+import { canRecur, isSavingsKind } from './bucketKinds';
 
 const STARTER_BUCKETS = [
   { id: 'starter-1', nameKey: 'groceries', kind: 'spending', icon: 'groceries' },
@@ -7,7 +7,7 @@ const STARTER_BUCKETS = [
   { id: 'starter-3', nameKey: 'emergencyFund', kind: 'savings', icon: 'emergency' },
 ];
 
-// Clears the fields that do not apply to `kind`. An Essential bill is protected, so it needs no prefill.
+// Clears the fields that do not apply to `kind`.
 function pickBucketFields({
   name,
   kind,
@@ -19,16 +19,15 @@ function pickBucketFields({
   recurring = null,
 }) {
   const isBill = kind === 'bill';
-  const isEssential = isBill && essential;
   return {
     name,
     kind,
     icon,
-    essential: isEssential,
+    essential: isBill && essential,
     amount: isBill ? amount : null,
     dueDay: isBill ? dueDay : null,
     target: isSavingsKind(kind) ? target : null,
-    recurring: isEssential ? null : recurring,
+    recurring: canRecur({ kind, essential }) ? recurring : null,
   };
 }
 

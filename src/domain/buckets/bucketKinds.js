@@ -5,3 +5,8 @@ export const BUCKET_KINDS = ['bill', 'spending', 'savings', 'goal'];
 export function isSavingsKind(kind) {
   return kind === 'savings' || kind === 'goal';
 }
+
+/** An Essential bill is protected in every plan, so it takes no recurring amount. */
+export function canRecur({ kind, essential }) {
+  return kind !== 'bill' || !essential;
+}

@@ -1,28 +1,37 @@
-import { compareChronologically, groupBy, sumBy } from '../arrays';
-import { combineLines } from '../ledger/lines';
+import { compareChronologically, sumBy } from '../arrays';
 import { listTargetEntries } from '../payments/paymentIndex';
 import { BUCKET_KINDS, isSavingsKind } from './bucketKinds';
 
-function calculateSavedAmount(entries) {
-  const savedAmount = entries.reduce(
-    (total, { kind, amount }) => (kind === 'withdrawal' ? total - amount : total + amount),
-    0,
-  );
-  return Math.max(0, savedAmount);
+const NO_SAVINGS = { savedAmount: null, depositedAmount: null, withdrawnAmount: null };
+const NO_PROGRESS = { progressRatio: null, remainingAmount: null };
+
+function sumSavings(entries) {
+  const withdrawals = entries.filter((entry) => entry.kind === 'withdrawal');
+  const withdrawnAmount = sumBy(withdrawals, 'amount');
+  const depositedAmount = sumBy(entries, 'amount') - withdrawnAmount;
+  // Undoing a deposit can leave more withdrawn than deposited.
+  return { savedAmount: Math.max(0, depositedAmount - withdrawnAmount), depositedAmount, withdrawnAmount };
+}
+
+function getProgress(savedAmount, target) {
+  if (!target) return NO_PROGRESS;
+  return {
+    progressRatio: Math.min(1, savedAmount / target),
+    remainingAmount: Math.max(0, target - savedAmount),
+  };
 }
 
 function summarizeBucket(bucket, paymentIndex) {
-  if (!isSavingsKind(bucket.kind)) return { ...bucket, savedAmount: null, progressRatio: null };
+  if (!isSavingsKind(bucket.kind)) return { ...bucket, ...NO_SAVINGS, ...NO_PROGRESS };
 
-  const savedAmount = calculateSavedAmount(listTargetEntries(paymentIndex, bucket.id));
-  const progressRatio = bucket.target ? Math.min(1, savedAmount / bucket.target) : null;
-  return { ...bucket, savedAmount, progressRatio };
+  const savings = sumSavings(listTargetEntries(paymentIndex, bucket.id));
+  return { ...bucket, ...savings, ...getProgress(savings.savedAmount, bucket.target) };
 }
 
 /**
  * Returns each bucket's record, ordered by kind and then age, with:
- * - `savedAmount`: confirmed payments less withdrawals; `null` for bills and spending.
- * - `progressRatio`: `savedAmount` against `target`, from 0 to 1; `null` without a target.
+ * - `savedAmount`: `depositedAmount` less `withdrawnAmount`. All are `null` for bills and spending.
+ * - `progressRatio` (0 to 1) and `remainingAmount`: `savedAmount` against `target`, or `null` without one.
  */
 export function summarizeBuckets(buckets, paymentIndex) {
   return buckets
@@ -33,17 +42,4 @@ export function summarizeBuckets(buckets, paymentIndex) {
 /** Lists a bucket's entries (payments, skips and withdrawals), newest first. */
 export function listBucketHistory(paymentIndex, bucketId) {
   return [...listTargetEntries(paymentIndex, bucketId)].sort(compareChronologically).reverse();
-}
-
-/**
- * Returns `{ paycheck, plannedTotal, totalsByBucketId }` for the bucket lines of the paycheck summary
- * `paycheck`. `totalsByBucketId` is a Map to `{ planned, actual, openAmount, skippedAmount, status, lines }`.
- */
-export function summarizeBucketPlan(paycheck) {
-  const bucketLines = paycheck.lines.filter((line) => line.targetType === 'bucket');
-  const totalsByBucketId = new Map();
-  for (const [bucketId, lines] of groupBy(bucketLines, (line) => line.targetId)) {
-    totalsByBucketId.set(bucketId, { ...combineLines(lines), lines });
-  }
-  return { paycheck, plannedTotal: sumBy(bucketLines, 'planned'), totalsByBucketId };
 }

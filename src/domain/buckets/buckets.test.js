@@ -1,6 +1,5 @@
 import { createTestPlan } from '../../../test/support/testPlan';
 import { selectBucket, selectBucketHistory, selectBuckets } from '../../store/selectors/buckets';
-import { selectBucketPlan } from '../../store/selectors/paychecks';
 import { buildWithdrawalChanges } from '../payments/paymentChanges';
 import {
   buildArchiveBucketChanges,
@@ -9,10 +8,10 @@ import {
   buildStarterBucketChanges,
 } from './bucketChanges';
 
-function createPlanWithWithdrawal({ target, savedAmount, withdrawnAmount }) {
+function createPlanWithWithdrawal({ target, depositedAmount, withdrawnAmount }) {
   const builder = createTestPlan();
   builder.addBucket({ id: 'trip', kind: 'goal', target });
-  builder.confirmPayment({ targetId: 'trip' }, { amount: savedAmount });
+  builder.confirmPayment({ targetId: 'trip' }, { amount: depositedAmount });
   const values = { amount: withdrawnAmount, date: builder.state.today };
   builder.applyChanges(
     buildWithdrawalChanges(selectBucket(builder.state, 'trip'), values, builder.changeOptions),
@@ -73,13 +72,17 @@ test('does not count assigned money as saved', () => {
 });
 
 test('measures progress as confirmed money less withdrawals', () => {
-  const builder = createPlanWithWithdrawal({ target: 800_00, savedAmount: 300_00, withdrawnAmount: 100_00 });
+  const builder = createPlanWithWithdrawal({
+    target: 800_00,
+    depositedAmount: 300_00,
+    withdrawnAmount: 100_00,
+  });
 
   expect(selectBucket(builder.state, 'trip')).toMatchObject({ savedAmount: 200_00, progressRatio: 0.25 });
 });
 
 test('lists history newest first', () => {
-  const builder = createPlanWithWithdrawal({ savedAmount: 300_00, withdrawnAmount: 100_00 });
+  const builder = createPlanWithWithdrawal({ depositedAmount: 300_00, withdrawnAmount: 100_00 });
 
   expect(selectBucketHistory(builder.state, 'trip')).toMatchObject([
     { kind: 'withdrawal' },
@@ -87,13 +90,11 @@ test('lists history newest first', () => {
   ]);
 });
 
-test('totals the bucket lines of the latest paycheck', () => {
+test('has nothing remaining once the target is passed', () => {
   const builder = createTestPlan();
-  builder.addDebt({ minimum: 50_00 });
-  builder.recordPaycheck({ amount: 400_00 });
+  builder.addBucket({ id: 'trip', kind: 'goal', target: 500_00 });
 
-  const { plannedTotal, totalsByBucketId } = selectBucketPlan(builder.state);
+  builder.confirmPayment({ targetId: 'trip' }, { amount: 600_00 });
 
-  expect(plannedTotal).toBe(350_00);
-  expect(totalsByBucketId.get('groceries')).toMatchObject({ planned: 350_00, status: 'assigned' });
+  expect(selectBucket(builder.state, 'trip')).toMatchObject({ remainingAmount: 0, progressRatio: 1 });
 });

@@ -42,6 +42,18 @@ describe('the Buckets tab', () => {
     expect(getRow('Rent')).toHaveTextContent(/was due Jan 18/);
   });
 
+  test('says when a confirmed bill was paid, instead of its next due date', async () => {
+    function payRent(builder) {
+      builder.addBill({ id: 'rent', dueDay: 20 });
+      builder.recordPaycheck({ amount: 1000_00 });
+      builder.confirmPayment({ targetId: 'rent', dueMonth: '2027-01' });
+    }
+
+    await renderPlan(payRent, { route: TAB_ROUTE });
+
+    expect(getRow('Rent')).toHaveTextContent(/Paid Jan 19/);
+  });
+
   test('counts the free buckets in use', async () => {
     await renderPlan((builder) => builder.addBill(), { route: TAB_ROUTE });
 

@@ -1,6 +1,5 @@
 import { createSelector, createStructuredSelector } from 'reselect';
 
-import { summarizeBucketPlan } from '../../domain/buckets/bucketSummary';
 import { listUnbalancedPaychecks, summarizePaycheck } from '../../domain/ledger/paycheckSummary';
 import { selectIsPro } from './entitlement';
 import { selectLedger, selectPlanIndex } from './ledger';
@@ -24,11 +23,6 @@ export const selectPaycheckSummary = createSelector(
 
 /** The record of the latest planned paycheck, or `null` before the first. */
 export const selectLatestPaycheck = (state) => selectPlanIndex(state).plannedPaychecks.at(-1) ?? null;
-
-/** What the latest paycheck assigned to buckets, as `summarizeBucketPlan` returns it, or `null`. */
-export const selectBucketPlan = createSelector([selectLedger, selectLatestPaycheck], (ledger, paycheck) =>
-  paycheck ? summarizeBucketPlan(summarizePaycheck(ledger, paycheck.id)) : null,
-);
 
 /** Summaries of the saved plans that have money left to assign. */
 export const selectUnbalancedPaychecks = createSelector([selectLedger], listUnbalancedPaychecks);

@@ -14,8 +14,8 @@ import ProgressBar from '../../../components/ProgressBar';
 import { getBucketIcon } from '../../../constants/bucketIcons';
 import { spacing } from '../../../constants/theme';
 import { usePlan } from '../../../hooks/usePlan';
+import { selectPlannedTotals } from '../../../store/selectors/bucketPlan';
 import { selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';
-import { selectBucketPlan } from '../../../store/selectors/paychecks';
 import { useBucketSubtitle } from '../hooks/useBucketSubtitle';
 
 const AMOUNT_COLORS = {
@@ -36,12 +36,12 @@ function PlannedAmount({ totals }) {
   );
 }
 
-/** A bucket with what the latest paycheck assigned to it. */
+/** A bucket with what the current pay period assigned to it. */
 export default function BucketRow({ bucket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { subtitle, isPastDue } = useBucketSubtitle(bucket);
-  const totals = usePlan((state) => selectBucketPlan(state)?.totalsByBucketId.get(bucket.id));
+  const totals = usePlan((state) => selectPlannedTotals(state, bucket.id));
   const isReadOnly = usePlan((state) => selectReadOnlyBucketIds(state).has(bucket.id));
 
   return (
@@ -65,7 +65,11 @@ export default function BucketRow({ bucket }) {
       onPress={() => navigation.navigate('BucketDetail', { bucketId: bucket.id })}
     >
       {bucket.progressRatio !== null && (
-        <ProgressBar progress={bucket.progressRatio} label={t('buckets.detail.progress')} height={8} />
+        <ProgressBar
+          progress={bucket.progressRatio}
+          label={t('buckets.detail.progress')}
+          height={spacing.sm}
+        />
       )}
     </ListRow>
   );

@@ -8,10 +8,10 @@ import { spacing } from '../../../constants/theme';
 import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
-import { selectBucketPlan } from '../../../store/selectors/paychecks';
+import { selectBucketPlan } from '../../../store/selectors/bucketPlan';
 import EssentialLabel from './EssentialLabel';
 
-/** The hero figure of `bucket`: a bill's amount, what is saved, or what the latest paycheck planned. */
+/** The hero figure of `bucket`: a bill's amount, what is saved, or what this pay period planned. */
 export default function BucketTotal({ bucket }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -22,7 +22,10 @@ export default function BucketTotal({ bucket }) {
     if (isSavingsKind(bucket.kind)) return { label: t('buckets.detail.saved'), amount: bucket.savedAmount };
     if (!bucketPlan) return { label: t('buckets.list.nothingPlanned'), amount: 0 };
     return {
-      label: t('buckets.detail.plannedFrom', { date: formatDate(bucketPlan.paycheck.date) }),
+      label: t('buckets.detail.plannedFrom', {
+        count: bucketPlan.paycheckCount,
+        date: formatDate(bucketPlan.startDate),
+      }),
       amount: bucketPlan.totalsByBucketId.get(bucket.id)?.planned ?? 0,
     };
   }

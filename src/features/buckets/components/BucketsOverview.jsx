@@ -4,10 +4,10 @@ import TabTotal from '../../../components/amounts/TabTotal';
 import LapseBanner from '../../../components/pro/LapseBanner';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
+import { selectBucketPlan } from '../../../store/selectors/bucketPlan';
 import { selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';
-import { selectBucketPlan } from '../../../store/selectors/paychecks';
 
-/** What the latest paycheck assigned to buckets, and why some are read-only after a lapse. */
+/** What the current pay period assigned to buckets, and why some are read-only after a lapse. */
 export default function BucketsOverview() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -15,7 +15,10 @@ export default function BucketsOverview() {
   const readOnlyCount = usePlan((state) => selectReadOnlyBucketIds(state).size);
 
   const caption = bucketPlan
-    ? t('buckets.list.plannedFrom', { date: formatDate(bucketPlan.paycheck.date) })
+    ? t('buckets.list.plannedFrom', {
+        count: bucketPlan.paycheckCount,
+        date: formatDate(bucketPlan.startDate),
+      })
     : t('buckets.list.noPaycheck');
 
   return (

@@ -1,8 +1,7 @@
 import { z } from 'zod/v3';
 
 import { DEFAULT_ICON_KEYS_BY_KIND } from '../../../constants/bucketIcons';
-import { BUCKET_KINDS, isSavingsKind } from '../../../domain/buckets/bucketKinds';
-import { canRecur } from '../../../domain/buckets/bucketRules';
+import { BUCKET_KINDS, canRecur, isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { RECURRING_INTERVALS } from '../../../domain/buckets/recurring';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';

@@ -4,25 +4,36 @@ import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { roundToWholePercent } from '../../../domain/wholePercent';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
+import { selectBucketPlan, selectPlannedTotals } from '../../../store/selectors/bucketPlan';
 import { selectPayableObligations } from '../../../store/selectors/commitments';
-import { selectBucketPlan } from '../../../store/selectors/paychecks';
 
 /** Returns `{ subtitle, isPastDue }` for the row of `bucket`. */
 export function useBucketSubtitle(bucket) {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatDueDay, formatPercent } = useFormat();
-  const bucketPlan = usePlan(selectBucketPlan);
+  const nextPayday = usePlan((state) => selectBucketPlan(state)?.nextPayday);
+  const totals = usePlan((state) => selectPlannedTotals(state, bucket.id));
   const obligation = usePlan((state) => selectPayableObligations(state, bucket.id)[0]);
 
+  function describeBillTerms() {
+    const terms = { amount: formatAmount(bucket.amount), day: formatDueDay(bucket.dueDay) };
+    return bucket.essential ? t('buckets.list.billTerms', terms) : t('buckets.list.flexibleBillTerms', terms);
+  }
+
   function describeBill() {
-    if (!obligation) {
-      const terms = { amount: formatAmount(bucket.amount), day: formatDueDay(bucket.dueDay) };
-      return bucket.essential
-        ? t('buckets.list.billTerms', terms)
-        : t('buckets.list.flexibleBillTerms', terms);
-    }
+    if (!obligation) return describeBillTerms();
+
     const terms = { amount: formatAmount(obligation.unpaidAmount), date: formatDate(obligation.dueDate) };
-    return obligation.isPastDue ? t('buckets.list.billPastDue', terms) : t('buckets.list.billDue', terms);
+    if (obligation.isPastDue) return t('buckets.list.billPastDue', terms);
+
+    // The row's amount and status are those of the planned month, which may precede `obligation`.
+    const plannedObligation = totals?.lines.findLast((line) => line.dueMonth)?.commitment;
+    const lastPayment = plannedObligation?.entries.findLast((entry) => entry.kind === 'payment');
+    if (lastPayment && plannedObligation.unpaidAmount === 0) {
+      return t('buckets.list.billPaid', { date: formatDate(lastPayment.date) });
+    }
+    const isPartlyPlanned = totals?.openAmount > 0 && totals.openAmount < obligation.unpaidAmount;
+    return isPartlyPlanned ? t('buckets.list.billToward', terms) : t('buckets.list.billDue', terms);
   }
 
   function describeSavings() {
@@ -36,8 +47,7 @@ export function useBucketSubtitle(bucket) {
   }
 
   function describeSpending() {
-    if (!bucketPlan?.totalsByBucketId.has(bucket.id)) return t('buckets.list.nothingPlanned');
-    const { nextPayday } = bucketPlan.paycheck;
+    if (!totals) return t('buckets.list.nothingPlanned');
     return nextPayday
       ? t('buckets.list.until', { date: formatDate(nextPayday) })
       : t('buckets.list.untilNextPaycheck');
