@@ -1,6 +1,7 @@
 const { version } = require('./package.json');
 
 const APP_ID = 'com.zeroward.app';
+const PRIMARY_COLOR = '#7039E6';
 
 const FACE_ID_PERMISSION_TEXTS = {
   en: 'Zeroward uses Face ID to keep your plan private.',
@@ -28,6 +29,42 @@ const BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+const UNUSED_PERMISSIONS = [
+  ...BADGE_PERMISSIONS,
+  // Added by Expo's template and expo-file-system. Files go through the share sheet and the picker.
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // Added by expo-network, to read the IP address.
+  'android.permission.ACCESS_WIFI_STATE',
+  // Added by expo-application, to read the install referrer.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Added by Firebase Cloud Messaging, to receive remote notifications. Reminders are local.
+  'android.permission.WAKE_LOCK',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+function describeCollectedData(dataType, { isLinkedToUser }) {
+  return {
+    NSPrivacyCollectedDataType: dataType,
+    NSPrivacyCollectedDataTypeLinked: isLinkedToUser,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  };
+}
+
+// `pod install` adds the libraries' required-reason APIs. The project's own native code uses none.
+const privacyManifests = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: [
+    describeCollectedData('NSPrivacyCollectedDataTypeEmailAddress', { isLinkedToUser: true }),
+    describeCollectedData('NSPrivacyCollectedDataTypeUserID', { isLinkedToUser: true }),
+    describeCollectedData('NSPrivacyCollectedDataTypePurchaseHistory', { isLinkedToUser: true }),
+    describeCollectedData('NSPrivacyCollectedDataTypeOtherUserContent', { isLinkedToUser: true }),
+    describeCollectedData('NSPrivacyCollectedDataTypeCrashData', { isLinkedToUser: false }),
+  ],
+};
+
 const locales = Object.fromEntries(
   Object.entries(FACE_ID_PERMISSION_TEXTS).map(([language, text]) => [
     language,
@@ -54,8 +91,9 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: PRIMARY_COLOR,
   locales,
-  ios: { bundleIdentifier: APP_ID, buildNumber: '1' },
+  ios: { bundleIdentifier: APP_ID, buildNumber: '1', privacyManifests },
   android: {
     package: APP_ID,
     versionCode: 1,
@@ -66,18 +104,12 @@ module.exports = {
       // Android reads only the alpha channel of a themed icon.
       monochromeImage: './assets/adaptive-icon-foreground.png',
     },
-    // Added by Expo's template and expo-file-system. Files go through the share sheet and the picker.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      ...BADGE_PERMISSIONS,
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXTS.en }],
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#7039E6' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION_TEXTS.en }],
     [
       'expo-splash-screen',
@@ -88,9 +120,10 @@ module.exports = {
         dark: { backgroundColor: '#0F071A' },
       },
     ],
-    ['./plugins/withAndroidAccentColor', { light: '#7039E6', dark: '#B197FC' }],
+    ['./plugins/withAndroidAccentColor', { light: PRIMARY_COLOR, dark: '#B197FC' }],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
     './plugins/withHiddenRecentsPreview',
+    './plugins/withSceneLifeCycle',
     ...sentryPlugins,
   ],
 };
