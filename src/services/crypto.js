@@ -9,6 +9,8 @@ import {
 } from 'expo-crypto';
 
 const ID_BYTE_COUNT = 16;
+const NONCE_BYTE_COUNT = 12;
+const TAG_BYTE_COUNT = 16;
 
 // expo-crypto's own getRandomBytes falls back to Math.random in development builds.
 function getRandomBytes(length) {
@@ -33,8 +35,10 @@ export function createCryptoService() {
     async decryptAesGcm(ciphertext, keyBytes, additionalData) {
       const key = await AESEncryptionKey.import(keyBytes);
       // On Android, fromCombined accepts only bytes.
-      const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-      return aesDecryptAsync(sealedData, key, { additionalData });
+      const sealedBytes = toByteArray(ciphertext);
+      const output = await aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), key, { additionalData });
+      // Before Android 10, `output` has a zero byte after the plaintext for each byte of the tag.
+      return output.subarray(0, sealedBytes.length - NONCE_BYTE_COUNT - TAG_BYTE_COUNT);
     },
   };
 }

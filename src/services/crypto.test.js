@@ -1,3 +1,5 @@
+import * as ExpoCrypto from 'expo-crypto';
+
 import { createNodeCrypto } from '../../test/support/nodeCrypto';
 import { createCryptoService } from './crypto';
 
@@ -21,4 +23,12 @@ test('decrypts only with the same additional data', async () => {
 
   await expect(crypto.decryptAesGcm(ciphertext, key, additionalData)).resolves.toEqual(plaintext);
   await expect(crypto.decryptAesGcm(ciphertext, key, Uint8Array.of(8))).rejects.toBeDefined();
+});
+
+test('drops the zero bytes that Android 9 appends to the plaintext', async () => {
+  const ciphertext = await crypto.encryptAesGcm(plaintext, key, additionalData);
+  const paddedOutput = Uint8Array.of(...plaintext, ...new Uint8Array(16));
+  jest.spyOn(ExpoCrypto, 'aesDecryptAsync').mockResolvedValueOnce(paddedOutput);
+
+  expect(await crypto.decryptAesGcm(ciphertext, key, additionalData)).toEqual(plaintext);
 });
