@@ -1,5 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 export function createNetworkService() {
   return {
@@ -9,13 +10,18 @@ export function createNetworkService() {
      */
     subscribe(onChange) {
       let isSubscribed = true;
+      let reportedState = null;
 
-      // An unknown state counts as online, so that it never prevents a request.
-      function reportState({ isConnected }) {
-        if (isSubscribed) onChange(isConnected !== false);
+      // Android repeats its event whenever the signal strength changes, and each report reconnects Firestore.
+      function reportState(state) {
+        if (!isSubscribed || shallow(state, reportedState)) return;
+        reportedState = state;
+        // An unknown state counts as online, so that it never prevents a request.
+        onChange(state.isConnected !== false);
       }
 
       function reportCurrentState() {
+        reportedState = null;
         getNetworkStateAsync().then(reportState, () => reportState({}));
       }
 

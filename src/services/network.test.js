@@ -29,6 +29,19 @@ test('reports the initial state and then each change', async () => {
   expect(reports).toEqual([false, true]);
 });
 
+test.each([
+  ['ignores an event that repeats the state', 'WIFI', [true]],
+  ['reports a switch to another network', 'CELLULAR', [true, true]],
+])('%s', async (_description, type, expectedReports) => {
+  getNetworkStateAsync.mockResolvedValue({ isConnected: true, type: 'WIFI' });
+  const reports = await subscribeToNetwork();
+
+  const [emitNetworkState] = addNetworkStateListener.mock.lastCall;
+  emitNetworkState({ isConnected: true, type });
+
+  expect(reports).toEqual(expectedReports);
+});
+
 test('reports again on a return to the foreground', async () => {
   getNetworkStateAsync.mockResolvedValue({ isConnected: true });
   const reports = await subscribeToNetwork();
