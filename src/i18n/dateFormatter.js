@@ -31,6 +31,8 @@ function capitalizeText(text) {
  */
 export function createDateFormatter({ locale, hourCycle, today, t }) {
   const formatsByOptions = new Map();
+  // French writes "1er mars", which Intl does not.
+  const firstDayText = t('forms.format.firstDayOfMonth');
 
   function formatIsoText(isoText, options) {
     const cacheKey = JSON.stringify(options);
@@ -46,7 +48,7 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     const isNearby = Math.abs(countDaysBetween(today, date)) <= NEARBY_DAY_COUNT;
     const options =
       isCurrentYear || isNearby ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
-    return joinDayToMonth(formatIsoText(date, options));
+    return joinDayToMonth(formatIsoText(date, options)).replace(/\b1(?=\u00a0)/, firstDayText);
   }
 
   /** "Today, Jan 19", "Yesterday, Jan 18", "Tomorrow, Jan 20", otherwise "Fri, Jan 29". */

@@ -103,6 +103,10 @@ describe('dates', () => {
     expect(formatDate('2026-06-30', 'weekday')).toBe(expected);
   });
 
+  test('writes the first day of a month as an ordinal in French', () => {
+    expect(createTestFormatter({ language: 'fr' }).formatDate('2027-03-01')).toBe('1er\u00a0mars');
+  });
+
   test('names the year of a distant date outside the current year', () => {
     expect(format.formatDate('2026-06-30')).toBe('Jun\u00a030, 2026');
   });
