@@ -20,10 +20,13 @@ export default function AppText({
   const { colors } = useTheme();
   // `useIsLargeText` would add a window subscription to every text on the screen.
   const isLargeText = PixelRatio.getFontScale() > fontScaleLimit.regular;
+  const isMasked = hasMaskedAmount(children);
 
   return (
     <Text
-      aria-label={hasMaskedAmount(children) ? getSpokenText(children) : undefined}
+      // Android keeps a view's label after the prop is removed, so showing amounts must replace the view.
+      key={isMasked ? 'masked' : 'plain'}
+      aria-label={isMasked ? getSpokenText(children) : undefined}
       numberOfLines={isLargeText ? undefined : maxLineCount}
       maxFontSizeMultiplier={fontScaleLimit.max}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}

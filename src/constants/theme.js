@@ -190,8 +190,7 @@ export const fontScaleLimit = { regular: 1.3, title: 1.5, max: 2 };
 export const fractionScale = { large: 0.55, medium: 0.66, small: 0.8 };
 
 export const motion = {
-  durationMs: { press: 100, fade: 180, transition: 280, progress: 600 },
-  standardEasing: [0.2, 0, 0, 1],
+  durationMs: { fade: 180, transition: 280, progress: 600 },
   sheetSpring: { damping: 26, stiffness: 260, mass: 1, overshootClamping: true },
   pressScale: 0.98,
   dragScale: 1.02,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from './useServices';
 
 /**
  * Returns the props with which a screen reader moves the row `name`, at `index` of `itemCount`, up or down.
@@ -7,6 +8,7 @@ import { AccessibilityInfo } from 'react-native';
  */
 export function useReorderActions({ name, index, itemCount, onMove }) {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
 
   const accessibilityActions = [
     index > 0 && { name: 'moveUp', label: t('common.reorder.moveUp') },
@@ -16,9 +18,7 @@ export function useReorderActions({ name, index, itemCount, onMove }) {
   function moveRow({ nativeEvent }) {
     const toIndex = nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1;
     onMove(toIndex);
-    AccessibilityInfo.announceForAccessibility(
-      t('common.reorder.moved', { name, position: toIndex + 1, total: itemCount }),
-    );
+    screenReader.announce(t('common.reorder.moved', { name, position: toIndex + 1, total: itemCount }));
   }
 
   return { accessibilityActions, onAccessibilityAction: moveRow };

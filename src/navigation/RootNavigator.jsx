@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSession } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
-import AddMenuScreen from './AddMenuScreen';
 import BackgroundTasks from './BackgroundTasks';
 import { listStackRoutes } from './routes';
 import { getScreenOptions } from './screenOptions';
@@ -38,6 +38,7 @@ function buildNavigationTheme({ isDark, colors }) {
 /** Each session stage has its own stack, so no screen outlives its stage or its account. */
 export default function RootNavigator({ navigationRef }) {
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   const stage = useSession((state) => state.stage);
   const isInviteStepPending = useSession((state) => state.isInviteStepPending);
 
@@ -48,13 +49,10 @@ export default function RootNavigator({ navigationRef }) {
       theme={buildNavigationTheme(theme)}
       initialState={buildInitialState(stage, isInviteStepPending)}
     >
-      <Stack.Navigator screenOptions={getScreenOptions}>
-        {stage === 'ready' && (
-          <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="AddMenu" component={AddMenuScreen} />
-          </>
-        )}
+      <Stack.Navigator
+        screenOptions={({ navigation, route }) => getScreenOptions({ navigation, route, isMotionReduced })}
+      >
+        {stage === 'ready' && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {listStackRoutes(stage).map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -17,6 +17,7 @@ import { settingsRoutes } from '../features/settings/routes';
 import { subscriptionRoutes } from '../features/subscription/routes';
 import { syncStatusRoutes } from '../features/syncStatus/routes';
 import { togetherRoutes } from '../features/together/routes';
+import AddMenuScreen from './AddMenuScreen';
 
 /**
  * A route is `{ name, component, presentation, stages, tab, selectBadgeCount }`.
@@ -25,6 +26,7 @@ import { togetherRoutes } from '../features/together/routes';
  * `tab` is true for the screens of the tab bar, which may add the plan selector `selectBadgeCount`.
  */
 const routes = [
+  { name: 'AddMenu', component: AddMenuScreen, presentation: 'sheet' },
   ...accountRoutes,
   ...agreementsRoutes,
   ...authRoutes,

@@ -24,7 +24,6 @@ const OPTIONS_BY_PRESENTATION = {
 const ABOVE_SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'slide_from_bottom' };
 
 function getPresentation({ name }) {
-  if (name === 'AddMenu') return 'sheet';
   return findRoute(name)?.presentation ?? 'card';
 }
 
@@ -33,11 +32,18 @@ function isAboveSheet(route, { routes }) {
   return routes.some((otherRoute, index) => index < routeIndex && getPresentation(otherRoute) === 'sheet');
 }
 
-/** The `screenOptions` of the root stack. */
-export function getScreenOptions({ navigation, route }) {
+function getPresentationOptions(navigation, route) {
   const presentation = getPresentation(route);
   if (Platform.OS === 'ios' && presentation !== 'sheet' && isAboveSheet(route, navigation.getState())) {
-    return { ...SHARED_OPTIONS, ...ABOVE_SHEET_OPTIONS };
+    return ABOVE_SHEET_OPTIONS;
   }
-  return { ...SHARED_OPTIONS, ...OPTIONS_BY_PRESENTATION[presentation] };
+  return OPTIONS_BY_PRESENTATION[presentation];
+}
+
+/** The `screenOptions` of the root stack. */
+export function getScreenOptions({ navigation, route, isMotionReduced }) {
+  const options = { ...SHARED_OPTIONS, ...getPresentationOptions(navigation, route) };
+  // iOS applies its motion settings only to its own transitions, and this is not one of them.
+  const needsFade = isMotionReduced && options.animation === 'slide_from_bottom';
+  return needsFade ? { ...options, animation: 'fade' } : options;
 }

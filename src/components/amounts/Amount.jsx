@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import { fontScaleLimit, fractionScale, spacing, typography } from '../../constants/theme';
@@ -38,10 +37,9 @@ function estimateEmWidth(text) {
  * While amounts are hidden it is masked, for screen readers too.
  */
 export default function Amount({ amount, variant = 'label', maxWidth, style, ...textProps }) {
-  const { t } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { areAmountsHidden, getAmountParts } = useFormat();
-  const { leading, fraction, trailing } = getAmountParts(amount);
+  const { leading, fraction, trailing, text } = getAmountParts(amount);
 
   const { fractionRatio, widthRatio } = LARGE_LAYOUTS[variant] ?? ROW_LAYOUT;
   const minWidthRatio = fontScale > fontScaleLimit.regular ? LARGE_TEXT_MIN_WIDTH_RATIO : 0;
@@ -53,15 +51,20 @@ export default function Amount({ amount, variant = 'label', maxWidth, style, ...
 
   return (
     <AppText
-      aria-label={areAmountsHidden ? t('common.amounts.hidden') : undefined}
       variant={variant}
       maxFontSizeMultiplier={Math.min(maxFontSize / fontSize, fontScaleLimit.max)}
       style={[styles.amount, { fontSize, letterSpacing }, style]}
       {...textProps}
     >
-      {leading}
-      <Text style={[styles.fraction, { fontSize: fontSize * fractionRatio }]}>{fraction}</Text>
-      {trailing}
+      {areAmountsHidden ? (
+        text
+      ) : (
+        <>
+          {leading}
+          <Text style={[styles.fraction, { fontSize: fontSize * fractionRatio }]}>{fraction}</Text>
+          {trailing}
+        </>
+      )}
     </AppText>
   );
 }

@@ -10,7 +10,7 @@ export default function Field({ label, hint, error, style, children }) {
     <View style={[styles.field, style]}>
       {label ? <AppText variant="footnoteStrong">{label}</AppText> : null}
       {children}
-      <FieldError message={error} />
+      <FieldError message={error} fieldLabel={label} />
       {hint && !error ? (
         <AppText variant="footnote" color="textSecondary">
           {hint}

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { size, spacing } from '../../constants/theme';
@@ -7,9 +8,12 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import LineMarker from '../LineMarker';
 
-/** Shows a validation `message` and announces it to screen readers. Renders nothing without one. */
-export default function FieldError({ message }) {
-  useAnnouncement(message);
+/** Shows a validation `message`, and announces it after the optional `fieldLabel`. Renders nothing without one. */
+export default function FieldError({ message, fieldLabel }) {
+  const { t } = useTranslation();
+  useAnnouncement(
+    message && fieldLabel ? t('forms.fields.labelWithValue', { label: fieldLabel, value: message }) : message,
+  );
 
   if (!message) {
     return null;

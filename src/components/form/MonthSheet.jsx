@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getMonth, listMonths } from '../../domain/dates';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlan } from '../../hooks/usePlan';
+import { useServices } from '../../hooks/useServices';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Sheet from '../sheets/Sheet';
@@ -16,6 +17,7 @@ import OptionGrid from './OptionGrid';
 function MonthPicker({ label, value, min, max, onChange }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
+  const { screenReader } = useServices();
   const currentMonth = usePlan((state) => getMonth(state.today));
   const initialMonth = clampToRange(value || currentMonth, { min, max });
   const [year, setYear] = useState(Number(initialMonth.slice(0, 4)));
@@ -28,6 +30,11 @@ function MonthPicker({ label, value, min, max, onChange }) {
     disabled: isOutOfRange(month),
   }));
 
+  function changeYear(newYear) {
+    setYear(newYear);
+    screenReader.announce(String(newYear));
+  }
+
   return (
     <>
       <View style={styles.yearRow}>
@@ -36,17 +43,15 @@ function MonthPicker({ label, value, min, max, onChange }) {
           label={t('forms.fields.previousYear')}
           variant="muted"
           disabled={isOutOfRange(`${year - 1}-12`)}
-          onPress={() => setYear(year - 1)}
+          onPress={() => changeYear(year - 1)}
         />
-        <AppText variant="heading" aria-live="polite">
-          {year}
-        </AppText>
+        <AppText variant="heading">{year}</AppText>
         <IconButton
           icon={ChevronRight}
           label={t('forms.fields.nextYear')}
           variant="muted"
           disabled={isOutOfRange(`${year + 1}-01`)}
-          onPress={() => setYear(year + 1)}
+          onPress={() => changeYear(year + 1)}
         />
       </View>
       <OptionGrid label={label} options={options} columnCount={3} value={value} onChange={onChange} />

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { z } from 'zod/v3';
 
@@ -12,6 +13,7 @@ import CodeInput from './CodeInput';
 import CurrencyField from './CurrencyField';
 import DateField from './DateField';
 import DueDayField from './DueDayField';
+import Field from './Field';
 import HeroAmountInput from './HeroAmountInput';
 import InlineAmountInput from './InlineAmountInput';
 import MemberField from './MemberField';
@@ -19,6 +21,8 @@ import MonthField from './MonthField';
 import PercentField from './PercentField';
 import SwitchField from './SwitchField';
 import TextField from './TextField';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn().mockResolvedValue() }));
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const plan = {
@@ -80,6 +84,12 @@ describe('text fields', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  test('an error is announced with the label of its field', () => {
+    const { services } = renderComponent(<Field label="Balance" error="Enter an amount." />);
+
+    expect(services.screenReader.announce).toHaveBeenCalledWith('Balance, Enter an amount.');
+  });
+
   test('a password can be revealed', async () => {
     renderField(TextField, { type: 'password' });
     expect(getInput()).toHaveProp('secureTextEntry', true);
@@ -137,6 +147,20 @@ describe('choice fields', () => {
     expect(onSubmit).toHaveBeenCalledWith(expected);
   });
 
+  test('MemberField shows a former partner who is its initial value', () => {
+    renderField(MemberField, { defaultValue: 'kim' });
+
+    expect(screen.getByRole('radio', { name: 'Former partner' })).toBeChecked();
+  });
+
+  test('a choice plays the selection haptic', async () => {
+    renderField(MemberField, { defaultValue: 'alex' });
+    selectionAsync.mockClear();
+    await pressControl('radio', 'Sam');
+
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
   test('SwitchField toggles', async () => {
     renderField(SwitchField, { defaultValue: false });
     await pressControl('switch', 'Value');
@@ -190,6 +214,16 @@ describe.each([
     renderComponent(<InputComponent label="Value" value="2150" />);
 
     expect(screen.getByText('$2,150.00', INCLUDE_HIDDEN)).toBeOnTheScreen();
+    expect(getInput()).toHaveDisplayValue('2150');
+  });
+
+  test('reveals a hidden amount only while focused', () => {
+    renderComponent(<InputComponent label="Value" value="2150" />, {
+      preferences: { areAmountsHidden: true },
+    });
+    expect(getInput()).toHaveDisplayValue('Amount hidden');
+    fireEvent(getInput(), 'focus');
+
     expect(getInput()).toHaveDisplayValue('2150');
   });
 

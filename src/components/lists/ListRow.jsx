@@ -63,7 +63,7 @@ export default function ListRow({
         <View style={styles.summary}>
           <View style={[styles.columns, layoutStyles.columns]}>
             <View style={[styles.text, layoutStyles.text]}>
-              <TextSlot variant="label" color={titleColor} maxLineCount={3}>
+              <TextSlot variant="label" color={titleColor} maxLineCount={4}>
                 {title}
               </TextSlot>
               <TextSlot variant="footnote" color={subtitleColor}>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import SheetPanel from './SheetPanel';
 
 /**
@@ -10,6 +11,8 @@ import SheetPanel from './SheetPanel';
  */
 export default function SheetScreen(panelProps) {
   const navigation = useNavigation();
+  // VoiceOver moves to the title of a presented route. TalkBack announces only a new window.
+  useAnnouncement(Platform.OS === 'android' ? panelProps.title : null);
 
   // The panel animates its own entry, but it unmounts with the route, so the navigator animates the exit.
   useEffect(() => {
