@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import FloatingTabBar from './FloatingTabBar';
 import { findRoute } from './routes';
 import TabBarBackdrop from './TabBarBackdrop';
+import TabPlanProvider from './TabPlanProvider';
 
 const Tab = createBottomTabNavigator();
 
@@ -32,7 +33,7 @@ export default function TabNavigator() {
       tabBar={(props) => <FloatingTabBar {...props} blurTargetRefs={blurTargetRefs} />}
       screenLayout={({ route, children }) => (
         <BlurTargetView ref={blurTargetRefs[route.name]} style={styles.scene}>
-          {children}
+          <TabPlanProvider routeName={route.name}>{children}</TabPlanProvider>
           <TabBarBackdrop />
         </BlurTargetView>
       )}

@@ -16,6 +16,32 @@ test('selects the tab that is pressed', async () => {
   expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Buckets');
 });
 
+describe('a tab that is not selected', () => {
+  async function renameDebtAfterLeavingTab() {
+    const app = await renderPlan((builder) => builder.addDebt({ name: 'Visa' }), {
+      route: { name: 'Debts' },
+    });
+    const [{ id: recordId }] = app.getRecords('debts');
+    await app.navigate('Buckets');
+    await app.savePartnerChanges([{ collection: 'debts', recordId, fields: { name: 'Travel card' } }]);
+    return app;
+  }
+
+  test('does not render a change', async () => {
+    await renameDebtAfterLeavingTab();
+
+    expect(screen.getByText('Visa', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('shows the change once it is selected', async () => {
+    const app = await renameDebtAfterLeavingTab();
+
+    await app.navigate('Debts');
+
+    expect(screen.getByText('Travel card')).toBeOnTheScreen();
+  });
+});
+
 test('includes the badge count in the name of a tab', async () => {
   await renderPlan((builder) => addNextMove(builder, { dueDate: builder.state.today }));
 
