@@ -7,7 +7,7 @@ import ScreenFrame from './ScreenFrame';
 import SectionHeader from './SectionHeader';
 
 // In screen heights. The default of 21 mounts over a hundred rows of a long history when it opens.
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 
 /**
  * A `Screen` whose content is a virtualized list that looks like a `RowGroup`. Pass either `data` or
