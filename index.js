@@ -7,6 +7,7 @@ import { Appearance } from 'react-native';
 
 import { storeBillingModule } from './modules/store-billing';
 import App from './src/App';
+import { createAuthStorage } from './src/services/authStorage';
 import { createBillingService } from './src/services/billing';
 import { createBiometricsService } from './src/services/biometrics';
 import { readFirebaseConfig, readOperatorConfig } from './src/services/config';
@@ -23,7 +24,7 @@ import { createShareSheetService } from './src/services/shareSheet';
 
 const firebaseClients = initializeFirebase({
   ...readFirebaseConfig(),
-  persistence: getReactNativePersistence(AsyncStorage),
+  persistence: getReactNativePersistence(createAuthStorage(AsyncStorage)),
 });
 
 const services = {

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Appearance, Platform } from 'react-native';
 
+import { createAuthStorage } from '../src/services/authStorage';
 import { createBiometricsService } from '../src/services/biometrics';
 import { createCryptoService } from '../src/services/crypto';
 import { createFilesService } from '../src/services/files';
@@ -44,7 +45,7 @@ function createPhoneServices() {
   return {
     ...createEmulatorServices({
       bundleUrl: `http://${Constants.expoConfig.hostUri}`,
-      persistence: getReactNativePersistence(AsyncStorage),
+      persistence: getReactNativePersistence(createAuthStorage(AsyncStorage)),
     }),
     biometrics: createBiometricsService(),
     clock: { now: Date.now },
