@@ -14,10 +14,21 @@ const DEFAULT_PREFERENCES = {
   notificationStatus: 'undetermined',
 };
 
+function createInitialState(setState) {
+  return {
+    ...DEFAULT_PREFERENCES,
+
+    /** If storage rejects the write, `preferences` apply until the app closes or a later write stores them. */
+    updatePreferences(preferences) {
+      setState(preferences).catch(() => {});
+    },
+  };
+}
+
 /** Device preferences. They are stored unencrypted, so they must never hold plan data. */
 export function createPreferencesStore(storage) {
   return createStore(
-    persist((set) => ({ ...DEFAULT_PREFERENCES, updatePreferences: (preferences) => set(preferences) }), {
+    persist(createInitialState, {
       name: 'zeroward.preferences',
       version: 1,
       storage: createJSONStorage(() => storage),

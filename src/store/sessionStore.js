@@ -22,8 +22,8 @@ const INITIAL_STATE = {
   // The household document. Unlike the plan store's, it is also set in stage 'locked'.
   household: null,
   loadErrorCode: null,
-  // The last session ended without the user signing out.
-  hasSessionExpired: false,
+  // The `user` of the last session, if it ended without them signing out.
+  expiredUser: null,
   // Verifying the e-mail address removed a password that was set before anyone had verified it.
   wasPasswordReplaced: false,
   pendingInviteCode: null,

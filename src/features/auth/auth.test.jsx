@@ -72,6 +72,14 @@ describe('Welcome', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Please sign in again/);
   });
+
+  test('fills in the address of an expired session', async () => {
+    const app = await renderApp();
+
+    await app.runAction(app.services.auth.signOut);
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(ALEX.email);
+  });
 });
 
 describe('code entry', () => {

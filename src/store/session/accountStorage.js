@@ -4,38 +4,45 @@ import { erasePendingSetup } from './pendingSetup';
 // Nothing in this file rejects. The server can supply these values again, so a full or failing disk must
 // not keep anyone from signing in, signing out or leaving.
 
-// Present from sign-in until the user signs out. Without a user, it means that the session expired.
-const SESSION_MARKER_KEY = 'zeroward.hasSession';
+const SESSION_USER_KEY = 'zeroward.sessionUser';
 
 function getAccountKey(userId) {
   return `zeroward.account.${userId}`;
 }
 
-export async function hasSessionMarker(storage) {
-  const marker = await storage.getItem(SESSION_MARKER_KEY).catch(() => null);
-  return marker !== null;
-}
-
-export async function setSessionMarker(storage) {
-  await storage.setItem(SESSION_MARKER_KEY, 'true').catch(() => {});
-}
-
-export async function clearSessionMarker(storage) {
-  await storage.removeItem(SESSION_MARKER_KEY).catch(() => {});
-}
-
-/** Resolves with `{ household }`, whose value is null for a user without one, or null if nothing is cached. */
-export async function readCachedAccount(storage, userId) {
+async function readJson(storage, key) {
   try {
-    return JSON.parse(await storage.getItem(getAccountKey(userId)));
+    return JSON.parse(await storage.getItem(key));
   } catch {
     return null;
   }
 }
 
+async function writeJson(storage, key, value) {
+  await storage.setItem(key, JSON.stringify(value)).catch(() => {});
+}
+
+/** Resolves with the `{ id, email }` of the last user who signed in, or null if they signed out. */
+export function readSessionUser(storage) {
+  return readJson(storage, SESSION_USER_KEY);
+}
+
+export function writeSessionUser(storage, user) {
+  return writeJson(storage, SESSION_USER_KEY, user);
+}
+
+export async function clearSessionUser(storage) {
+  await storage.removeItem(SESSION_USER_KEY).catch(() => {});
+}
+
+/** Resolves with `{ household }`, whose value is null for a user without one, or null if nothing is cached. */
+export function readCachedAccount(storage, userId) {
+  return readJson(storage, getAccountKey(userId));
+}
+
 /** The cache is not encrypted: the household document holds only what the server can read. */
-export async function writeCachedAccount(storage, userId, account) {
-  await storage.setItem(getAccountKey(userId), JSON.stringify(account)).catch(() => {});
+export function writeCachedAccount(storage, userId, account) {
+  return writeJson(storage, getAccountKey(userId), account);
 }
 
 /** Erases the key, cache and outbox. Either step alone leaves this device without readable plan data. */

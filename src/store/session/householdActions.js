@@ -1,5 +1,4 @@
 import { SETTINGS_RECORD_ID } from '../../domain/collections';
-import { parseInviteCode } from '../../domain/inviteCode';
 import { formatRecoveryKey, parseRecoveryKey } from '../../domain/recoveryKey';
 import { KEY_LENGTH } from '../../services/keyStore';
 import { ServiceError } from '../../services/ServiceError';
@@ -73,10 +72,7 @@ export function createHouseholdActions({ services, sessionStore, controller }) {
     return { code, expiresAt };
   }
 
-  async function redeemInvite(text, replaceSoloHousehold) {
-    const code = parseInviteCode(text);
-    if (!code) throw new ServiceError('inviteMalformed');
-
+  async function redeemInvite({ code, replaceSoloHousehold }) {
     const { user, household } = getState();
     const { householdId, wrappedKey, salt } = await callFunction('joinHousehold', {
       code,
@@ -91,15 +87,14 @@ export function createHouseholdActions({ services, sessionStore, controller }) {
     else controller.reloadHousehold();
   }
 
-  /** `code` is the text as typed or pasted. */
   async function joinHousehold({ code, displayName, replaceSoloHousehold = false }) {
     await saveSetup({ displayName });
-    await redeemInvite(code, replaceSoloHousehold);
+    await redeemInvite({ code, replaceSoloHousehold });
   }
 
-  async function unlockWithCode(text) {
+  async function unlockWithCode(code) {
     try {
-      await redeemInvite(text, false);
+      await redeemInvite({ code, replaceSoloHousehold: false });
     } catch (error) {
       if (!OTHER_HOUSEHOLD_ERROR_CODES.includes(error.code)) throw error;
       throw new ServiceError('inviteForOtherPlan', { cause: error });
@@ -125,7 +120,7 @@ export function createHouseholdActions({ services, sessionStore, controller }) {
     const { user, household, signOut } = getState();
     await callFunction('deleteAccount');
 
-    controller.closeAccount({ hasSessionExpired: false });
+    controller.closeAccount();
     if (household) await eraseHouseholdData(services, user.id, household.id);
     await eraseAccountData(services, user.id);
     await signOut();

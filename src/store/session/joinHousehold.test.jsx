@@ -90,24 +90,12 @@ test('joins even if the wrapped key cannot be erased', async () => {
   expect(sam.getSession().stage).toBe('ready');
 });
 
-test('accepts a pasted invite message', async () => {
-  await sam.runAction('joinHousehold', { code: `Join me: zeroward://join/${code}`, displayName: 'Sam' });
-
-  expect(sam.getSession().stage).toBe('ready');
-});
-
 test('clears the code of the invite link', async () => {
   sam.getSession().setPendingInviteCode(code);
 
   await sam.runAction('joinHousehold', { code, displayName: 'Sam' });
 
   expect(sam.getSession().pendingInviteCode).toBeNull();
-});
-
-test('rejects a malformed code without calling the server', async () => {
-  await expectJoinError({ code: 'K7M', displayName: 'Sam' }, 'inviteMalformed');
-
-  expect(sam.services.functions.calls).toEqual([]);
 });
 
 test('saves the display name when the code is entered again after a lost response', async () => {

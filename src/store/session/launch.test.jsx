@@ -100,6 +100,22 @@ describe('with a cached plan', () => {
     expect(device.getPlan().records.debts).toMatchObject([{ name: 'Visa' }]);
   });
 
+  test('opens before the auth service has verified the stored user', async () => {
+    jest.spyOn(device.services.auth, 'subscribe').mockReturnValue(() => {});
+
+    device = await device.restart();
+
+    expect(device.stages).toEqual(['ready']);
+  });
+
+  test('does not open after a sign-out', async () => {
+    await device.runAction('signOut');
+
+    device = await device.restart();
+
+    expect(device.stages).toEqual(['signedOut']);
+  });
+
   test('reads the household from the server when its cached copy is corrupt', async () => {
     await device.services.storage.setItem('zeroward.account.alex', '{"househ');
 

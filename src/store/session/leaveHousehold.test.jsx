@@ -56,15 +56,6 @@ describe.each([
     await expectHouseholdErased(otherDevice);
   });
 
-  test('erases the plan on a closed device at its next launch', async () => {
-    const otherDevice = await launchUnlockedDevice(backend);
-    otherDevice.stop();
-
-    await device.runAction(actionName);
-
-    await expectHouseholdErased(await otherDevice.restart());
-  });
-
   test('erases the plan when the response is lost', async () => {
     device.services.functions.loseNextResponse(actionName);
 
@@ -90,6 +81,16 @@ describe.each([
   });
 });
 
+// After deleteAccount, Firebase Auth reports an expired session to such a device, which must erase nothing.
+test('leaveHousehold erases the plan on a closed device at its next launch', async () => {
+  const otherDevice = await launchUnlockedDevice(backend);
+  otherDevice.stop();
+
+  await device.runAction('leaveHousehold');
+
+  await expectHouseholdErased(await otherDevice.restart());
+});
+
 test('deleteAccount leaves storage empty', async () => {
   await device.runAction('deleteAccount');
 
@@ -99,5 +100,5 @@ test('deleteAccount leaves storage empty', async () => {
 test('deleteAccount does not report an expired session', async () => {
   await device.runAction('deleteAccount');
 
-  expect(device.getSession().hasSessionExpired).toBe(false);
+  expect(device.getSession().expiredUser).toBeNull();
 });

@@ -1,10 +1,10 @@
 import { createTaskQueue } from '../../sync/scheduling';
 import {
   eraseHouseholdData,
-  hasSessionMarker,
   readCachedAccount,
-  setSessionMarker,
+  readSessionUser,
   writeCachedAccount,
+  writeSessionUser,
 } from './accountStorage';
 import { createPlanLoader } from './planLoader';
 import { watchAccount } from './watchAccount';
@@ -71,15 +71,14 @@ export function createSessionController({ services, sessionStore, planStore }) {
     stopCurrentWatcher = stopThisWatcher;
   }
 
-  function closeAccount({ hasSessionExpired }) {
+  function closeAccount({ expiredUser = null } = {}) {
     stopWatcher();
     closeHousehold('signedOut');
-    setState({ user: null, household: null, wasPasswordReplaced: false, hasSessionExpired });
+    setState({ user: null, household: null, wasPasswordReplaced: false, expiredUser });
   }
 
   async function openAccount(user) {
-    setState({ user, hasSessionExpired: false });
-    await setSessionMarker(storage);
+    setState({ user, expiredUser: null });
 
     const cachedAccount = await readCachedAccount(storage, user.id);
     if (cachedAccount) await showHousehold(cachedAccount.household);
@@ -87,12 +86,22 @@ export function createSessionController({ services, sessionStore, planStore }) {
     restartWatcher();
   }
 
+  // `auth` reports its stored user only after a server request, whose timeout is up to 60 seconds.
+  async function restoreSession() {
+    const user = await readSessionUser(storage);
+    if (user) await openAccount(user);
+  }
+
   async function applyUser(user) {
     if (!user) {
-      closeAccount({ hasSessionExpired: await hasSessionMarker(storage) });
+      closeAccount({ expiredUser: await readSessionUser(storage) });
       return;
     }
-    if (getState().user) closeAccount({ hasSessionExpired: false });
+    const currentUser = getState().user;
+    if (currentUser?.id === user.id && currentUser.email === user.email) return;
+
+    if (currentUser) closeAccount();
+    await writeSessionUser(storage, user);
     await openAccount(user);
   }
 
@@ -115,6 +124,7 @@ export function createSessionController({ services, sessionStore, planStore }) {
   }
 
   function start() {
+    enqueueTask(restoreSession);
     const unsubscribeAuth = auth.subscribe((user) => enqueueTask(() => applyUser(user)));
     return () => {
       unsubscribeAuth();

@@ -23,7 +23,7 @@ test.each([
   ['the partner', SAM],
   ['the old device', ALEX],
 ])('unlocks with a code from %s', async (_description, user) => {
-  await device.runAction('unlockWithCode', createInviteAs(backend, user).toLowerCase());
+  await device.runAction('unlockWithCode', createInviteAs(backend, user));
 
   expect(device.getPlan().records.settings).toMatchObject([{ name: 'Our fresh start' }]);
 });

@@ -16,10 +16,12 @@ import WelcomeLayout from '../components/WelcomeLayout';
 
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const hasSessionExpired = useSession((state) => state.hasSessionExpired);
+  const expiredUser = useSession((state) => state.expiredUser);
   const hasPendingInvite = useSession((state) => state.pendingInviteCode !== null);
   const requestEmailCode = useSession((state) => state.requestEmailCode);
-  const form = useSchemaForm((fields) => z.object({ email: fields.email() }), { email: '' });
+  const form = useSchemaForm((fields) => z.object({ email: fields.email() }), {
+    email: expiredUser?.email ?? '',
+  });
 
   const requestCode = useAsyncAction(
     form.handleSubmit(async ({ email }) => {
@@ -29,12 +31,12 @@ export default function WelcomeScreen({ navigation }) {
   );
 
   // A banner replaces the tagline, so that the submit button stays visible in a short window.
-  const tagline = hasSessionExpired || hasPendingInvite ? null : t('auth.welcome.message');
+  const tagline = expiredUser || hasPendingInvite ? null : t('auth.welcome.message');
 
   return (
     <WelcomeLayout>
       <ScreenTitle align="center" title={t('auth.welcome.title')} message={tagline} />
-      {hasSessionExpired && (
+      {expiredUser && (
         <Banner
           isAnnounced
           title={t('auth.welcome.expiredTitle')}
