@@ -43,7 +43,7 @@ test('sends the error type, code and stack', async () => {
   expect(envelopes).toContain('"lineno":');
 });
 
-test('carries on when Sentry is unreachable', async () => {
+test('does not throw when Sentry is unreachable', async () => {
   const send = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   const crashReports = createCrashReportService({
     dsn: DSN,

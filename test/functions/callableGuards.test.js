@@ -56,10 +56,22 @@ describe('arguments', () => {
     ['joinHousehold', 'an oversized code', { code: OVERSIZED_TEXT }],
     ['joinHousehold', 'a string as replaceSoloHousehold', { code: 'ABCDEF', replaceSoloHousehold: 'false' }],
     ['eraseInviteKey', 'a missing code', {}],
+    ['setEntitlement', 'an unknown store', { purchase: { store: 'web', reference: '1000' } }],
+    [
+      'setEntitlement',
+      'an oversized reference',
+      { purchase: { store: 'appStore', reference: OVERSIZED_TEXT } },
+    ],
     ['leaveHousehold', 'a uid', { uid: 'other-user' }],
     ['deleteAccount', 'a uid', { uid: 'other-user' }],
   ])('%s refuses %s', async (name, _, data) => {
     expect(await getOutcome(server.call(name, await createUser(), data))).toBe('invalidArgument');
+  });
+
+  test('are checked before the session, which costs a database read', async () => {
+    const call = server.call('joinHousehold', null, { code: OVERSIZED_TEXT });
+
+    expect(await getOutcome(call)).toBe('invalidArgument');
   });
 
   test('accepts null for a callable that takes no arguments', async () => {

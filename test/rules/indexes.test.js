@@ -12,6 +12,17 @@ test('exempts the payload of every collection from indexing', () => {
   expect(new Set(exemptCollections)).toEqual(new Set([...RECORD_COLLECTIONS, 'answers']));
 });
 
-test.each(['inviteKeys', 'emailCodes', 'rateLimits'])('sets a TTL policy on %s', (collectionGroup) => {
-  expect(fieldOverrides).toContainEqual({ collectionGroup, fieldPath: 'expiresAt', ttl: true, indexes: [] });
+test.each([
+  ['invites', 'deleteAt'],
+  ['inviteKeys', 'expiresAt'],
+  ['emailCodes', 'expiresAt'],
+  ['rateLimits', 'expiresAt'],
+])('sets a TTL policy on %s.%s', (collectionGroup, fieldPath) => {
+  expect(fieldOverrides).toContainEqual({ collectionGroup, fieldPath, ttl: true, indexes: [] });
+});
+
+test('indexes invites by codeHash across households', () => {
+  const { indexes } = fieldOverrides.find(({ fieldPath }) => fieldPath === 'codeHash');
+
+  expect(indexes).toContainEqual({ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' });
 });
