@@ -14,7 +14,8 @@ async function readPickedFile() {
   const cachedCopy = new File(result.assets[0].uri);
   try {
     if (cachedCopy.size > MAX_PICKED_FILE_BYTES) throw new ServiceError('fileTooLarge');
-    return await cachedCopy.text();
+    // On iOS, `text()` throws if it cannot determine the encoding.
+    return new TextDecoder().decode(await cachedCopy.bytes());
   } finally {
     cachedCopy.delete();
   }

@@ -13,10 +13,10 @@ async function shareText(text) {
   return new File(uri);
 }
 
-function mockPickedFile(text) {
+function mockPickedFile(content) {
   const file = new File(Paths.cache, 'picked.txt');
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(content);
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri }] });
   return file;
 }
@@ -42,6 +42,12 @@ test('reads a picked file and deletes its cached copy', async () => {
 
   expect(await createFilesService().pickTextFile()).toBe('ZWK1');
   expect(cachedCopy.exists).toBe(false);
+});
+
+test('reads the ASCII characters of a file that is not UTF-8', async () => {
+  mockPickedFile(new Uint8Array(Buffer.from('Clé : ZWK1', 'latin1')));
+
+  expect(await createFilesService().pickTextFile()).toContain('ZWK1');
 });
 
 test('returns null when the picker is cancelled', async () => {
