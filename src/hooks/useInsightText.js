@@ -43,16 +43,14 @@ function describeLowMinimum({ target, interest }, t, { formatAmount }) {
   };
 }
 
-function describeEndingPromotion(
-  { target, amount },
-  t,
-  { formatMonth, formatPercent, formatUnmaskedAmount },
-) {
+function describeEndingPromotion({ target, amount }, t, format) {
+  const { areAmountsHidden, formatAmount, formatMonth, formatPercent } = format;
   const values = { name: target.name, month: formatMonth(target.promotion.endMonth, 'name') };
-  const nextMoveText = t('progress.insights.endingPromotion.nextMove', {
-    ...values,
-    amount: formatUnmaskedAmount(amount),
-  });
+  // The text is saved as a next move, so it can hold neither a hidden amount nor its mask.
+  const nextMoveText = areAmountsHidden
+    ? t('progress.insights.endingPromotion.nextMoveWithoutAmount', values)
+    : t('progress.insights.endingPromotion.nextMove', { ...values, amount: formatAmount(amount) });
+
   return {
     icon: Hourglass,
     title: t('progress.insights.endingPromotion.title', values),

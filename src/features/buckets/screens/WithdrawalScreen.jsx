@@ -25,7 +25,7 @@ import { selectBucket } from '../../../store/selectors/buckets';
 /** Records money taken out of the savings or goal bucket of the route param `bucketId`. */
 export default function WithdrawalScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatAmount, formatUnmaskedAmount } = useFormat();
+  const { formatAmount } = useFormat();
   const { showToast } = useToast();
   const changeOptions = useChangeOptions();
   const saveChanges = usePlan((state) => state.saveChanges);
@@ -33,9 +33,7 @@ export default function WithdrawalScreen({ navigation, route }) {
   const { today } = changeOptions;
 
   function buildSchema(fields) {
-    const excessMessage = t('buckets.withdrawal.aboveSaved', {
-      amount: formatUnmaskedAmount(bucket.savedAmount),
-    });
+    const excessMessage = t('buckets.withdrawal.aboveSaved', { amount: formatAmount(bucket.savedAmount) });
     return z.object({
       amount: fields
         .amount({ isPositive: true })

@@ -26,7 +26,7 @@ export function useDebtForm(debt) {
       )
       .refine(
         (minimum) => isUnchanged(minimum) || getMinimumError(minimum, balance) !== 'exceedsBalance',
-        t('debts.editor.minimumAboveBalance', { balance: format.formatUnmaskedAmount(balance) }),
+        t('debts.editor.minimumAboveBalance', { balance: format.formatAmount(balance) }),
       );
   }
 

@@ -77,6 +77,15 @@ describe('the minimum', () => {
     expect(screen.getByText(message)).toBeVisible();
   });
 
+  test('is refused without revealing a hidden balance', async () => {
+    const app = await renderVisa({ balance: 1860_25 }, { preferences: { areAmountsHidden: true } });
+
+    await enterText(app, 'Minimum payment', '6000');
+    await pressButton(app, 'Save changes');
+
+    expect(screen.getByText('Enter an amount up to the $•••• balance.')).toBeVisible();
+  });
+
   test('does not block a balance that falls below it', async () => {
     const app = await renderVisa({ minimum: 50_00 });
 
