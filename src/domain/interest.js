@@ -21,3 +21,10 @@ export function getAprInForce(debt, month) {
   const isPromotionActive = Boolean(debt.promotion) && month <= debt.promotion.endMonth;
   return isPromotionActive ? debt.promotion.aprMilliPercent : debt.aprMilliPercent;
 }
+
+/** Lists `{ debt, interest }` for one month on the balance of each of `debts`, the highest first. */
+export function listInterestCosts(debts, month) {
+  return debts
+    .map((debt) => ({ debt, interest: calculateMonthlyInterest(debt.balance, getAprInForce(debt, month)) }))
+    .sort((left, right) => right.interest - left.interest);
+}

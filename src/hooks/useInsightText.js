@@ -43,7 +43,7 @@ function describeLowMinimum({ target, interest }, t, { formatAmount }) {
   };
 }
 
-function describeEndingPromotion({ target, amount }, t, format) {
+function describeEndingPromotion({ target, amount, startMonth }, t, format) {
   const { areAmountsHidden, formatAmount, formatMonth, formatPercent } = format;
   const values = { name: target.name, month: formatMonth(target.promotion.endMonth, 'name') };
   // The text is saved as a next move, so it can hold neither a hidden amount nor its mask.
@@ -55,7 +55,10 @@ function describeEndingPromotion({ target, amount }, t, format) {
     icon: Hourglass,
     title: t('progress.insights.endingPromotion.title', values),
     caption: t('progress.insights.endingPromotion.caption'),
-    message: t('progress.insights.endingPromotion.message', { apr: formatPercent(target.aprMilliPercent) }),
+    message: t('progress.insights.endingPromotion.message', {
+      startMonth: formatMonth(startMonth, 'name'),
+      apr: formatPercent(target.aprMilliPercent),
+    }),
     action: createNextMoveAction(t, nextMoveText),
   };
 }

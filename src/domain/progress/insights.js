@@ -2,8 +2,8 @@
 // `target` the debt or bucket summary that it is about.
 
 import { indexById, sumBy } from '../arrays';
-import { addDays, countMonthsBetween, getMonth } from '../dates';
-import { calculateMonthlyInterest, getAprInForce } from '../interest';
+import { addDays, addMonths, countMonthsBetween, getMonth } from '../dates';
+import { listInterestCosts } from '../interest';
 import { getTargetType } from '../ledger/targets';
 import { listTargetEntries } from '../payments/paymentIndex';
 import { listFreedMinimums } from '../payoff/payoffPlan';
@@ -16,13 +16,6 @@ const RECENT_EXTRA_DAYS = 31;
 
 function createInsight(type, target, amount, fields) {
   return { id: `${type}-${target.id}`, type, target, amount, ...fields };
-}
-
-/** Lists `{ debt, interest }` for one month on each balance, the highest first. */
-export function listInterestCosts(debts, month) {
-  return debts
-    .map((debt) => ({ debt, interest: calculateMonthlyInterest(debt.balance, getAprInForce(debt, month)) }))
-    .sort((left, right) => right.interest - left.interest);
 }
 
 /** `amount` is the month's interest on all debts, of which `target` charges the most: `interest`. */
@@ -38,20 +31,29 @@ function listLowMinimums(interestCosts) {
     .map(({ debt, interest }) => createInsight('lowMinimum', debt, interest - debt.minimum, { interest }));
 }
 
-/** `amount` is the payment, in `month` and each later one, that clears the debt within its promotion. */
-function listEndingPromotions(debts, month) {
-  function isEndingSoon({ promotion, aprMilliPercent }) {
-    if (!promotion || promotion.aprMilliPercent >= aprMilliPercent) return false;
-    return (
-      month <= promotion.endMonth &&
-      countMonthsBetween(month, promotion.endMonth) < PROMOTION_NOTICE_MONTH_COUNT
-    );
-  }
+function isPromotionEndingSoon({ promotion, aprMilliPercent }, month) {
+  if (!promotion || promotion.aprMilliPercent >= aprMilliPercent) return false;
+  const remainingMonthCount = countMonthsBetween(month, promotion.endMonth);
+  return remainingMonthCount >= 0 && remainingMonthCount < PROMOTION_NOTICE_MONTH_COUNT;
+}
 
-  return debts.filter(isEndingSoon).map((debt) => {
-    const input = { debts: [{ ...debt, minimum: 0 }], strategy: 'avalanche', startMonth: month };
-    return createInsight('endingPromotion', debt, findRequiredExtra(input, debt.promotion.endMonth));
-  });
+/**
+ * `amount` is the payment, in `startMonth` and each later one, that clears the debt within its promotion.
+ * `startMonth` is next month once this month's payment is made, unless the promotion ends before then.
+ */
+function listEndingPromotions({ paymentIndex, today }, debts) {
+  const month = getMonth(today);
+  const isPaymentOfMonth = (entry) => entry.kind === 'payment' && getMonth(entry.date) === month;
+
+  return debts
+    .filter((debt) => isPromotionEndingSoon(debt, month))
+    .map((debt) => {
+      const { endMonth } = debt.promotion;
+      const isMonthPaid = listTargetEntries(paymentIndex, debt.id).some(isPaymentOfMonth);
+      const startMonth = isMonthPaid && month < endMonth ? addMonths(month, 1) : month;
+      const input = { debts: [{ ...debt, minimum: 0 }], strategy: 'avalanche', startMonth };
+      return createInsight('endingPromotion', debt, findRequiredExtra(input, endMonth), { startMonth });
+    });
 }
 
 function sumRecentExtras({ paymentIndex, today }, debts) {
@@ -97,7 +99,7 @@ export function listInsights(ledger, payoffPlan) {
   const interestCosts = listInterestCosts(openDebts, month);
   return [
     ...listLowMinimums(interestCosts),
-    ...listEndingPromotions(openDebts, month),
+    ...listEndingPromotions(ledger, openDebts),
     ...listShortfallInsights(ledger),
     ...listIdleMinimums(ledger, { allDebts, openDebts, payoffPlan }),
     createInterestCost(interestCosts),

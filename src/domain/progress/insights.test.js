@@ -53,6 +53,15 @@ test.each([
   expect(findInsight(builder, 'endingPromotion')?.amount).toBe(expectedAmount);
 });
 
+test('a promotion’s suggested payment stays the same after it is paid for the month', () => {
+  const promotion = { aprMilliPercent: 0, endMonth: '2027-06' };
+  const builder = createPlanWithDebts({ id: 'sofa', balance: 1000_00, aprMilliPercent: 24_000, promotion });
+
+  builder.confirmPayment({ targetId: 'sofa' }, { amount: 250_00 });
+
+  expect(findInsight(builder, 'endingPromotion')).toMatchObject({ amount: 250_00, startMonth: '2027-04' });
+});
+
 describe('idle minimum', () => {
   const createPlan = () => createPlanWithDebts({ id: 'store', minimum: 60_00 }, { id: 'visa' });
 

@@ -8,7 +8,7 @@ function listUndatedMilestones({ highestBalance, paidOffAmount, openDebtCount })
     const remainingAmount = Math.max(0, amount - paidOffAmount);
     // Payments can reach 0 with interest left, so only lender balances of 0 reach the last milestone.
     const isReached = percent === 100 ? openDebtCount === 0 : remainingAmount === 0;
-    return { percent, amount, remainingAmount, isReached };
+    return { percent, amount, remainingAmount, progressRatio: 1 - remainingAmount / amount, isReached };
   });
 }
 
@@ -19,8 +19,8 @@ function findReachedMonth({ startMonth, amounts }, threshold) {
 }
 
 /**
- * Lists `{ percent, amount, remainingAmount, isReached, reachedMonth }` for each share of the debt to pay
- * off. `totals` is the result of `calculateDebtTotals`, and `history` that of `buildBalanceHistory`.
+ * Lists `{ percent, amount, remainingAmount, progressRatio, isReached, reachedMonth }` for each share of the
+ * debt to pay off. `totals` is the result of `calculateDebtTotals`, and `history` that of `buildBalanceHistory`.
  */
 export function listMilestones(totals, history) {
   return listUndatedMilestones(totals).map((milestone) => {

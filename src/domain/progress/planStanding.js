@@ -1,6 +1,9 @@
 import { indexById, sumBy } from '../arrays';
 import { countMonthsBetween, getMonth } from '../dates';
-import { listInterestCosts } from './insights';
+import { listInterestCosts } from '../interest';
+
+// A longer projection would leave little of the chart to the months that have passed.
+const PROJECTED_MONTH_COUNT = 6;
 
 // The baseline says nothing about a debt that it lacks, or about a balance that was deleted unpaid.
 function hasSameDebts(payoffPlan, debts) {
@@ -38,4 +41,11 @@ export function getPlanStanding({ payoffPlan, baseline, debts, today }) {
   if (total < minBalance) return { status: 'ahead', amount: minBalance - total };
   if (total > maxBalance + tolerance) return { status: 'behind', amount: total - maxBalance };
   return { status: 'onTrack', amount: 0 };
+}
+
+/** Returns `{ startMonth, amounts }`: the totals of `baseline` from `chosenOn` to six months after `today`. */
+export function getPlannedBalances({ chosenOn }, baseline, today) {
+  const startMonth = getMonth(chosenOn);
+  const elapsedMonthCount = Math.max(0, countMonthsBetween(startMonth, getMonth(today)));
+  return { startMonth, amounts: baseline.balances.slice(0, elapsedMonthCount + PROJECTED_MONTH_COUNT + 1) };
 }

@@ -6,35 +6,18 @@ import Card from '../../../components/Card';
 import LineChart from '../../../components/chart/LineChart';
 import LineSwatch from '../../../components/chart/LineSwatch';
 import { size, spacing } from '../../../constants/theme';
-import { addMonths, countMonthsBetween, getMonth } from '../../../domain/dates';
+import { addMonths } from '../../../domain/dates';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { useTheme } from '../../../hooks/useTheme';
-import { selectPayoffPlan, selectPlanBaseline } from '../../../store/selectors/forecast';
-import { selectBalanceHistory, selectPlanStanding } from '../../../store/selectors/progress';
-
-// A longer projection would squeeze the months that have actually passed.
-const PROJECTED_MONTH_COUNT = 6;
-
-/** Returns `{ startMonth, amounts }` of the chosen plan's baseline, or `null` when none applies. */
-function usePlannedBalances() {
-  const payoffPlan = usePlan(selectPayoffPlan);
-  const baseline = usePlan(selectPlanBaseline);
-  const standing = usePlan(selectPlanStanding);
-  const today = usePlan((state) => state.today);
-  if (!standing || standing.status === 'outdated') return null;
-
-  const startMonth = getMonth(payoffPlan.chosenOn);
-  const elapsedMonthCount = Math.max(0, countMonthsBetween(startMonth, getMonth(today)));
-  return { startMonth, amounts: baseline.balances.slice(0, elapsedMonthCount + PROJECTED_MONTH_COUNT + 1) };
-}
+import { selectBalanceHistory, selectPlannedBalances } from '../../../store/selectors/progress';
 
 export default function BalanceChartCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatAmount, formatMonth } = useFormat();
   const history = usePlan(selectBalanceHistory);
-  const plannedBalances = usePlannedBalances();
+  const plannedBalances = usePlan(selectPlannedBalances);
 
   const series = [
     {

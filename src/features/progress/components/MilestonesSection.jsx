@@ -17,13 +17,14 @@ import { selectMilestones } from '../../../store/selectors/progress';
 function MilestoneRow({ milestone, isNext }) {
   const { t } = useTranslation();
   const { formatAmount, formatMonth } = useFormat();
-  const { percent, amount, remainingAmount, reachedMonth } = milestone;
+  const { percent, remainingAmount, progressRatio, reachedMonth } = milestone;
   const title = t(MILESTONE_TITLE_KEYS[percent]);
   const isFinal = percent === 100;
 
   if (milestone.isReached) {
     return (
       <ListRow
+        accessible
         leading={<IconTile icon={isFinal ? Trophy : Check} tone="success" isRound />}
         title={title}
         subtitle={t('progress.milestones.reached', { month: formatMonth(reachedMonth) })}
@@ -32,6 +33,7 @@ function MilestoneRow({ milestone, isNext }) {
   }
   return (
     <ListRow
+      accessible
       leading={<IconTile icon={isFinal ? Trophy : Flag} tone={isNext ? 'info' : 'neutral'} isRound />}
       title={title}
       titleColor={isNext ? 'textPrimary' : 'textSecondary'}
@@ -41,7 +43,7 @@ function MilestoneRow({ milestone, isNext }) {
           : t('progress.milestones.needsLenderBalance')
       }
     >
-      {isNext && <ProgressBar progress={1 - remainingAmount / amount} label={title} height={spacing.sm} />}
+      {isNext && <ProgressBar progress={progressRatio} label={title} height={spacing.sm} />}
     </ListRow>
   );
 }

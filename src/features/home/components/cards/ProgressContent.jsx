@@ -34,13 +34,17 @@ export default function ProgressContent() {
     );
   }
 
-  const { percent, amount, remainingAmount } = milestone;
+  const { percent, remainingAmount, progressRatio } = milestone;
+  if (remainingAmount === 0) {
+    return <CardMessage title={t('home.cards.progress.lastStep')} message={t('debts.zero.message')} />;
+  }
+
   const title = t(MILESTONE_TITLE_KEYS[percent]);
 
   return (
     <>
       <CaptionedAmount amount={remainingAmount} caption={t('home.cards.progress.toMilestone')} />
-      <ProgressBar progress={1 - remainingAmount / amount} label={title} height={spacing.sm} />
+      <ProgressBar progress={progressRatio} label={title} height={spacing.sm} />
       <View style={styles.footer}>
         <AppText variant="footnote" color="textSecondary">
           {t('home.cards.progress.next', { title })}
