@@ -103,6 +103,15 @@ describe('Debt detail', () => {
     expect(screen.getByText('Promotional rate through June 2027, then 24.99% APR.')).toBeVisible();
   });
 
+  test('asks for the minimum of a card that was added with no balance and gained one', async () => {
+    const buildPlan = (builder) =>
+      builder.updateBalance(builder.addDebt({ id: 'visa', balance: 0, minimum: 0 }), 500_00);
+
+    await renderPlan(buildPlan, { route: DETAIL_ROUTE });
+
+    expect(screen.getByRole('button', { name: /^Add its minimum payment/ })).toBeVisible();
+  });
+
   test('opens Confirm Action for a payment with no paycheck', async () => {
     const app = await renderVisa({}, { route: DETAIL_ROUTE });
 

@@ -11,28 +11,29 @@ export default function DebtActions({ debt }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const restoreDebt = useRestoreDebt();
+  const openUpdateBalance = () => navigation.navigate('UpdateBalance', { debtId: debt.id });
 
   if (debt.archived) {
     return (
       <Button icon={ArchiveRestore} label={t('debts.detail.restore')} onPress={() => restoreDebt(debt)} />
     );
   }
-
+  if (debt.isPaidOff) {
+    return (
+      <ButtonRow>
+        <ArchiveDebtButton debt={debt} variant="primary" />
+        <Button variant="secondary" label={t('debts.balance.title')} onPress={openUpdateBalance} />
+      </ButtonRow>
+    );
+  }
   return (
     <ButtonRow>
+      <Button label={t('debts.balance.title')} onPress={openUpdateBalance} />
       <Button
-        label={t('debts.balance.title')}
-        onPress={() => navigation.navigate('UpdateBalance', { debtId: debt.id })}
+        variant="secondary"
+        label={t('debts.detail.recordPayment')}
+        onPress={() => navigation.navigate('ConfirmAction', { targetType: 'debt', targetId: debt.id })}
       />
-      {debt.isPaidOff ? (
-        <ArchiveDebtButton debt={debt} variant="secondary" />
-      ) : (
-        <Button
-          variant="secondary"
-          label={t('debts.detail.recordPayment')}
-          onPress={() => navigation.navigate('ConfirmAction', { targetType: 'debt', targetId: debt.id })}
-        />
-      )}
     </ButtonRow>
   );
 }

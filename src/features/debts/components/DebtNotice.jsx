@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Clock from 'lucide-react-native/icons/clock';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../../components/feedback/Banner';
@@ -38,6 +39,17 @@ export default function DebtNotice({ debt }) {
   }
   if (debt.needsLenderBalance) {
     return <Banner tone="success" title={t('debts.zero.title')} message={t('debts.zero.message')} />;
+  }
+  // A debt that was added with no balance may have no minimum either.
+  if (debt.balance > 0 && debt.minimum === 0) {
+    return (
+      <Banner
+        icon={ShieldCheck}
+        title={t('debts.detail.noMinimumTitle')}
+        message={t('debts.detail.noMinimumMessage')}
+        onPress={() => navigation.navigate('DebtEditor', { debtId: debt.id })}
+      />
+    );
   }
   if (debt.isStale) {
     return (

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import MonthField from '../../../components/form/MonthField';
@@ -28,25 +29,31 @@ export default function DebtOptions({ form }) {
   }
 
   return (
-    <ProSwitchField
-      control={control}
-      name="hasPromotion"
-      feature="promotions"
-      label={t('debts.editor.promotion')}
-      hint={t('debts.editor.promotionHint')}
-    >
-      <PercentField
+    <View style={styles.expanded}>
+      <ProSwitchField
         control={control}
-        name="promotion.aprMilliPercent"
-        label={t('debts.editor.promotionApr')}
-      />
-      <MonthField
-        control={control}
-        name="promotion.endMonth"
-        label={t('debts.editor.promotionEndMonth')}
-        hint={t('debts.editor.promotionEndMonthHint')}
-        min={getMonth(today)}
-      />
-    </ProSwitchField>
+        name="hasPromotion"
+        feature="promotions"
+        label={t('debts.editor.promotion')}
+        hint={t('debts.editor.promotionHint')}
+      >
+        <PercentField
+          control={control}
+          name="promotion.aprMilliPercent"
+          label={t('debts.editor.promotionApr')}
+        />
+        <MonthField
+          control={control}
+          name="promotion.endMonth"
+          label={t('debts.editor.promotionEndMonth')}
+          hint={t('debts.editor.promotionEndMonthHint')}
+          min={getMonth(today)}
+        />
+      </ProSwitchField>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  expanded: { width: '100%' },
+});

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
@@ -11,38 +10,23 @@ import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/lists/ListRow';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
-import { spacing } from '../../../constants/theme';
+import { size, spacing } from '../../../constants/theme';
 import { getMonth } from '../../../domain/dates';
 import { getAprInForce } from '../../../domain/interest';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import DebtOwner from './DebtOwner';
 
-// A long balance wraps below the name, so it may take the row's text width on a 320-point screen.
-const MAX_BALANCE_WIDTH = 200;
+// The window's width less the row's text column. A long balance wraps below the name and may fill that column.
+const TEXT_INSET = 2 * (spacing.screenHorizontal + spacing.cardPadding) + size.iconTile + spacing.md;
 
+/** A debt that is not paid off. */
 export default function DebtRow({ debt }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount, formatDate, formatDueDay, formatPercent } = useFormat();
+  const { formatAmount, formatDueDay, formatPercent } = useFormat();
+  const { width: windowWidth } = useWindowDimensions();
   const today = usePlan((state) => state.today);
-  const openDetail = () => navigation.navigate('DebtDetail', { debtId: debt.id });
-
-  if (debt.isPaidOff) {
-    return (
-      <ListRow
-        leading={<IconTile icon={Check} tone="success" />}
-        title={debt.name}
-        subtitle={t('debts.list.paidOff', {
-          amount: formatAmount(debt.paidOffAmount),
-          date: formatDate(debt.asOfDate),
-        })}
-        trailing={debt.isPending && <NotSyncedBadge />}
-        hasChevron
-        onPress={openDetail}
-      />
-    );
-  }
 
   return (
     <ListRow
@@ -50,7 +34,7 @@ export default function DebtRow({ debt }) {
       title={
         <View style={styles.line}>
           <AppText variant="label">{debt.name}</AppText>
-          <Amount amount={debt.balance} variant="subheading" maxWidth={MAX_BALANCE_WIDTH} />
+          <Amount amount={debt.balance} variant="subheading" maxWidth={windowWidth - TEXT_INSET} />
         </View>
       }
       subtitle={t('debts.list.terms', {
@@ -58,7 +42,7 @@ export default function DebtRow({ debt }) {
         minimum: formatAmount(debt.minimum),
         day: formatDueDay(debt.dueDay),
       })}
-      onPress={openDetail}
+      onPress={() => navigation.navigate('DebtDetail', { debtId: debt.id })}
     >
       <View style={[styles.line, styles.statusLine]}>
         <DebtOwner debt={debt} />

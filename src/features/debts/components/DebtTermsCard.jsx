@@ -68,6 +68,6 @@ export default function DebtTermsCard({ debt }) {
 }
 
 const styles = StyleSheet.create({
-  interest: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  interestText: { flex: 1 },
+  interest: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  interestText: { flexGrow: 1, flexBasis: '60%' },
 });

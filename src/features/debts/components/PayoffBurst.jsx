@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
+  clamp,
   Easing,
   interpolate,
   useAnimatedStyle,
@@ -13,7 +14,7 @@ import Animated, {
 
 import Icon from '../../../components/Icon';
 import Logo from '../../../components/Logo';
-import { motion, radius } from '../../../constants/theme';
+import { motion, radius, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
 
 const PIECE_COUNT = 44;
@@ -26,8 +27,10 @@ const PIECE_SHAPES = [
 // Successive multiples of the golden angle spread points evenly with no visible pattern.
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const MIN_DISTANCE_RATIO = 0.58;
+// In points. `RESERVED_HEIGHT` keeps the headline, facts and buttons visible on a short phone.
+const MIN_HEIGHT = 150;
 const MAX_HEIGHT = 290;
-const MAX_WINDOW_HEIGHT_RATIO = 0.33;
+const RESERVED_HEIGHT = 560;
 const BURST_TIMING = { duration: 1600, easing: Easing.out(Easing.exp) };
 
 function ConfettiPiece({ index, progress, radiusX, radiusY }) {
@@ -61,7 +64,7 @@ export default function PayoffBurst() {
   const { width, height: windowHeight } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(isMotionReduced ? 1 : 0);
-  const height = Math.min(MAX_HEIGHT, windowHeight * MAX_WINDOW_HEIGHT_RATIO);
+  const height = clamp(windowHeight - RESERVED_HEIGHT, MIN_HEIGHT, MAX_HEIGHT);
 
   useEffect(() => {
     progress.set(withDelay(motion.durationMs.transition, withTiming(1, BURST_TIMING)));
@@ -85,7 +88,7 @@ export default function PayoffBurst() {
       <Animated.View style={markStyle}>
         <Logo size={height * 0.46} />
         <View style={[styles.check, { backgroundColor: colors.heroProgressStart }]}>
-          <Icon icon={Check} color="onPartner" size={24} strokeWidth={3} />
+          <Icon icon={Check} color="onPartner" size={height / 12} strokeWidth={3} />
         </View>
       </Animated.View>
     </View>
@@ -95,5 +98,11 @@ export default function PayoffBurst() {
 const styles = StyleSheet.create({
   burst: { alignItems: 'center', justifyContent: 'center' },
   piece: { position: 'absolute', borderRadius: radius.full },
-  check: { position: 'absolute', right: -12, bottom: -4, padding: 8, borderRadius: radius.full },
+  check: {
+    position: 'absolute',
+    right: -spacing.md,
+    bottom: -spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radius.full,
+  },
 });

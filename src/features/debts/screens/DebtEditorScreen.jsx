@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import ArchiveTargetButton from '../../../components/ledger/ArchiveTargetButton';
 import TargetEditorLayout from '../../../components/ledger/TargetEditorLayout';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import { spacing } from '../../../constants/theme';
 import { listUnconfirmedCommitments } from '../../../domain/debts/balanceQuestions';
 import { buildCreateDebtChanges, buildEditDebtChanges } from '../../../domain/debts/debtChanges';
 import { MAX_DEBT_COUNT } from '../../../domain/limits';
@@ -75,18 +77,25 @@ export default function DebtEditorScreen({ navigation, route }) {
       limitMessage={isNew && isLimitReached && t('debts.limitReached', { max: MAX_DEBT_COUNT })}
     >
       <DebtFields form={form} isNew={isNew} />
-      <DebtOptions form={form} />
-      {!isNew && (
-        <ArchiveTargetButton
-          target={initialDebt}
-          variant="destructive"
-          label={t('debts.delete.action')}
-          question={t('debts.delete.question', { name: initialDebt.name })}
-          message={currentDebt?.isPaidOff ? t('debts.archive.message') : t('debts.delete.message')}
-          onArchived={skipPrompt}
-        />
-      )}
+      <View style={styles.options}>
+        <DebtOptions form={form} />
+        {!isNew && (
+          <ArchiveTargetButton
+            target={initialDebt}
+            variant="destructive"
+            label={t('debts.delete.action')}
+            question={t('debts.delete.question', { name: initialDebt.name })}
+            message={currentDebt?.isPaidOff ? t('debts.archive.message') : t('debts.delete.message')}
+            onArchived={skipPrompt}
+          />
+        )}
+      </View>
       <ConfirmSheet {...promptProps} />
     </TargetEditorLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // "More options" and "Delete debt" share a line, which keeps both visible without scrolling.
+  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: spacing.lg },
+});

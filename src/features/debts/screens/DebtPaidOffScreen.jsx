@@ -9,7 +9,8 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import GradientFill from '../../../components/GradientFill';
 import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
-import { spacing } from '../../../constants/theme';
+import { fontScaleLimit, spacing } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { usePlan } from '../../../hooks/usePlan';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { selectDebt, selectDebtTotals } from '../../../store/selectors/debts';
@@ -21,6 +22,7 @@ export default function DebtPaidOffScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const isNarrowWindow = useIsNarrowWindow();
   const debt = usePlan((state) => selectDebt(state, route.params.debtId));
   const totals = usePlan(selectDebtTotals);
 
@@ -37,7 +39,13 @@ export default function DebtPaidOffScreen({ navigation, route }) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <PayoffBurst />
         <View style={styles.headline}>
-          <AppText role="heading" variant="title" color="onHero" align="center">
+          <AppText
+            role="heading"
+            variant={isNarrowWindow ? 'heading' : 'title'}
+            color="onHero"
+            align="center"
+            maxFontSizeMultiplier={fontScaleLimit.regular}
+          >
             {t('debts.paidOff.title', { name: debt.name })}
           </AppText>
           <AppText color="onHeroSecondary" align="center">
@@ -50,7 +58,7 @@ export default function DebtPaidOffScreen({ navigation, route }) {
       </ScrollView>
       <View style={styles.footer}>
         <Button variant="onHero" label={t('common.actions.done')} onPress={() => navigation.goBack()} />
-        <ArchiveDebtButton debt={debt} variant="textOnHero" />
+        {!debt.archived && <ArchiveDebtButton debt={debt} variant="textOnHero" />}
       </View>
     </View>
   );

@@ -12,6 +12,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { selectArchivedDebts, selectDebts } from '../../../store/selectors/debts';
 import DebtRow from '../components/DebtRow';
 import DebtsOverview from '../components/DebtsOverview';
+import PaidOffDebtRow from '../components/PaidOffDebtRow';
 
 /** Returns the `data` or `sections` of the list, which has headings only once a debt is paid off. */
 function buildListContent(debts, t) {
@@ -65,7 +66,7 @@ export default function DebtsScreen({ navigation }) {
       header={<TabHeader title={t('debts.title')} trailing={headerActions} />}
       ListHeaderComponent={<DebtsOverview />}
       ListFooterComponent={archiveLink}
-      renderRow={(debt) => <DebtRow debt={debt} />}
+      renderRow={(debt) => (debt.isPaidOff ? <PaidOffDebtRow debt={debt} /> : <DebtRow debt={debt} />)}
       {...buildListContent(debts, t)}
     />
   );

@@ -3,11 +3,11 @@ import { usePlan } from '../../../hooks/usePlan';
 import { selectDebt } from '../../../store/selectors/debts';
 import UpdateBalanceSheet from '../components/UpdateBalanceSheet';
 
+/** The optional route param `initialBalance` replaces the debt's balance as the prefilled figure. */
 export default function UpdateBalanceScreen({ route }) {
-  const debt = usePlan((state) => selectDebt(state, route.params.debtId));
-  return debt ? (
-    <UpdateBalanceSheet debt={debt} initialBalance={route.params.initialBalance} />
-  ) : (
-    <MissingTargetScreen />
-  );
+  const { debtId, initialBalance } = route.params;
+  const debt = usePlan((state) => selectDebt(state, debtId));
+  if (!debt) return <MissingTargetScreen />;
+
+  return <UpdateBalanceSheet debt={debt} initialBalance={initialBalance} />;
 }
