@@ -13,10 +13,15 @@ import { KIND_TEXT_KEYS } from '../kindTextKeys';
 import IconField from './IconField';
 import RecurringFields from './RecurringFields';
 
-/** The fields that apply to the chosen kind. `control` comes from `useBucketForm`. */
-export default function BucketFields({ control }) {
+// The amount field that follows the name. A spending bucket has none.
+const AMOUNT_FIELD_NAMES_BY_KIND = { bill: 'amount', savings: 'target', goal: 'target' };
+
+/** The fields that apply to the chosen kind. `form` comes from `useBucketForm`. */
+export default function BucketFields({ form }) {
   const { t } = useTranslation();
+  const { control, setFocus } = form;
   const [kind, icon, essential] = useWatch({ control, name: ['kind', 'icon', 'essential'] });
+  const amountFieldName = AMOUNT_FIELD_NAMES_BY_KIND[kind];
 
   return (
     <>
@@ -25,6 +30,8 @@ export default function BucketFields({ control }) {
         name="name"
         label={t('buckets.editor.name')}
         placeholder={t(KIND_TEXT_KEYS[kind].examples)}
+        returnKeyType={amountFieldName ? 'next' : 'done'}
+        onSubmitEditing={() => amountFieldName && setFocus(amountFieldName)}
       />
       {kind === 'bill' && (
         <>

@@ -24,12 +24,12 @@ export default function FreeLimitMeter() {
 
   return (
     <View style={styles.meter}>
-      <View aria-hidden>
-        <StepIndicator step={usedCount} stepCount={max} segmentWidth={10} />
+      <View style={styles.usage}>
+        <View aria-hidden>
+          <StepIndicator step={usedCount} stepCount={max} segmentWidth={10} />
+        </View>
+        <AppText variant="footnote">{t('buckets.limits.meter', { usedCount, max })}</AppText>
       </View>
-      <AppText variant="footnote" style={styles.label}>
-        {t('buckets.limits.meter', { usedCount, max })}
-      </AppText>
       <Button
         size="small"
         variant="text"
@@ -42,7 +42,22 @@ export default function FreeLimitMeter() {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.sm },
-  label: { flex: 1 },
-  upgrade: { maxWidth: '45%', marginRight: -spacing.sm },
+  meter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    marginTop: -spacing.sm,
+  },
+  usage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
+  // Aligns the label of the text button with the cards' edges.
+  upgrade: { marginHorizontal: -spacing.sm },
 });

@@ -1,32 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import Amount from '../../../components/amounts/Amount';
+import AmountProgress from '../../../components/amounts/AmountProgress';
 import FactsCard from '../../../components/FactsCard';
-import ProgressBar from '../../../components/ProgressBar';
-import { getRemainingAmount } from '../../../domain/buckets/bucketRules';
-import { roundToWholePercent } from '../../../domain/wholePercent';
 import { useFormat } from '../../../hooks/useFormat';
 
-/** The progress of a savings or goal `bucket` that has a target. */
+/** What went into and out of a savings or goal `bucket`, and its progress if it has a target. */
 export default function SavingsCard({ bucket }) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormat();
-  const remainingAmount = getRemainingAmount(bucket);
+  const { formatAmount } = useFormat();
 
-  return (
-    <FactsCard
-      header={<ProgressBar progress={bucket.progressRatio} label={t('buckets.detail.progress')} />}
-      facts={[
-        {
-          label: t('buckets.detail.percent'),
-          value: formatPercent(roundToWholePercent(bucket.progressRatio)),
-        },
-        { label: t('buckets.editor.target'), value: <Amount amount={bucket.target} /> },
-        {
-          label: t('buckets.detail.remaining'),
-          value: remainingAmount === 0 ? t('buckets.detail.reached') : <Amount amount={remainingAmount} />,
-        },
-      ]}
+  const progress = bucket.progressRatio !== null && (
+    <AmountProgress
+      amount={bucket.savedAmount}
+      caption={t('buckets.detail.savedOf', { target: formatAmount(bucket.target) })}
+      ratio={bucket.progressRatio}
+      label={t('buckets.detail.progress')}
     />
   );
+  const facts = [
+    { label: t('buckets.detail.deposited'), value: <Amount amount={bucket.depositedAmount} /> },
+    { label: t('buckets.detail.withdrawn'), value: <Amount amount={bucket.withdrawnAmount} /> },
+  ];
+  if (bucket.remainingAmount > 0) {
+    facts.push({ label: t('buckets.detail.remaining'), value: <Amount amount={bucket.remainingAmount} /> });
+  }
+
+  return <FactsCard header={progress} facts={facts} />;
 }

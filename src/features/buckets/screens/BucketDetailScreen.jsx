@@ -1,9 +1,7 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import ShowAmountsButton from '../../../components/amounts/ShowAmountsButton';
-import Banner from '../../../components/feedback/Banner';
 import EmptyState from '../../../components/feedback/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/layout/Screen';
@@ -11,16 +9,18 @@ import ScreenHeader from '../../../components/layout/ScreenHeader';
 import HistoryPreview from '../../../components/ledger/HistoryPreview';
 import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
 import TargetOpenItems from '../../../components/ledger/TargetOpenItems';
+import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectBucket, selectBucketHistory } from '../../../store/selectors/buckets';
 import { selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';
 import BillCard from '../components/BillCard';
 import BucketActions from '../components/BucketActions';
 import BucketHistoryRow from '../components/BucketHistoryRow';
+import BucketNotice from '../components/BucketNotice';
 import BucketTotal from '../components/BucketTotal';
-import ReadOnlyBanner from '../components/ReadOnlyBanner';
 import RecurringSummary from '../components/RecurringSummary';
 import SavingsCard from '../components/SavingsCard';
+import SpendingCard from '../components/SpendingCard';
 
 export default function BucketDetailScreen({ navigation, route }) {
   const { bucketId } = route.params;
@@ -46,17 +46,10 @@ export default function BucketDetailScreen({ navigation, route }) {
   return (
     <Screen header={<ScreenHeader title={bucket.name} trailing={headerActions} />}>
       <BucketTotal bucket={bucket} />
-      {isReadOnly && <ReadOnlyBanner bucket={bucket} />}
-      {bucket.archived && (
-        <Banner
-          tone="neutral"
-          icon={Archive}
-          title={t('buckets.detail.archivedTitle')}
-          message={t('buckets.detail.archivedMessage')}
-        />
-      )}
+      <BucketNotice bucket={bucket} isReadOnly={isReadOnly} />
       {bucket.kind === 'bill' && <BillCard bill={bucket} />}
-      {bucket.progressRatio !== null && <SavingsCard bucket={bucket} />}
+      {bucket.kind === 'spending' && <SpendingCard bucket={bucket} />}
+      {isSavingsKind(bucket.kind) && <SavingsCard bucket={bucket} />}
       {bucket.recurring && <RecurringSummary recurring={bucket.recurring} />}
       <BucketActions bucket={bucket} isReadOnly={isReadOnly} />
       <TargetOpenItems targetId={bucketId} />

@@ -38,7 +38,8 @@ export default function BucketEditorScreen({ navigation, route }) {
   const currentBucket = usePlan((state) => selectBucket(state, bucketId));
   // Edits are compared with this snapshot, so a field that the partner changes meanwhile is not reverted.
   const [initialBucket] = useState(currentBucket);
-  const { control, formState, handleSubmit } = useBucketForm(initialBucket, { defaultKind, isReadOnly });
+  const form = useBucketForm(initialBucket, { defaultKind, isReadOnly });
+  const { control, formState, handleSubmit } = form;
   const { promptProps, skipPrompt } = useDiscardPrompt(formState.isDirty);
   const kind = useWatch({ control, name: 'kind' });
   const exceededLimit = usePlan((state) => selectExceededFreeLimit(state, { ...currentBucket, kind }));
@@ -74,7 +75,7 @@ export default function BucketEditorScreen({ navigation, route }) {
       {isReadOnly && <ReadOnlyBanner bucket={currentBucket} />}
       <KindField control={control} />
       {exceededLimit && !saveAction.isRunning && <FreeLimitBanner feature={exceededLimit} />}
-      <BucketFields control={control} />
+      <BucketFields form={form} />
       {!isNew && (
         <ArchiveTargetButton
           target={initialBucket}
