@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '../arrays';
 
 const PREVIEW_COUNT = 4;
+const MAX_PREVIEW_COUNT = 8;
 
 function getGroupKey({ isPastDue, isSetAside, dueDate }) {
   if (isPastDue) return 'pastDue';
@@ -8,9 +9,11 @@ function getGroupKey({ isPastDue, isSetAside, dueDate }) {
   return dueDate ? 'due' : 'undated';
 }
 
-/** Returns the first few open `commitments`, and as many more as it takes to include every past-due one. */
+/** Returns the first 4 open `commitments`, or up to 8 if more than 4 are past due. */
 export function listPreviewCommitments(commitments) {
-  return commitments.filter((commitment, index) => index < PREVIEW_COUNT || commitment.isPastDue);
+  return commitments
+    .slice(0, MAX_PREVIEW_COUNT)
+    .filter((commitment, index) => index < PREVIEW_COUNT || commitment.isPastDue);
 }
 
 /** Returns `{ key, commitments, openAmount }` per non-empty group: 'pastDue', 'due', 'undated', 'setAside'. */

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
 import { renderPlan } from '../../../test/support/renderPlan';
 import { pressButton } from '../../../test/support/screenActions';
+import { buildSkipChecklistChanges } from '../../domain/home/checklist';
 import { buildSaveDraftChanges } from '../../domain/planner/planChanges';
 
 const getButton = (name) => screen.getByRole('button', { name });
@@ -49,10 +50,15 @@ describe('first run', () => {
 });
 
 describe('dashboard', () => {
-  test('shows whose payday is next and the debt that is due within 7 days', async () => {
+  test('shows whose payday is next', async () => {
     await renderWithSamPayday('2027-01-25');
 
     expect(getButton(/Next payday/)).toHaveTextContent(/Mon, Jan 25Sam · in 6 days/);
+  });
+
+  test('shows the debt that is due within 7 days', async () => {
+    await renderPlan(addPlannedPaycheck);
+
     expect(getButton(/Due in 3 days/)).toHaveTextContent(/Car loan\$310 · Fri, Jan 22/);
   });
 
@@ -93,7 +99,19 @@ describe('dashboard', () => {
     expect(getButton(/Was due Jan 15/)).toHaveTextContent(/Visa card/);
   });
 
-  test('ticks off a next move', async () => {
+  test('does not say "All caught up" below a past-due minimum', async () => {
+    function addUnplannedDebt(builder) {
+      builder.applyChanges(buildSkipChecklistChanges('alex'));
+      builder.addDebt({ dueDay: 15 });
+    }
+
+    await renderPlan(addUnplannedDebt, { startDate: '2027-01-10' });
+
+    expect(screen.getByRole('heading', { name: 'Past due' })).toBeOnTheScreen();
+    expect(screen.queryByText('All caught up')).toBeNull();
+  });
+
+  test('completes a next move', async () => {
     const fields = { text: 'Call Visa', assigneeId: 'sam', dueDate: '2027-01-22', completion: null };
     const app = await renderPlan(addPlannedPaycheck, {
       partnerChanges: [{ collection: 'nextMoves', recordId: 'call', fields }],

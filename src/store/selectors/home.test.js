@@ -87,8 +87,9 @@ describe('past due', () => {
   test.each([
     [0, 4],
     [6, 6],
-  ])('with %i of 8 commitments past due, previews %i', (pastDueCount, expectedCount) => {
-    const commitments = Array.from({ length: 8 }, (_, index) => ({ isPastDue: index < pastDueCount }));
+    [12, 8],
+  ])('with %i of 12 commitments past due, previews %i', (pastDueCount, expectedCount) => {
+    const commitments = Array.from({ length: 12 }, (_, index) => ({ isPastDue: index < pastDueCount }));
 
     expect(listPreviewCommitments(commitments)).toHaveLength(expectedCount);
   });

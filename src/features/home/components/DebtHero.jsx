@@ -31,7 +31,7 @@ function NoDebtHero() {
         variant="onHero"
         size="small"
         icon={Plus}
-        label={t('home.addDebt')}
+        label={t('debts.add')}
         onPress={() => navigation.navigate('DebtEditor')}
         style={styles.addButton}
       />

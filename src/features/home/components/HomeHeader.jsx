@@ -15,6 +15,8 @@ import { selectPlanName } from '../../../store/selectors/settings';
 
 // In characters, for all names together. A longer greeting would be truncated on a narrow phone.
 const MAX_NAMES_LENGTH = 18;
+// Spanish "y" becomes "e" before a name that starts with an "i" sound.
+const INITIAL_I_SOUND_PATTERN = /^h?[ií](?![aeo])/i;
 
 export default function HomeHeader({ isFirstRun }) {
   const { t } = useTranslation();
@@ -31,7 +33,9 @@ export default function HomeHeader({ isFirstRun }) {
 
     if (members.length > 1) {
       if (isFirstRun) return t('home.greeting.welcomeBoth');
-      return canShowNames ? t('home.greeting.helloNames', { name, otherName }) : t('home.greeting.helloBoth');
+      if (!canShowNames) return t('home.greeting.helloBoth');
+      const context = INITIAL_I_SOUND_PATTERN.test(otherName) ? 'beforeI' : undefined;
+      return t('home.greeting.helloNames', { name, otherName, context });
     }
     if (!canShowNames) return t('home.greeting.welcome');
     return isFirstRun ? t('home.greeting.welcomeName', { name }) : t('home.greeting.helloName', { name });

@@ -10,6 +10,7 @@ import Touchable from '../../../components/Touchable';
 import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { useTheme } from '../../../hooks/useTheme';
@@ -17,11 +18,17 @@ import { selectNextDebtDue } from '../../../store/selectors/commitments';
 import { selectPaydayAfterToday } from '../../../store/selectors/home';
 import CardLabel from './CardLabel';
 
-function DateCell({ icon, label, title, detail, linkLabel, onPress }) {
+function useHasColumns() {
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  return !isLargeText && !isNarrowWindow;
+}
+
+function DateCell({ icon, label, title, detail, linkLabel, onPress }) {
+  const hasColumns = useHasColumns();
 
   return (
-    <Touchable onPress={onPress} style={[styles.cell, !isLargeText && styles.column]}>
+    <Touchable onPress={onPress} style={[styles.cell, hasColumns && styles.column]}>
       <CardLabel icon={icon} label={label} />
       <AppText variant="subheading" maxLineCount={2}>
         {title}
@@ -103,10 +110,10 @@ function DebtDueCell() {
 /** The next payday beside the next debt that is due within 7 days. */
 export default function NextDatesCard() {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const hasColumns = useHasColumns();
 
   return (
-    <Card style={[styles.card, !isLargeText && styles.columns]}>
+    <Card style={[styles.card, hasColumns && styles.columns]}>
       <PaydayCell />
       <View style={[styles.divider, { backgroundColor: colors.divider }]} />
       <DebtDueCell />

@@ -17,6 +17,7 @@ import { size, spacing } from '../../../constants/theme';
 import { listPreviewCommitments } from '../../../domain/home/commitmentGroups';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectOpenCommitments, selectOpenTotal } from '../../../store/selectors/commitments';
+import { selectUnfundedPastDue } from '../../../store/selectors/home';
 
 function TotalLink({ onPress }) {
   const { t } = useTranslation();
@@ -36,16 +37,20 @@ export default function OpenCommitmentsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commitments = usePlan(selectOpenCommitments);
+  const hasPastDue = usePlan(selectUnfundedPastDue).length > 0;
   const previewCommitments = listPreviewCommitments(commitments);
   const remainingCount = commitments.length - previewCommitments.length;
   const isEmpty = commitments.length === 0;
   const openFullList = () => navigation.navigate('Commitments');
+  // "All caught up" would contradict the past-due section above it.
+  if (isEmpty && hasPastDue) return null;
 
   return (
     <Section title={t('home.commitments.title')} trailing={!isEmpty && <TotalLink onPress={openFullList} />}>
       <RowGroup>
         {isEmpty && (
           <ListRow
+            accessible
             leading={<StatusIcon status="confirmed" />}
             title={t('home.commitments.empty.title')}
             subtitle={t('home.commitments.empty.message')}
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.minTouchTarget,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
   moreRow: { paddingLeft: spacing.cardPadding + LEDGER_ICON_SIZE + spacing.md },

@@ -56,7 +56,7 @@ export default function PlanLinks() {
         {!partner && (
           <ListRow
             leading={<IconTile icon={UserPlus} />}
-            title={t('home.checklist.partner.title')}
+            title={t('home.links.invite')}
             subtitle={t('home.checklist.partner.hint')}
             hasChevron
             onPress={() => navigation.navigate('InvitePartner')}

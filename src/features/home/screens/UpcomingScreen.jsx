@@ -37,11 +37,7 @@ export default function UpcomingScreen({ navigation }) {
             onPress: () => navigation.navigate('PaySchedule'),
           }}
         >
-          <Button
-            variant="text"
-            label={t('home.addDebt')}
-            onPress={() => navigation.navigate('DebtEditor')}
-          />
+          <Button variant="text" label={t('debts.add')} onPress={() => navigation.navigate('DebtEditor')} />
         </EmptyState>
       </Screen>
     );

@@ -21,7 +21,7 @@ export default function DebtProgressRow({ debt }) {
       title={debt.name}
       subtitle={
         debt.isPaidOff
-          ? t('progress.byDebt.paidOffOn', { date: formatDate(debt.asOfDate) })
+          ? t('debts.paidOffOn', { date: formatDate(debt.asOfDate) })
           : t('progress.amountToGo', { amount: formatAmount(debt.balance) })
       }
       hasChevron

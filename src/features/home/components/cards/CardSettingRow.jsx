@@ -24,7 +24,13 @@ export default function CardSettingRow({ card, index, cardCount, onChangeVisibil
         trailing={<Switch label={name} value={card.isVisible} onChange={onChangeVisibility} />}
         style={styles.row}
       />
-      <View accessible role="button" aria-label={t('home.cards.editor.reorder', { name })} {...reorderProps}>
+      <View
+        accessible
+        role="button"
+        aria-label={t('home.cards.editor.reorder', { name })}
+        accessibilityHint={t('home.cards.editor.reorderHint')}
+        {...reorderProps}
+      >
         <DragHandle />
       </View>
     </View>

@@ -6,6 +6,7 @@ import MemberDot from '../../../../components/members/MemberDot';
 import SegmentedBar from '../../../../components/SegmentedBar';
 import { spacing } from '../../../../constants/theme';
 import { getMonth } from '../../../../domain/dates';
+import { listContributions } from '../../../../domain/home/contributions';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
@@ -38,11 +39,7 @@ export default function PartnerBalanceContent() {
     );
   }
 
-  const contributions = balance.agreed.members.map(({ id, colorKey, confirmedAmount }, index) => ({
-    id,
-    colorKey,
-    amount: confirmedAmount + balance.unagreed.members[index].confirmedAmount,
-  }));
+  const contributions = listContributions(balance);
 
   return (
     <>

@@ -8,12 +8,13 @@ import IconTile from '../../../../components/IconTile';
 import Section from '../../../../components/layout/Section';
 import ListRow from '../../../../components/lists/ListRow';
 import RowGroup from '../../../../components/lists/RowGroup';
+import LapseBanner from '../../../../components/pro/LapseBanner';
 import ProBadge from '../../../../components/pro/ProBadge';
 import { listHomeCards } from '../../../../domain/home/homeCards';
 import { usePlan } from '../../../../hooks/usePlan';
 import { usePreferences } from '../../../../hooks/usePreferences';
+import { useProAccess } from '../../../../hooks/useProAccess';
 import { selectDebtTotals } from '../../../../store/selectors/debts';
-import { selectIsPro } from '../../../../store/selectors/entitlement';
 import HomeCard from './HomeCard';
 
 function PaywallLink() {
@@ -38,10 +39,11 @@ function PaywallLink() {
 export default function ProCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPro = usePlan(selectIsPro);
+  const { isPro, hasLapsed } = useProAccess();
   const { highestBalance } = usePlan(selectDebtTotals);
   const storedCards = usePreferences((state) => state.homeCardSettings);
   if (highestBalance === 0) return null;
+  if (hasLapsed) return <LapseBanner feature="progress" message={t('home.cards.lapsed')} />;
   if (!isPro) return <PaywallLink />;
 
   const visibleCards = listHomeCards(storedCards).filter((card) => card.isVisible);

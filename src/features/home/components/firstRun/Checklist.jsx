@@ -7,6 +7,7 @@ import Button from '../../../../components/Button';
 import Section from '../../../../components/layout/Section';
 import RowGroup from '../../../../components/lists/RowGroup';
 import Avatar from '../../../../components/members/Avatar';
+import { size } from '../../../../constants/theme';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectDebts } from '../../../../store/selectors/debts';
@@ -31,7 +32,7 @@ function PartnerStep({ status, number }) {
       title={t('home.checklist.partner.title')}
       subtitle={getSubtitle()}
       button={{ icon: UserPlus, label: t('home.checklist.partner.action') }}
-      doneTrailing={partner && <Avatar memberId={partner.id} size={28} />}
+      doneTrailing={partner && <Avatar memberId={partner.id} size={size.avatarMedium} />}
       onPress={() => navigation.navigate('InvitePartner')}
     />
   );
@@ -51,7 +52,7 @@ function DebtsStep({ status, number }) {
       subtitle={
         debtCount > 0 ? t('home.checklist.debts.done', { count: debtCount }) : t('home.checklist.debts.hint')
       }
-      button={{ icon: Plus, label: t('home.addDebt') }}
+      button={{ icon: Plus, label: t('debts.add') }}
       doneTrailing={
         <Button
           variant="secondary"

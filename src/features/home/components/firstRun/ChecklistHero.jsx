@@ -5,7 +5,7 @@ import AppText from '../../../../components/AppText';
 import HeroCard from '../../../../components/HeroCard';
 import Logo from '../../../../components/Logo';
 import ProgressBar from '../../../../components/ProgressBar';
-import { spacing } from '../../../../constants/theme';
+import { fontScaleLimit, spacing } from '../../../../constants/theme';
 
 const MINUTES_BY_STEP = { partner: 1, debts: 2, paycheck: 3 };
 
@@ -18,7 +18,13 @@ export default function ChecklistHero({ steps }) {
   return (
     <HeroCard>
       <Logo size={44} />
-      <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        color="onHero"
+        maxFontSizeMultiplier={fontScaleLimit.regular}
+        style={styles.title}
+      >
         {t('home.checklist.headline')}
       </AppText>
       <ProgressBar variant="onHero" progress={doneCount / steps.length} label={t('home.checklist.title')} />

@@ -1,7 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
+import LabelledGraphic from '../../../../components/LabelledGraphic';
 import StatusIcon from '../../../../components/ledger/StatusIcon';
 import ListRow from '../../../../components/lists/ListRow';
 import { radius, spacing } from '../../../../constants/theme';
@@ -28,15 +30,23 @@ function StepNumber({ number, isCurrent }) {
   );
 }
 
-/** One step. The current step shows `button` (`{ label, icon }`), a later one is a link, and a done one shows `doneTrailing`. */
+/**
+ * One step. The current step shows `button` (`{ label, icon }`), a later one is a link, and a done one shows
+ * `doneTrailing`.
+ */
 export default function ChecklistRow({ status, number, title, subtitle, button, doneTrailing, onPress }) {
+  const { t } = useTranslation();
   const rowProps = { title, subtitle, style: styles.row };
 
   if (status === 'done') {
     return (
       <ListRow
         {...rowProps}
-        leading={<StatusIcon status="confirmed" size={MARK_SIZE} />}
+        leading={
+          <LabelledGraphic accessible label={t('home.checklist.done')}>
+            <StatusIcon status="confirmed" size={MARK_SIZE} />
+          </LabelledGraphic>
+        }
         trailing={doneTrailing}
       />
     );
