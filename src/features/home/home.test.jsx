@@ -49,7 +49,7 @@ describe('first run', () => {
   });
 });
 
-describe('dashboard', () => {
+describe('overview', () => {
   test('shows whose payday is next', async () => {
     await renderWithSamPayday('2027-01-25');
 

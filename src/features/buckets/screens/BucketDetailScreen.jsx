@@ -13,7 +13,7 @@ import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectBucket, selectBucketHistory } from '../../../store/selectors/buckets';
 import { selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';
-import BillCard from '../components/BillCard';
+import BillFundingCard from '../components/BillFundingCard';
 import BucketActions from '../components/BucketActions';
 import BucketHistoryRow from '../components/BucketHistoryRow';
 import BucketNotice from '../components/BucketNotice';
@@ -47,7 +47,7 @@ export default function BucketDetailScreen({ navigation, route }) {
     <Screen header={<ScreenHeader title={bucket.name} trailing={headerActions} />}>
       <BucketTotal bucket={bucket} />
       <BucketNotice bucket={bucket} isReadOnly={isReadOnly} />
-      {bucket.kind === 'bill' && <BillCard bill={bucket} />}
+      {bucket.kind === 'bill' && <BillFundingCard bill={bucket} />}
       {bucket.kind === 'spending' && <SpendingCard bucket={bucket} />}
       {isSavingsKind(bucket.kind) && <SavingsCard bucket={bucket} />}
       {bucket.recurring && <RecurringSummary recurring={bucket.recurring} />}

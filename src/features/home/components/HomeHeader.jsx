@@ -26,7 +26,7 @@ export default function HomeHeader({ isFirstRun }) {
   const planName = usePlan(selectPlanName);
   const today = usePlan((state) => state.today);
 
-  function getGreeting() {
+  function buildGreetingText() {
     const names = members.map((member) => member.displayName);
     const [name, otherName] = names;
     const canShowNames = names.every(Boolean) && names.join('').length <= MAX_NAMES_LENGTH;
@@ -44,7 +44,7 @@ export default function HomeHeader({ isFirstRun }) {
   return (
     <TabHeader
       overline={isFirstRun ? planName : formatDateHeading(today)}
-      title={getGreeting()}
+      title={buildGreetingText()}
       trailing={
         <>
           {!isFirstRun && <HideAmountsButton />}

@@ -1,17 +1,17 @@
 import Screen from '../../../components/layout/Screen';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectIsFirstRun } from '../../../store/selectors/home';
-import Dashboard from '../components/Dashboard';
 import FirstRun from '../components/firstRun/FirstRun';
 import HomeHeader from '../components/HomeHeader';
+import HomeOverview from '../components/HomeOverview';
 
 export default function HomeScreen() {
   const isFirstRun = usePlan(selectIsFirstRun);
 
-  // The key resets the scroll offset when the dashboard replaces the checklist.
+  // The key resets the scroll offset when the overview replaces the checklist.
   return (
     <Screen key={String(isFirstRun)} header={<HomeHeader isFirstRun={isFirstRun} />}>
-      {isFirstRun ? <FirstRun /> : <Dashboard />}
+      {isFirstRun ? <FirstRun /> : <HomeOverview />}
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ import PlanLinks from './PlanLinks';
 import RecoveryKeyNotice from './RecoveryKeyNotice';
 
 /** The content of Home after the first run. Notices and sections render nothing while they are empty. */
-export default function Dashboard() {
+export default function HomeOverview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meetingDraft = usePlan(selectMeetingDraft);

@@ -11,7 +11,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { selectNextObligation } from '../../../store/selectors/commitments';
 
 /** The next obligation of `bill` and its funding. A bill without obligations shows its terms. */
-export default function BillCard({ bill }) {
+export default function BillFundingCard({ bill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDueDay, formatMonth } = useFormat();
