@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,6 +39,8 @@ export default function BucketsScreen({ navigation }) {
   const buckets = usePlan(selectBuckets);
   const archivedCount = usePlan((state) => selectArchivedBuckets(state).length);
   const hasBuckets = buckets.length > 0;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const addAction = { label: t('buckets.add'), onPress: () => navigation.navigate('BucketEditor') };
   const headerActions = hasBuckets && (
@@ -48,6 +52,7 @@ export default function BucketsScreen({ navigation }) {
 
   return (
     <ListScreen
+      ref={listRef}
       header={<TabHeader title={t('buckets.title')} trailing={headerActions} />}
       sections={buildSections(buckets, t)}
       renderRow={(bucket) => <BucketRow bucket={bucket} />}

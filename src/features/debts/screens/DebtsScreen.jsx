@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
@@ -30,6 +32,8 @@ export default function DebtsScreen({ navigation }) {
   const { t } = useTranslation();
   const debts = usePlan(selectDebts);
   const archivedCount = usePlan((state) => selectArchivedDebts(state).length);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const addAction = { label: t('debts.add'), onPress: () => navigation.navigate('DebtEditor') };
   const archiveLink = (
@@ -63,6 +67,7 @@ export default function DebtsScreen({ navigation }) {
 
   return (
     <ListScreen
+      ref={listRef}
       header={<TabHeader title={t('debts.title')} trailing={headerActions} />}
       ListHeaderComponent={<DebtsOverview />}
       ListFooterComponent={archiveLink}

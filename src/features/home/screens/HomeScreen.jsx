@@ -1,3 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+
 import Screen from '../../../components/layout/Screen';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectIsFirstRun } from '../../../store/selectors/home';
@@ -7,10 +10,12 @@ import HomeOverview from '../components/HomeOverview';
 
 export default function HomeScreen() {
   const isFirstRun = usePlan(selectIsFirstRun);
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
 
   // The key resets the scroll offset when the overview replaces the checklist.
   return (
-    <Screen key={String(isFirstRun)} header={<HomeHeader isFirstRun={isFirstRun} />}>
+    <Screen key={String(isFirstRun)} ref={scrollViewRef} header={<HomeHeader isFirstRun={isFirstRun} />}>
       {isFirstRun ? <FirstRun /> : <HomeOverview />}
     </Screen>
   );
