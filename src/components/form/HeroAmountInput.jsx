@@ -9,7 +9,7 @@ import AmountInput from './AmountInput';
 import FieldError from './FieldError';
 
 const MAX_FONT_SCALE = 1.2;
-const ICON_SLOT_WIDTH = 26;
+const ICON_SLOT_WIDTH = spacing.sm + size.iconLarge;
 const AVERAGE_CHARACTER_WIDTH = typography.display.fontSize * 0.54;
 
 /** Estimates the width in points of the formatted `value` in the display variant. */
@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
     minHeight: size.input,
     paddingLeft: ICON_SLOT_WIDTH,
   },
-  iconSlot: { width: ICON_SLOT_WIDTH, alignItems: 'flex-end', paddingTop: spacing.xs, pointerEvents: 'none' },
+  iconSlot: {
+    width: ICON_SLOT_WIDTH,
+    paddingLeft: spacing.sm,
+    paddingTop: spacing.xs,
+    pointerEvents: 'none',
+  },
 });
