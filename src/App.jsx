@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ErrorBoundary from './components/feedback/ErrorBoundary';
 import ToastProvider from './components/feedback/ToastProvider';
+import FormatProvider from './components/FormatProvider';
 import ThemeProvider from './components/ThemeProvider';
 import AppLock from './features/appLock/components/AppLock';
 import { useInviteLinkListener } from './features/household/hooks/useInviteLinkListener';
@@ -30,11 +31,13 @@ export default function App({ services, navigationRef }) {
           <KeyboardProvider>
             <ThemeProvider>
               <ErrorBoundary onError={services.crashReports.reportError}>
-                <ToastProvider>
-                  <AppLock>
-                    <RootNavigator navigationRef={navigationRef} />
-                  </AppLock>
-                </ToastProvider>
+                <FormatProvider>
+                  <ToastProvider>
+                    <AppLock>
+                      <RootNavigator navigationRef={navigationRef} />
+                    </AppLock>
+                  </ToastProvider>
+                </FormatProvider>
               </ErrorBoundary>
             </ThemeProvider>
           </KeyboardProvider>

@@ -1,4 +1,4 @@
-import { PixelRatio, Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text } from 'react-native';
 
 import { fontScaleLimit, typography } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -29,10 +29,12 @@ export default function AppText({
       aria-label={isMasked ? getSpokenText(children) : undefined}
       numberOfLines={isLargeText ? undefined : maxLineCount}
       maxFontSizeMultiplier={fontScaleLimit.max}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     >
       {children}
     </Text>
   );
 }
+
+const variantStyles = StyleSheet.create(typography);

@@ -1,7 +1,7 @@
 import { render, renderHook } from '@testing-library/react-native';
 import { Fragment } from 'react';
 
-import '../../src/i18n';
+import FormatProvider from '../../src/components/FormatProvider';
 import { AppContext } from '../../src/store/AppContext';
 import { createPlanStore } from '../../src/store/planStore';
 import { createPreferencesStore } from '../../src/store/preferencesStore';
@@ -27,7 +27,11 @@ function createContextValue({ plan = {}, preferences = {}, services: serviceOver
 /** Renders a shared component outside navigation. `options` may set `plan`, `preferences` and `services`. */
 export function renderComponent(element, options) {
   const context = createContextValue(options);
-  const Wrapper = ({ children }) => <AppContext value={context}>{children}</AppContext>;
+  const Wrapper = ({ children }) => (
+    <AppContext value={context}>
+      <FormatProvider>{children}</FormatProvider>
+    </AppContext>
+  );
   render(element, { wrapper: Wrapper });
   return context;
 }
@@ -37,7 +41,9 @@ export function renderAppHook(useHook, Provider = Fragment) {
   const context = createContextValue();
   const Wrapper = ({ children }) => (
     <AppContext value={context}>
-      <Provider>{children}</Provider>
+      <FormatProvider>
+        <Provider>{children}</Provider>
+      </FormatProvider>
     </AppContext>
   );
   return { ...context, ...renderHook(useHook, { wrapper: Wrapper }) };
