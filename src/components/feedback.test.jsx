@@ -1,17 +1,19 @@
 import { NavigationContainer, usePreventRemove } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { renderAppHook, renderComponent } from '../../test/support/renderComponent';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useToast } from '../hooks/useToast';
 import { ServiceError } from '../services/ServiceError';
 import Button from './Button';
 import ErrorBanner from './feedback/ErrorBanner';
 import ErrorBoundary from './feedback/ErrorBoundary';
-import ToastProvider from './feedback/ToastProvider';
+import NotSyncedBadge from './feedback/NotSyncedBadge';
 import ConfirmSheet from './sheets/ConfirmSheet';
 import SheetScreen from './sheets/SheetScreen';
 import ThemeProvider from './ThemeProvider';
@@ -86,7 +88,7 @@ describe('ErrorBanner', () => {
 
 describe('toast', () => {
   function renderToast(message, options) {
-    const { result, services } = renderAppHook(useToast, ToastProvider);
+    const { result, services } = renderAppHook(useToast);
     act(() => result.current.showToast(message, options));
     return { services };
   }
@@ -109,6 +111,27 @@ describe('toast', () => {
     expect(message).not.toBeOnTheScreen();
   });
 
+  test('closes when a sheet opens', () => {
+    function ToastAndSheet() {
+      const { showToast } = useToast();
+      const [isSheetVisible, setIsSheetVisible] = useState(false);
+      return (
+        <>
+          <Button label="Save" onPress={() => showToast('Debt saved')} />
+          <Button label="Delete" onPress={() => setIsSheetVisible(true)} />
+          <ConfirmSheet isVisible={isSheetVisible} />
+        </>
+      );
+    }
+    renderComponent(<ToastAndSheet />);
+    pressButton('Save');
+    const message = screen.getByText('Debt saved');
+
+    pressButton('Delete');
+
+    expect(message).not.toBeOnTheScreen();
+  });
+
   test('closes when its action runs', () => {
     const onPress = jest.fn();
     renderToast('Debt deleted', { action: { label: 'Undo', onPress } });
@@ -117,6 +140,41 @@ describe('toast', () => {
 
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Debt deleted')).toBeNull();
+  });
+});
+
+describe('delayed feedback', () => {
+  const buildPlan = (isOnline) => ({ syncState: { isOnline } });
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('NotSyncedBadge appears at once while offline', () => {
+    renderComponent(<NotSyncedBadge />, { plan: buildPlan(false) });
+
+    expect(screen.getByText('Not synced')).toBeOnTheScreen();
+  });
+
+  test('NotSyncedBadge appears after a grace period while online', () => {
+    renderComponent(<NotSyncedBadge />, { plan: buildPlan(true) });
+    expect(screen.queryByText('Not synced')).toBeNull();
+
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(screen.getByText('Not synced')).toBeOnTheScreen();
+  });
+
+  test('a debounced announcement speaks only the last message', () => {
+    function Counter({ message }) {
+      useAnnouncement(message, { debounceMs: 500 });
+      return null;
+    }
+    const { services } = renderComponent(<Counter message="$9 left" />);
+    screen.rerender(<Counter message="$95 left" />);
+
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(services.screenReader.announce.mock.calls).toEqual([['$95 left']]);
   });
 });
 

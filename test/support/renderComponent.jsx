@@ -1,6 +1,6 @@
 import { render, renderHook } from '@testing-library/react-native';
-import { Fragment } from 'react';
 
+import ToastProvider from '../../src/components/feedback/ToastProvider';
 import FormatProvider from '../../src/components/FormatProvider';
 import { AppContext } from '../../src/store/AppContext';
 import { createPlanStore } from '../../src/store/planStore';
@@ -24,27 +24,27 @@ function createContextValue({ plan = {}, preferences = {}, services: serviceOver
   return { services, planStore, preferencesStore };
 }
 
+function createWrapper(context) {
+  return function Wrapper({ children }) {
+    return (
+      <AppContext value={context}>
+        <FormatProvider>
+          <ToastProvider>{children}</ToastProvider>
+        </FormatProvider>
+      </AppContext>
+    );
+  };
+}
+
 /** Renders a shared component outside navigation. `options` may set `plan`, `preferences` and `services`. */
 export function renderComponent(element, options) {
   const context = createContextValue(options);
-  const Wrapper = ({ children }) => (
-    <AppContext value={context}>
-      <FormatProvider>{children}</FormatProvider>
-    </AppContext>
-  );
-  render(element, { wrapper: Wrapper });
+  render(element, { wrapper: createWrapper(context) });
   return context;
 }
 
-/** Like `renderComponent`, for a hook. `Provider` is a further provider that the hook needs. */
-export function renderAppHook(useHook, Provider = Fragment) {
+/** Like `renderComponent`, for a hook. */
+export function renderAppHook(useHook) {
   const context = createContextValue();
-  const Wrapper = ({ children }) => (
-    <AppContext value={context}>
-      <FormatProvider>
-        <Provider>{children}</Provider>
-      </FormatProvider>
-    </AppContext>
-  );
-  return { ...context, ...renderHook(useHook, { wrapper: Wrapper }) };
+  return { ...context, ...renderHook(useHook, { wrapper: createWrapper(context) }) };
 }

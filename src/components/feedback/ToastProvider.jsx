@@ -23,6 +23,7 @@ export default function ToastProvider({ children }) {
       showToast(message, { tone = 'success', action } = {}) {
         setToast((previousToast) => ({ id: (previousToast?.id ?? 0) + 1, message, tone, action }));
       },
+      dismissToast: () => setToast(null),
     }),
     [],
   );
@@ -43,7 +44,7 @@ export default function ToastProvider({ children }) {
             message={toast.message}
             tone={toast.tone}
             action={toast.action}
-            onDismiss={() => setToast(null)}
+            onDismiss={contextValue.dismissToast}
           />
         </ToastOverlay>
       )}

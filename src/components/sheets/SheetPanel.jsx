@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +10,7 @@ import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { useTheme } from '../../hooks/useTheme';
+import { useToast } from '../../hooks/useToast';
 import SheetHeader from './SheetHeader';
 
 /**
@@ -17,6 +19,7 @@ import SheetHeader from './SheetHeader';
  */
 export default function SheetPanel({ isOpen, onClose, title, subtitle, leading, footer, children }) {
   const { colors } = useTheme();
+  const { dismissToast } = useToast();
   const insets = useSafeAreaInsets();
   const { dragGesture, panelStyle, scrimStyle } = useSheetMotion(isOpen, onClose);
   const scrollViewProps = useFocusedInputScroll();
@@ -27,6 +30,11 @@ export default function SheetPanel({ isOpen, onClose, title, subtitle, leading, 
     marginTop: insets.top + spacing.md,
     paddingBottom: insets.bottom,
   };
+
+  // An earlier toast would cover the sheet's main button, where a tap could hit its Undo.
+  useEffect(() => {
+    if (isOpen) dismissToast();
+  }, [isOpen, dismissToast]);
 
   // A flattened View would not receive VoiceOver's escape gesture.
   return (
