@@ -7,7 +7,7 @@ import { STATUS_BADGES } from '../agreementLabels';
 /** The status of `agreement`, which is settled only once the server has it. */
 export default function AgreementBadge({ agreement }) {
   const { t } = useTranslation();
-  if (agreement.isPending) return <NotSyncedBadge />;
+  if (agreement.isPending) return <NotSyncedBadge isImmediate />;
 
   const { labelKey, tone } = STATUS_BADGES[agreement.status];
   return <Badge label={t(labelKey)} tone={tone} />;

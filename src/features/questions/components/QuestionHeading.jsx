@@ -18,7 +18,7 @@ export default function QuestionHeading({ question, badge }) {
 
   return (
     <View style={styles.heading}>
-      {question.isPending ? <NotSyncedBadge /> : badge}
+      {question.isPending ? <NotSyncedBadge isImmediate /> : badge}
       <AppText
         role="heading"
         variant={variant}
