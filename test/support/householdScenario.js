@@ -14,6 +14,9 @@ import { selectPaycheckSummary } from '../../src/store/selectors/paychecks';
 import { selectDuePaydays } from '../../src/store/selectors/paydays';
 import { selectInitialPlannerState, selectPlannerPlan } from '../../src/store/selectors/planner';
 
+/** The last day of every scenario. */
+export const END_DATE = '2027-05-31';
+
 /**
  * Returns the planner's `{ plan, edits }` for its route `params`. `amount` replaces the default amount. A new
  * paycheck's id is `<earnerId>-<date>`.
@@ -46,29 +49,35 @@ export function planPaycheck(builder, { amountsByTargetId, ...params }) {
   builder.applyChanges(buildPlanChangesFromEdits(plan, edits, builder.changeOptions));
 }
 
-export function planDuePaydays(builder, amountsByTargetId) {
+function planDuePaydays(builder, amountsByTargetId) {
   for (const { earnerId, date } of selectDuePaydays(builder.state)) {
     planPaycheck(builder, { earnerId, date, amountsByTargetId });
   }
 }
 
 /** Confirms as planned every open line that has no due date after today. */
-export function confirmDueLines(builder) {
+function confirmDueLines(builder) {
   const isDue = ({ dueDate }) => dueDate === null || dueDate <= builder.state.today;
   const commitments = selectConfirmableCommitments(builder.state).filter(isDue);
   builder.applyChanges(buildConfirmAsPlannedChanges(commitments, builder.changeOptions));
 }
 
+function isInPeriod(date, { startDate, endDate }) {
+  return date >= startDate && date <= endDate;
+}
+
 /**
- * Advances `builder` through `endDate`. Each day runs its function in `eventsByDate`, then `runRoutine(date)`.
- * Returns the state at the end of each day, by date.
+ * Advances `builder` through `END_DATE`, and returns the state at the end of each day, by date. Each day runs
+ * its function in `eventsByDate`, plans its paydays with `amountsByTargetId`, and confirms what is due, except
+ * in `unconfirmedPeriods`, which lists `{ startDate, endDate }`.
  */
-export function simulateDays(builder, { endDate, eventsByDate, runRoutine }) {
+export function simulateHousehold(builder, { eventsByDate, amountsByTargetId, unconfirmedPeriods = [] }) {
   const statesByDate = {};
-  for (let date = builder.state.today; date <= endDate; date = addDays(date, 1)) {
+  for (let date = builder.state.today; date <= END_DATE; date = addDays(date, 1)) {
     builder.setToday(date);
-    eventsByDate[date]?.();
-    runRoutine(date);
+    eventsByDate[date]?.(builder);
+    planDuePaydays(builder, amountsByTargetId);
+    if (!unconfirmedPeriods.some((period) => isInPeriod(date, period))) confirmDueLines(builder);
     statesByDate[date] = builder.state;
   }
   return statesByDate;

@@ -1,11 +1,10 @@
 import {
-  confirmDueLines,
+  END_DATE,
   listAmounts,
   listPlannedAmounts,
   openPlanner,
-  planDuePaydays,
   planPaycheck,
-  simulateDays,
+  simulateHousehold,
 } from '../../../test/support/householdScenario';
 import { createTestPlan } from '../../../test/support/testPlan';
 import { selectCommitment, selectUnfundedObligations } from '../../store/selectors/commitments';
@@ -18,8 +17,6 @@ import { buildNotDueChanges } from '../ledger/obligationChanges';
 import { buildDeletePaycheckChanges } from '../planner/planChanges';
 import { buildDraftChangesFromEdits } from '../planner/plannerEdits';
 
-const END_DATE = '2027-05-31';
-
 /** The Essentials total 2,100 a month, against a salary of 2,000. Sam has no pay schedule. */
 function createHousehold() {
   const builder = createTestPlan({ today: '2027-03-01' });
@@ -31,42 +28,38 @@ function createHousehold() {
   return builder;
 }
 
-/** Each salary keeps 200 for groceries. */
-function simulateHousehold() {
-  const builder = createHousehold();
-  const aprilVisa = { targetId: 'visa', dueMonth: '2027-04' };
-
-  const eventsByDate = {
-    '2027-03-12': () => planPaycheck(builder, { earnerId: 'sam', amount: 450_00 }),
-    '2027-03-22': () => {
-      const { plan, edits } = openPlanner(builder, { earnerId: 'sam', amount: 80_00 });
-      builder.applyChanges(buildDraftChangesFromEdits(plan, edits));
-    },
-    '2027-04-10': () => {
-      builder.confirmPayment(aprilVisa, { amount: 50_00 });
-      builder.skipCommitment(aprilVisa, 'Money is tight');
-    },
-    '2027-05-08': () => planPaycheck(builder, { earnerId: 'sam', amount: 300_00 }),
-    '2027-05-09': () => planPaycheck(builder, { earnerId: 'sam', date: '2027-05-05', amount: 250_00 }),
-    '2027-05-12': () => builder.applyChanges(buildDeletePaycheckChanges('sam-2027-05-08')),
-    '2027-05-22': () => {
-      const obligation = selectCommitment(builder.state, { targetId: 'insurance', dueMonth: '2027-05' });
-      builder.applyChanges(buildNotDueChanges(obligation, true));
-    },
-    '2027-05-23': () => planPaycheck(builder, { paycheckId: 'sam-2027-05-05' }),
-  };
-
-  function runRoutine() {
-    planDuePaydays(builder, { groceries: 200_00 });
-    confirmDueLines(builder);
-  }
-  return simulateDays(builder, { endDate: END_DATE, eventsByDate, runRoutine });
+function saveDraft(builder, params) {
+  const { plan, edits } = openPlanner(builder, params);
+  builder.applyChanges(buildDraftChangesFromEdits(plan, edits));
 }
+
+function payPartAndSkipRest(builder, query, amount) {
+  builder.confirmPayment(query, { amount });
+  builder.skipCommitment(query, 'Money is tight');
+}
+
+function markNotDue(builder, query) {
+  builder.applyChanges(buildNotDueChanges(selectCommitment(builder.state, query), true));
+}
+
+const EVENTS_BY_DATE = {
+  '2027-03-12': (builder) => planPaycheck(builder, { earnerId: 'sam', amount: 450_00 }),
+  '2027-03-22': (builder) => saveDraft(builder, { earnerId: 'sam', amount: 80_00 }),
+  '2027-04-10': (builder) => payPartAndSkipRest(builder, { targetId: 'visa', dueMonth: '2027-04' }, 50_00),
+  '2027-05-08': (builder) => planPaycheck(builder, { earnerId: 'sam', amount: 300_00 }),
+  '2027-05-09': (builder) => planPaycheck(builder, { earnerId: 'sam', date: '2027-05-05', amount: 250_00 }),
+  '2027-05-12': (builder) => builder.applyChanges(buildDeletePaycheckChanges('sam-2027-05-08')),
+  '2027-05-22': (builder) => markNotDue(builder, { targetId: 'insurance', dueMonth: '2027-05' }),
+  '2027-05-23': (builder) => planPaycheck(builder, { paycheckId: 'sam-2027-05-05' }),
+};
 
 let statesByDate;
 
 beforeAll(() => {
-  statesByDate = simulateHousehold();
+  statesByDate = simulateHousehold(createHousehold(), {
+    eventsByDate: EVENTS_BY_DATE,
+    amountsByTargetId: { groceries: 200_00 },
+  });
 });
 
 const listUnfundedAmounts = (date) =>
@@ -134,7 +127,7 @@ test('a month that is not due returns its money to the paycheck', () => {
   ]);
 });
 
-test('reopening that paycheck moves the money to the remaining shortfall', () => {
+test('reopening an unbalanced paycheck moves its money to the remaining shortfall', () => {
   expect(listUnfundedAmounts('2027-05-23')).toEqual([['loan', 260_00 - 250_00]]);
 });
 

@@ -1,10 +1,9 @@
 import { choosePayoffPlan } from '../../../test/support/choosePayoffPlan';
 import {
-  confirmDueLines,
+  END_DATE,
   listPlannedAmounts,
-  planDuePaydays,
   planPaycheck,
-  simulateDays,
+  simulateHousehold,
 } from '../../../test/support/householdScenario';
 import { createTestPlan } from '../../../test/support/testPlan';
 import { selectConfirmableCommitments } from '../../store/selectors/commitments';
@@ -14,16 +13,11 @@ import { selectUnbalancedPaychecks } from '../../store/selectors/paychecks';
 import { selectPayments } from '../../store/selectors/payments';
 import { selectBalanceHistory } from '../../store/selectors/progress';
 import { sumBy } from '../arrays';
-import { SETTINGS_RECORD_ID } from '../collections';
 import { listUnconfirmedCommitments } from '../debts/balanceQuestions';
 import { buildArchiveDebtChanges, buildUpdateBalanceChanges } from '../debts/debtChanges';
-import { buildFieldChanges } from '../recordChanges';
-
-const END_DATE = '2027-05-31';
 
 function createHousehold() {
   const builder = createTestPlan({ today: '2027-03-01', isPro: true });
-  builder.applyChanges(buildFieldChanges('settings', SETTINGS_RECORD_ID, { currency: 'EUR' }));
   builder.setPaySchedule('alex', { frequency: 'monthly', daysOfMonth: [1], expectedAmount: 2200_00 });
   builder.setPaySchedule('sam', { frequency: 'monthly', daysOfMonth: [15], expectedAmount: 1600_00 });
   builder.addBill({ id: 'rent', amount: 950_00, dueDay: 5 });
@@ -41,39 +35,32 @@ function createHousehold() {
   return builder;
 }
 
-/** Nobody confirms anything from April 1 through April 12. Sam leaves on April 18. */
-function simulateHousehold() {
-  const builder = createHousehold();
-
-  const eventsByDate = {
-    '2027-04-11': () => {
-      const debt = selectDebt(builder.state, 'store');
-      const paidCommitments = listUnconfirmedCommitments(debt, selectConfirmableCommitments(builder.state));
-      builder.applyChanges(
-        buildUpdateBalanceChanges(
-          debt,
-          { balance: 0, asOfDate: '2027-04-11', paidCommitments },
-          builder.changeOptions,
-        ),
-      );
-    },
-    '2027-04-12': () => builder.applyChanges(buildArchiveDebtChanges('store')),
-    '2027-04-18': () => builder.setState({ household: { ...builder.state.household, memberIds: ['alex'] } }),
-    '2027-04-19': () => builder.applyChanges(buildArchiveDebtChanges('car')),
-    '2027-04-21': () => planPaycheck(builder, { paycheckId: 'sam-2027-04-15' }),
-  };
-
-  function runRoutine(date) {
-    planDuePaydays(builder);
-    if (date < '2027-04-01' || date > '2027-04-12') confirmDueLines(builder);
-  }
-  return simulateDays(builder, { endDate: END_DATE, eventsByDate, runRoutine });
+function markPaidOff(builder, debtId) {
+  const debt = selectDebt(builder.state, debtId);
+  const paidCommitments = listUnconfirmedCommitments(debt, selectConfirmableCommitments(builder.state));
+  const values = { balance: 0, asOfDate: builder.state.today, paidCommitments };
+  builder.applyChanges(buildUpdateBalanceChanges(debt, values, builder.changeOptions));
 }
+
+function removePartner(builder) {
+  builder.setState({ household: { ...builder.state.household, memberIds: ['alex'] } });
+}
+
+const EVENTS_BY_DATE = {
+  '2027-04-11': (builder) => markPaidOff(builder, 'store'),
+  '2027-04-12': (builder) => builder.applyChanges(buildArchiveDebtChanges('store')),
+  '2027-04-18': removePartner,
+  '2027-04-19': (builder) => builder.applyChanges(buildArchiveDebtChanges('car')),
+  '2027-04-21': (builder) => planPaycheck(builder, { paycheckId: 'sam-2027-04-15' }),
+};
 
 let statesByDate;
 
 beforeAll(() => {
-  statesByDate = simulateHousehold();
+  statesByDate = simulateHousehold(createHousehold(), {
+    eventsByDate: EVENTS_BY_DATE,
+    unconfirmedPeriods: [{ startDate: '2027-04-01', endDate: '2027-04-12' }],
+  });
 });
 
 test.each([
@@ -116,13 +103,13 @@ test('the pay of a partner who left is no longer expected', () => {
   expect(selectUpcomingSummary(statesByDate['2027-04-18']).expectedPay).toBe(2200_00);
 });
 
-test('deleting their debt releases its open minimum', () => {
+test('deleting the debt of a partner who left releases its open minimum', () => {
   expect(selectPaycheckPrompts(statesByDate['2027-04-19'])).toMatchObject([
     { type: 'unbalanced', amount: 200_00 },
   ]);
 });
 
-test('the remaining member can rebalance their last paycheck', () => {
+test('the remaining member can rebalance the last paycheck of a partner who left', () => {
   expect(selectPaycheckPrompts(statesByDate['2027-04-21'])).toEqual([]);
 });
 
