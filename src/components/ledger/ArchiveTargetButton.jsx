@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildArchiveBucketChanges } from '../../domain/buckets/bucketChanges';
 import { buildArchiveDebtChanges } from '../../domain/debts/debtChanges';
 import { getTargetType } from '../../domain/ledger/targets';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { usePlan } from '../../hooks/usePlan';
 import { useToast } from '../../hooks/useToast';
 import Button from '../Button';
@@ -31,31 +30,27 @@ export default function ArchiveTargetButton({ target, label, variant, question, 
   const navigation = useNavigation();
   const { showToast } = useToast();
   const saveChanges = usePlan((state) => state.saveChanges);
-  const [isConfirming, setIsConfirming] = useState(false);
 
-  const archiveAction = useAsyncAction(async () => {
+  const { sheetProps, isRunning, error, openSheet } = useConfirmedAction(async () => {
     const buildChanges = CHANGE_BUILDERS[getTargetType(target)];
     await saveChanges(buildChanges(target.id));
-    showToast(t('targets.archive.done', { name: target.name }));
+    showToast(t('targets.archive.done', { name: target.name }), { tone: 'info' });
     onArchived?.();
     closeTargetScreens(navigation, target.id);
   });
 
   return (
     <>
-      <Button label={label} variant={variant} onPress={() => setIsConfirming(true)} />
+      <Button label={label} variant={variant} isLoading={isRunning} onPress={openSheet} />
       <ConfirmSheet
-        isVisible={isConfirming}
         title={question}
         message={message}
         confirmLabel={variant === 'destructive' ? t('common.actions.delete') : t('targets.archive.confirm')}
         isDestructive={variant === 'destructive'}
-        isLoading={archiveAction.isRunning}
-        onConfirm={archiveAction.run}
-        onCancel={() => setIsConfirming(false)}
+        {...sheetProps}
       >
         <ReleasedLines targetId={target.id} />
-        <ErrorBanner error={archiveAction.error} />
+        <ErrorBanner error={error} />
       </ConfirmSheet>
     </>
   );

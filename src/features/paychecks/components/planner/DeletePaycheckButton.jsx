@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ErrorBanner from '../../../../components/feedback/ErrorBanner';
 import IconButton from '../../../../components/IconButton';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import { buildDeletePaycheckChanges } from '../../../../domain/planner/planChanges';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useConfirmedAction } from '../../../../hooks/useConfirmedAction';
 import { useToast } from '../../../../hooks/useToast';
 import { usePlanner } from '../../hooks/usePlanner';
 
@@ -28,36 +27,34 @@ const DRAFT_KEYS = {
 export default function DeletePaycheckButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const plannerRoute = useRoute();
   const { showToast } = useToast();
   const { plan, actions } = usePlanner();
-  const [isConfirming, setIsConfirming] = useState(false);
   const textKeys = plan.isCorrection ? PAYCHECK_KEYS : DRAFT_KEYS;
 
-  const deletion = useAsyncAction(async () => {
+  const { sheetProps, error, openSheet } = useConfirmedAction(async () => {
     await actions.commitChanges(buildDeletePaycheckChanges(plan.paycheckId));
-    setIsConfirming(false);
-    showToast(t(textKeys.done));
+    showToast(t(textKeys.done), { tone: 'info' });
 
     // Also closes the paycheck's Payday Promise, which has nothing left to show.
-    const earlierRoutes = navigation.getState().routes.slice(0, -1);
-    const routes = earlierRoutes.filter((route) => route.params?.paycheckId !== plan.paycheckId);
-    navigation.reset({ ...navigation.getState(), routes, index: routes.length - 1 });
+    const navigationState = navigation.getState();
+    const routes = navigationState.routes.filter(
+      ({ key, params }) => key !== plannerRoute.key && params?.paycheckId !== plan.paycheckId,
+    );
+    navigation.reset({ ...navigationState, routes, index: routes.length - 1 });
   });
 
   return (
     <>
-      <IconButton icon={Trash} label={t(textKeys.action)} onPress={() => setIsConfirming(true)} />
+      <IconButton icon={Trash} label={t(textKeys.action)} onPress={openSheet} />
       <ConfirmSheet
-        isVisible={isConfirming}
         title={t(textKeys.title)}
         message={t(textKeys.message)}
         confirmLabel={t('common.actions.delete')}
         isDestructive
-        isLoading={deletion.isRunning}
-        onConfirm={deletion.run}
-        onCancel={() => setIsConfirming(false)}
+        {...sheetProps}
       >
-        <ErrorBanner error={deletion.error} />
+        <ErrorBanner error={error} />
       </ConfirmSheet>
     </>
   );
