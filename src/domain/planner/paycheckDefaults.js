@@ -19,6 +19,11 @@ export function findOwnDraft(context) {
   );
 }
 
+/** Returns the earner's payday that is due, else today. */
+export function getDefaultPaycheckDate(context, earnerId) {
+  return findDuePayday(context, earnerId)?.date ?? context.ledger.today;
+}
+
 /** Returns the expected amount of the earner's schedule, else their latest paycheck's amount, else `null`. */
 export function getDefaultPaycheckAmount({ ledger, members }, earnerId) {
   const earner = members.find((member) => member.id === earnerId);
@@ -34,15 +39,12 @@ export function getDefaultPaycheckAmount({ ledger, members }, earnerId) {
  * user and today. A draft for that payday is resumed; otherwise `paycheckId` is `null`.
  */
 export function getPaycheckDefaults(context, { paycheckId, earnerId, date } = {}) {
-  const { planIndex, today } = context.ledger;
+  const { planIndex } = context.ledger;
   const savedPaycheck = planIndex.paychecksById.get(paycheckId);
   if (savedPaycheck) return pickPlannerValues(savedPaycheck);
 
-  const duePayday = findDuePayday(context, earnerId);
-  const payday = {
-    earnerId: earnerId ?? duePayday?.earnerId ?? context.userId,
-    date: date ?? duePayday?.date ?? today,
-  };
+  const paydayEarnerId = earnerId ?? findDuePayday(context)?.earnerId ?? context.userId;
+  const payday = { earnerId: paydayEarnerId, date: date ?? getDefaultPaycheckDate(context, paydayEarnerId) };
   const draft = findPaycheckForPayday(planIndex.drafts, payday);
   if (draft) return pickPlannerValues(draft);
 

@@ -60,3 +60,10 @@ export function copyPreviousAmounts(plan, input) {
   const getPreviousAmount = (line) => plan.previousAmounts[line.key] ?? 0;
   return { ...input.amounts, ...allocateInOrder(extraLines, availableAmount, getPreviousAmount) };
 }
+
+/** Whether every extra line holds what it did in the previous plan. Requires `plan.previousAmounts`. */
+export function matchesPreviousAmounts(plan, { amounts }) {
+  return plan.lines
+    .filter((line) => line.kind === 'extra')
+    .every((line) => getLineAmount(line, amounts) === (plan.previousAmounts[line.key] ?? 0));
+}

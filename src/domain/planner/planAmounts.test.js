@@ -83,6 +83,14 @@ describe('"Same as last time"', () => {
     expect(copyInto(350_00)).toEqual({ [GROCERIES_KEY]: 300_00, [EXTRA_KEY]: 50_00 });
   });
 
+  test('looks past a paycheck that went wholly to Essentials', () => {
+    builder.recordPaycheck({ amount: 550_00 });
+    builder.setToday('2027-04-01');
+    builder.recordPaycheck({ amount: 50_00 });
+
+    expect(builder.openPlanner().previousAmounts).toEqual({ [GROCERIES_KEY]: 500_00 });
+  });
+
   test('is unavailable for the first paycheck', () => {
     expect(builder.openPlanner().previousAmounts).toBeNull();
   });

@@ -51,11 +51,18 @@ function removeUnneededLines(lines) {
   });
 }
 
-function findPreviousPaycheck(planIndex, { paycheckId, earnerId, date }) {
-  const earlierPaychecks = planIndex.plannedPaychecks.filter(
-    (paycheck) => paycheck.date <= date && paycheck.id !== paycheckId && !paycheck.isRescue,
+// A paycheck that went wholly to Essentials has nothing to repeat. The same earner's is preferred.
+function findPreviousPaycheck({ plannedPaychecks, assignmentsById }, { paycheckId, earnerId, date }) {
+  const isRepeatable = (paycheck) =>
+    paycheck.date <= date &&
+    paycheck.id !== paycheckId &&
+    !paycheck.isRescue &&
+    listAssignments(paycheck, assignmentsById).some(({ kind }) => kind === 'extra');
+
+  const ownPaycheck = plannedPaychecks.findLast(
+    (paycheck) => paycheck.earnerId === earnerId && isRepeatable(paycheck),
   );
-  return earlierPaychecks.findLast((paycheck) => paycheck.earnerId === earnerId) ?? earlierPaychecks.at(-1);
+  return ownPaycheck ?? plannedPaychecks.findLast(isRepeatable);
 }
 
 // An extra to a debt is repeated only as far as that debt still needs it.
