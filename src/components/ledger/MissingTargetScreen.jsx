@@ -5,7 +5,7 @@ import EmptyState from '../feedback/EmptyState';
 import Screen from '../layout/Screen';
 import ScreenHeader from '../layout/ScreenHeader';
 
-/** Replaces the screen of a debt or bucket that is not on this device, such as one that has not synced yet. */
+/** Replaces a screen whose record is not on this device, such as a debt that has not synced yet. */
 export default function MissingTargetScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -48,7 +48,7 @@ const APPEARANCES = {
 export default function ObligationRow({ obligation, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { describeDueDate } = useCommitmentText();
+  const { describeDueDate, describeObligation } = useCommitmentText();
   const { targetId, dueMonth, shortfall, fundingStatus } = obligation;
   const { labelKey, color, amountField, status } = APPEARANCES[shortfall > 0 ? 'short' : fundingStatus];
 
@@ -62,7 +62,7 @@ export default function ObligationRow({ obligation, children }) {
         )
       }
       title={obligation.name}
-      subtitle={describeDueDate(obligation)}
+      subtitle={obligation.isNotDue ? describeObligation(obligation) : describeDueDate(obligation)}
       subtitleColor={obligation.isPastDue ? 'warning' : 'textSecondary'}
       trailing={
         <>

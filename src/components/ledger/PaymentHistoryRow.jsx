@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { PAID_BY_BOTH } from '../../domain/payments/paymentIndex';
 import { useFormat } from '../../hooks/useFormat';
 import { usePayerName } from '../../hooks/usePayerName';
 import Amount from '../amounts/Amount';
 import NotSyncedBadge from '../feedback/NotSyncedBadge';
 import ListRow from '../lists/ListRow';
-import Avatar from '../members/Avatar';
 import TextSlot from '../TextSlot';
+import PayerAvatar from './PayerAvatar';
 
 /** A `payment` in the history of a debt or bucket, which opens its detail. `caption` goes below the amount. */
 export default function PaymentHistoryRow({ payment, title, caption }) {
@@ -16,12 +15,11 @@ export default function PaymentHistoryRow({ payment, title, caption }) {
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const getPayerName = usePayerName();
-  const isPaidByBoth = payment.paidBy === PAID_BY_BOTH;
   const payerName = getPayerName(payment.paidBy);
 
   return (
     <ListRow
-      leading={isPaidByBoth ? <Avatar memberId={null} size={20} /> : <Avatar memberId={payment.paidBy} />}
+      leading={<PayerAvatar paidBy={payment.paidBy} />}
       title={title}
       subtitle={t('targets.history.memberAndDate', { name: payerName, date: formatDate(payment.date) })}
       trailing={

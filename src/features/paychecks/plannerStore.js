@@ -1,6 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getDefaultPaycheckDate } from '../../domain/planner/paycheckDefaults';
+import { playSelectionHaptic } from '../../services/haptics';
 import { selectMembers } from '../../store/selectors/members';
+import { selectPlannerContext } from '../../store/selectors/paychecks';
 import { selectInitialPlannerState } from '../../store/selectors/planner';
 
 /**
@@ -21,11 +24,17 @@ export function createPlannerStore({ planStore, services }, params = {}) {
     // The keys of the lines that the user has focused or added, latest last.
     visitedKeys: [],
     invalidLineCount: 0,
-    essentialSheet: { isVisible: false, lineKey: null },
+    essentialSheet: { isVisible: false, lineKey: null, openCount: 0 },
 
     actions: {
       /** `getEdits` maps the current `edits` (see plannerEdits.js) to the next. */
       updateEdits: (getEdits) => set({ edits: getEdits(get().edits), isDirty: true }),
+
+      /** `updateEdits` for a one-tap shortcut, which a haptic acknowledges. */
+      fillLines(getEdits) {
+        playSelectionHaptic();
+        get().actions.updateEdits(getEdits);
+      },
 
       setPaycheckAmount(paycheckAmount) {
         const edits = { ...get().edits, paycheckAmount, coveredAmounts: null };
@@ -41,11 +50,28 @@ export function createPlannerStore({ planStore, services }, params = {}) {
         set({ values, edits: { ...get().edits, coveredAmounts: null }, isDirty: true });
       },
 
+      /** A default date follows the earner. So does a default amount, which is a guess and opens no Debt Rescue. */
+      changeEarner(earnerId) {
+        const { values, edits, openedPaycheck, actions } = get();
+        const context = selectPlannerContext(planStore.getState());
+        const hasDefaultDate =
+          !openedPaycheck && values.date === getDefaultPaycheckDate(context, values.earnerId);
+        const date = hasDefaultDate ? getDefaultPaycheckDate(context, earnerId) : values.date;
+
+        if (edits.paycheckAmount === null) actions.dismissRescue();
+        actions.changeValues({ earnerId, date });
+      },
+
       setIsEditingAmount: (isEditingAmount) => set({ isEditingAmount }),
       openRescue: () => set({ isEditingAmount: false, isRescueDismissed: false }),
       dismissRescue: () => set({ isRescueDismissed: true }),
       visitLine: (lineKey) => set({ visitedKeys: [...get().visitedKeys, lineKey] }),
-      openEssentialSheet: (lineKey) => set({ essentialSheet: { isVisible: true, lineKey } }),
+
+      openEssentialSheet(lineKey) {
+        const openCount = get().essentialSheet.openCount + 1;
+        set({ essentialSheet: { isVisible: true, lineKey, openCount }, isEditingAmount: false });
+      },
+
       closeEssentialSheet: () => set({ essentialSheet: { ...get().essentialSheet, isVisible: false } }),
 
       /** Blocks saving until the returned function is called. */

@@ -13,17 +13,19 @@ import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPaycheckOverride, selectPaycheckSummary } from '../../../store/selectors/paychecks';
 
-const STATUSES = {
-  draft: { labelKey: 'paychecks.history.draft', color: 'primaryText', routeName: 'PaycheckPlanner' },
-  planned: { labelKey: 'paychecks.history.open', color: 'primaryText', routeName: 'PaydayPromise' },
-  closed: { labelKey: 'paychecks.history.closed', color: 'textSecondary', routeName: 'PaydayPromise' },
-};
+function describeStatus({ status, payableAmount, setAsideAmount }, { t, formatAmount }) {
+  if (status === 'draft') return t('paychecks.history.draft');
+  if (status === 'closed') return t('paychecks.history.closed');
+  if (payableAmount === 0 && setAsideAmount > 0) {
+    return t('paychecks.history.setAside', { amount: formatAmount(setAsideAmount) });
+  }
+  return t('paychecks.history.open', { amount: formatAmount(payableAmount) });
+}
 
-function listWarnings({ status, leftToAssign, shortfall, duplicatePaycheckId }, { t, formatAmount }) {
-  const isUnbalanced = status !== 'draft' && leftToAssign > 0;
+function listWarnings({ leftToAssign, shortfall, duplicatePaycheckId }, { t, formatAmount }) {
   return [
-    isUnbalanced && t('paychecks.leftToAssign', { amount: formatAmount(leftToAssign) }),
-    shortfall > 0 && t('paychecks.history.short', { amount: formatAmount(shortfall) }),
+    leftToAssign > 0 && t('paychecks.leftToAssign', { amount: formatAmount(leftToAssign) }),
+    shortfall > 0 && t('paychecks.short', { amount: formatAmount(shortfall) }),
     duplicatePaycheckId && t('paychecks.possibleDuplicate'),
   ].filter(Boolean);
 }
@@ -38,7 +40,8 @@ export default function PaycheckRow({ paycheckId }) {
   const override = usePlan((state) => selectPaycheckOverride(state, paycheckId));
   if (!paycheck) return null;
 
-  const { labelKey, color, routeName } = STATUSES[paycheck.status];
+  const routeName = paycheck.status === 'draft' ? 'PaycheckPlanner' : 'PaydayPromise';
+  const statusColor = paycheck.status === 'closed' ? 'textSecondary' : 'primaryText';
   const name = getMemberName(paycheck.earnerId);
   const isRescue = paycheck.isRescue && paycheck.status !== 'draft';
   const isReordered = isRescue && override !== null;
@@ -53,8 +56,8 @@ export default function PaycheckRow({ paycheckId }) {
       trailing={
         <>
           <Amount amount={paycheck.amount} />
-          <AppText variant="caption" color={color} align="right">
-            {t(labelKey, { amount: formatAmount(paycheck.openAmount) })}
+          <AppText variant="caption" color={statusColor} align="right">
+            {describeStatus(paycheck, { t, formatAmount })}
           </AppText>
         </>
       }

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { choosePayoffPlan } from '../../../../test/support/choosePayoffPlan';
+import { chooseOption } from '../../../../test/support/formActions';
 import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 import { buildPayScheduleChanges } from '../../../domain/paySchedule';
@@ -32,6 +32,16 @@ test('prefills the amount, earner and dates from the pay schedule', async () => 
   expect(screen.getByRole('button', { name: /^Next payday/ })).toHaveTextContent(/Jan 29/);
 });
 
+test('leaves the partner’s payday for today when the earner changes', async () => {
+  const partnerChanges = buildPayScheduleChanges({ id: 'sam' }, { ...BIWEEKLY, anchorDate: '2027-01-15' });
+  const app = await renderPlanner(undefined, { partnerChanges });
+
+  await pressButton(app, /Sam$/);
+  await chooseOption(app, 'Alex');
+
+  expect(screen.getByRole('button', { name: /^Date/ })).toHaveTextContent(/Jan 19/);
+});
+
 test('protects what is due before a changed next payday', async () => {
   const app = await renderPayday((builder) => builder.addBill({ amount: 200_00, dueDay: 5 }));
 
@@ -42,10 +52,12 @@ test('protects what is due before a changed next payday', async () => {
   expect(getCounter()).toHaveAccessibleName('$750.00 left to assign');
 });
 
-test('masks the paycheck and the counter while amounts are hidden', async () => {
-  await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
+test('masks the planner and an Essential’s sheet while amounts are hidden', async () => {
+  const app = await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
 
-  expect(screen.queryByText(/\$(1,000|950)/, { includeHiddenElements: true })).toBeNull();
+  await pressButton(app, /Visa card/);
+
+  expect(screen.queryAllByText(/\$[1-9]/, { includeHiddenElements: true })).toHaveLength(0);
 });
 
 test('hides the paycheck from screen readers while amounts are hidden', async () => {
@@ -72,11 +84,12 @@ test('disables Save while 10 is left to assign', async () => {
 });
 
 test('announces an excess of 0.02', async () => {
-  await renderPayday();
+  const app = await renderPayday();
+  const announceSpy = jest.spyOn(app.services.screenReader, 'announce');
 
   fillAmount('Groceries', '950.02');
 
-  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('$0.02 over'));
+  await waitFor(() => expect(announceSpy).toHaveBeenCalledWith('$0.02 over'));
 });
 
 test('keeps invalid text, explains it and blocks Save', async () => {

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 
 import { renderPlan } from '../../../../test/support/renderPlan';
 import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
 import { pressButton } from '../../../../test/support/screenActions';
 import { buildArchiveBucketChanges } from '../../../domain/buckets/bucketChanges';
 import { buildDeletePaycheckChanges } from '../../../domain/planner/planChanges';
+import { buildFieldChanges } from '../../../domain/recordChanges';
 import { ServiceError } from '../../../services/ServiceError';
 
 const paycheckId = 'paycheck';
@@ -59,8 +61,8 @@ describe('a draft', () => {
 });
 
 describe('a saved paycheck', () => {
-  async function renderCorrection() {
-    const app = await renderPlan(addPaycheck, {
+  async function renderCorrection(buildPlan = addPaycheck) {
+    const app = await renderPlan(buildPlan, {
       route: { name: 'PaydayPromise', params: { paycheckId } },
     });
     await app.navigate('PaycheckPlanner', { paycheckId });
@@ -76,6 +78,19 @@ describe('a saved paycheck', () => {
 
     expect(app.getRecords('paychecks')).toMatchObject([{ id: paycheckId, amount: 100_00 }]);
     expect(app.getCurrentRoute().name).toBe('PaydayPromise');
+  });
+
+  test('shows what was confirmed for a bucket that is no longer a bill', async () => {
+    await renderCorrection((builder) => {
+      builder.addBill({ id: 'rent', amount: 900_00 });
+      addPaycheck(builder);
+      builder.confirmPayment({ targetId: 'rent', dueMonth: '2027-01' });
+      builder.applyChanges(
+        buildFieldChanges('buckets', 'rent', { kind: 'spending', essential: false, dueDay: null }),
+      );
+    });
+
+    expect(screen.getByRole('button', { name: /^Rent/ })).toHaveTextContent(/\$900 confirmed/);
   });
 
   test('explains a failed save', async () => {
@@ -104,6 +119,27 @@ describe('a saved paycheck', () => {
 
     expect(app.getRecords('paychecks')).toMatchObject([{ deleted: true }]);
     expect(app.getCurrentRoute().name).toBe('Home');
+  });
+
+  test('stays open on iOS until the delete sheet has been dismissed', async () => {
+    const app = await renderCorrection();
+    await pressButton(app, 'Delete paycheck');
+    const modal = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+    fireEvent(modal, 'show');
+
+    await pressButton(app, 'Delete');
+
+    expect(app.getCurrentRoute().name).toBe(Platform.OS === 'ios' ? 'PaycheckPlanner' : 'Home');
+  });
+
+  test('explains a failed delete', async () => {
+    const app = await renderCorrection();
+    await failSaves(app);
+
+    await pressButton(app, 'Delete paycheck');
+    await pressButton(app, 'Delete');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of space/);
   });
 
   test('says when the partner deletes it during a correction', async () => {

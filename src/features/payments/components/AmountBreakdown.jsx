@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import StatusIcon from '../../../components/ledger/StatusIcon';
+import { scaleWithText } from '../../../components/scaleWithText';
 import SegmentedBar from '../../../components/SegmentedBar';
-import { radius, spacing } from '../../../constants/theme';
+import { radius, size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';
 
 const MARK_SIZE = 14;
+const DOT_MARGIN = 1;
 
 const PARTS = [
   { name: 'confirmed', variant: 'confirmed', labelKey: 'payments.breakdown.confirmed' },
@@ -23,11 +25,13 @@ const PARTS = [
 
 function LegendMark({ variant }) {
   const { colors } = useTheme();
+  const markSize = scaleWithText(MARK_SIZE, size.iconLarge);
+  const dotStyle = { width: markSize - 2 * DOT_MARGIN, backgroundColor: colors.primary };
 
-  if (variant === 'covered') return <View style={[styles.dot, { backgroundColor: colors.primary }]} />;
+  if (variant === 'covered') return <View style={[styles.dot, dotStyle]} />;
   if (variant === 'short') return <Icon icon={CircleDashed} color="warning" size={MARK_SIZE} />;
   if (variant === 'empty') return <Icon icon={CircleDashed} color="textSecondary" size={MARK_SIZE} />;
-  return <StatusIcon status={variant} size={MARK_SIZE} />;
+  return <StatusIcon status={variant} size={markSize} />;
 }
 
 /** A segmented bar and its legend. `amounts` maps any `name` of `PARTS` to an amount. */
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   halfWidth: { minWidth: '48%' },
   legendText: { flexShrink: 1 },
-  dot: { width: MARK_SIZE - 2, height: MARK_SIZE - 2, margin: 1, borderRadius: radius.full },
+  dot: { aspectRatio: 1, margin: DOT_MARGIN, borderRadius: radius.full },
 });

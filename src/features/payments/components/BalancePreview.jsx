@@ -10,10 +10,19 @@ import { fontFamily, spacing } from '../../../constants/theme';
 import { isSavingsKind } from '../../../domain/buckets/bucketKinds';
 import { previewDeposit } from '../../../domain/buckets/depositPreview';
 import { useFormat } from '../../../hooks/useFormat';
+import { getSpokenText } from '../../../i18n/amountMask';
 
 function AmountChange({ label, before, after }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const sentence = t('payments.confirm.change', {
+    label,
+    before: formatAmount(before),
+    after: formatAmount(after),
+  });
+
   return (
-    <View accessible style={styles.row}>
+    <View accessible role="group" aria-label={getSpokenText(sentence)} style={styles.row}>
       <AppText variant="footnote" color="textSecondary" style={styles.label}>
         {label}
       </AppText>

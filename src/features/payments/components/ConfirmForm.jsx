@@ -8,6 +8,7 @@ import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import Field from '../../../components/form/Field';
 import HeroAmountField from '../../../components/form/HeroAmountField';
+import TargetTile from '../../../components/ledger/TargetTile';
 import RowGroup from '../../../components/lists/RowGroup';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import SheetScreen from '../../../components/sheets/SheetScreen';
@@ -28,7 +29,6 @@ import ConfirmNotice from './ConfirmNotice';
 import EntryRows from './EntryRows';
 import PaymentFields from './PaymentFields';
 import SkipSheet from './SkipSheet';
-import TargetTile from './TargetTile';
 
 function describeOpenAmount(commitment, { t, formatAmount }) {
   const { openAmount, unpaidAmount, planned, entries } = commitment;
@@ -46,7 +46,7 @@ function describeOpenAmount(commitment, { t, formatAmount }) {
 export default function ConfirmForm({ commitment, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount, formatUnmaskedAmount, parseAmountInput } = useFormat();
+  const { formatAmount, parseAmountInput } = useFormat();
   const { getTitle, describeDueDate } = useCommitmentText();
   const { changeOptions, saveEntries, closeSheet } = usePaymentActions();
   const { form, isDirty } = useConfirmForm(commitment);
@@ -95,9 +95,7 @@ export default function ConfirmForm({ commitment, children }) {
       <ErrorBanner error={confirm.error} />
       <Button
         label={
-          amount > 0
-            ? t(wordingKeys.confirm, { amount: formatUnmaskedAmount(amount) })
-            : t('payments.confirm.submit')
+          amount > 0 ? t(wordingKeys.confirm, { amount: formatAmount(amount) }) : t('payments.confirm.submit')
         }
         isLoading={confirm.isRunning}
         onPress={() => confirm.run()}
@@ -138,7 +136,11 @@ export default function ConfirmForm({ commitment, children }) {
         label={t(wordingKeys.question)}
         hint={amount > 0 && <ComparisonBadge commitment={commitment} preview={preview} />}
       />
-      <PaymentFields control={form.control} dateLabel={t(wordingKeys.dateLabel)} />
+      <PaymentFields
+        control={form.control}
+        dateLabel={t(wordingKeys.dateLabel)}
+        payerLabel={t(wordingKeys.payerLabel)}
+      />
       <BalancePreview target={target} amount={amount} preview={preview} />
       {commitment.entries.length > 0 && (
         <Field label={t('payments.confirm.recordedSoFar')}>

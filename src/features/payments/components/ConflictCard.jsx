@@ -58,7 +58,7 @@ function VersionRow({ version, authorId, isCounted, children }) {
 
 function PaymentConflict({ conflict, onResolve }) {
   const { t } = useTranslation();
-  const { formatUnmaskedAmount } = useFormat();
+  const { formatAmount } = useFormat();
   const getMemberName = useMemberName();
   const changeOptions = useChangeOptions();
   const [isChoosingAmount, setIsChoosingAmount] = useState(false);
@@ -95,7 +95,7 @@ function PaymentConflict({ conflict, onResolve }) {
         title={t('payments.conflict.whichAmount')}
         options={[counted, other].map(({ amount, createdBy }) => ({
           value: amount,
-          label: formatUnmaskedAmount(amount),
+          label: formatAmount(amount),
           hint: t('payments.conflict.versionOf', { name: getMemberName(createdBy) }),
           leading: <Avatar memberId={createdBy} />,
         }))}
@@ -118,7 +118,7 @@ function RevisionConflict({ conflict, onResolve }) {
         title={t('payments.conflict.revisionTitle')}
         message={t('ledger.conflict.revisionQuestion')}
       />
-      <RowGroup variant="plain">
+      <RowGroup variant="plain" style={styles.revisions}>
         {[conflict.counted, conflict.other].map((version) => (
           <VersionRow
             key={version.id}
@@ -156,4 +156,6 @@ export default function ConflictCard({ conflict }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  // A row with a button has its own vertical padding.
+  revisions: { marginTop: -spacing.sm, marginBottom: -spacing.lg },
 });

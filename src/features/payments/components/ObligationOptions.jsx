@@ -4,36 +4,32 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../components/Icon';
+import ActionPanel from '../../../components/ledger/ActionPanel';
 import ListRow from '../../../components/lists/ListRow';
-import RowGroup from '../../../components/lists/RowGroup';
-import { radius, size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useTheme } from '../../../hooks/useTheme';
 import CorrectAmountSheet from './CorrectAmountSheet';
 
 /** The secondary actions on an `obligation` that is due. */
 export default function ObligationOptions({ obligation, correctionForm, onMarkNotDue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { formatAmount } = useFormat();
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const { targetType, targetId, dueMonth, amount, originalAmount } = obligation;
+  const { targetId, dueMonth, amount, originalAmount } = obligation;
   const isUnpaid = obligation.unpaidAmount > 0;
 
   return (
-    <View style={[styles.panel, { borderColor: colors.progressTrack }]}>
-      <RowGroup variant="plain">
+    <>
+      <ActionPanel>
         {isUnpaid && (
           <ListRow
             leading={<Icon icon={Banknote} color="primaryText" />}
             title={t('payments.obligation.recordPayment')}
             subtitle={t('payments.obligation.recordPaymentHint')}
             hasChevron
-            onPress={() => navigation.replace('ConfirmAction', { targetType, targetId, dueMonth })}
+            onPress={() => navigation.replace('ConfirmAction', { targetId, dueMonth })}
           />
         )}
         <ListRow
@@ -58,17 +54,13 @@ export default function ObligationOptions({ obligation, correctionForm, onMarkNo
             onPress={onMarkNotDue}
           />
         )}
-      </RowGroup>
+      </ActionPanel>
       <CorrectAmountSheet
         obligation={obligation}
         form={correctionForm}
         isVisible={isCorrecting}
         onClose={() => setIsCorrecting(false)}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { borderWidth: size.divider, borderRadius: radius.md, paddingHorizontal: spacing.cardPadding },
-});

@@ -5,6 +5,7 @@ import DetailTotal from '../../../components/amounts/DetailTotal';
 import Badge from '../../../components/Badge';
 import { spacing } from '../../../constants/theme';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import { useFormat } from '../../../hooks/useFormat';
 import AmountBreakdown from './AmountBreakdown';
 
 function describeHeadline(obligation, t) {
@@ -18,6 +19,7 @@ function describeHeadline(obligation, t) {
 /** What is left to pay on `obligation`, and how much of it is confirmed, planned and unfunded. */
 export default function ObligationSummary({ obligation }) {
   const { t } = useTranslation();
+  const { formatAmount } = useFormat();
   const { describeDueDate } = useCommitmentText();
   const openPart = obligation.isSetAside ? 'setAside' : 'open';
   const unfundedPart = obligation.shortfall > 0 ? 'short' : 'unfunded';
@@ -30,7 +32,14 @@ export default function ObligationSummary({ obligation }) {
 
   return (
     <>
-      <DetailTotal {...describeHeadline(obligation, t)}>
+      <DetailTotal {...describeHeadline(obligation, t)} isPending={obligation.isPending}>
+        {obligation.isNotDue && (
+          <Badge
+            tone="neutral"
+            label={t('payments.obligation.usualAmount', { amount: formatAmount(obligation.originalAmount) })}
+            style={styles.badge}
+          />
+        )}
         {obligation.unpaidAmount > 0 && (
           <Badge
             tone={obligation.isPastDue ? 'warning' : 'neutral'}

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
+import PayerAvatar from '../../../components/ledger/PayerAvatar';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
@@ -16,10 +16,10 @@ import { usePayerName } from '../../../hooks/usePayerName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPlanIndex } from '../../../store/selectors/ledger';
 
-function FactRow({ icon, label, value, ...rowProps }) {
+function FactRow({ label, value, ...rowProps }) {
   return (
     <ListRow
-      leading={<IconTile icon={icon} />}
+      accessible
       title={
         <AppText variant="caption" color="textSecondary">
           {label}
@@ -42,19 +42,31 @@ export default function PaymentFacts({ entry, lines }) {
 
   return (
     <RowGroup>
-      <FactRow icon={Calendar} label={t('payments.detail.date')} value={formatRelativeDate(entry.date)} />
+      <FactRow
+        leading={<IconTile icon={Calendar} />}
+        label={t('payments.detail.date')}
+        value={formatRelativeDate(entry.date)}
+      />
       {entry.paidBy && (
-        <FactRow icon={User} label={t('payments.detail.paidBy')} value={getPayerName(entry.paidBy)} />
+        <FactRow
+          leading={<PayerAvatar paidBy={entry.paidBy} />}
+          label={t('payments.detail.paidBy')}
+          value={getPayerName(entry.paidBy)}
+        />
       )}
       {entry.dueMonth && (
-        <FactRow icon={ShieldCheck} label={t('payments.detail.purpose')} value={describeObligation(entry)} />
+        <FactRow
+          leading={<IconTile icon={ShieldCheck} />}
+          label={t('payments.detail.purpose')}
+          value={describeObligation(entry)}
+        />
       )}
       {lines.map(({ id, paycheckId }) => {
         const { earnerId, date } = paychecksById.get(paycheckId);
         return (
           <FactRow
             key={id}
-            icon={Wallet}
+            leading={<IconTile icon={Wallet} />}
             label={t('payments.detail.paycheck')}
             value={t('targets.history.memberAndDate', {
               name: getPayerName(earnerId),
@@ -67,7 +79,7 @@ export default function PaymentFacts({ entry, lines }) {
       })}
       {entry.note !== '' && (
         <FactRow
-          icon={MessageSquareText}
+          leading={<IconTile icon={MessageSquareText} />}
           label={entry.kind === 'skip' ? t('payments.skip.reason') : t('payments.detail.note')}
           value={entry.note}
         />

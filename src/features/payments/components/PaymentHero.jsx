@@ -9,15 +9,16 @@ import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
+import TargetTile from '../../../components/ledger/TargetTile';
 import { spacing } from '../../../constants/theme';
 import { sumBy } from '../../../domain/arrays';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
-import TargetTile from './TargetTile';
 
 function getBadgeProps(entry, t) {
+  if (entry.conflicts.length > 0) {
+    return { tone: 'warning', icon: TriangleAlert, label: t('ledger.conflict.badge') };
+  }
   if (entry.isUndone) return { tone: 'neutral', icon: Undo2, label: t('payments.detail.undone') };
-  if (!entry.isCounted)
-    return { tone: 'warning', icon: TriangleAlert, label: t('payments.conflict.notCounted') };
   if (entry.kind === 'skip') return { tone: 'neutral', icon: Minus, label: t('common.statuses.skipped') };
   if (entry.kind === 'withdrawal') return { tone: 'neutral', label: t('payments.detail.withdrawn') };
   return { tone: 'success', icon: Check, label: t('common.statuses.confirmed') };

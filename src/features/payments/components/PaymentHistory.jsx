@@ -21,7 +21,7 @@ export default function PaymentHistory({ entry }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const getMemberName = useMemberName();
-  const original = usePlan((state) => state.records.confirmations.find(({ id }) => id === entry.id));
+  const original = usePlan((state) => state.records.confirmations.findLast(({ id }) => id === entry.id));
 
   return (
     <Section title={t('payments.history.title')}>
@@ -29,6 +29,7 @@ export default function PaymentHistory({ entry }) {
         {[original, ...entry.revisions].map(({ id, kind, amount, isUndone, createdBy, createdAt }) => (
           <ListRow
             key={id}
+            accessible
             leading={<Avatar memberId={createdBy} />}
             title={t(REVISION_TITLE_KEYS[kind] ?? 'payments.history.recorded', {
               name: getMemberName(createdBy),

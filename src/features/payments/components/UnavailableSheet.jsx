@@ -12,10 +12,10 @@ export default function UnavailableSheet() {
 
   return (
     <SheetScreen
-      title={t('payments.unavailable.title')}
-      footer={<Button label={t('payments.unavailable.action')} onPress={() => navigation.goBack()} />}
+      title={t('targets.missing.title')}
+      footer={<Button label={t('targets.missing.action')} onPress={() => navigation.goBack()} />}
     >
-      <AppText color="textSecondary">{t('payments.unavailable.message')}</AppText>
+      <AppText color="textSecondary">{t('targets.missing.message')}</AppText>
     </SheetScreen>
   );
 }

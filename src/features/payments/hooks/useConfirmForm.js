@@ -12,7 +12,8 @@ export function useConfirmForm(commitment) {
   const { t } = useTranslation();
   const { formatAmountInput } = useFormat();
   const today = usePlan((state) => state.today);
-  const paidBy = useDefaultPayerId(commitment);
+  const getPayerId = useDefaultPayerId();
+  const paidBy = getPayerId(commitment);
   const amount = formatAmountInput(commitment.suggestedAmount);
   const canSkip = commitment.openAmount > 0;
   const zeroMessage =

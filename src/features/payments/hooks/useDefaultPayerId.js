@@ -2,8 +2,9 @@ import { getDefaultPayerId } from '../../../domain/payments/payers';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectMembers, selectUserId } from '../../../store/selectors/members';
 
-export function useDefaultPayerId(commitment) {
-  const members = usePlan(selectMembers);
+/** Returns `getPayerId(commitment)`: who a payment is recorded for, unless the user says otherwise. */
+export function useDefaultPayerId() {
+  const memberIds = usePlan(selectMembers).map((member) => member.id);
   const userId = usePlan(selectUserId);
-  return getDefaultPayerId(commitment, { memberIds: members.map((member) => member.id), userId });
+  return (commitment) => getDefaultPayerId(commitment, { memberIds, userId });
 }

@@ -153,6 +153,12 @@ describe('the open sheet', () => {
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('95');
   });
 
+  test('masks every amount while amounts are hidden', async () => {
+    await openVisaLine({ preferences: { areAmountsHidden: true } });
+
+    expect(screen.queryAllByText(/\$\d/, { includeHiddenElements: true })).toHaveLength(0);
+  });
+
   test('keeps the typed amount after a failed save', async () => {
     const app = await openVisaLine();
     await enterText(app, AMOUNT_LABEL, '95');
@@ -188,7 +194,7 @@ describe('the open sheet', () => {
 describe('a payment with no paycheck', () => {
   const renderVisaPayment = () =>
     renderPlan((builder) => builder.addDebt({ id: 'visa', balance: 500_00, minimum: 100_00, dueDay: 22 }), {
-      route: { name: 'ConfirmAction', params: { targetType: 'debt', targetId: 'visa' } },
+      route: { name: 'ConfirmAction', params: { targetId: 'visa' } },
     });
 
   test('serves the next minimum by default', async () => {
@@ -213,7 +219,7 @@ describe('a payment with no paycheck', () => {
 
   test('is a deposit when it goes to savings', async () => {
     const app = await renderPlan((builder) => builder.addBucket({ id: 'fund', kind: 'savings' }), {
-      route: { name: 'ConfirmAction', params: { targetType: 'bucket', targetId: 'fund' } },
+      route: { name: 'ConfirmAction', params: { targetId: 'fund' } },
     });
 
     await enterText(app, 'How much did you move?', '40');

@@ -18,6 +18,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { selectConfirmableCommitments } from '../../../store/selectors/commitments';
 import { selectPaycheckSummary } from '../../../store/selectors/paychecks';
 import UnavailableSheet from '../components/UnavailableSheet';
+import { useDefaultPayerId } from '../hooks/useDefaultPayerId';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 /** Returns `null` when the paycheck `paycheckId` is unknown or deleted. */
@@ -26,12 +27,29 @@ function selectListedCommitments(state, paycheckId) {
   return selectPaycheckSummary(state, paycheckId)?.confirmableCommitments ?? null;
 }
 
+function OpenAmount({ commitment }) {
+  const { t } = useTranslation();
+  const paycheckCount = commitment.lines.filter((line) => line.isOpen).length;
+
+  return (
+    <>
+      <Amount amount={commitment.openAmount} />
+      {paycheckCount > 1 && (
+        <AppText variant="caption" color="textSecondary">
+          {t('payments.several.fromPaychecks', { count: paycheckCount })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
 /** Confirms the chosen open lines at their planned amounts: those of `paycheckId`, or of every paycheck. */
 export default function ConfirmSeveralScreen({ route }) {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
   const { getTitle, describeDueDate } = useCommitmentText();
   const { changeOptions, saveEntries, closeSheet } = usePaymentActions();
+  const getPayerId = useDefaultPayerId();
   const paycheckId = route.params?.paycheckId;
   const listedCommitments = usePlan((state) => selectListedCommitments(state, paycheckId));
   const commitments = listedCommitments ?? [];
@@ -42,7 +60,7 @@ export default function ConfirmSeveralScreen({ route }) {
   const amount = formatAmount(sumBy(selectedCommitments, 'openAmount'));
 
   const confirm = useAsyncAction(async () => {
-    const changes = buildConfirmAsPlannedChanges(selectedCommitments, changeOptions);
+    const changes = buildConfirmAsPlannedChanges(selectedCommitments, { ...changeOptions, getPayerId });
     await saveEntries(changes, t('payments.toasts.confirmedSeveral', { count, amount }));
     closeSheet(changes);
   });
@@ -87,7 +105,7 @@ export default function ConfirmSeveralScreen({ route }) {
             title={getTitle(commitment)}
             subtitle={describeDate(commitment)}
             subtitleColor={commitment.isPastDue ? 'warning' : 'textSecondary'}
-            trailing={<Amount amount={commitment.openAmount} />}
+            trailing={<OpenAmount commitment={commitment} />}
             onPress={() => toggleSelection(commitment.id)}
           />
         ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/feedback/ErrorBanner';
+import TargetTile from '../../../components/ledger/TargetTile';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import SheetScreen from '../../../components/sheets/SheetScreen';
 import { buildNotDueChanges } from '../../../domain/ledger/obligationChanges';
@@ -16,7 +17,6 @@ import { selectCommitment } from '../../../store/selectors/commitments';
 import ObligationFunding from '../components/ObligationFunding';
 import ObligationOptions from '../components/ObligationOptions';
 import ObligationSummary from '../components/ObligationSummary';
-import TargetTile from '../components/TargetTile';
 import UnavailableSheet from '../components/UnavailableSheet';
 import { useCorrectionForm } from '../hooks/useCorrectionForm';
 import { useDefaultPayerId } from '../hooks/useDefaultPayerId';
@@ -27,7 +27,7 @@ function ObligationSheet({ obligation }) {
   const navigation = useNavigation();
   const { describeObligation } = useCommitmentText();
   const { changeOptions, saveWithToast, saveEntries, closeSheet } = usePaymentActions();
-  const paidBy = useDefaultPayerId(obligation);
+  const getPayerId = useDefaultPayerId();
   const correctionForm = useCorrectionForm(obligation);
   const { promptProps, skipPrompt } = useDiscardPrompt(correctionForm.formState.isDirty);
   // One tracker for every action, so that no two run at once.
@@ -35,7 +35,7 @@ function ObligationSheet({ obligation }) {
   const { name, isNotDue } = obligation;
 
   async function markAlreadyPaid() {
-    const changes = buildAlreadyPaidChanges(obligation, { paidBy }, changeOptions);
+    const changes = buildAlreadyPaidChanges(obligation, { paidBy: getPayerId(obligation) }, changeOptions);
     await saveEntries(changes, t('payments.toasts.alreadyPaid', { name }));
     skipPrompt();
     closeSheet(changes);
@@ -53,8 +53,9 @@ function ObligationSheet({ obligation }) {
 
   function getButtonProps() {
     if (isNotDue) return { label: t('payments.obligation.dueAgain'), onPress: () => run(toggleNotDue) };
-    if (obligation.unpaidAmount === 0)
+    if (obligation.unpaidAmount === 0) {
       return { label: t('common.actions.done'), onPress: () => navigation.goBack() };
+    }
     return { label: t('payments.obligation.alreadyPaid'), icon: Check, onPress: () => run(markAlreadyPaid) };
   }
 

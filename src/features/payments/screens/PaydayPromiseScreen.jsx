@@ -4,8 +4,10 @@ import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPaydayPromise } from '../../../store/selectors/paydayPromise';
+import { selectPaycheckRecord } from '../../../store/selectors/planner';
 import PromiseLines from '../components/PromiseLines';
 import PromiseNotices from '../components/PromiseNotices';
 import PromiseSummary from '../components/PromiseSummary';
@@ -14,6 +16,9 @@ export default function PaydayPromiseScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { paycheckId } = route.params;
   const paycheck = usePlan((state) => selectPaydayPromise(state, paycheckId));
+  const hasRecord = usePlan((state) => selectPaycheckRecord(state, paycheckId) !== null);
+  if (!hasRecord) return <MissingTargetScreen />;
+
   const openPlanner = () => navigation.navigate('PaycheckPlanner', { paycheckId });
 
   function renderContent() {
@@ -23,7 +28,7 @@ export default function PaydayPromiseScreen({ navigation, route }) {
           illustration="paychecks"
           title={t('payments.promise.deletedTitle')}
           message={t('payments.promise.deletedMessage')}
-          action={{ label: t('payments.unavailable.action'), onPress: () => navigation.goBack() }}
+          action={{ label: t('targets.missing.action'), onPress: () => navigation.goBack() }}
         />
       );
     }

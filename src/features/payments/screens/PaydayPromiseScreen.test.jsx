@@ -30,6 +30,15 @@ describe('Payday Promise', () => {
     expect(app.getRecords('confirmations')).toHaveLength(3);
   });
 
+  test('confirms a former partner’s lines as paid by the user', async () => {
+    const app = await renderPromise({ paycheck: { earnerId: 'former-partner' } });
+
+    await pressButton(app, 'Confirm several at once');
+    await pressButton(app, 'Confirm 2 lines · $1,000');
+
+    expect(app.getRecords('confirmations')).toMatchObject([{ paidBy: 'alex' }, { paidBy: 'alex' }]);
+  });
+
   test('leaves an unchecked line open', async () => {
     const app = await renderPromise();
 
@@ -154,18 +163,24 @@ describe('Obligation', () => {
     expect(screen.getByRole('button', { name: /^Visa card/ })).toHaveTextContent(/\$100\.00Assigned/);
   });
 
-  test.each([
-    ['asks before discarding an unsaved correction', 'Cancel', true],
-    ['closes without a prompt after a saved correction', 'Save amount', false],
-  ])('%s', async (_, buttonName, isPromptExpected) => {
+  async function closeAfterCorrection(buttonName) {
     const app = await renderObligation();
     await pressButton(app, /^Correct this month’s amount/);
     await enterText(app, 'How much is due in January?', '112.50');
     await pressButton(app, buttonName);
-
     await pressButton(app, 'Close');
+  }
 
-    expect(screen.queryByText('Discard your changes?') !== null).toBe(isPromptExpected);
+  test('asks before discarding an unsaved correction', async () => {
+    await closeAfterCorrection('Cancel');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('closes without a prompt after a saved correction', async () => {
+    await closeAfterCorrection('Save amount');
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
   test('corrects the amount of one month only', async () => {

@@ -1,16 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Banner from '../../../components/feedback/Banner';
-import EmptyState from '../../../components/feedback/EmptyState';
 import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import Section from '../../../components/layout/Section';
+import MissingTargetScreen from '../../../components/ledger/MissingTargetScreen';
 import RowGroup from '../../../components/lists/RowGroup';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectEntryCommitment } from '../../../store/selectors/paymentOptions';
@@ -20,7 +19,7 @@ import EntryRows from '../components/EntryRows';
 import PaymentFacts from '../components/PaymentFacts';
 import PaymentHero from '../components/PaymentHero';
 import PaymentHistory from '../components/PaymentHistory';
-import UndoSheet from '../components/UndoSheet';
+import UndoButton from '../components/UndoButton';
 import { getEntryNounKey } from '../paymentWording';
 
 /** One payment, skip or withdrawal, `paymentId`, with its conflicts and corrections. */
@@ -29,20 +28,7 @@ export default function PaymentDetailScreen({ navigation, route }) {
   const { paymentId } = route.params;
   const entry = usePlan((state) => selectPaymentDetail(state, paymentId));
   const commitment = usePlan((state) => entry && selectEntryCommitment(state, entry));
-  const [isUndoing, setIsUndoing] = useState(false);
-
-  if (!commitment) {
-    return (
-      <Screen header={<ScreenHeader />}>
-        <EmptyState
-          illustration="error"
-          title={t('payments.unavailable.title')}
-          message={t('payments.unavailable.message')}
-          action={{ label: t('payments.unavailable.action'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
-    );
-  }
+  if (!commitment) return <MissingTargetScreen />;
 
   const lines = commitment.lines.filter((line) => entry.assignmentIds.includes(line.id));
   const otherEntries = commitment.entries.filter(({ id }) => id !== paymentId);
@@ -57,7 +43,7 @@ export default function PaymentDetailScreen({ navigation, route }) {
         icon={Pencil}
         onPress={() => navigation.navigate('PaymentEditor', { paymentId })}
       />
-      <Button label={t('payments.undo.open')} variant="destructive" onPress={() => setIsUndoing(true)} />
+      <UndoButton entry={entry} name={commitment.name} />
     </>
   );
 
@@ -88,12 +74,6 @@ export default function PaymentDetailScreen({ navigation, route }) {
       {!entry.isEditable && !entry.isUndone && (
         <Banner tone="neutral" icon={Lock} message={t('payments.detail.locked')} />
       )}
-      <UndoSheet
-        entry={entry}
-        name={commitment.name}
-        isVisible={isUndoing}
-        onCancel={() => setIsUndoing(false)}
-      />
     </Screen>
   );
 }

@@ -110,7 +110,7 @@ test.each([
 ])('%s explains an unknown record', async (name, params) => {
   await renderApp({ route: { name, params } });
 
-  expect(screen.getByRole('heading', { name: 'We can’t find this' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'We can’t find that here' })).toBeOnTheScreen();
 });
 
 describe('a conflict', () => {
@@ -144,6 +144,15 @@ describe('a conflict', () => {
     await chooseOption(app, '$105');
 
     expect(getVisaBalance(app)).toBe(395_00);
+  });
+
+  test('masks the amounts to choose from while amounts are hidden', async () => {
+    const app = await openPaymentConflict(105_00);
+    await pressButton(app, 'Hide amounts');
+
+    await pressButton(app, 'Same payment');
+
+    expect(screen.queryAllByText(/\$105/)).toHaveLength(0);
   });
 
   test('between two edits keeps the chosen one', async () => {

@@ -7,6 +7,7 @@ import Banner from '../../../components/feedback/Banner';
 import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import HeroAmountField from '../../../components/form/HeroAmountField';
 import TextField from '../../../components/form/TextField';
+import TargetTile from '../../../components/ledger/TargetTile';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import SheetScreen from '../../../components/sheets/SheetScreen';
 import { previewDeposit } from '../../../domain/buckets/depositPreview';
@@ -21,14 +22,14 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { selectTarget } from '../../../store/selectors/ledger';
 import { selectPaymentDetail } from '../../../store/selectors/payments';
 import PaymentFields from '../components/PaymentFields';
-import TargetTile from '../components/TargetTile';
 import UnavailableSheet from '../components/UnavailableSheet';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 import { getWordingKeys } from '../paymentWording';
 
 function buildSchema(fields, { entry, target, today, t }) {
-  if (entry.kind === 'skip')
+  if (entry.kind === 'skip') {
     return z.object({ note: fields.note({ emptyMessage: t('payments.skip.reasonEmpty') }) });
+  }
 
   // A partner in a later time zone may have dated the entry after `today`.
   const sharedShape = { date: fields.date({ max: getLaterDate(today, entry.date) }), note: fields.note() };
@@ -43,11 +44,12 @@ function buildSchema(fields, { entry, target, today, t }) {
 function EditorFields({ control, entry, target }) {
   const { t } = useTranslation();
 
-  if (entry.kind === 'skip')
+  if (entry.kind === 'skip') {
     return <TextField control={control} name="note" label={t('payments.skip.reason')} />;
+  }
 
   const isPayment = entry.kind === 'payment';
-  const { question, dateLabel } = getWordingKeys(target);
+  const { question, dateLabel, payerLabel } = getWordingKeys(target);
   return (
     <>
       <HeroAmountField
@@ -58,7 +60,7 @@ function EditorFields({ control, entry, target }) {
       <PaymentFields
         control={control}
         dateLabel={isPayment ? t(dateLabel) : t('payments.detail.date')}
-        hasPayer={isPayment}
+        payerLabel={isPayment && t(payerLabel)}
       />
     </>
   );

@@ -5,8 +5,8 @@ import AppText from '../../../../components/AppText';
 import Touchable from '../../../../components/Touchable';
 import { size, typography } from '../../../../constants/theme';
 import { checkPlan, getLineAmount } from '../../../../domain/planner/planAmounts';
+import { canRaiseLine } from '../../../../domain/planner/planLines';
 import { balanceOnLine } from '../../../../domain/planner/plannerEdits';
-import { playSelectionHaptic } from '../../../../services/haptics';
 import { usePlanner, usePlannerInput } from '../../hooks/usePlanner';
 
 const TOUCH_PADDING = (size.minTouchTarget - typography.footnoteStrong.lineHeight) / 2;
@@ -15,16 +15,15 @@ const TOUCH_PADDING = (size.minTouchTarget - typography.footnoteStrong.lineHeigh
 export default function BalanceLineButton({ line, title }) {
   const { t } = useTranslation();
   const { plan, actions } = usePlanner();
-  const canIncrease = usePlannerInput((input) => checkPlan(plan, input).leftToAssign > 0);
+  const canIncrease = usePlannerInput(
+    (input) => checkPlan(plan, input).leftToAssign > 0 && canRaiseLine(line),
+  );
   const canDecrease = usePlannerInput(
     (input) => checkPlan(plan, input).leftToAssign < 0 && getLineAmount(line, input.amounts) > 0,
   );
   if (!canIncrease && !canDecrease) return null;
 
-  function balancePlan() {
-    playSelectionHaptic();
-    actions.updateEdits((edits) => balanceOnLine(plan, edits, line));
-  }
+  const balancePlan = () => actions.fillLines((edits) => balanceOnLine(plan, edits, line));
 
   return (
     <Touchable accessibilityHint={title} onPress={balancePlan} style={styles.button}>

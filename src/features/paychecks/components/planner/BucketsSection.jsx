@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../../components/AppText';
 import Section from '../../../../components/layout/Section';
 import RowGroup from '../../../../components/lists/RowGroup';
+import { canRaiseLine } from '../../../../domain/planner/planLines';
 import { usePlanner } from '../../hooks/usePlanner';
 import { useVisibleLines } from '../../hooks/useVisibleLines';
 import AddLineButtons from './AddLineButtons';
@@ -15,6 +16,7 @@ export default function BucketsSection() {
   const { t } = useTranslation();
   const { plan, isRescue } = usePlanner();
   const lines = useVisibleLines(plan.flexibleLines);
+  const defaultLine = lines.find(canRaiseLine);
   const addableDebtLines = isRescue ? [] : plan.flexibleLines.filter((line) => !lines.includes(line));
 
   return (
@@ -25,8 +27,8 @@ export default function BucketsSection() {
       {!isRescue && <QuickFillChips />}
       {lines.length > 0 && (
         <RowGroup>
-          {lines.map((line, index) => (
-            <LineRow key={line.key} line={line} isActiveByDefault={index === 0} />
+          {lines.map((line) => (
+            <LineRow key={line.key} line={line} isActiveByDefault={line === defaultLine} />
           ))}
         </RowGroup>
       )}

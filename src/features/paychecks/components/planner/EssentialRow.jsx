@@ -5,19 +5,27 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import Amount from '../../../../components/amounts/Amount';
 import AppText from '../../../../components/AppText';
 import Icon from '../../../../components/Icon';
+import LineMarker from '../../../../components/LineMarker';
 import Touchable from '../../../../components/Touchable';
 import { size, spacing } from '../../../../constants/theme';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlanner, usePlannerInput } from '../../hooks/usePlanner';
-import { describeEssential } from '../../lineText';
+import { describeLine, describeOutcome } from '../../lineText';
+
+function getCaption(line, { t, format }) {
+  const outcome = describeOutcome(line, { t, format });
+  if (outcome) return { text: outcome, color: 'textSecondary' };
+  if (line.isCarried || line.isPastDue) return { text: describeLine(line, { t, format }), color: 'warning' };
+  return { text: format.formatDate(line.dueDate), color: 'textSecondary' };
+}
 
 export default function EssentialRow({ line }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { actions } = usePlanner();
   const amount = usePlannerInput(({ amounts }) => Math.max(amounts[line.key], line.requiredAmount));
-  const raisedAmount = amount - line.requiredAmount;
-  const needsAttention = line.isCarried || line.isPastDue;
+  const isRaised = line.requiredAmount > 0 && amount > line.requiredAmount;
+  const caption = getCaption(line, { t, format });
 
   function openSheet() {
     Keyboard.dismiss();
@@ -26,41 +34,48 @@ export default function EssentialRow({ line }) {
 
   return (
     <Touchable accessibilityHint={t('paychecks.essentials.rowHint')} onPress={openSheet} style={styles.row}>
-      <Icon icon={LockKeyhole} color="textSecondary" size={size.iconSmall} />
-      <View style={styles.text}>
-        <AppText variant="bodySmall" maxLineCount={2} style={styles.wrappingText}>
-          {line.name}
-        </AppText>
-        <AppText
-          variant="footnote"
-          color={needsAttention ? 'warning' : 'textSecondary'}
-          style={styles.wrappingText}
-        >
-          {needsAttention ? describeEssential(line, { t, format }) : format.formatDate(line.dueDate)}
-        </AppText>
-      </View>
-      <View style={styles.amounts}>
-        <Amount amount={amount} />
-        {raisedAmount > 0 && (
-          <AppText variant="caption" color="primaryText">
-            {t('paychecks.essentials.raised', { amount: format.formatAmount(raisedAmount) })}
+      <View style={styles.columns}>
+        <LineMarker textVariant="bodySmall">
+          <Icon icon={LockKeyhole} color="textSecondary" size={size.iconSmall} />
+        </LineMarker>
+        <View style={styles.wrappingLine}>
+          <AppText variant="bodySmall" style={styles.text}>
+            {line.name}
           </AppText>
-        )}
+          {/* After a long name, the caption and the amount move to the next line together. */}
+          <View style={styles.wrappingLine}>
+            <AppText variant="footnote" color={caption.color} style={[styles.text, styles.caption]}>
+              {caption.text}
+            </AppText>
+            <Amount amount={amount} />
+          </View>
+        </View>
       </View>
+      {line.fundedAmount > 0 && !line.isCarried && (
+        <AppText variant="caption" color="textSecondary" align="right">
+          {t('paychecks.essentials.funded', { amount: format.formatAmount(line.fundedAmount) })}
+        </AppText>
+      )}
+      {isRaised && (
+        <AppText variant="caption" color="primaryText" align="right">
+          {t('paychecks.essentials.raised', { amount: format.formatAmount(amount - line.requiredAmount) })}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { justifyContent: 'center', minHeight: size.minTouchTarget, paddingVertical: spacing.sm },
+  columns: { flexDirection: 'row', gap: spacing.md + spacing.xxs, paddingLeft: spacing.xxs },
+  wrappingLine: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md + spacing.xxs,
-    minHeight: size.minTouchTarget,
-    paddingLeft: spacing.xxs,
-    paddingVertical: spacing.xs + spacing.xxs,
+    columnGap: spacing.sm,
   },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  wrappingText: { flexShrink: 1 },
-  amounts: { alignItems: 'flex-end' },
+  text: { flexShrink: 1 },
+  caption: { flexGrow: 1 },
 });

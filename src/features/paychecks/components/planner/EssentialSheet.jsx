@@ -1,93 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod/v3';
 
-import IconTile from '../../../../components/IconTile';
-import ListRow from '../../../../components/lists/ListRow';
-import RowGroup from '../../../../components/lists/RowGroup';
+import Button from '../../../../components/Button';
+import HeroAmountField from '../../../../components/form/HeroAmountField';
+import TargetTile from '../../../../components/ledger/TargetTile';
 import Sheet from '../../../../components/sheets/Sheet';
-import { checkPlan } from '../../../../domain/planner/planAmounts';
-import { balanceOnLine, moveRescueLine } from '../../../../domain/planner/plannerEdits';
+import { setLineAmount } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useSheetDismissal } from '../../../../hooks/useSheetDismissal';
 import { usePlanner, usePlannerInput, usePlannerState } from '../../hooks/usePlanner';
-import { describeEssential } from '../../lineText';
-import EssentialAmountForm from './EssentialAmountForm';
+import { describeLine } from '../../lineText';
+import EssentialOptions from './EssentialOptions';
 
-function EssentialOptions({ line, onOpenObligation }) {
-  const { t } = useTranslation();
-  const { formatUnmaskedAmount } = useFormat();
-  const { plan, isRescue, actions } = usePlanner();
-  const leftToAssign = usePlannerInput((input) => checkPlan(plan, input).leftToAssign);
-  const shortfall = usePlannerInput(({ amounts }) => line.requiredAmount - amounts[line.key]);
-  const canAssignRemainder = leftToAssign > 0 && (!isRescue || leftToAssign <= shortfall);
-
-  function applyEdit(getEdits) {
-    actions.updateEdits(getEdits);
-    actions.closeEssentialSheet();
-  }
-
-  return (
-    <RowGroup variant="plain">
-      {canAssignRemainder && (
-        <ListRow
-          leading={<IconTile icon={ArrowDownToLine} />}
-          title={t('paychecks.lines.putRestHere')}
-          subtitle={t('paychecks.leftToAssign', { amount: formatUnmaskedAmount(leftToAssign) })}
-          onPress={() => applyEdit((edits) => balanceOnLine(plan, edits, line))}
-        />
-      )}
-      {shortfall > 0 && (
-        <ListRow
-          leading={<IconTile icon={ArrowUpToLine} />}
-          title={t('paychecks.rescue.coverFirst')}
-          subtitle={t('paychecks.rescue.coverFirstHint')}
-          onPress={() => applyEdit((edits) => moveRescueLine(plan, edits, line, 0))}
-        />
-      )}
-      <ListRow
-        leading={<IconTile icon={CalendarCheck} />}
-        title={t('paychecks.essentials.adjust')}
-        subtitle={t('paychecks.essentials.adjustHint')}
-        hasChevron
-        onPress={onOpenObligation}
-      />
-    </RowGroup>
-  );
-}
-
-/** Edits the protected line that the user tapped, in the planner or in Debt Rescue. */
-export default function EssentialSheet() {
+function EssentialEditor({ line, isVisible }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { dismissalProps, runAfterDismissal } = useSheetDismissal();
-  const { plan, actions } = usePlanner();
-  const { isVisible, lineKey } = usePlannerState((state) => state.essentialSheet);
+  const { plan, isRescue, actions } = usePlanner();
+  const currentAmount = usePlannerInput(({ amounts }) => amounts[line.key]);
+  const { target, targetId, dueMonth, requiredAmount } = line;
+  const hintKey = isRescue ? 'paychecks.rescue.amountHint' : 'paychecks.essentials.amountHint';
+  const range = isRescue ? { max: requiredAmount } : { min: requiredAmount };
 
-  // The line disappears if the partner pays it or deletes its debt while the sheet is open.
-  const line = plan.protectedLines.find(({ key }) => key === lineKey);
-  if (!line) return null;
+  const form = useSchemaForm((fields) => z.object({ amount: fields.amount(range) }), {
+    amount: format.formatAmountInput(currentAmount),
+  });
+
+  const submitAmount = form.handleSubmit(({ amount }) => {
+    if (amount !== currentAmount) actions.updateEdits((edits) => setLineAmount(plan, edits, line, amount));
+    actions.closeEssentialSheet();
+  });
 
   function openObligation() {
     actions.closeEssentialSheet();
-    runAfterDismissal(() =>
-      navigation.navigate('Obligation', { targetId: line.targetId, dueMonth: line.dueMonth }),
-    );
+    runAfterDismissal(() => navigation.navigate('Obligation', { targetId, dueMonth }));
   }
 
   return (
     <Sheet
       isVisible={isVisible}
       title={line.name}
-      subtitle={describeEssential(line, { t, format })}
+      subtitle={describeLine(line, { t, format })}
+      leading={<TargetTile target={target} />}
+      footer={<Button label={t('common.actions.done')} onPress={() => submitAmount()} />}
       onClose={actions.closeEssentialSheet}
       {...dismissalProps}
     >
-      <EssentialAmountForm key={line.key} line={line} />
+      <HeroAmountField
+        control={form.control}
+        name="amount"
+        label={t('paychecks.essentials.amount')}
+        hint={t(hintKey, { amount: format.formatAmount(requiredAmount) })}
+        onSubmitEditing={() => submitAmount()}
+      />
       <EssentialOptions line={line} onOpenObligation={openObligation} />
     </Sheet>
   );
+}
+
+/** Edits the protected line that the user tapped. Only Debt Rescue can take it below what it requires. */
+export default function EssentialSheet() {
+  const { plan } = usePlanner();
+  const { isVisible, lineKey, openCount } = usePlannerState((state) => state.essentialSheet);
+
+  // The line disappears if the partner pays it or deletes its debt while the sheet is open.
+  const line = plan.protectedLines.find(({ key }) => key === lineKey);
+  if (!line) return null;
+
+  // The key starts a new form each time the sheet opens.
+  return <EssentialEditor key={openCount} line={line} isVisible={isVisible} />;
 }

@@ -45,6 +45,7 @@ export default function LineRow({ line, isActiveByDefault = false }) {
   );
 
   const title = line.kind === 'setAside' ? t('paychecks.lines.toward', { name: line.name }) : getTitle(line);
+  const subtitle = describeLine(line, { t, format });
   const isInvalid = Boolean(errorMessage);
   const visibleError = isFocused ? undefined : errorMessage;
 
@@ -57,9 +58,8 @@ export default function LineRow({ line, isActiveByDefault = false }) {
       subtitle={
         <>
           <TextSlot variant="footnote" color="textSecondary">
-            {describeLine(line, { t, format })}
+            {subtitle}
           </TextSlot>
-          <FieldError message={visibleError} />
           {isActive && !visibleError && <BalanceLineButton line={line} title={title} />}
         </>
       }
@@ -69,12 +69,15 @@ export default function LineRow({ line, isActiveByDefault = false }) {
             label={title}
             value={text}
             error={visibleError}
+            accessibilityHint={visibleError ?? subtitle}
             onChangeText={changeText}
             {...focusProps}
           />
         </View>
       }
-    />
+    >
+      {visibleError && <FieldError message={visibleError} />}
+    </ListRow>
   );
 }
 

@@ -12,11 +12,12 @@ import OptionSheet from '../../../../components/form/OptionSheet';
 import Avatar from '../../../../components/members/Avatar';
 import { size, spacing } from '../../../../constants/theme';
 import { addDays } from '../../../../domain/dates';
+import { needsRescue } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectMembers } from '../../../../store/selectors/members';
-import { usePlanner } from '../../hooks/usePlanner';
+import { usePlanner, usePlannerState } from '../../hooks/usePlanner';
 
 // Allows quarterly pay, and keeps a mistyped year from protecting years of Essentials.
 const MAX_DAYS_AHEAD = 93;
@@ -30,8 +31,10 @@ export default function PaycheckChips() {
   const members = usePlan(selectMembers);
   const today = usePlan((state) => state.today);
   const { plan, actions } = usePlanner();
+  const isShort = usePlannerState((state) => needsRescue(plan, state.edits));
   const [openValueName, setOpenValueName] = useState(null);
 
+  const canChangeEarner = members.some((member) => member.id !== plan.earnerId);
   const canAddSchedule = members.some((member) => member.id === plan.earnerId && !member.paySchedule);
   const earnerOptions = members.map(({ id }) => ({
     value: id,
@@ -40,28 +43,28 @@ export default function PaycheckChips() {
   }));
 
   function openSheet(valueName) {
+    // Leaving a short amount opens Debt Rescue, which would replace these chips and their sheets.
+    if (isShort) actions.dismissRescue();
     Keyboard.dismiss();
     setOpenValueName(valueName);
   }
 
   function getSheetProps(valueName) {
-    return {
-      isVisible: openValueName === valueName,
-      onChange: (value) => actions.changeValues({ [valueName]: value }),
-      onClose: () => setOpenValueName(null),
-    };
+    return { isVisible: openValueName === valueName, onClose: () => setOpenValueName(null) };
   }
 
   return (
     <View>
       <ChipRow>
-        <Chip
-          accessibilityHint={t('paychecks.planner.earnerHint')}
-          leading={<Avatar memberId={plan.earnerId} size={size.avatarSmall} />}
-          label={getMemberName(plan.earnerId)}
-          onPress={() => openSheet('earnerId')}
-          style={styles.chip}
-        />
+        {canChangeEarner && (
+          <Chip
+            accessibilityHint={t('paychecks.planner.earnerHint')}
+            leading={<Avatar memberId={plan.earnerId} size={size.avatarSmall} />}
+            label={getMemberName(plan.earnerId)}
+            onPress={() => openSheet('earnerId')}
+            style={styles.chip}
+          />
+        )}
         <Chip
           caption={t('paychecks.planner.date')}
           label={formatDate(plan.date)}
@@ -89,12 +92,14 @@ export default function PaycheckChips() {
         title={t('paychecks.planner.earnerTitle')}
         options={earnerOptions}
         value={plan.earnerId}
+        onChange={actions.changeEarner}
         {...getSheetProps('earnerId')}
       />
       <DateTimeSheet
         title={t('paychecks.planner.dateTitle')}
         value={plan.date}
         max={addDays(today, MAX_DAYS_AHEAD)}
+        onChange={(date) => actions.changeValues({ date })}
         {...getSheetProps('date')}
       />
       <DateTimeSheet
@@ -102,6 +107,7 @@ export default function PaycheckChips() {
         value={plan.nextPayday}
         min={addDays(plan.date, 1)}
         max={addDays(plan.date, MAX_DAYS_AHEAD)}
+        onChange={(nextPaydayOverride) => actions.changeValues({ nextPaydayOverride })}
         {...getSheetProps('nextPaydayOverride')}
       />
     </View>

@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Amount from '../../../../components/amounts/Amount';
 import AppText from '../../../../components/AppText';
-import { typography } from '../../../../constants/theme';
+import { fontScaleLimit, typography } from '../../../../constants/theme';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import { getSpokenText } from '../../../../i18n/amountMask';
 
 // Lets the screen reader echo a run of keystrokes before the total interrupts it.
 const ANNOUNCEMENT_DELAY_MS = 500;
@@ -35,30 +37,42 @@ const APPEARANCES_BY_STATUS = {
 export default function PlanCounter({ status, amount }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { labelKey, spokenKey, hintKey, color } = APPEARANCES_BY_STATUS[status];
   const spokenText = t(spokenKey, { amount: format.getAmountParts(amount).text });
   const hint = t(hintKey, { zero: format.formatUnmaskedAmount(0) });
-  const amountElement = <Amount amount={amount} variant="heading" color={color} maxWidth={MIN_WIDTH} />;
+  // A hidden total sounds the same at every amount, so the hint says whether the plan balances.
+  useAnnouncement(format.areAmountsHidden ? hint : spokenText, { debounceMs: ANNOUNCEMENT_DELAY_MS });
 
-  useEffect(() => {
-    const announceTotal = () => AccessibilityInfo.announceForAccessibility(spokenText);
-    const timerId = setTimeout(announceTotal, ANNOUNCEMENT_DELAY_MS);
-    return () => clearTimeout(timerId);
-  }, [spokenText]);
+  // The footer is pinned above the keyboard, so large text is limited and keeps only a hint about an error.
+  const isHintVisible = !isLargeText || status === 'invalid';
+  const scaleProps = isLargeText && { maxFontSizeMultiplier: fontScaleLimit.title };
+  const amountElement = (
+    <Amount amount={amount} variant="heading" color={color} maxWidth={MIN_WIDTH} {...scaleProps} />
+  );
 
   return (
-    <View accessible role="status" aria-label={spokenText} accessibilityHint={hint} style={styles.counter}>
-      <AppText variant="footnoteStrong" style={styles.total}>
+    <View
+      accessible
+      role="status"
+      aria-label={getSpokenText(spokenText)}
+      accessibilityHint={hint}
+      style={[styles.counter, isLargeText && styles.fullWidth]}
+    >
+      <AppText variant="footnoteStrong" style={styles.total} {...scaleProps}>
         <Trans i18nKey={labelKey} components={{ amount: amountElement }} />
       </AppText>
-      <AppText variant="footnote" color={status === 'invalid' ? 'error' : 'textSecondary'}>
-        {hint}
-      </AppText>
+      {isHintVisible && (
+        <AppText variant="footnote" color={status === 'invalid' ? 'error' : 'textSecondary'}>
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   counter: { flexGrow: 3, flexShrink: 1, flexBasis: MIN_WIDTH },
+  fullWidth: { flexBasis: '100%' },
   total: { lineHeight: typography.heading.lineHeight },
 });

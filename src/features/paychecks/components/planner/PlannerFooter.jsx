@@ -41,5 +41,5 @@ export default function PlannerFooter({ isRescueOpen = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: 112 },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 112 },
 });

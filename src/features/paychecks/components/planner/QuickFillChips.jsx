@@ -1,14 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '../../../../components/Chip';
 import ChipRow from '../../../../components/ChipRow';
-import { getFlexibleAmount } from '../../../../domain/planner/planAmounts';
+import {
+  getFlexibleAmount,
+  getLineAmount,
+  matchesPreviousAmounts,
+} from '../../../../domain/planner/planAmounts';
 import { repeatPreviousPlan, setLineAmount } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePlan } from '../../../../hooks/usePlan';
-import { playSelectionHaptic } from '../../../../services/haptics';
 import { selectOfferedExtra } from '../../../../store/selectors/forecast';
 import { usePlanner, usePlannerInput } from '../../hooks/usePlanner';
 
@@ -22,32 +26,30 @@ export default function QuickFillChips() {
     Math.min(extra?.amount ?? 0, getFlexibleAmount(plan, input)),
   );
   const extraLine = extraAmount > 0 && plan.flexibleLines.find((line) => line.targetId === extra.debtId);
-
+  const isExtraAssigned = usePlannerInput(
+    ({ amounts }) => extraLine && getLineAmount(extraLine, amounts) >= extraAmount,
+  );
   const canRepeat = usePlannerInput((input) => plan.previousAmounts !== null && input.paycheckAmount > 0);
+  const isRepeated = usePlannerInput((input) => canRepeat && matchesPreviousAmounts(plan, input));
   if (!canRepeat && !extraLine) return null;
-
-  function fillLines(getEdits) {
-    playSelectionHaptic();
-    actions.updateEdits(getEdits);
-  }
 
   return (
     <ChipRow>
       {canRepeat && (
         <Chip
-          icon={RotateCcw}
+          icon={isRepeated ? Check : RotateCcw}
           label={t('paychecks.lines.sameAsLastTime')}
-          onPress={() => fillLines((edits) => repeatPreviousPlan(plan, edits))}
+          onPress={() => actions.fillLines((edits) => repeatPreviousPlan(plan, edits))}
         />
       )}
       {extraLine && (
         <Chip
-          icon={TrendingDown}
+          icon={isExtraAssigned ? Check : TrendingDown}
           label={t('paychecks.lines.payoffExtra', {
             amount: formatAmount(extraAmount),
             name: extraLine.name,
           })}
-          onPress={() => fillLines((edits) => setLineAmount(plan, edits, extraLine, extraAmount))}
+          onPress={() => actions.fillLines((edits) => setLineAmount(plan, edits, extraLine, extraAmount))}
         />
       )}
     </ChipRow>

@@ -11,6 +11,11 @@ import { useVisibleLines } from '../../hooks/useVisibleLines';
 import LineRow from './LineRow';
 import LinesTotal from './LinesTotal';
 
+function getReasonKey(lines) {
+  if (lines.length > 1) return 'paychecks.setAside.reasonSeveral';
+  return lines[0].fundedAmount > 0 ? 'paychecks.setAside.reasonPartlyFunded' : 'paychecks.setAside.reason';
+}
+
 function SetAsideOffer() {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
@@ -28,13 +33,10 @@ function SetAsideOffer() {
       tone="warning"
       icon={null}
       title={t(hasOneLine ? 'paychecks.setAside.offer' : 'paychecks.setAside.offerSeveral', titleValues)}
-      message={t(hasOneLine ? 'paychecks.setAside.reason' : 'paychecks.setAside.reasonSeveral', {
-        amount: formatAmount(requiredAmount),
-        date: formatDate(dueDate),
-      })}
+      message={t(getReasonKey(lines), { amount: formatAmount(requiredAmount), date: formatDate(dueDate) })}
       action={{
         label: t('paychecks.setAside.accept'),
-        onPress: () => actions.updateEdits((edits) => acceptSetAside(plan, edits)),
+        onPress: () => actions.fillLines((edits) => acceptSetAside(plan, edits)),
       }}
     />
   );

@@ -11,7 +11,7 @@ import { useSavePlan } from '../../hooks/useSavePlan';
 /** Says that expected pay, starting with `payday`, covers the whole shortfall, and offers to record it next. */
 export default function ExpectedPayBanner({ payday }) {
   const { t } = useTranslation();
-  const { formatAmount, formatRelativeDays } = useFormat();
+  const { formatAmount, formatDate } = useFormat();
   const getMemberName = useMemberName();
   const { status } = usePlanStatus({ isRescueOpen: true });
   const save = useSavePlan();
@@ -24,7 +24,7 @@ export default function ExpectedPayBanner({ payday }) {
         message={t('paychecks.rescue.expectedPayMessage', {
           name: getMemberName(payday.earnerId),
           amount: formatAmount(payday.expectedAmount),
-          when: formatRelativeDays(payday.date),
+          date: formatDate(payday.date),
         })}
         action={{
           label: t('paychecks.rescue.recordNext'),

@@ -19,7 +19,7 @@ export default function RescueOrderChips({ items }) {
   const canResetOrder = !hasSameOrder(plan.protectedLines, items);
   if (!canUseLastOrder && !canResetOrder) return null;
 
-  const applyOrder = (lines) => actions.updateEdits((edits) => setRescueOrder(edits, lines));
+  const applyOrder = (lines) => actions.fillLines((edits) => setRescueOrder(edits, lines));
 
   return (
     <ChipRow>

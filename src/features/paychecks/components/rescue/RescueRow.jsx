@@ -5,14 +5,14 @@ import AppText from '../../../../components/AppText';
 import DragHandle from '../../../../components/lists/DragHandle';
 import ListRow from '../../../../components/lists/ListRow';
 import MemberDot from '../../../../components/members/MemberDot';
-import { radius, spacing } from '../../../../constants/theme';
+import { fontScaleLimit, radius, spacing } from '../../../../constants/theme';
 import { moveRescueLine } from '../../../../domain/planner/plannerEdits';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { useReorderActions } from '../../../../hooks/useReorderActions';
 import { useTheme } from '../../../../hooks/useTheme';
 import { usePlanner } from '../../hooks/usePlanner';
-import { describeEssential } from '../../lineText';
+import { describeLine } from '../../lineText';
 import RescueCoverage from './RescueCoverage';
 
 const POSITION_SIZE = 26;
@@ -39,13 +39,17 @@ export default function RescueRow({ item, index, itemCount }) {
         <ListRow
           leading={
             <View style={[styles.position, { backgroundColor: colors.surfaceMuted }]}>
-              <AppText variant="footnoteStrong" color="textSecondary">
+              <AppText
+                variant="footnoteStrong"
+                color="textSecondary"
+                maxFontSizeMultiplier={fontScaleLimit.regular}
+              >
                 {index + 1}
               </AppText>
             </View>
           }
           title={item.name}
-          subtitle={describeEssential(item, { t, format })}
+          subtitle={describeLine(item, { t, format })}
           trailing={<RescueCoverage item={item} />}
           style={itemCount > 1 && styles.handleClearance}
           {...reorderProps}

@@ -6,6 +6,7 @@ import AppText from '../../../../components/AppText';
 import SegmentedBar from '../../../../components/SegmentedBar';
 import { spacing } from '../../../../constants/theme';
 import { useFormat } from '../../../../hooks/useFormat';
+import EditPaycheckButton from './EditPaycheckButton';
 
 /** The total shortfall, and how far the paycheck goes. `rescue` is the result of `summarizeRescue`. */
 export default function RescueSummary({ rescue, paycheckAmount, essentialsTotal }) {
@@ -31,9 +32,7 @@ export default function RescueSummary({ rescue, paycheckAmount, essentialsTotal 
       </View>
       <SegmentedBar segments={segments} />
       <View style={styles.legend}>
-        <AppText variant="footnoteStrong" color="primaryText">
-          {t('paychecks.rescue.paycheckTotal', { amount: formatAmount(paycheckAmount) })}
-        </AppText>
+        <EditPaycheckButton amount={paycheckAmount} />
         <AppText variant="footnote" color="textSecondary">
           {t('paychecks.rescue.essentialsTotal', { amount: formatAmount(essentialsTotal) })}
         </AppText>
@@ -45,5 +44,11 @@ export default function RescueSummary({ rescue, paycheckAmount, essentialsTotal 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingBottom: spacing.xs },
   headline: { alignItems: 'center', paddingBottom: spacing.md },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

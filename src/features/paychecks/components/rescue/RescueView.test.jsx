@@ -39,6 +39,25 @@ test('stays closed while the amount is being typed', async () => {
   expect(queryRescueHeading()).toBeNull();
 });
 
+test('stays closed when the amount is left for a chip', async () => {
+  const app = await renderPlanner(addEssentials);
+  const input = screen.getByLabelText('Paycheck amount');
+  fireEvent.changeText(input, '1000');
+
+  await pressButton(app, /^Next payday/);
+  fireEvent(input, 'blur');
+
+  expect(queryRescueHeading()).toBeNull();
+});
+
+test('returns to the amount from the paycheck’s total', async () => {
+  const app = await renderRescue();
+
+  await pressButton(app, /\$1,000 paycheck/);
+
+  expect(screen.getByLabelText('Paycheck amount')).toHaveDisplayValue('1000');
+});
+
 test('opens with the shortfall on the last item', async () => {
   await renderRescue();
 
