@@ -1,9 +1,12 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getButton, getRadio, getTextbox } from '../support/locators';
 import { FIRST_PAYDAY, REPEAT_PAYDAY } from '../support/payCycle';
-import { enterPaycheckAmount, getLineInput } from '../support/paychecks';
-import { openRoute } from '../support/phone';
+import { enterPaycheckAmount } from '../support/paychecks';
+import { openRoute, waitForRoute } from '../support/phone';
+import { hideAmounts, removePartner } from '../support/planStates';
+import { fillStorage, stallStorage } from '../support/storageStates';
 
 /** Alex expects 420 against Essentials of 780. */
 function buildShortPayday(builder, { alex, today }) {
@@ -11,41 +14,86 @@ function buildShortPayday(builder, { alex, today }) {
   builder.setPaySchedule(alex.id, { frequency: 'biweekly', anchorDate: today, expectedAmount: 420_00 });
 }
 
-test('planner', async ({ openPlan, t }) => {
+test('a repeat payday and its sheets', async ({ openPlan, t }) => {
   const { page } = await openPlan(REPEAT_PAYDAY);
   await openRoute(page, 'PaycheckPlanner');
 
-  await page.getByRole('button', { name: t('paychecks.lines.sameAsLastTime') }).click();
+  await getButton(page, t('paychecks.lines.sameAsLastTime')).click();
   await captureScreen(page, 'paychecks-planner');
 
-  await page.getByRole('button', { name: /^Car loan/ }).click();
+  await getButton(page, /^Car loan/).click();
   await captureScreen(page, 'paychecks-essential');
+  await getButton(page, t('common.actions.done')).click();
+
+  await getButton(page, t('paychecks.lines.addExtra')).click();
+  await captureScreen(page, 'paychecks-extra-debt');
 });
 
-test('first paycheck @regular-width-only', async ({ openPlan }) => {
-  const { page } = await openPlan(FIRST_PAYDAY);
+test('a set-aside, and the paycheck that follows it @regular-width-only', async ({ openPlan }) => {
+  const { page } = await openPlan(REPEAT_PAYDAY);
+  await openRoute(page, 'PaycheckPlanner');
+
+  for (const name of ['Set aside', 'Put the rest here']) await getButton(page, name).click();
+  await captureScreen(page, 'paychecks-planner-balanced');
+  await getButton(page, 'Save').click();
+  await waitForRoute(page, 'PaydayPromise');
+
+  await openRoute(page, 'PaycheckPlanner', { date: '2027-01-29' });
+  await fillStorage(page);
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'paychecks-planner-save-failed');
+
+  await openRoute(page, 'PaySchedule');
+  await getRadio(page, 'Twice a month').click();
+  await getButton(page, 'Save schedule').click();
+  await captureScreen(page, 'paychecks-schedule-save-failed');
+});
+
+test('a first paycheck with no partner, left as a draft @regular-width-only', async ({ openPlan }) => {
+  const { page } = await openPlan({ ...FIRST_PAYDAY, hasPartner: false });
+  await openRoute(page, 'PaycheckHistory');
+  await captureScreen(page, 'paychecks-history-empty');
+
   await openRoute(page, 'PaycheckPlanner');
   await captureScreen(page, 'paychecks-planner-empty');
 
   await enterPaycheckAmount(page, '1000');
-  await getLineInput(page, 'Emergency fund').fill('€20');
-  await getLineInput(page, 'Groceries').fill('220.02');
+  await getTextbox(page, 'Emergency fund').fill('€20');
+  await getTextbox(page, 'Groceries').fill('220.02');
   await captureScreen(page, 'paychecks-planner-over');
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Close').click();
+  await waitForRoute(page, 'PaycheckHistory');
+  await captureScreen(page, 'paychecks-history-draft');
+
+  await getButton(page, /^Fri, Jan/).click();
+  await getButton(page, 'Delete draft').click();
+  await captureScreen(page, 'paychecks-draft-delete');
 });
 
-test('Debt Rescue', async ({ openPlan }) => {
+test('Debt Rescue', async ({ openPlan, t }) => {
   const { page } = await openPlan({ ...FIRST_PAYDAY, buildPlan: buildShortPayday });
 
   await openRoute(page, 'PaycheckPlanner');
-
   await captureScreen(page, 'paychecks-rescue');
+
+  await getButton(page, /Car loan/).click();
+  await captureScreen(page, 'paychecks-rescue-item');
+  await getButton(page, t('common.actions.done')).click();
+
+  await getButton(page, t('common.actions.back')).click();
+  await captureScreen(page, 'paychecks-planner-short');
 });
 
-test('Debt Rescue with expected pay @regular-width-only', async ({ openPlan }) => {
+test('Debt Rescue with expected pay, after a lapse @regular-width-only', async ({ openPlan }) => {
   const { page } = await openPlan({
     ...FIRST_PAYDAY,
+    hasLapsed: true,
     buildPlan(builder, couple) {
       buildShortPayday(builder, couple);
+      for (const name of ['Weekend away', 'New sofa'])
+        builder.addBucket({ name, kind: 'goal', icon: 'goal' });
       builder.setUser(couple.sam.id);
       builder.setPaySchedule(couple.sam.id, {
         frequency: 'monthly',
@@ -56,16 +104,21 @@ test('Debt Rescue with expected pay @regular-width-only', async ({ openPlan }) =
   });
   await openRoute(page, 'PaycheckPlanner');
 
-  await page.getByRole('button', { name: /^Keep some/ }).click();
-  await getLineInput(page, 'Groceries').fill('80');
+  await getButton(page, /^Keep some/).click();
+  await getTextbox(page, 'Groceries').fill('80');
   await captureScreen(page, 'paychecks-rescue-expected-pay');
 
-  await page.getByRole('button', { name: 'Save and record it next' }).click();
-  await page.getByRole('button', { name: 'Sam', exact: true }).waitFor();
+  await getButton(page, 'Save and record it next').click();
+  await getButton(page, 'Sam').waitFor();
   await captureScreen(page, 'paychecks-planner-carried');
+
+  await getButton(page, 'Put the rest here').click();
+  await stallStorage(page);
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'paychecks-planner-saving');
 });
 
-test('history and pay schedule', async ({ openPlan }) => {
+test('history and pay schedule', async ({ openPlan, t }) => {
   const { page } = await openPlan({
     ...DEMO_PLAN,
     buildPlan(builder, couple) {
@@ -79,12 +132,27 @@ test('history and pay schedule', async ({ openPlan }) => {
 
   await openRoute(page, 'PaySchedule');
   await captureScreen(page, 'paychecks-schedule');
+
+  await getRadio(page, t('paychecks.schedule.frequencies.irregular')).click();
+  await captureScreen(page, 'paychecks-schedule-irregular');
 });
 
-test('empty history @regular-width-only', async ({ openPlan }) => {
-  const { page } = await openPlan();
-
+test('a correction, a former partner and hidden amounts @regular-width-only', async ({ openPlan, t }) => {
+  const { couple, page } = await openPlan(DEMO_PLAN);
+  await removePartner(couple);
   await openRoute(page, 'PaycheckHistory');
+  await getButton(page, /Former partner.*Closed/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'paychecks-history-former-partner');
 
-  await captureScreen(page, 'paychecks-history-empty');
+  await getButton(page, /Alex.* open$/)
+    .first()
+    .click();
+  await getButton(page, 'Edit plan').click();
+  await captureScreen(page, 'paychecks-correction');
+
+  await hideAmounts(page, t);
+  await openRoute(page, 'PaycheckPlanner');
+  await captureScreen(page, 'paychecks-planner-amounts-hidden');
 });

@@ -1,176 +1,160 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { buildNotDueChanges } from '../../src/domain/ledger/obligationChanges';
-import { buildEditPaymentChanges, buildUndoPaymentChanges } from '../../src/domain/payments/revisionChanges';
-import { selectCommitment } from '../../src/store/selectors/commitments';
 import { selectLatestPaycheck } from '../../src/store/selectors/paychecks';
-import { selectPaymentDetail } from '../../src/store/selectors/payments';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getButton, getRadio, getTextbox } from '../support/locators';
+import {
+  buildConflictPlan,
+  buildDecemberPlan,
+  buildRescuePlan,
+  buildSetAsidePlan,
+} from '../support/paymentPlans';
 import { openRoute } from '../support/phone';
+import { removePartner } from '../support/planStates';
+import { fillStorage, stallStorage } from '../support/storageStates';
 
-const TODAY = '2027-01-19';
-const VISA = {
-  id: 'visa',
-  name: 'Visa card',
-  type: 'card',
-  balance: 8420_50,
-  aprMilliPercent: 24_990,
-  minimum: 245_00,
-  dueDay: 20,
-  borrowerId: null,
-};
-const UTILITIES = {
-  id: 'utilities',
-  name: 'Utilities',
-  kind: 'bill',
-  icon: 'utilities',
-  amount: 165_00,
-  dueDay: 21,
-};
-const RENT = { id: 'rent', name: 'Rent', kind: 'bill', icon: 'home', amount: 1450_00, dueDay: 28 };
+// A sheet leaves the buttons of the screen below it in the page.
+const pressFrontButton = (page, name) => getButton(page, name).last().click();
 
-const getObligationQuery = (targetId) => ({ targetId, dueMonth: '2027-01' });
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
-
-/** Seeds a plan and resolves to a page on the Payday Promise of its latest paycheck. */
+/** Like `openPlan`, on 2027-01-19, and opens the Payday Promise of the latest paycheck. */
 async function openPromise(openPlan, { buildPlan, ...seedOptions }) {
   let paycheckId;
-  const { page } = await openPlan({
+  const { couple, page } = await openPlan({
     ...seedOptions,
-    today: TODAY,
-    buildPlan(builder, couple) {
-      buildPlan(builder, couple);
+    today: '2027-01-19',
+    buildPlan(builder, seededCouple) {
+      buildPlan(builder, seededCouple);
       paycheckId = selectLatestPaycheck(builder.state).id;
     },
   });
   await openRoute(page, 'PaydayPromise', { paycheckId });
-  return page;
+  return { couple, page };
 }
 
-function addEssentials(builder) {
-  builder.addDebt(VISA);
-  builder.addBucket(UTILITIES);
-  builder.addBucket(RENT);
-}
-
-test('payday promise and confirm action', async ({ openPlan, t }) => {
-  const page = await openPromise(openPlan, DEMO_PLAN);
+test('Payday Promise and Confirm Action', async ({ openPlan, t }) => {
+  const { page } = await openPromise(openPlan, DEMO_PLAN);
   await captureScreen(page, 'promise');
 
-  await pressButton(page, /^Car loan/);
+  await pressFrontButton(page, /^Car loan/);
   await captureScreen(page, 'confirm');
-  await pressButton(page, t('payments.confirm.moreOptions'));
+  await pressFrontButton(page, t('payments.confirm.moreOptions'));
   await captureScreen(page, 'obligation');
-  await pressButton(page, t('common.actions.close'));
+  await pressFrontButton(page, t('common.actions.close'));
 
-  await pressButton(page, /^Utilities/);
+  await pressFrontButton(page, t('ledger.confirmSeveral'));
+  await captureScreen(page, 'confirm-several');
+  await pressFrontButton(page, t('common.actions.close'));
+
+  await pressFrontButton(page, /^Utilities/);
   await captureScreen(page, 'payment');
 
-  await openRoute(page, 'ConfirmAction', { targetType: 'debt', targetId: 'store-card' });
+  await openRoute(page, 'ConfirmAction', { targetId: 'store-card' });
   await captureScreen(page, 'confirm-no-paycheck');
 });
 
-test('confirmation and correction sheets', { tag: '@regular-width-only' }, async ({ openPlan }) => {
-  const page = await openPromise(openPlan, DEMO_PLAN);
+test('edit, undo and skip sheets, and a paycheck closed offline @regular-width-only', async ({
+  openPlan,
+}) => {
+  const { page } = await openPromise(openPlan, DEMO_PLAN);
 
-  await pressButton(page, /^Utilities/);
-  await pressButton(page, 'Edit');
+  await pressFrontButton(page, /^Utilities/);
+  await pressFrontButton(page, 'Edit');
   await captureScreen(page, 'payment-editor');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
+  await pressFrontButton(page, 'Close');
+  await pressFrontButton(page, 'Back');
 
-  await pressButton(page, 'Confirm several at once');
-  await captureScreen(page, 'confirm-several');
-  await pressButton(page, 'Close');
+  await pressFrontButton(page, /^Weekend away/);
+  await captureScreen(page, 'payment-skip');
+  await pressFrontButton(page, 'Undo this entry');
+  await captureScreen(page, 'payment-undo');
+  await pressFrontButton(page, 'Keep it');
+  await pressFrontButton(page, 'Back');
 
-  await pressButton(page, /^Emergency fund/);
-  await captureScreen(page, 'confirm-deposit');
-  await pressButton(page, 'Close');
-
-  await pressButton(page, /^Extra to Visa card/);
-  await page.getByRole('textbox', { name: 'How much did you pay?' }).fill('0');
-  await pressButton(page, 'Confirm');
+  await pressFrontButton(page, /^Extra to Visa card/);
+  await getTextbox(page, 'How much did you pay?').fill('0');
+  await pressFrontButton(page, 'Confirm');
   await captureScreen(page, 'confirm-zero');
-  await pressButton(page, 'Skip the rest');
-  await page.getByRole('radio', { name: 'Next payday' }).click();
+  await pressFrontButton(page, 'Skip the rest');
+  await getRadio(page, 'Next payday').click();
   await captureScreen(page, 'confirm-skip');
-  await pressButton(page, 'Skip $100');
+  await pressFrontButton(page, 'Skip $100');
 
   await page.context().setOffline(true);
-  await pressButton(page, 'Confirm several at once');
-  await pressButton(page, /^Confirm \d lines/);
+  await pressFrontButton(page, 'Confirm several at once');
+  await pressFrontButton(page, /^Confirm \d lines/);
   await captureScreen(page, 'promise-offline');
 });
 
-test('debt rescue', { tag: '@regular-width-only' }, async ({ openPlan }) => {
-  const page = await openPromise(openPlan, {
-    buildPlan(builder, { sam }) {
-      addEssentials(builder);
-      builder.recordPaycheck({ amount: 200_00 });
-      const fields = { paycheckId: builder.recordPaycheck({ amount: 900_00 }), order: [], targetIds: [] };
-      builder.applyChanges([{ collection: 'rescueOverrides', recordId: 'override', fields }], {
-        userId: sam.id,
-      });
-      builder.applyChanges(
-        buildNotDueChanges(selectCommitment(builder.state, getObligationQuery('utilities')), true),
-      );
-    },
-  });
+test('hidden amounts, and a deposit that fails to save @regular-width-only', async ({ openPlan }) => {
+  const { page } = await openPromise(openPlan, DEMO_PLAN);
+
+  await pressFrontButton(page, 'Hide amounts');
+  await captureScreen(page, 'promise-amounts-hidden');
+  await pressFrontButton(page, /^Car loan/);
+  await captureScreen(page, 'confirm-amounts-hidden');
+  await pressFrontButton(page, 'Close');
+  await pressFrontButton(page, 'Show amounts');
+
+  await pressFrontButton(page, /^Emergency fund/);
+  await fillStorage(page);
+  await pressFrontButton(page, 'Confirm $200 moved');
+  await captureScreen(page, 'confirm-save-failed');
+
+  await stallStorage(page);
+  await pressFrontButton(page, 'Confirm $200 moved');
+  await captureScreen(page, 'confirm-saving');
+});
+
+test('what Debt Rescue left short @regular-width-only', async ({ openPlan }) => {
+  const { page } = await openPromise(openPlan, { buildPlan: buildRescuePlan });
   await captureScreen(page, 'promise-rescue');
 
-  await pressButton(page, /^Utilities/);
+  await pressFrontButton(page, /^Utilities/);
   await captureScreen(page, 'obligation-not-due');
-  await pressButton(page, 'Close');
+  await pressFrontButton(page, 'Close');
 
-  await pressButton(page, /^Rent.*Short/);
+  await pressFrontButton(page, /^Rent.*Short/);
   await captureScreen(page, 'obligation-short');
-  await pressButton(page, /^Correct this month’s amount/);
+  await pressFrontButton(page, /^Correct this month’s amount/);
   await captureScreen(page, 'obligation-correction');
 });
 
-test('set-aside money', { tag: '@regular-width-only' }, async ({ openPlan }) => {
-  const page = await openPromise(openPlan, {
-    buildPlan(builder, { sam }) {
-      addEssentials(builder);
-      builder.setPaySchedule(sam.id, { frequency: 'monthly', daysOfMonth: [25], expectedAmount: 900_00 });
-      builder.recordPaycheck({ amount: 1400_00 });
-    },
-  });
+test('set-aside money and missing records @regular-width-only', async ({ openPlan }) => {
+  const { page } = await openPromise(openPlan, { buildPlan: buildSetAsidePlan });
   await captureScreen(page, 'promise-set-aside');
 
-  await pressButton(page, /^Rent/);
+  await pressFrontButton(page, /^Rent/);
   await captureScreen(page, 'confirm-set-aside');
-  await pressButton(page, 'Close');
+  await pressFrontButton(page, 'Close');
 
   await openRoute(page, 'PaydayPromise', { paycheckId: 'deleted' });
   await captureScreen(page, 'promise-deleted');
+
+  await openRoute(page, 'ConfirmAction', { assignmentId: 'unknown' });
+  await captureScreen(page, 'confirm-missing');
+});
+
+test('a former partner’s payment after 30 days @regular-width-only', async ({ openPlan }) => {
+  const { couple, page } = await openPromise(openPlan, { historyDayCount: 40, buildPlan: buildDecemberPlan });
+  await removePartner(couple);
+  const paymentRow = getButton(page, /^Visa card.*Former partner/);
+  await paymentRow.waitFor();
+  await captureScreen(page, 'promise-former-partner');
+
+  await paymentRow.click();
+  await captureScreen(page, 'payment-former-partner');
 });
 
 test('conflicts', async ({ openPlan, t }) => {
-  const page = await openPromise(openPlan, {
-    buildPlan(builder, { sam }) {
-      addEssentials(builder);
-      builder.recordPaycheck({ amount: 2150_00 });
-      const samPayment = builder.buildPayment(getObligationQuery('visa'), {
-        amount: 250_00,
-        paidBy: sam.id,
-        note: 'Rounded it up',
-      });
-      builder.confirmPayment(getObligationQuery('visa'));
-      builder.applyChanges(samPayment, { userId: sam.id });
-
-      const paymentId = builder.confirmPayment(getObligationQuery('utilities'));
-      const payment = selectPaymentDetail(builder.state, paymentId);
-      builder.applyChanges(buildEditPaymentChanges(payment, { amount: 171_40 }, builder.changeOptions));
-      builder.applyChanges(buildUndoPaymentChanges(payment, builder.changeOptions), { userId: sam.id });
-    },
-  });
+  const { page } = await openPromise(openPlan, { buildPlan: buildConflictPlan });
   await captureScreen(page, 'promise-conflicts');
 
-  await pressButton(page, /^Visa card/);
-  await captureScreen(page, 'payment-conflict');
-  await pressButton(page, t('common.actions.back'));
-
-  await pressButton(page, /^Utilities/);
+  await pressFrontButton(page, /^Utilities/);
   await captureScreen(page, 'payment-revision-conflict');
+  await pressFrontButton(page, t('common.actions.back'));
+
+  await pressFrontButton(page, /^Visa card/);
+  await captureScreen(page, 'payment-conflict');
+  await pressFrontButton(page, t('payments.conflict.samePayment'));
+  await captureScreen(page, 'payment-conflict-amount');
 });
