@@ -90,9 +90,9 @@ export function listUnfundedObligations(obligations, today, nextPayday) {
 /** Returns the first unpaid debt obligation due from `today` through the next 7 days, or `null`. */
 export function findNextDebtDue(obligations, today) {
   const endDate = addDays(today, DUE_SOON_DAYS);
-  const isDueSoon = ({ targetType, unpaidAmount, dueDate }) =>
+  const isUnpaidDebtInRange = ({ targetType, unpaidAmount, dueDate }) =>
     targetType === 'debt' && unpaidAmount > 0 && dueDate >= today && dueDate <= endDate;
-  return obligations.find(isDueSoon) ?? null;
+  return obligations.find(isUnpaidDebtInRange) ?? null;
 }
 
 /** Lists what a payment to `targetId` can serve: its past-due obligations, then its next unpaid one. */

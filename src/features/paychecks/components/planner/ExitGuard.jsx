@@ -27,7 +27,7 @@ export default function ExitGuard({ isRescueOpen }) {
   const { promptProps } = useDiscardPrompt(isDirty && !canSaveDraft && !isRescueOpen);
 
   /** Resolves to false if the write failed. */
-  async function saveDraft() {
+  async function saveEditsAsDraft() {
     const state = store.getState();
     if (!state.isDirty || plan.isCorrection) return true;
     try {
@@ -46,14 +46,14 @@ export default function ExitGuard({ isRescueOpen }) {
       actions.dismissRescue();
       return;
     }
-    const isSaved = await saveDraft();
+    const isSaved = await saveEditsAsDraft();
     // A second tap on Close is not intercepted, and removes the route during the write.
     const isStillOpen = navigation.getState().routes.some(({ key }) => key === route.key);
     if (isSaved && isStillOpen) navigation.dispatch(data.action);
   });
 
   const handleAppStateChange = useEffectEvent((appState) => {
-    if (appState !== 'active') saveDraft();
+    if (appState !== 'active') saveEditsAsDraft();
   });
 
   useEffect(() => {
