@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { choosePayoffPlan } from '../../../../test/support/choosePayoffPlan';
 import { chooseOption } from '../../../../test/support/formActions';
@@ -115,8 +115,8 @@ test('re-renders only the edited row and the totals on a keystroke', async () =>
   const renderedTexts = screen.getAllByRole('text').filter((text) => !previousProps.has(text.props));
   const sectionTotal = ['$12.00', '.00'];
   const row = ['Groceries', 'Put the rest here'];
-  const footer = ['$938.00 left to assign', '$938.00', '.00', 'Get to $0 to save your plan', 'Save'];
-  expect(renderedTexts.map(getText)).toEqual([...sectionTotal, ...row, ...footer]);
+  const counter = within(getCounter()).getAllByRole('text').map(getText);
+  expect(renderedTexts.map(getText)).toEqual([...sectionTotal, ...row, ...counter, 'Save']);
 });
 
 test('saves once on a double tap and shows the Payday Promise', async () => {
