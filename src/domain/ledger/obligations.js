@@ -9,7 +9,7 @@ import { getActivationDate, getMonthlyAmount, getTargetType, isEssentialTarget }
 /** The span of the Upcoming list and of the set-aside suggestion. */
 export const LOOKAHEAD_DAYS = 35;
 
-const DUE_SOON_DAYS = 7;
+export const DUE_SOON_DAYS = 7;
 const TARGET_TYPE_PRIORITY = { debt: 0, bucket: 1 };
 
 /** Orders obligations by due date, then debt before bill, then name, identically in every locale. */

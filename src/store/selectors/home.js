@@ -4,8 +4,14 @@ import { listChecklistSteps } from '../../domain/home/checklist';
 import { groupCommitments } from '../../domain/home/commitmentGroups';
 import { listPaycheckPrompts } from '../../domain/home/paycheckPrompts';
 import { summarizeUpcoming } from '../../domain/home/payPeriods';
+import { listUrgentObligations } from '../../domain/home/urgentObligations';
 import { getNextHouseholdPayday } from '../../domain/paydays';
-import { selectOpenCommitments, selectPastDueObligations, selectUpcomingEvents } from './commitments';
+import {
+  selectOpenCommitments,
+  selectPastDueObligations,
+  selectUnfundedObligations,
+  selectUpcomingEvents,
+} from './commitments';
 import { selectDebts } from './debts';
 import { selectActiveInvite } from './invite';
 import { selectPlanIndex } from './ledger';
@@ -44,6 +50,11 @@ export const selectPaydayAfterToday = createSelector(
 /** The past-due obligations that open commitments do not cover in full. */
 export const selectUnfundedPastDue = createSelector([selectPastDueObligations], (obligations) =>
   obligations.filter((obligation) => obligation.unfundedAmount > 0),
+);
+
+export const selectUrgentObligations = createSelector(
+  [selectUnfundedObligations, selectToday],
+  listUrgentObligations,
 );
 
 export const selectCommitmentGroups = createSelector([selectOpenCommitments], groupCommitments);

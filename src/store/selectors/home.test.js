@@ -9,6 +9,7 @@ import {
   selectPaydayAfterToday,
   selectUnfundedPastDue,
   selectUpcomingSummary,
+  selectUrgentObligations,
 } from './home';
 
 const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-03-01', expectedAmount: 1000_00 };
@@ -92,6 +93,34 @@ describe('past due', () => {
     const commitments = Array.from({ length: 12 }, (_, index) => ({ isPastDue: index < pastDueCount }));
 
     expect(listPreviewCommitments(commitments)).toHaveLength(expectedCount);
+  });
+});
+
+describe('urgent obligations', () => {
+  test('include a shortfall that is weeks from its due date', () => {
+    const builder = createTestPlan({ today: '2027-03-01' });
+    builder.addBill({ amount: 900_00, dueDay: 27 });
+
+    builder.recordPaycheck({ amount: 600_00 });
+
+    expect(selectUrgentObligations(builder.state)).toMatchObject([{ shortfall: 300_00 }]);
+  });
+
+  test('include an unfunded bill from 7 days before its due date', () => {
+    const builder = createTestPlan({ today: '2027-03-01' });
+
+    builder.addBill({ dueDay: 8 });
+    builder.addBill({ dueDay: 9 });
+
+    expect(selectUrgentObligations(builder.state)).toMatchObject([{ dueDate: '2027-03-08' }]);
+  });
+
+  test('omit a bill that an expected paycheck will fund in time', () => {
+    const builder = createPlanOnPayday();
+
+    builder.addBill({ dueDay: 3 });
+
+    expect(selectUrgentObligations(builder.state)).toEqual([]);
   });
 });
 

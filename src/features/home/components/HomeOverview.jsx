@@ -5,6 +5,7 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import SyncNotice from '../../../components/feedback/SyncNotice';
 import { usePlan } from '../../../hooks/usePlan';
+import { selectUnfundedPastDue, selectUrgentObligations } from '../../../store/selectors/home';
 import { selectMeetingDraft } from '../../../store/selectors/meetings';
 import ProCards from './cards/ProCards';
 import DebtHero from './DebtHero';
@@ -12,8 +13,8 @@ import FirstConflictNotice from './FirstConflictNotice';
 import InAppReminders from './InAppReminders';
 import NextDatesCard from './NextDatesCard';
 import NextMovesSection from './NextMovesSection';
+import ObligationsSection from './ObligationsSection';
 import OpenCommitmentsSection from './OpenCommitmentsSection';
-import PastDueSection from './PastDueSection';
 import PaycheckPrompts from './PaycheckPrompts';
 import PlanLinks from './PlanLinks';
 import RecoveryKeyNotice from './RecoveryKeyNotice';
@@ -23,6 +24,8 @@ export default function HomeOverview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meetingDraft = usePlan(selectMeetingDraft);
+  const pastDueObligations = usePlan(selectUnfundedPastDue);
+  const urgentObligations = usePlan(selectUrgentObligations);
 
   return (
     <>
@@ -40,8 +43,11 @@ export default function HomeOverview() {
       <SyncNotice />
       <FirstConflictNotice />
       <InAppReminders />
-      <PastDueSection />
-      <OpenCommitmentsSection />
+      <ObligationsSection title={t('home.pastDue')} obligations={pastDueObligations} />
+      <ObligationsSection title={t('home.stillNeeded')} obligations={urgentObligations} />
+      <OpenCommitmentsSection
+        hasUnfundedObligations={pastDueObligations.length + urgentObligations.length > 0}
+      />
       <NextMovesSection />
       <RecoveryKeyNotice />
       <ProCards />

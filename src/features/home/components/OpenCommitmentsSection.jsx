@@ -17,7 +17,6 @@ import { size, spacing } from '../../../constants/theme';
 import { listPreviewCommitments } from '../../../domain/home/commitmentGroups';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectOpenCommitments, selectOpenTotal } from '../../../store/selectors/commitments';
-import { selectUnfundedPastDue } from '../../../store/selectors/home';
 
 function TotalLink({ onPress }) {
   const { t } = useTranslation();
@@ -33,17 +32,16 @@ function TotalLink({ onPress }) {
   );
 }
 
-export default function OpenCommitmentsSection() {
+export default function OpenCommitmentsSection({ hasUnfundedObligations }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commitments = usePlan(selectOpenCommitments);
-  const hasPastDue = usePlan(selectUnfundedPastDue).length > 0;
   const previewCommitments = listPreviewCommitments(commitments);
   const remainingCount = commitments.length - previewCommitments.length;
   const isEmpty = commitments.length === 0;
   const openFullList = () => navigation.navigate('Commitments');
-  // "All caught up" would contradict the past-due section above it.
-  if (isEmpty && hasPastDue) return null;
+  // "All caught up" would contradict the unfunded obligations above it.
+  if (isEmpty && hasUnfundedObligations) return null;
 
   return (
     <Section title={t('home.commitments.title')} trailing={!isEmpty && <TotalLink onPress={openFullList} />}>

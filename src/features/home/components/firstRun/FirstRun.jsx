@@ -6,12 +6,12 @@ import SyncNotice from '../../../../components/feedback/SyncNotice';
 import { buildSkipChecklistChanges } from '../../../../domain/home/checklist';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { usePlan } from '../../../../hooks/usePlan';
-import { selectChecklistSteps } from '../../../../store/selectors/home';
+import { selectChecklistSteps, selectUnfundedPastDue } from '../../../../store/selectors/home';
 import { selectUserId } from '../../../../store/selectors/members';
 import FirstConflictNotice from '../FirstConflictNotice';
 import InAppReminders from '../InAppReminders';
 import NextMovesSection from '../NextMovesSection';
-import PastDueSection from '../PastDueSection';
+import ObligationsSection from '../ObligationsSection';
 import PaycheckPrompts from '../PaycheckPrompts';
 import RecoveryKeyNotice from '../RecoveryKeyNotice';
 import Checklist from './Checklist';
@@ -22,6 +22,7 @@ import OptionalSteps from './OptionalSteps';
 export default function FirstRun() {
   const { t } = useTranslation();
   const steps = usePlan(selectChecklistSteps);
+  const pastDueObligations = usePlan(selectUnfundedPastDue);
   const userId = usePlan(selectUserId);
   const saveChanges = usePlan((state) => state.saveChanges);
   const skipAction = useAsyncAction(() => saveChanges(buildSkipChecklistChanges(userId)));
@@ -34,7 +35,7 @@ export default function FirstRun() {
       <SyncNotice />
       <FirstConflictNotice />
       <InAppReminders />
-      <PastDueSection />
+      <ObligationsSection title={t('home.pastDue')} obligations={pastDueObligations} />
       <NextMovesSection />
       <OptionalSteps />
       <RecoveryKeyNotice />
