@@ -2,6 +2,7 @@ import { createSelector } from 'reselect';
 
 import { listChecklistSteps } from '../../domain/home/checklist';
 import { groupCommitments } from '../../domain/home/commitmentGroups';
+import { hasUnacknowledgedDeparture, listFormerMemberIds } from '../../domain/home/departures';
 import { listPaycheckPrompts } from '../../domain/home/paycheckPrompts';
 import { summarizeUpcoming } from '../../domain/home/payPeriods';
 import { listUrgentObligations } from '../../domain/home/urgentObligations';
@@ -15,16 +16,27 @@ import {
 import { selectDebts } from './debts';
 import { selectActiveInvite } from './invite';
 import { selectPlanIndex } from './ledger';
-import { selectMembers, selectPartner } from './members';
+import { selectMembers, selectPartner, selectUserId } from './members';
 import { selectDraftPaychecks, selectUnbalancedPaychecks } from './paychecks';
 import { selectDuePaydays } from './paydays';
 
 const selectToday = (state) => state.today;
+const selectOwnProfile = ({ records, userId }) => records.profiles.find(({ id }) => id === userId);
 
 /** True until the member skips the checklist or a paycheck is planned, even one that is deleted later. */
-export function selectIsFirstRun({ records, userId }) {
-  const profile = records.profiles.find(({ id }) => id === userId);
-  return !profile?.isChecklistSkipped && !records.paychecks.some(({ status }) => status === 'planned');
+export function selectIsFirstRun(state) {
+  const hasPlannedPaycheck = state.records.paychecks.some(({ status }) => status === 'planned');
+  return !hasPlannedPaycheck && !selectOwnProfile(state)?.isChecklistSkipped;
+}
+
+/** Empty while the user has a partner. */
+export const selectFormerMemberIds = createSelector(
+  [selectPartner, (state) => state.records.profiles, (state) => state.records.paychecks, selectUserId],
+  (partner, profiles, paychecks, userId) => (partner ? [] : listFormerMemberIds(profiles, paychecks, userId)),
+);
+
+export function selectHasNewDeparture(state) {
+  return hasUnacknowledgedDeparture(selectFormerMemberIds(state), selectOwnProfile(state));
 }
 
 export const selectChecklistSteps = createSelector(

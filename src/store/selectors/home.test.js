@@ -1,9 +1,11 @@
 import { createTestPlan } from '../../../test/support/testPlan';
 import { buildSkipChecklistChanges, listChecklistSteps } from '../../domain/home/checklist';
 import { listPreviewCommitments } from '../../domain/home/commitmentGroups';
+import { buildAcknowledgeDepartureChanges } from '../../domain/home/departures';
 import { listHomeCards } from '../../domain/home/homeCards';
 import { buildDeletePaycheckChanges, buildSaveDraftChanges } from '../../domain/planner/planChanges';
 import {
+  selectHasNewDeparture,
   selectIsFirstRun,
   selectPaycheckPrompts,
   selectPaydayAfterToday,
@@ -44,6 +46,35 @@ describe('first run', () => {
     builder.setUser('sam');
 
     expect(selectIsFirstRun(builder.state)).toBe(true);
+  });
+});
+
+describe('a partner’s departure', () => {
+  function createPlanAfterSamLeft() {
+    const builder = createTestPlan();
+    builder.recordPaycheck({ earnerId: 'sam', amount: 100_00 });
+    builder.setState({ household: { memberIds: ['alex'] } });
+    return builder;
+  }
+
+  test('is reported to the remaining member', () => {
+    expect(selectHasNewDeparture(createPlanAfterSamLeft().state)).toBe(true);
+  });
+
+  test('is not reported again once it is acknowledged', () => {
+    const builder = createPlanAfterSamLeft();
+
+    builder.applyChanges(buildAcknowledgeDepartureChanges('alex', ['sam']));
+
+    expect(selectHasNewDeparture(builder.state)).toBe(false);
+  });
+
+  test('is not reported to someone who never had a partner', () => {
+    const builder = createTestPlan({ memberIds: ['alex'] });
+
+    builder.recordPaycheck({ amount: 100_00 });
+
+    expect(selectHasNewDeparture(builder.state)).toBe(false);
   });
 });
 

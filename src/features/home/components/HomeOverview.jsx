@@ -9,6 +9,7 @@ import { selectUnfundedPastDue, selectUrgentObligations } from '../../../store/s
 import { selectMeetingDraft } from '../../../store/selectors/meetings';
 import ProCards from './cards/ProCards';
 import DebtHero from './DebtHero';
+import DepartureNotice from './DepartureNotice';
 import FirstConflictNotice from './FirstConflictNotice';
 import InAppReminders from './InAppReminders';
 import NextDatesCard from './NextDatesCard';
@@ -38,6 +39,7 @@ export default function HomeOverview() {
           onPress={() => navigation.navigate('MoneyMeeting')}
         />
       </ButtonRow>
+      <DepartureNotice />
       <PaycheckPrompts />
       <NextDatesCard />
       <SyncNotice />

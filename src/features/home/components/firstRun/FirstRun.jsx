@@ -8,6 +8,7 @@ import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectChecklistSteps, selectUnfundedPastDue } from '../../../../store/selectors/home';
 import { selectUserId } from '../../../../store/selectors/members';
+import DepartureNotice from '../DepartureNotice';
 import FirstConflictNotice from '../FirstConflictNotice';
 import InAppReminders from '../InAppReminders';
 import NextMovesSection from '../NextMovesSection';
@@ -30,6 +31,7 @@ export default function FirstRun() {
   return (
     <>
       <ChecklistHero steps={steps} />
+      <DepartureNotice />
       <Checklist steps={steps} />
       <PaycheckPrompts />
       <SyncNotice />
