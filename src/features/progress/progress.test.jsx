@@ -15,7 +15,7 @@ function addPaidDownDebt(builder) {
 test.each(['DebtProgress', 'Insights'])('%s offers the Paywall on Free', async (name) => {
   await renderPlan(addPaidDownDebt, { route: { name } });
 
-  expect(screen.getByRole('button', { name: 'See Pro plans' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'See Zeroward Pro' })).toBeOnTheScreen();
 });
 
 describe('Shared progress', () => {
@@ -65,7 +65,7 @@ describe('Insights', () => {
       builder.addDebt({ balance: 1000_00, aprMilliPercent: 24_000, promotion }),
     );
 
-    await pressButton(app, 'Make it a next move');
+    await pressButton(app, 'Add next move');
 
     expect(screen.getByDisplayValue('Pay $250 a month on Visa card through April')).toBeOnTheScreen();
   });
