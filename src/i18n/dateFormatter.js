@@ -9,6 +9,8 @@ const DATE_STYLES = {
 // A date this close to today needs no year, even across New Year.
 const NEARBY_DAY_COUNT = 120;
 
+const LAST_DAY_OF_MONTH = 31;
+
 const MONTH_STYLES = {
   long: { month: 'long', year: 'numeric' },
   short: { month: 'short', year: 'numeric' },
@@ -99,12 +101,20 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
 
   /** "6:30 PM" or "18:30". */
   function formatTime(time) {
-    return formatIsoText(`${today}T${time}:00Z`, { hour: 'numeric', minute: '2-digit', hourCycle });
+    const text = formatIsoText(`${today}T${time}:00Z`, { hour: 'numeric', minute: '2-digit', hourCycle });
+    // Hermes on Android numbers the hours of 'h23' from 1 to 24.
+    return text.replace(/^24/, '00');
   }
 
   /** 16 is "16th". */
   function formatDueDay(dueDay) {
     return t('forms.format.dueDay', { count: dueDay, ordinal: true });
+  }
+
+  /** 16 is "16th of each month", and 31 is "Last day of each month". */
+  function formatMonthlyDay(day) {
+    if (day === LAST_DAY_OF_MONTH) return t('forms.format.monthlyLastDay');
+    return t('forms.fields.dueDayValue', { day: formatDueDay(day) });
   }
 
   return {
@@ -116,5 +126,6 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
     formatDateHeading,
     formatTime,
     formatDueDay,
+    formatMonthlyDay,
   };
 }

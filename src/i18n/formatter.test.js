@@ -139,6 +139,13 @@ describe('dates', () => {
     expect(format.formatRelativeDays(date)).toBe(expected);
   });
 
+  test.each([
+    [30, '30th of each month'],
+    [31, 'Last day of each month'],
+  ])('describes monthly day %i as "%s"', (day, expected) => {
+    expect(format.formatMonthlyDay(day)).toBe(expected);
+  });
+
   test('follows the 24-hour clock setting', () => {
     expect(createTestFormatter({ hourCycle: 'h23' }).formatTime('18:30')).toBe('18:30');
   });

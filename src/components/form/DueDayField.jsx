@@ -31,12 +31,12 @@ function DueDaySheet({ isVisible, title, value, onChange, onClose }) {
 /** A field whose value is a day of the month from 1 to 31, or `null`. It reads "18th of each month". */
 export default function DueDayField(fieldProps) {
   const { t } = useTranslation();
-  const { formatDueDay } = useFormat();
+  const { formatMonthlyDay } = useFormat();
 
   return (
     <PickerField
       placeholder={t('forms.fields.chooseDay')}
-      formatValue={(day) => day && t('forms.fields.dueDayValue', { day: formatDueDay(day) })}
+      formatValue={(day) => day && formatMonthlyDay(day)}
       renderSheet={(sheetProps) => <DueDaySheet {...sheetProps} />}
       {...fieldProps}
     />

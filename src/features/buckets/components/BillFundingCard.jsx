@@ -14,11 +14,11 @@ import { selectNextObligation } from '../../../store/selectors/commitments';
 export default function BillFundingCard({ bill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDueDay, formatMonth } = useFormat();
+  const { formatDate, formatMonth, formatMonthlyDay } = useFormat();
   const obligation = usePlan((state) => selectNextObligation(state, bill.id));
 
   if (!obligation) {
-    const dueDay = t('forms.fields.dueDayValue', { day: formatDueDay(bill.dueDay) });
+    const dueDay = formatMonthlyDay(bill.dueDay);
     return <FactsCard facts={[{ label: t('buckets.editor.dueDay'), value: dueDay }]} />;
   }
 

@@ -15,7 +15,7 @@ import { selectNextObligation } from '../../../store/selectors/commitments';
 /** The payoff progress and terms of `debt`, with its promotion and estimated interest when it has them. */
 export default function DebtTermsCard({ debt }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatDueDay, formatMonth, formatPercent } = useFormat();
+  const { formatAmount, formatDate, formatMonth, formatMonthlyDay, formatPercent } = useFormat();
   const today = usePlan((state) => state.today);
   const nextObligation = usePlan((state) => selectNextObligation(state, debt.id));
   const aprInForce = getAprInForce(debt, getMonth(today));
@@ -37,7 +37,7 @@ export default function DebtTermsCard({ debt }) {
       ? { label: t('debts.detail.nextDue'), value: formatDate(nextObligation.dueDate) }
       : {
           label: t('debts.editor.dueDay'),
-          value: t('forms.fields.dueDayValue', { day: formatDueDay(debt.dueDay) }),
+          value: formatMonthlyDay(debt.dueDay),
         },
   ];
   const notes = (
