@@ -1,29 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
+import { fontScaleLimit, radius, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import Amount from '../amounts/Amount';
 import AppText from '../AppText';
 import LineSwatch from './LineSwatch';
 
-const MAX_FONT_SCALE = 1.3;
-
 /** The values of the scrubbed month, in the chart's top corner on `side` ('left' or 'right'). */
 export default function ChartTooltip({ reading, side }) {
   const { colors, shadows } = useTheme();
-  const { formatMonth } = useFormat();
+  const { formatMonthHeading } = useFormat();
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.tabBarBorder, [side]: 0 };
 
   return (
     <View style={[styles.tooltip, surfaceStyle, shadows.floating]}>
-      <AppText variant="footnoteStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatMonth(reading.month)}
+      <AppText variant="footnoteStrong" maxFontSizeMultiplier={fontScaleLimit.regular}>
+        {formatMonthHeading(reading.month)}
       </AppText>
       {reading.entries.map(({ line, amount }) => (
         <View key={line.key} style={styles.row}>
           <LineSwatch color={line.color} isDashed={line.isDashed} />
-          <Amount amount={amount} variant="footnoteStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} />
+          <Amount amount={amount} variant="footnoteStrong" maxFontSizeMultiplier={fontScaleLimit.regular} />
         </View>
       ))}
     </View>

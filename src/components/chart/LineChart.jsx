@@ -38,12 +38,13 @@ export default function LineChart({ label, series, height = 184, hasLineLabels =
 
   const width = measuredWidth || windowWidth - CARD_INSET;
   const amountTicks = listAmountTicks(series);
+  const topAmount = amountTicks.at(-1);
   const amountLabels = amountTicks.map(formatCompactAmount);
   const plotLeft = Math.max(...amountLabels.map(({ length }) => length)) * AXIS_CHARACTER_WIDTH + spacing.sm;
   const layout = buildChartLayout(series, {
     width: width - plotLeft - PLOT_INSETS.right,
     height: height - PLOT_INSETS.top - PLOT_INSETS.bottom,
-    topAmount: amountTicks.at(-1),
+    topAmount,
   });
 
   const isScrubbed = scrubbedIndex !== null;
@@ -74,7 +75,15 @@ export default function LineChart({ label, series, height = 184, hasLineLabels =
       <View onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)} {...adjustableProps}>
         <Svg aria-hidden width="100%" height={height}>
           <G transform={`translate(${plotLeft} ${PLOT_INSETS.top})`}>
-            <ChartAxes layout={layout} amountLabels={amountLabels} />
+            <ChartAxes
+              width={layout.width}
+              height={layout.height}
+              firstMonth={layout.firstMonth}
+              lastIndex={layout.lastIndex}
+              monthWidth={layout.monthWidth}
+              topAmount={topAmount}
+              intervalCount={amountTicks.length - 1}
+            />
             {layout.lines.map((line) => (
               <ChartLine key={line.key} line={line} plotHeight={layout.height} />
             ))}

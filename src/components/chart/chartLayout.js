@@ -8,6 +8,7 @@ const MAX_AMOUNT_INTERVAL_COUNT = 4;
 const MIN_AMOUNT_INTERVAL = 100;
 const MONTH_INTERVALS = [1, 2, 3, 6, 12, 24, 60, 120, 240];
 const MIN_MONTH_TICK_SPACING = 44;
+const MIN_PATH_POINT_SPACING = 2;
 
 /** Lists the amounts of the grid lines, from 0 to the first one at or above every amount of `series`. */
 export function listAmountTicks(series) {
@@ -17,8 +18,8 @@ export function listAmountTicks(series) {
   return Array.from({ length: intervalCount + 1 }, (_, index) => index * interval);
 }
 
-// Ticks are aligned to the calendar, so that an interval of 12 months falls on each January.
-function listMonthTicks(firstMonth, lastIndex, monthWidth) {
+/** Lists `{ month, x }`, aligned to the calendar so that an interval of 12 months falls on each January. */
+export function listMonthTicks({ firstMonth, lastIndex, monthWidth }) {
   const interval =
     MONTH_INTERVALS.find((monthCount) => monthCount * monthWidth >= MIN_MONTH_TICK_SPACING) ??
     MONTH_INTERVALS.at(-1);
@@ -31,8 +32,11 @@ function listMonthTicks(firstMonth, lastIndex, monthWidth) {
   return ticks;
 }
 
-function formatPoint({ x, y }) {
-  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+// A chart of decades has more months than pixels, so its path skips some. It always keeps both ends.
+function formatPath(points, monthWidth) {
+  const stride = Math.ceil(MIN_PATH_POINT_SPACING / monthWidth);
+  const drawnPoints = points.filter((_, index) => index % stride === 0 || index === points.length - 1);
+  return `M${drawnPoints.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
 
 /**
@@ -51,11 +55,10 @@ export function buildChartLayout(series, { width, height, topAmount }) {
       x: (startIndex + index) * monthWidth,
       y: height * (1 - amount / topAmount),
     }));
-    return { ...item, startIndex, points, path: `M${points.map(formatPoint).join('L')}` };
+    return { ...item, startIndex, points, path: formatPath(points, monthWidth) };
   });
 
-  const monthTicks = listMonthTicks(firstMonth, lastIndex, monthWidth);
-  return { width, height, firstMonth, lastIndex, monthWidth, monthTicks, lines };
+  return { width, height, firstMonth, lastIndex, monthWidth, lines };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { buildChartLayout, listAmountTicks, readChartMonth } from './chartLayout';
+import { buildChartLayout, listAmountTicks, listMonthTicks, readChartMonth } from './chartLayout';
 import { positionLineLabels } from './lineLabels';
 
 const PLOT = { width: 280, height: 100, topAmount: 1000_00 };
@@ -21,8 +21,14 @@ test('draws a line from the top left to the bottom right', () => {
   expect(lines[0].path).toBe('M0.0 0.0L140.0 50.0L280.0 100.0');
 });
 
+test('draws every fifth month of 599 and still reaches the last', () => {
+  const { lines } = buildChartLayout([buildFallingSeries(599)], PLOT);
+
+  expect(lines[0].path).toMatch(/^M0\.0 0\.0L2\.3 0\.8L.*L280\.0 100\.0$/);
+});
+
 test('puts the ticks of a long chart on each January', () => {
-  const { monthTicks } = buildChartLayout([buildFallingSeries(40)], PLOT);
+  const monthTicks = listMonthTicks(buildChartLayout([buildFallingSeries(40)], PLOT));
 
   expect(monthTicks.map(({ month }) => month)).toEqual(['2028-01', '2029-01', '2030-01']);
 });

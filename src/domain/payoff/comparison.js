@@ -9,16 +9,28 @@ export function haveSameBalances(left, right) {
 /**
  * Runs `input` of `forecastPayoff` under every strategy. Returns `forecasts` by strategy, and `areIdentical`:
  * whether avalanche and snowball have the same totals in every month and pay off each debt in the same month.
+ * `minimumsOnly` depends on neither the extra nor the lump sums, so a caller can pass an earlier result.
  */
-export function compareStrategies(input) {
+export function compareStrategies(
+  input,
+  minimumsOnly = forecastPayoff({ ...input, strategy: 'minimumsOnly' }),
+) {
   const avalanche = forecastPayoff({ ...input, strategy: 'avalanche' });
   const snowball = forecastPayoff({ ...input, strategy: 'snowball' });
-  const minimumsOnly = forecastPayoff({ ...input, strategy: 'minimumsOnly' });
 
   const areIdentical =
     haveSameBalances(avalanche, snowball) &&
     input.debts.every(({ id }) => avalanche.payoffMonthByDebtId[id] === snowball.payoffMonthByDebtId[id]);
   return { forecasts: { avalanche, snowball, minimumsOnly }, areIdentical };
+}
+
+/** Returns the `{ monthCount, interest }` that `forecast` saves over `baseline`, or `null` unless both pay off. */
+export function calculateSavings(forecast, baseline) {
+  if (forecast.outcome !== 'paidOff' || baseline.outcome !== 'paidOff') return null;
+  return {
+    monthCount: baseline.monthCount - forecast.monthCount,
+    interest: baseline.totalInterest - forecast.totalInterest,
+  };
 }
 
 /** Returns the debt that gets the first month's extra under `strategy`. */

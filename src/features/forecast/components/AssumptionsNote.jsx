@@ -1,10 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../../components/feedback/Banner';
 import { useFormat } from '../../../hooks/useFormat';
 
-export default function AssumptionsNote({ startMonth }) {
+export default memo(function AssumptionsNote({ startMonth }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
   return (
@@ -14,4 +15,4 @@ export default function AssumptionsNote({ startMonth }) {
       message={t('forecast.assumptions', { month: formatMonth(startMonth) })}
     />
   );
-}
+});

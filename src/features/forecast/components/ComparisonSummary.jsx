@@ -7,7 +7,7 @@ import { useForecastText } from '../hooks/useForecastText';
 /** One sentence on how avalanche and snowball differ in `comparison`. */
 export default function ComparisonSummary({ debtCount, comparison }) {
   const { t } = useTranslation();
-  const { strategyNames, formatEstimate } = useForecastText();
+  const { getStrategyName, formatEstimate } = useForecastText();
   const { forecasts, areIdentical } = comparison;
 
   function renderSentence() {
@@ -16,14 +16,14 @@ export default function ComparisonSummary({ debtCount, comparison }) {
     const paidStrategies = STRATEGIES.filter((strategy) => forecasts[strategy].outcome === 'paidOff');
     if (paidStrategies.length === 0) return t('forecast.summary.neitherPaysOff');
     if (paidStrategies.length === 1) {
-      return t('forecast.summary.onePaysOff', { strategy: strategyNames[paidStrategies[0]] });
+      return t('forecast.summary.onePaysOff', { strategy: getStrategyName(paidStrategies[0]) });
     }
     if (areIdentical) return t('forecast.summary.identical');
 
     const difference = forecasts.snowball.totalInterest - forecasts.avalanche.totalInterest;
     if (difference === 0) return t('forecast.summary.sameCost');
 
-    const strategy = difference > 0 ? strategyNames.avalanche : strategyNames.snowball;
+    const strategy = getStrategyName(difference > 0 ? 'avalanche' : 'snowball');
     return (
       <Trans
         i18nKey="forecast.summary.cheaper"

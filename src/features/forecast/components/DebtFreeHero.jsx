@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import { spacing, typography } from '../../../constants/theme';
+import { calculateSavings } from '../../../domain/payoff/comparison';
 import { useForecastText } from '../hooks/useForecastText';
 
 // The average advance of Inter Bold in a wide headline such as "November 2028", in em.
@@ -32,19 +33,16 @@ export default function DebtFreeHero({ forecast, workingExtra, minimumsForecast 
       const amount = formatEstimate(workingExtra.smallestExtra);
       return { tone: 'warning', icon: SlidersHorizontal, label: t('forecast.hero.workingExtra', { amount }) };
     }
-    if (minimumsForecast.outcome !== 'paidOff') {
-      return { icon: TrendingDown, label: t('forecast.hero.minimumsUnpaid') };
-    }
 
-    const savedMonthCount = minimumsForecast.monthCount - forecast.monthCount;
-    const savedInterest = minimumsForecast.totalInterest - forecast.totalInterest;
-    if (savedMonthCount > 0) {
-      return { icon: TrendingDown, label: t('forecast.hero.sooner', { count: savedMonthCount }) };
+    const savings = calculateSavings(forecast, minimumsForecast);
+    if (!savings) return { icon: TrendingDown, label: t('forecast.hero.minimumsUnpaid') };
+    if (savings.monthCount > 0) {
+      return { icon: TrendingDown, label: t('forecast.hero.sooner', { count: savings.monthCount }) };
     }
-    if (savedInterest > 0) {
+    if (savings.interest > 0) {
       return {
         icon: TrendingDown,
-        label: t('forecast.hero.cheaper', { amount: formatEstimate(savedInterest) }),
+        label: t('forecast.hero.cheaper', { amount: formatEstimate(savings.interest) }),
       };
     }
     return { icon: SlidersHorizontal, label: t('forecast.hero.addExtra') };

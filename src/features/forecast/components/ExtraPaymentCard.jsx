@@ -12,11 +12,15 @@ import { getMinorUnitScale } from '../../../domain/currencies';
 import { roundUpToNiceNumber } from '../../../domain/niceNumbers';
 import { useFormat } from '../../../hooks/useFormat';
 import Slider from './Slider';
+import SliderCaptions from './SliderCaptions';
 
 const MIN_SLIDER_RANGE_MAJOR_UNITS = 500;
 
-/** The monthly extra `amount`, set by slider or by typing. The slider's range grows to include it. */
-export default function ExtraPaymentCard({ amount, minimumTotal, isReadOnly, onChange }) {
+/**
+ * The monthly extra `amount`, set by slider or by typing. The slider's range grows to include it. `onDrag` and
+ * `onChange` are those of `Slider`, and typing calls `onChange` too.
+ */
+export default function ExtraPaymentCard({ amount, minimumTotal, isReadOnly, onDrag, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   // `{ amount, text?, error?, sliderMax? }`. It keeps typed text as typed and the range still during a drag,
@@ -26,39 +30,48 @@ export default function ExtraPaymentCard({ amount, minimumTotal, isReadOnly, onC
 
   const minSliderRange = MIN_SLIDER_RANGE_MAJOR_UNITS * getMinorUnitScale(format.currency);
   const sliderMax = edit.sliderMax ?? roundUpToNiceNumber(Math.max(minSliderRange, minimumTotal, amount));
-  const captionProps = { variant: 'caption', color: 'textSecondary' };
   const minimumsText = t('forecast.extra.onTopOfMinimums', { amount: format.formatAmount(minimumTotal) });
 
-  function applyEdit(newEdit) {
-    setLastEdit(newEdit);
-    onChange(newEdit.amount);
+  function dragSlider(sliderAmount) {
+    setLastEdit({ amount: sliderAmount, sliderMax });
+    onDrag(sliderAmount);
+  }
+
+  function releaseSlider(sliderAmount) {
+    setLastEdit({ amount: sliderAmount, sliderMax });
+    onChange(sliderAmount);
   }
 
   function changeText(text) {
     const parsed = format.parseAmountInput(text.trim() || '0');
-    applyEdit({ amount: parsed.amount ?? amount, text, error: parsed.message });
+    const typedAmount = parsed.amount ?? amount;
+    setLastEdit({ amount: typedAmount, text, error: parsed.message });
+    onChange(typedAmount);
   }
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.row, styles.header]}>
-        <AppText variant="label" style={styles.flexibleText}>
+      <View style={styles.header}>
+        <AppText variant="label" style={styles.title}>
           {t('forecast.extra.title')}
         </AppText>
-        {isReadOnly || format.areAmountsHidden ? (
+        {isReadOnly ? (
           <Amount amount={amount} variant="subheading" color="primaryText" />
         ) : (
           <InlineAmountInput
             label={t('forecast.extra.title')}
             value={edit.text ?? format.formatAmountInput(amount)}
             error={edit.error}
+            isMaskable
             onChangeText={changeText}
           />
         )}
       </View>
       <FieldError message={edit.error} />
       {isReadOnly ? (
-        <AppText {...captionProps}>{minimumsText}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {minimumsText}
+        </AppText>
       ) : (
         <>
           <View style={styles.slider}>
@@ -67,20 +80,15 @@ export default function ExtraPaymentCard({ amount, minimumTotal, isReadOnly, onC
               value={amount}
               valueText={format.formatAmount(amount)}
               max={sliderMax}
-              onChange={(sliderAmount) => applyEdit({ amount: sliderAmount, sliderMax })}
+              onDrag={dragSlider}
+              onChange={releaseSlider}
             />
           </View>
-          <View style={styles.row}>
-            <AppText aria-hidden {...captionProps}>
-              {format.formatAmount(0)}
-            </AppText>
-            <AppText align="center" style={styles.flexibleText} {...captionProps}>
-              {minimumsText}
-            </AppText>
-            <AppText aria-hidden {...captionProps}>
-              {format.formatAmount(sliderMax)}
-            </AppText>
-          </View>
+          <SliderCaptions
+            minText={format.formatAmount(0)}
+            maxText={format.formatAmount(sliderMax)}
+            hint={minimumsText}
+          />
         </>
       )}
     </Card>
@@ -89,8 +97,7 @@ export default function ExtraPaymentCard({ amount, minimumTotal, isReadOnly, onC
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm, paddingBottom: spacing.md + spacing.xxs },
-  row: { flexDirection: 'row', gap: spacing.md },
-  header: { alignItems: 'center', minHeight: size.minTouchTarget },
-  flexibleText: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: size.minTouchTarget },
+  title: { flex: 1 },
   slider: { marginVertical: -spacing.xs },
 });

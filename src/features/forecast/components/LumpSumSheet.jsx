@@ -16,7 +16,7 @@ export default function LumpSumSheet({ isVisible, startMonth, onAdd, onClose }) 
     { amount: '', month: startMonth },
   );
 
-  const submit = useAsyncAction(
+  const submitLumpSum = useAsyncAction(
     form.handleSubmit((lumpSum) => {
       onAdd(lumpSum);
       onClose();
@@ -29,7 +29,7 @@ export default function LumpSumSheet({ isVisible, startMonth, onAdd, onClose }) 
       isVisible={isVisible}
       title={t('forecast.lumpSums.add')}
       subtitle={t('forecast.lumpSums.explanation')}
-      footer={<Button label={t('forecast.lumpSums.confirm')} onPress={() => submit.run()} />}
+      footer={<Button label={t('forecast.lumpSums.confirm')} onPress={() => submitLumpSum.run()} />}
       onClose={onClose}
     >
       <AmountField control={form.control} name="amount" label={t('forecast.lumpSums.amount')} />

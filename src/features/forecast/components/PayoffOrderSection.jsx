@@ -8,6 +8,7 @@ import { spacing } from '../../../constants/theme';
 import { STRATEGIES } from '../../../domain/forecast';
 import { listPayoffOrder } from '../../../domain/payoff/comparison';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { STRATEGY_COLORS } from '../chartSeries';
 import { useForecastText } from '../hooks/useForecastText';
 import PayoffStep from './PayoffStep';
@@ -18,8 +19,10 @@ const COLLAPSED_DEBT_COUNT = 5;
 /** The order and months in which each strategy pays off `debts`, side by side. */
 export default function PayoffOrderSection({ debts, forecasts }) {
   const { t } = useTranslation();
-  const { strategyNames } = useForecastText();
-  const isRow = !useIsLargeText();
+  const { getStrategyName } = useForecastText();
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isRow = !isLargeText && !isNarrowWindow;
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleCount = isExpanded ? debts.length : Math.min(debts.length, COLLAPSED_DEBT_COUNT);
   const expandAction = { label: t('common.actions.seeAll'), onPress: () => setIsExpanded(true) };
@@ -35,7 +38,7 @@ export default function PayoffOrderSection({ debts, forecasts }) {
             <StrategyLabel strategy={strategy} />
             <View
               role="list"
-              aria-label={t('forecast.order.listLabel', { strategy: strategyNames[strategy] })}
+              aria-label={t('forecast.order.listLabel', { strategy: getStrategyName(strategy) })}
             >
               {listPayoffOrder(debts, forecasts[strategy])
                 .slice(0, visibleCount)

@@ -1,15 +1,16 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import { radius, spacing } from '../../../constants/theme';
+import { fontScaleLimit, radius, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';
 
 const MARKER_SIZE = 22;
 
 /** One debt on a payoff timeline. `month` is `null` when the forecast does not pay it off. */
-export default function PayoffStep({ position, name, month, color, isLast }) {
+export default memo(function PayoffStep({ position, name, month, color, isLast }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMonth } = useFormat();
@@ -18,7 +19,7 @@ export default function PayoffStep({ position, name, month, color, isLast }) {
     <View accessible role="listitem" style={styles.step}>
       <View style={styles.timeline}>
         <View style={[styles.marker, { borderColor: colors[color] }]}>
-          <AppText variant="tabLabel" color={color}>
+          <AppText variant="tabLabel" color={color} maxFontSizeMultiplier={fontScaleLimit.regular}>
             {position}
           </AppText>
         </View>
@@ -34,7 +35,7 @@ export default function PayoffStep({ position, name, month, color, isLast }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: spacing.sm },

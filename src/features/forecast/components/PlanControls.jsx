@@ -29,29 +29,29 @@ export default function PlanControls({ choices, onChange }) {
   const planChoices = usePlan(selectPlanChoices);
   const isPlanShown = planChoices !== null && areChoicesEqual(planChoices, choices);
 
-  const restore = useAsyncAction(() => saveChanges(buildSetPayoffPlanChanges(payoffPlan)));
-  const replace = useAsyncAction(async (changes, message) => {
+  const restorePlan = useAsyncAction(() => saveChanges(buildSetPayoffPlanChanges(payoffPlan)));
+  const replacePlan = useAsyncAction(async (changes, message) => {
     await saveChanges(changes);
     playSuccessHaptic();
-    showToast(message, { action: { label: t('common.actions.undo'), onPress: restore.run } });
+    showToast(message, { action: { label: t('common.actions.undo'), onPress: restorePlan.run } });
   });
 
   function choosePlan() {
     const changes = buildChoosePayoffPlanChanges(choices, debts, { today, userId, previousPlan: payoffPlan });
-    replace.run(changes, t('forecast.plan.chosen'));
+    replacePlan.run(changes, t('forecast.plan.chosen'));
   }
 
   function stopPlan() {
     // Until they are edited, the choices follow the plan and would reset with it.
     onChange(choices);
-    replace.run(buildSetPayoffPlanChanges(null), t('forecast.plan.stopped'));
+    replacePlan.run(buildSetPayoffPlanChanges(null), t('forecast.plan.stopped'));
   }
 
   return (
     <>
-      <ErrorBanner error={replace.error ?? restore.error} />
+      <ErrorBanner error={replacePlan.error ?? restorePlan.error} />
       {isPro && !isPlanShown && (
-        <Button label={t('forecast.plan.use')} isLoading={replace.isRunning} onPress={choosePlan} />
+        <Button label={t('forecast.plan.use')} isLoading={replacePlan.isRunning} onPress={choosePlan} />
       )}
       {planChoices && (
         <ChosenPlanCard

@@ -9,6 +9,7 @@ import LineSwatch from '../../../components/chart/LineSwatch';
 import TextSlot from '../../../components/TextSlot';
 import { size, spacing } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { usePlan } from '../../../hooks/usePlan';
 import { useTheme } from '../../../hooks/useTheme';
 import { selectForecastStartMonth } from '../../../store/selectors/forecast';
@@ -21,7 +22,9 @@ export default function ScenarioChartCard({ scenarios }) {
   const { colors } = useTheme();
   const { describeDate, describeInterest, formatEstimate } = useForecastText();
   const startMonth = usePlan(selectForecastStartMonth);
-  const isRow = !useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isRow = !isLargeText && !isNarrowWindow;
 
   const lines = scenarios.map(({ id, name, forecast }, index) => {
     const isEmphasized = index === scenarios.length - 1;
@@ -38,14 +41,13 @@ export default function ScenarioChartCard({ scenarios }) {
   );
 
   function listAdvantages(forecast) {
-    const otherForecast = lines.find((line) => line.forecast !== forecast)?.forecast;
-    if (forecast.outcome !== 'paidOff' || otherForecast?.outcome !== 'paidOff') return [];
+    const otherLine = lines.find((line) => line.forecast !== forecast);
+    const savings = otherLine && calculateSavings(forecast, otherLine.forecast);
+    if (!savings) return [];
 
-    const savedMonthCount = otherForecast.monthCount - forecast.monthCount;
-    const savedInterest = otherForecast.totalInterest - forecast.totalInterest;
     return [
-      savedMonthCount > 0 && t('forecast.scenarios.sooner', { count: savedMonthCount }),
-      savedInterest > 0 && t('forecast.scenarios.saves', { amount: formatEstimate(savedInterest) }),
+      savings.monthCount > 0 && t('forecast.scenarios.sooner', { count: savings.monthCount }),
+      savings.interest > 0 && t('forecast.scenarios.saves', { amount: formatEstimate(savings.interest) }),
     ].filter(Boolean);
   }
 
@@ -60,7 +62,7 @@ export default function ScenarioChartCard({ scenarios }) {
           <View key={key} accessible style={[styles.result, isRow && styles.equalWidth]}>
             <View style={[styles.row, styles.legend]}>
               <LineSwatch color={color} />
-              <AppText variant="footnoteStrong" maxLineCount={1} style={styles.equalWidth}>
+              <AppText variant="footnoteStrong" maxLineCount={2} style={styles.equalWidth}>
                 {label}
               </AppText>
             </View>

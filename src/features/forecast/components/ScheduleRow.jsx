@@ -36,38 +36,47 @@ export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
 
   function renderLine(line) {
     return (
-      <View key={line.debt.id} style={styles.line}>
-        <View style={styles.lineText}>
-          <AppText variant="footnoteStrong">{line.debt.name}</AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {describeBalance(line.balance)}
+      <View key={line.debt.id}>
+        <View style={styles.row}>
+          <AppText variant="footnoteStrong" style={styles.debtName}>
+            {line.debt.name}
           </AppText>
+          <Amount
+            amount={line.payment}
+            variant="footnoteStrong"
+            color={line.payment > line.debt.minimum ? 'primaryText' : 'textPrimary'}
+          />
         </View>
-        <Amount
-          amount={line.payment}
-          variant="footnoteStrong"
-          color={line.payment > line.debt.minimum ? 'primaryText' : 'textPrimary'}
-        />
+        <AppText variant="footnote" color="textSecondary">
+          {describeBalance(line.balance)}
+        </AppText>
       </View>
     );
   }
 
+  // The title and the subtitle each span the row, so that every month wraps alike on a narrow phone.
   return (
     <ListRow
       title={
-        <View style={styles.title}>
-          <AppText variant="label">{formatMonth(month, 'name')}</AppText>
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={size.iconSmall} />
+        <View style={styles.row}>
+          <View style={styles.month}>
+            <AppText variant="label" style={styles.monthName}>
+              {formatMonth(month, 'name')}
+            </AppText>
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={size.iconSmall} />
+          </View>
+          <Amount amount={payment} />
         </View>
       }
-      subtitle={describeBalance(balance)}
-      trailing={
-        <>
-          <Amount amount={payment} />
-          <AppText variant="footnote" color="textSecondary" align="right">
+      subtitle={
+        <View style={styles.row}>
+          <AppText variant="footnote" color="textSecondary">
+            {describeBalance(balance)}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
             {t('forecast.interest', { amount: formatEstimate(interest) })}
           </AppText>
-        </>
+        </View>
       }
       aria-expanded={isExpanded}
       onPress={onPress}
@@ -87,9 +96,10 @@ export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  month: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  monthName: { textTransform: 'capitalize' },
   badge: { alignSelf: 'flex-start' },
   lines: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lineText: { flex: 1 },
+  debtName: { flex: 1 },
 });

@@ -13,17 +13,29 @@ const TRACK_HEIGHT = 8;
 const STEP_COUNT = 100;
 const STEPS_PER_SWIPE = 5;
 
-/** Chooses a `value` from 0 to `max` in 100 steps. `label` and `valueText` are for screen readers. */
-export default function Slider({ label, value, valueText, max, onChange }) {
+/**
+ * Chooses a `value` from 0 to `max` in 100 steps. It calls `onDrag(value)` for each step of a drag, and
+ * `onChange(value)` on a release or a tap. `label` and `valueText` are for screen readers.
+ */
+export default function Slider({ label, value, valueText, max, onDrag, onChange }) {
   const { colors, shadows } = useTheme();
   const trackWidth = useSharedValue(0);
   // The thumb follows this index on the UI thread during a drag, and `value` otherwise.
   const draggedIndex = useSharedValue(null);
   const valueIndex = (value / max) * STEP_COUNT;
 
-  function selectStep(stepIndex) {
+  function getStepValue(stepIndex) {
+    return Math.round((clamp(stepIndex, 0, STEP_COUNT) * max) / STEP_COUNT);
+  }
+
+  function dragToStep(stepIndex) {
     playSelectionHaptic();
-    onChange(Math.round((clamp(stepIndex, 0, STEP_COUNT) * max) / STEP_COUNT));
+    onDrag(getStepValue(stepIndex));
+  }
+
+  function commitStep(stepIndex) {
+    playSelectionHaptic();
+    onChange(getStepValue(stepIndex));
   }
 
   function getStepIndex({ x }) {
@@ -38,10 +50,11 @@ export default function Slider({ label, value, valueText, max, onChange }) {
       const stepIndex = getStepIndex(event);
       if (stepIndex === draggedIndex.get()) return;
       draggedIndex.set(stepIndex);
-      scheduleOnRN(selectStep, stepIndex);
+      scheduleOnRN(dragToStep, stepIndex);
     })
+    .onEnd(() => scheduleOnRN(commitStep, draggedIndex.get() ?? valueIndex))
     .onFinalize(() => draggedIndex.set(null));
-  const tapGesture = Gesture.Tap().onStart((event) => scheduleOnRN(selectStep, getStepIndex(event)));
+  const tapGesture = Gesture.Tap().onStart((event) => scheduleOnRN(commitStep, getStepIndex(event)));
 
   const fillStyle = useAnimatedStyle(() => ({
     width: `${((draggedIndex.get() ?? valueIndex) * 100) / STEP_COUNT}%`,
@@ -51,7 +64,7 @@ export default function Slider({ label, value, valueText, max, onChange }) {
     value: Math.round(valueIndex),
     max: STEP_COUNT,
     valueText,
-    onAdjust: (direction) => selectStep(Math.round(valueIndex) + direction * STEPS_PER_SWIPE),
+    onAdjust: (direction) => commitStep(Math.round(valueIndex) + direction * STEPS_PER_SWIPE),
   });
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,17 +12,39 @@ import { useTheme } from '../../../hooks/useTheme';
 import { buildStrategySeries, STRATEGY_COLORS } from '../chartSeries';
 import { useForecastText } from '../hooks/useForecastText';
 
+const BaselineLegend = memo(function BaselineLegend({ forecast }) {
+  const { colors } = useTheme();
+  const { getStrategyName, describeResult } = useForecastText();
+
+  return (
+    <View accessible style={[styles.baseline, { borderTopColor: colors.divider }]}>
+      <View style={styles.legend}>
+        <LineSwatch color={STRATEGY_COLORS.minimumsOnly} isDashed />
+        <AppText variant="footnote" color="textSecondary">
+          {getStrategyName('minimumsOnly')}
+        </AppText>
+      </View>
+      <AppText variant="footnote" color="textSecondary">
+        {describeResult(forecast)}
+      </AppText>
+    </View>
+  );
+});
+
 /** The total balance under each strategy, above the result of paying only the minimums. */
 export default function StrategyChartCard({ input, comparison }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatAmount } = useFormat();
-  const { strategyNames, describeDate, describeResult } = useForecastText();
+  const { getStrategyName, describeDate } = useForecastText();
   const { avalanche, snowball, minimumsOnly } = comparison.forecasts;
 
-  const lineNames = comparison.areIdentical
-    ? { ...strategyNames, [input.strategy]: t('forecast.chart.sharedLine') }
-    : strategyNames;
+  const getLineName = (strategy) =>
+    comparison.areIdentical ? t('forecast.chart.sharedLine') : getStrategyName(strategy);
+  const lineNames = {
+    avalanche: getLineName('avalanche'),
+    snowball: getLineName('snowball'),
+    minimumsOnly: getStrategyName('minimumsOnly'),
+  };
   const textAlternative = t('forecast.chart.summary', {
     amount: formatAmount(avalanche.balances[0]),
     avalanche: describeDate(avalanche),
@@ -37,17 +60,7 @@ export default function StrategyChartCard({ input, comparison }) {
         height={172}
         hasLineLabels
       />
-      <View accessible style={[styles.baseline, { borderTopColor: colors.divider }]}>
-        <View style={styles.legend}>
-          <LineSwatch color={STRATEGY_COLORS.minimumsOnly} isDashed />
-          <AppText variant="footnote" color="textSecondary">
-            {strategyNames.minimumsOnly}
-          </AppText>
-        </View>
-        <AppText variant="footnote" color="textSecondary">
-          {describeResult(minimumsOnly)}
-        </AppText>
-      </View>
+      <BaselineLegend forecast={minimumsOnly} />
     </Card>
   );
 }

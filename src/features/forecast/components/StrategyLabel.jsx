@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
@@ -7,15 +8,15 @@ import { STRATEGY_COLORS } from '../chartSeries';
 import { useForecastText } from '../hooks/useForecastText';
 
 /** A strategy's name after the mark of its line in the chart. */
-export default function StrategyLabel({ strategy }) {
-  const { strategyNames } = useForecastText();
+export default memo(function StrategyLabel({ strategy }) {
+  const { getStrategyName } = useForecastText();
   return (
     <View style={styles.label}>
       <LineSwatch color={STRATEGY_COLORS[strategy]} />
-      <AppText variant="label">{strategyNames[strategy]}</AppText>
+      <AppText variant="label">{getStrategyName(strategy)}</AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },

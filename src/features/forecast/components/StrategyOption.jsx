@@ -1,4 +1,5 @@
 import Target from 'lucide-react-native/icons/target';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,9 +16,37 @@ import StrategyLabel from './StrategyLabel';
 
 const BORDER_WIDTH = 2;
 
-/** A radio card with a strategy's rule, result and first target. */
-export default function StrategyOption({ strategy, forecast, firstTarget, isSelected, onPress }) {
+const OptionHeading = memo(function OptionHeading({ strategy, isSelected }) {
   const { t } = useTranslation();
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <StrategyLabel strategy={strategy} />
+        <CheckIndicator isChecked={isSelected} />
+      </View>
+      <AppText variant="footnote" color="textSecondary">
+        {strategy === 'avalanche' ? t('forecast.rules.avalanche') : t('forecast.rules.snowball')}
+      </AppText>
+    </View>
+  );
+});
+
+const FirstTarget = memo(function FirstTarget({ name, color }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.target}>
+      <Icon icon={Target} color={color} size={14} />
+      <AppText variant="caption" color={color} maxLineCount={2} style={styles.targetName}>
+        {t('forecast.firstTarget', { name })}
+      </AppText>
+    </View>
+  );
+});
+
+/** A radio card with a strategy's rule, result and first target. Only the result changes on a slider step. */
+export default function StrategyOption({ strategy, forecast, firstTarget, isSelected, onPress }) {
   const { colors } = useTheme();
   const { describeDuration, describeInterest } = useForecastText();
 
@@ -28,15 +57,7 @@ export default function StrategyOption({ strategy, forecast, firstTarget, isSele
       onPress={onPress}
       style={[styles.card, { borderColor: isSelected ? colors.primary : colors.surface }]}
     >
-      <View>
-        <View style={styles.header}>
-          <StrategyLabel strategy={strategy} />
-          <CheckIndicator isChecked={isSelected} />
-        </View>
-        <AppText variant="footnote" color="textSecondary">
-          {strategy === 'avalanche' ? t('forecast.rules.avalanche') : t('forecast.rules.snowball')}
-        </AppText>
-      </View>
+      <OptionHeading strategy={strategy} isSelected={isSelected} />
       <View style={styles.result}>
         <AppText variant={forecast.outcome === 'paidOff' ? 'heading' : 'label'}>
           {describeDuration(forecast)}
@@ -45,17 +66,7 @@ export default function StrategyOption({ strategy, forecast, firstTarget, isSele
           {describeInterest(forecast)}
         </TextSlot>
       </View>
-      <View style={styles.target}>
-        <Icon icon={Target} color={STRATEGY_COLORS[strategy]} size={14} />
-        <AppText
-          variant="caption"
-          color={STRATEGY_COLORS[strategy]}
-          maxLineCount={2}
-          style={styles.targetName}
-        >
-          {t('forecast.firstTarget', { name: firstTarget.name })}
-        </AppText>
-      </View>
+      <FirstTarget name={firstTarget.name} color={STRATEGY_COLORS[strategy]} />
     </Card>
   );
 }

@@ -3,21 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { getMinorUnitScale } from '../../../domain/currencies';
 import { useFormat } from '../../../hooks/useFormat';
 
+const STRATEGY_NAME_KEYS = {
+  avalanche: 'forecast.strategies.avalanche',
+  snowball: 'forecast.strategies.snowball',
+  minimumsOnly: 'forecast.strategies.minimumsOnly',
+};
+const UNPAID_OUTCOME_KEYS = {
+  nonAmortizing: 'forecast.outcomes.nonAmortizing',
+  exceedsHorizon: 'forecast.outcomes.exceedsHorizon',
+};
+
 /** Returns the user's words for strategies, forecasts and choices. */
 export function useForecastText() {
   const { t } = useTranslation();
   const { currency, formatAmount, formatMonth, formatMonthHeading } = useFormat();
   const scale = getMinorUnitScale(currency);
 
-  const strategyNames = {
-    avalanche: t('forecast.strategies.avalanche'),
-    snowball: t('forecast.strategies.snowball'),
-    minimumsOnly: t('forecast.strategies.minimumsOnly'),
-  };
-  const unpaidTexts = {
-    nonAmortizing: t('forecast.outcomes.nonAmortizing'),
-    exceedsHorizon: t('forecast.outcomes.exceedsHorizon'),
-  };
+  function getStrategyName(strategy) {
+    return t(STRATEGY_NAME_KEYS[strategy]);
+  }
 
   /** Rounds to whole major units, except where that would hide a small amount. */
   function formatEstimate(amount) {
@@ -26,17 +30,19 @@ export function useForecastText() {
 
   /** "June 2029", or why there is no date. `monthStyle` is that of `formatMonth`. */
   function describeDate({ outcome, debtFreeMonth }, monthStyle) {
-    return unpaidTexts[outcome] ?? formatMonth(debtFreeMonth, monthStyle);
+    return outcome === 'paidOff' ? formatMonth(debtFreeMonth, monthStyle) : t(UNPAID_OUTCOME_KEYS[outcome]);
   }
 
   /** Like `describeDate`, capitalized in every language. */
   function describeDateHeading({ outcome, debtFreeMonth }) {
-    return unpaidTexts[outcome] ?? formatMonthHeading(debtFreeMonth);
+    return outcome === 'paidOff' ? formatMonthHeading(debtFreeMonth) : t(UNPAID_OUTCOME_KEYS[outcome]);
   }
 
   /** "29 months", or why there is no end. */
   function describeDuration({ outcome, monthCount }) {
-    return unpaidTexts[outcome] ?? t('forecast.months', { count: monthCount });
+    return outcome === 'paidOff'
+      ? t('forecast.months', { count: monthCount })
+      : t(UNPAID_OUTCOME_KEYS[outcome]);
   }
 
   /** "$3,689 interest", or `null` for a forecast that does not pay off. */
@@ -52,7 +58,7 @@ export function useForecastText() {
   /** "Avalanche · $300 extra a month · 1 lump sum". */
   function describeChoices({ strategy, extraMonthly, lumpSums }) {
     const parts = [
-      strategyNames[strategy],
+      getStrategyName(strategy),
       t('forecast.extraPerMonth', { amount: formatAmount(extraMonthly) }),
     ];
     if (lumpSums.length > 0) parts.push(t('forecast.lumpSums.count', { count: lumpSums.length }));
@@ -60,7 +66,7 @@ export function useForecastText() {
   }
 
   return {
-    strategyNames,
+    getStrategyName,
     formatEstimate,
     describeDate,
     describeDateHeading,

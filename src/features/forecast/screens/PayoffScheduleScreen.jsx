@@ -18,7 +18,7 @@ import { useForecastText } from '../hooks/useForecastText';
 /** Lists each month's payments for `route.params.choices`. */
 export default function PayoffScheduleScreen({ route }) {
   const { t } = useTranslation();
-  const { strategyNames } = useForecastText();
+  const { getStrategyName } = useForecastText();
   const [choices, setChoices] = useState(route.params.choices);
   const input = useForecastInput(choices);
   const [expandedMonth, setExpandedMonth] = useState(input.startMonth);
@@ -32,7 +32,7 @@ export default function PayoffScheduleScreen({ route }) {
     data,
   }));
   const strategyOptions = [
-    ...STRATEGIES.map((strategy) => ({ value: strategy, label: strategyNames[strategy] })),
+    ...STRATEGIES.map((strategy) => ({ value: strategy, label: getStrategyName(strategy) })),
     { value: 'minimumsOnly', label: t('forecast.schedule.minimums') },
   ];
   const header = <ScreenHeader title={t('forecast.schedule.title')} />;
