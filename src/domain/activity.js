@@ -88,6 +88,13 @@ export function listActivityEvents(sources) {
   return events.sort((left, right) => left.time - right.time).reverse();
 }
 
+/** Returns the amount that `event` is about, in minor units, or `null`. */
+export function getEventAmount({ subject, record }) {
+  if (subject === 'balance') return record.balance;
+  if (subject === 'paycheck') return record.amount;
+  return subject === 'confirmation' && record.amount > 0 ? record.amount : null;
+}
+
 /** Groups `events`, which are newest first, by date in the device's time zone, as `[{ date, events }]`. */
 export function groupEventsByDay(events) {
   const days = [];

@@ -1,44 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 
 import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import LedgerRow from '../../../components/ledger/LedgerRow';
 import Avatar from '../../../components/members/Avatar';
 import TextSlot from '../../../components/TextSlot';
-import { getLocalTime } from '../../../domain/localTime';
-import { useFormat } from '../../../hooks/useFormat';
-import { useMemberName } from '../../../hooks/useMemberName';
-import { EVENT_TITLE_KEYS } from '../eventTitles';
-import { useEventSubject } from '../hooks/useEventSubject';
+import { getEventAmount } from '../../../domain/activity';
+import { getEventRoute } from '../eventRoutes';
 
-export default function ActivityRow({ event }) {
-  const { t } = useTranslation();
+/**
+ * An activity `event` with the text of `useEventText`. The screen supplies that text, because its hooks would
+ * cost more to mount than the rest of the row.
+ */
+export default memo(function ActivityRow({ event, title, subtitle, timeText }) {
   const navigation = useNavigation();
-  const { formatTime } = useFormat();
-  const getMemberName = useMemberName();
-  const { label, amount = null, routeName, params } = useEventSubject(event);
-  const title = t(EVENT_TITLE_KEYS[event.subject][event.action], { name: getMemberName(event.memberId) });
+  const amount = getEventAmount(event);
+  const route = getEventRoute(event);
 
   return (
     <LedgerRow
+      accessible
       leading={<Avatar memberId={event.memberId} />}
       title={<AppText variant="label">{title}</AppText>}
       subtitle={
         <TextSlot variant="footnote" color="textSecondary" maxLineCount={2}>
-          {label}
+          {subtitle}
         </TextSlot>
       }
       trailing={
         <>
-          {amount !== null && <Amount amount={amount} />}
+          {amount !== null && (
+            <Amount amount={amount} color={event.action === 'payment' ? 'success' : 'textPrimary'} />
+          )}
           <AppText variant="caption" color="textSecondary">
-            {formatTime(getLocalTime(event.time))}
+            {timeText}
           </AppText>
         </>
       }
       isPending={event.record.isPending}
-      onPress={() => navigation.navigate(routeName, params)}
+      onPress={route ? () => navigation.navigate(route.name, route.params) : undefined}
     />
   );
-}
+});

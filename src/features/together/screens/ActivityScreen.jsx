@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectActivityDays } from '../../../store/selectors/activity';
 import ActivityRow from '../components/ActivityRow';
+import { useEventText } from '../hooks/useEventText';
 
 // A SectionList scans every section for each row, so years of history are added a page at a time.
 const DAYS_PER_PAGE = 30;
@@ -15,6 +17,7 @@ const DAYS_PER_PAGE = 30;
 export default function ActivityScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
+  const describeEvent = useEventText();
   const days = usePlan(selectActivityDays);
   const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
   const sections = days
@@ -26,7 +29,7 @@ export default function ActivityScreen({ navigation }) {
       illustration="conversation"
       title={t('together.activity.emptyTitle')}
       message={t('together.activity.emptyMessage')}
-      action={{ label: t('debts.add'), onPress: () => navigation.navigate('DebtEditor') }}
+      action={{ label: t('debts.add'), icon: Plus, onPress: () => navigation.navigate('DebtEditor') }}
     />
   );
 
@@ -34,7 +37,7 @@ export default function ActivityScreen({ navigation }) {
     <ListScreen
       header={<ScreenHeader title={t('together.activity.title')} />}
       sections={sections}
-      renderRow={(event) => <ActivityRow event={event} />}
+      renderRow={(event) => <ActivityRow event={event} {...describeEvent(event)} />}
       onEndReached={() => setDayCount(sections.length + DAYS_PER_PAGE)}
       ListEmptyComponent={emptyState}
     />
