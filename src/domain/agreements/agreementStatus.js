@@ -54,10 +54,12 @@ export function isInForce(agreement) {
 }
 
 /**
- * Returns `{ id, debt, agreement, proposal, history, isAwaitingUser, isStale, isNewDebt }` for each of `debts`.
- * `id` is the debt's. `agreement` is the one in force and `proposal` the open one; either may be `null`.
- * `history` is newest first. `isNewDebt`: it has no agreement and was added after the latest one in force.
- * The three flags are false for a paid-off or deleted debt.
+ * Returns a summary for each of `debts`, whose flags are all false for a paid-off or deleted debt:
+ * - `id`, `debt`, and its `history` of agreements, newest first.
+ * - `agreement`: the one in force, or `null`. `isStale`: it is past its review date.
+ * - `proposal`: the open one, or `null`. `isAwaitingUser`: the partner made it.
+ * - `isNewDebt`: the debt has no agreement and was added after the latest one in force.
+ * - `needsReview`: the user can act on one of the other flags, and has not already made a proposal.
  */
 export function summarizeDebtAgreements(debts, agreements, userId) {
   const agreementsByDebtId = groupBy(agreements, (agreement) => agreement.debtId);
@@ -68,15 +70,20 @@ export function summarizeDebtAgreements(debts, agreements, userId) {
     const agreement = history.find(isInForce) ?? null;
     const isOpen = !debt.isPaidOff && !debt.archived;
     const proposal = history.find(({ status }) => isOpen && status === 'proposed') ?? null;
+    const isAwaitingUser = proposal !== null && proposal.createdBy !== userId;
+    const isStale = isOpen && agreement?.status === 'stale';
+    const isNewDebt = isOpen && agreement === null && debt.createdAt > latestAgreementTime;
+    const needsReview = proposal ? isAwaitingUser : isStale || isNewDebt;
     return {
       id: debt.id,
       debt,
       agreement,
       proposal,
       history,
-      isAwaitingUser: proposal !== null && proposal.createdBy !== userId,
-      isStale: isOpen && agreement?.status === 'stale',
-      isNewDebt: isOpen && agreement === null && debt.createdAt > latestAgreementTime,
+      isAwaitingUser,
+      isStale,
+      isNewDebt,
+      needsReview,
     };
   });
 }

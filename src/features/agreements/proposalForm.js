@@ -11,7 +11,10 @@ import {
 import { addDays } from '../../domain/dates';
 
 /** Starts from the open proposal of `summary`, else from its agreement in force, else from an even split. */
-export function getProposalDefaults({ debt, agreement, proposal }, { members, today, format }) {
+export function getProposalDefaults(
+  { debt, agreement, proposal, isAwaitingUser },
+  { members, today, format },
+) {
   const terms = proposal ?? agreement;
   const firstShare = terms?.shares[members[0].id] ?? EVEN_SHARE;
   const [firstIncome, secondIncome] = members.map((member) => estimateMonthlyIncome(member.paySchedule));
@@ -27,7 +30,7 @@ export function getProposalDefaults({ debt, agreement, proposal }, { members, to
     firstShare: String(firstShare),
     secondShare: String(TOTAL_SHARE - firstShare),
     reviewBy: proposal?.reviewBy > today ? proposal.reviewBy : getReviewDate(today),
-    note: '',
+    note: proposal && !isAwaitingUser ? proposal.note : '',
   };
 }
 

@@ -1,6 +1,11 @@
 import { addAgreement, addProposal, addResponse } from '../../../dev/seed/together';
 import { createTestPlan } from '../../../test/support/testPlan';
-import { selectAgreements, selectAgreementsAwaitingUser, selectStaleAgreements } from './agreements';
+import {
+  selectAgreements,
+  selectAgreementsAwaitingUser,
+  selectAgreementSummary,
+  selectStaleAgreements,
+} from './agreements';
 
 let builder;
 
@@ -96,4 +101,15 @@ test.each([
   addProposal(builder, { debtId: 'visa', userId });
 
   expect(selectAgreementsAwaitingUser(builder.state)).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['sam', true],
+  ['alex', false],
+])('a stale agreement with a proposal by %s needs review by alex: %s', (userId, expected) => {
+  addAgreement(builder, { debtId: 'visa', ageDays: 200 });
+
+  addProposal(builder, { debtId: 'visa', userId });
+
+  expect(selectAgreementSummary(builder.state, 'visa').needsReview).toBe(expected);
 });

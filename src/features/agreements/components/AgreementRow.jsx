@@ -24,18 +24,21 @@ export default function AgreementRow({ summary }) {
   const { describeShares } = useAgreementText();
   const getMemberName = useMemberName();
   const members = usePlan(selectMembers);
-  const canPropose = usePlan(selectIsPro) && members.length > 1;
+  const hasPartner = members.length > 1;
+  const canPropose = usePlan(selectIsPro) && hasPartner;
   const { debt, agreement, proposal, history, isAwaitingUser, isStale, isNewDebt } = summary;
   const terms = proposal ?? agreement;
   const routeName = canPropose && history.length === 0 ? 'AgreementEditor' : 'AgreementDetail';
 
   function getSubtitleProps() {
+    if (!hasPartner) return { subtitle: t('agreements.statuses.ended') };
     if (isAwaitingUser) {
       const name = getMemberName(proposal.createdBy);
       return { subtitle: t('agreements.list.proposedBy', { name }), subtitleColor: 'primaryText' };
     }
-    if (proposal)
+    if (proposal) {
       return { subtitle: t('agreements.list.proposedOn', { date: formatDate(proposal.proposedOn) }) };
+    }
     if (isNewDebt) return { subtitle: t('agreements.list.newDebt'), subtitleColor: 'warning' };
     if (!agreement) return { subtitle: canPropose && t('agreements.list.propose') };
 

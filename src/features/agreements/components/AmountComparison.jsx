@@ -7,6 +7,7 @@ import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useMemberName } from '../../../hooks/useMemberName';
+import { getSpokenText } from '../../../i18n/amountMask';
 import MemberBar from './MemberBar';
 
 const APPEARANCES = {
@@ -48,7 +49,7 @@ export default function AmountComparison({ label, members, field }) {
   );
 
   return (
-    <View accessible role="group" aria-label={description} style={styles.comparison}>
+    <View accessible role="group" aria-label={getSpokenText(description)} style={styles.comparison}>
       {isStacked && labelText}
       <View style={styles.amounts}>
         <Amount amount={amounts[0]} {...amountProps} />

@@ -22,7 +22,7 @@ import DebtTallyRow from './DebtTallyRow';
 export default function BalanceReport() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMonth } = useFormat();
+  const { formatMonth, formatMonthHeading } = useFormat();
   const months = usePlan(selectPartnerBalanceMonths);
   const [month, setMonth] = useState(months[0]);
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
@@ -41,7 +41,7 @@ export default function BalanceReport() {
   ].filter((section) => section.data.length > 0);
   const periodOptions = [
     { value: null, label: t('agreements.balance.allTime') },
-    ...months.map((value) => ({ value, label: formatMonth(value) })),
+    ...months.map((value) => ({ value, label: formatMonthHeading(value) })),
   ];
   const periodButton = (
     <IconButton

@@ -19,8 +19,8 @@ export default function DebtHeading({ debt, badge }) {
     <View style={styles.heading}>
       {badge && <View style={styles.badge}>{badge}</View>}
       <ScreenTitle title={debt.name} message={summary} align="center" />
-      {debt.archived && <Banner message={t('agreements.detail.deleted')} />}
-      {debt.isPaidOff && !debt.archived && <Banner message={t('agreements.detail.paidOff')} />}
+      {debt.archived && !debt.isPaidOff && <Banner message={t('agreements.detail.deleted')} />}
+      {debt.isPaidOff && <Banner message={t('agreements.detail.paidOff')} />}
     </View>
   );
 }

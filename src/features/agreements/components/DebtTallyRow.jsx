@@ -8,9 +8,10 @@ import LabelledGraphic from '../../../components/LabelledGraphic';
 import ListRow from '../../../components/lists/ListRow';
 import Avatar from '../../../components/members/Avatar';
 import { DEBT_ICONS } from '../../../constants/debtIcons';
-import { size } from '../../../constants/theme';
+import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
+import { getSpokenText } from '../../../i18n/amountMask';
 import { useAgreementText } from '../hooks/useAgreementText';
 
 function MemberAmount({ member }) {
@@ -23,7 +24,7 @@ function MemberAmount({ member }) {
   });
 
   return (
-    <LabelledGraphic label={label} style={styles.memberAmount}>
+    <LabelledGraphic label={getSpokenText(label)} style={styles.memberAmount}>
       <Amount amount={member.confirmedAmount} />
       <Avatar memberId={member.id} size={size.avatarSmall} />
     </LabelledGraphic>
@@ -53,5 +54,10 @@ export default function DebtTallyRow({ tally }) {
 }
 
 const styles = StyleSheet.create({
-  memberAmount: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 1.5 },
+  memberAmount: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + spacing.xxs,
+    paddingVertical: spacing.xxs,
+  },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/members/Avatar';
-import { spacing } from '../../../constants/theme';
+import { size, spacing } from '../../../constants/theme';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectMembers } from '../../../store/selectors/members';
@@ -17,7 +17,7 @@ export default function MemberColumns({ renderDetails }) {
       {members.map((member, index) => (
         <View key={member.id} accessible style={[styles.column, index > 0 && styles.trailingColumn]}>
           <View style={[styles.member, index > 0 && styles.trailingMember]}>
-            <Avatar memberId={member.id} size={28} />
+            <Avatar memberId={member.id} size={size.avatarMedium} />
             <AppText variant="label" maxLineCount={1} style={styles.name}>
               {getMemberName(member.id)}
             </AppText>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import { spacing } from '../../../constants/theme';
+import { fontScaleLimit, spacing } from '../../../constants/theme';
 import { splitAmount, TOTAL_SHARE } from '../../../domain/agreements/shares';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAgreementText } from '../hooks/useAgreementText';
@@ -19,7 +19,7 @@ export default function ShareSplit({ firstShare, minimum }) {
 
   const renderDetails = (index) => (
     <>
-      <AppText variant="title" maxFontSizeMultiplier={1.4} style={styles.share}>
+      <AppText variant="title" maxFontSizeMultiplier={fontScaleLimit.title} style={styles.share}>
         {formatShare(shares[index])}
       </AppText>
       <AppText variant="footnote" color="textSecondary" align={index > 0 ? 'right' : 'left'}>

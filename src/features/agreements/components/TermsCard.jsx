@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import FactsCard from '../../../components/FactsCard';
 import StatusIcon from '../../../components/ledger/StatusIcon';
+import LineMarker from '../../../components/LineMarker';
 import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
@@ -18,7 +19,9 @@ function AcceptanceLine({ isAccepted, label, note }) {
 
   return (
     <View style={styles.acceptance}>
-      <StatusIcon status={isAccepted ? 'confirmed' : 'assigned'} size={size.icon} />
+      <LineMarker textVariant="footnote">
+        <StatusIcon status={isAccepted ? 'confirmed' : 'assigned'} size={size.icon} />
+      </LineMarker>
       <View style={styles.acceptanceText}>
         <AppText variant="footnote" color={isAccepted ? 'textSecondary' : 'primaryText'}>
           {label}

@@ -36,11 +36,6 @@ export default function AgreementDetailScreen({ route }) {
     { key: 'history', title: t('agreements.detail.history'), data: pastAgreements },
   ].filter((section) => section.data.length > 0);
 
-  // Without a partner, the guard renders this screen only for a debt that had an agreement or proposal.
-  const emptyStateText = partner
-    ? { title: t('agreements.list.missing'), message: isEditable && t('agreements.detail.emptyMessage') }
-    : { title: t('agreements.detail.endedTitle'), message: t('agreements.detail.endedMessage') };
-
   const header = <ScreenHeader title={t('agreements.detail.title')} />;
   const overview = (
     <>
@@ -50,8 +45,16 @@ export default function AgreementDetailScreen({ route }) {
       {isStale && !proposal && (
         <Banner tone="warning" icon={CalendarClock} message={t('agreements.detail.staleMessage')} />
       )}
-      {!terms && (
-        <EmptyState isCompact illustration={partner ? 'conversation' : 'debts'} {...emptyStateText} />
+      {partner && !terms && (
+        <EmptyState
+          isCompact
+          illustration="conversation"
+          title={t('agreements.list.missing')}
+          message={isEditable && t('agreements.detail.emptyMessage')}
+        />
+      )}
+      {!partner && (
+        <Banner title={t('agreements.detail.endedTitle')} message={t('agreements.detail.endedMessage')} />
       )}
     </>
   );

@@ -12,6 +12,7 @@ import LapseBanner from '../../../components/pro/LapseBanner';
 import { groupBy } from '../../../domain/arrays';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
+import { useProAccess } from '../../../hooks/useProAccess';
 import { selectAgreementSummaries } from '../../../store/selectors/agreements';
 import { selectPartner } from '../../../store/selectors/members';
 import AgreementRow from '../components/AgreementRow';
@@ -23,30 +24,33 @@ const SECTIONS = [
   { key: 'waiting', titleKey: 'agreements.events.waitingForPartner' },
   { key: 'agreed', titleKey: 'agreements.list.agreed' },
   { key: 'missing', titleKey: 'agreements.list.missing' },
+  { key: 'ended', titleKey: 'agreements.detail.history' },
 ];
 
-function getSectionKey({ agreement, proposal, isAwaitingUser, isStale, isNewDebt }) {
-  if (proposal) return isAwaitingUser ? 'toReview' : 'waiting';
-  if (isStale || isNewDebt) return 'toReview';
+function getSectionKey({ agreement, proposal, history, needsReview }, hasPartner) {
+  if (!hasPartner) return history.length > 0 ? 'ended' : null;
+  if (needsReview) return 'toReview';
+  if (proposal) return 'waiting';
   return agreement ? 'agreed' : 'missing';
 }
 
 export default function AgreementsScreen({ navigation }) {
   const { t } = useTranslation();
   const { intro } = useAgreementText();
+  const { isFeatureLocked } = useProAccess();
   const getMemberName = useMemberName();
   const partner = usePlan(selectPartner);
   const summaries = usePlan(selectAgreementSummaries);
   const hasHistory = summaries.some((summary) => summary.history.length > 0);
 
-  const summariesBySection = groupBy(summaries, getSectionKey);
+  const summariesBySection = groupBy(summaries, (summary) => getSectionKey(summary, partner !== null));
   const sections = SECTIONS.filter(({ key }) => summariesBySection.has(key)).map(({ key, titleKey }) => ({
     key,
     title: t(titleKey, { name: getMemberName(partner?.id) }),
     data: summariesBySection.get(key),
   }));
 
-  const balanceButton = partner && (
+  const balanceButton = partner && !isFeatureLocked('partnerBalance') && (
     <IconButton
       icon={Scale}
       label={t('agreements.balance.title')}
@@ -70,7 +74,7 @@ export default function AgreementsScreen({ navigation }) {
         ListHeaderComponent={
           <>
             <LapseBanner feature="agreements" />
-            {partner && summaries.length > 0 && <AgreementsHero summaries={summaries} />}
+            {summaries.length > 0 && <AgreementsHero summaries={summaries} hasPartner={partner !== null} />}
           </>
         }
         ListEmptyComponent={<EmptyState {...intro} illustration="debts" action={addDebtAction} />}

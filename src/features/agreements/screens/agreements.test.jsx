@@ -51,6 +51,14 @@ describe('proposing', () => {
     expect(app.getRecords('agreements')).toHaveLength(1);
   });
 
+  test('keeps the note when the proposer changes a proposal', async () => {
+    await renderRoute('AgreementEditor', (builder) =>
+      addProposal(builder, { debtId: 'visa', note: 'I use it most' }),
+    );
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('I use it most');
+  });
+
   test('renews a stale agreement in one press', async () => {
     const app = await renderRoute('AgreementDetail', (builder) =>
       addAgreement(builder, { debtId: 'visa', firstShare: 70, ageDays: 200 }),

@@ -16,16 +16,12 @@ import { selectPartner } from '../../../store/selectors/members';
 import { selectQuestionsAwaitingUser, selectUnreadQuestions } from '../../../store/selectors/questions';
 import FeatureRow from './FeatureRow';
 
-function needsReview({ isAwaitingUser, isStale, isNewDebt, proposal }) {
-  return proposal ? isAwaitingUser : isStale || isNewDebt;
-}
-
 export default function CoupleFeatures() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const partner = usePlan(selectPartner);
   const isPro = usePlan(selectIsPro);
-  const reviewCount = usePlan(selectAgreementSummaries).filter(needsReview).length;
+  const reviewCount = usePlan(selectAgreementSummaries).filter((summary) => summary.needsReview).length;
   const questionCount = usePlan(selectQuestionsAwaitingUser).length;
   const unreadCount = usePlan(selectUnreadQuestions).length;
 
