@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/members/Avatar';
-import { radius, spacing } from '../../../constants/theme';
+import { fontScaleLimit, radius, size, spacing } from '../../../constants/theme';
 import { getLocalDate } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
@@ -23,12 +23,17 @@ export default function AnswerBubble({ question, memberId, children }) {
   return (
     <View style={styles.container}>
       <View accessible style={[styles.author, !isLeft && styles.rightAuthor]}>
-        <Avatar memberId={memberId} size={28} />
+        <Avatar memberId={memberId} size={size.avatarMedium} />
         <AppText variant="label" maxLineCount={1} style={styles.name}>
           {getMemberName(memberId)}
         </AppText>
         {answer && (
-          <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.date}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            maxFontSizeMultiplier={fontScaleLimit.regular}
+            style={styles.date}
+          >
             {t('questions.answer.answeredOn', {
               date: formatDate(getLocalDate(answer.answeredAt)),
             })}

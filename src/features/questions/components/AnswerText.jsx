@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,14 +7,17 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import AppText from '../../../components/AppText';
 import Skeleton from '../../../components/feedback/Skeleton';
 import { motion, spacing } from '../../../constants/theme';
+import { usePlan } from '../../../hooks/usePlan';
 import AnswerNotice from './AnswerNotice';
 
 /** Fades in an answer. `text` is `undefined` while it loads, and `null` if its author's account was deleted. */
 export default function AnswerText({ text }) {
   const { t } = useTranslation();
+  const isOnline = usePlan((state) => state.syncState.isOnline);
 
   if (text === null) return <AnswerNotice icon={User} message={t('questions.answer.removed')} />;
   if (text === undefined) {
+    if (!isOnline) return <AnswerNotice icon={CloudOff} message={t('questions.answer.offline')} />;
     return (
       <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
         <Skeleton />

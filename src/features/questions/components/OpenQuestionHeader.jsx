@@ -11,6 +11,7 @@ import { buildWithdrawQuestionChanges } from '../../../domain/questions/question
 import { canWithdrawQuestion } from '../../../domain/questions/questionStatus';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePlan } from '../../../hooks/usePlan';
+import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 import { useToast } from '../../../hooks/useToast';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 
@@ -22,14 +23,24 @@ export default function OpenQuestionHeader({ question, onWithdrawn }) {
   const isPro = usePlan(selectIsPro);
   const saveChanges = usePlan((state) => state.saveChanges);
   const [isConfirming, setIsConfirming] = useState(false);
+  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
 
   const withdrawQuestion = useAsyncAction(async () => {
     await saveChanges(buildWithdrawQuestionChanges(question.id));
-    setIsConfirming(false);
     onWithdrawn?.();
     navigation.goBack();
     showToast(t('questions.withdraw.done'), { tone: 'info' });
   });
+
+  function closeSheet() {
+    setIsConfirming(false);
+    withdrawQuestion.clearError();
+  }
+
+  function confirmWithdrawal() {
+    closeSheet();
+    runAfterDismissal(withdrawQuestion.run);
+  }
 
   const withdrawButton = isPro && canWithdrawQuestion(question) && (
     <IconButton icon={Trash2} label={t('questions.withdraw.action')} onPress={() => setIsConfirming(true)} />
@@ -39,14 +50,14 @@ export default function OpenQuestionHeader({ question, onWithdrawn }) {
     <>
       <ScreenHeader title={t('questions.detailTitle')} trailing={withdrawButton} />
       <ConfirmSheet
-        isVisible={isConfirming}
+        isVisible={isConfirming || withdrawQuestion.error !== null}
         title={t('questions.withdraw.title')}
         message={t('questions.withdraw.message')}
         confirmLabel={t('questions.withdraw.confirm')}
         isDestructive
-        isLoading={withdrawQuestion.isRunning}
-        onConfirm={withdrawQuestion.run}
-        onCancel={() => setIsConfirming(false)}
+        onConfirm={confirmWithdrawal}
+        onCancel={closeSheet}
+        {...dismissalProps}
       >
         <ErrorBanner error={withdrawQuestion.error} />
       </ConfirmSheet>

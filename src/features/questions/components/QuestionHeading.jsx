@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
-import { spacing } from '../../../constants/theme';
+import { fontScaleLimit, spacing } from '../../../constants/theme';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useQuestionText } from '../../../hooks/useQuestionText';
 
@@ -23,7 +23,7 @@ export default function QuestionHeading({ question, badge }) {
         role="heading"
         variant={variant}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={fontScaleLimit.title}
         style={styles.text}
       >
         {text}

@@ -28,8 +28,9 @@ export default function QuestionRow({ question }) {
   function getSubtitle() {
     const name = getMemberName(question.partnerId);
     if (question.isUnread) return t('questions.list.unread');
-    if (question.status === 'revealed')
+    if (question.status === 'revealed') {
       return t('questions.list.revealedOn', { date: formatDay(question.revealedAt) });
+    }
     if (question.hasPartnerAnswered) return t('questions.list.partnerAnswered', { name });
     if (question.hasUserAnswered) return t('questions.list.waitingFor', { name });
     return t('questions.list.askedOn', {

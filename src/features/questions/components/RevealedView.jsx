@@ -10,6 +10,7 @@ import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
+import { motion } from '../../../constants/theme';
 import { getLocalDate } from '../../../domain/localTime';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormat } from '../../../hooks/useFormat';
@@ -32,7 +33,7 @@ export default function RevealedView({ question, isLive }) {
   const getQuestionText = useQuestionText();
   const isPro = usePlan(selectIsPro);
   const partner = usePlan(selectPartner);
-  const { textsByMemberId, error, retry } = useAnswerTexts(question);
+  const { textsByMemberId, error, retryFetch } = useAnswerTexts(question);
   const areAnswersShown = textsByMemberId !== null;
   const hasJustRevealed = isLive && areAnswersShown;
 
@@ -49,7 +50,7 @@ export default function RevealedView({ question, isLive }) {
 
   const date = formatDate(getLocalDate(question.revealedAt));
   const badge = (
-    <Animated.View entering={ZoomIn}>
+    <Animated.View entering={ZoomIn.duration(motion.durationMs.transition)}>
       <Badge icon={LockOpen} label={t('questions.reveal.badge', { date })} />
     </Animated.View>
   );
@@ -69,7 +70,7 @@ export default function RevealedView({ question, isLive }) {
   return (
     <Screen header={<ScreenHeader title={t('questions.detailTitle')} />} footer={footer}>
       <QuestionHeading question={question} badge={badge} />
-      <ErrorBanner error={error} title={t('questions.answer.loadFailed')} onRetry={retry} />
+      <ErrorBanner error={error} title={t('questions.answer.loadFailed')} onRetry={retryFetch} />
       {!error &&
         question.memberIds.map((memberId) => (
           <AnswerBubble key={memberId} question={question} memberId={memberId}>

@@ -27,7 +27,7 @@ export default function WaitingView({ question }) {
   const getMemberName = useMemberName();
   const userId = usePlan(selectUserId);
   const isPro = usePlan(selectIsPro);
-  const { textsByMemberId, error, retry } = useAnswerTexts(question);
+  const { textsByMemberId, error, retryFetch } = useAnswerTexts(question);
   const { partnerId, hasPartnerAnswered } = question;
   const text = textsByMemberId?.[userId];
 
@@ -48,7 +48,7 @@ export default function WaitingView({ question }) {
     <Screen header={<OpenQuestionHeader question={question} />} footer={footer}>
       <LapseBanner feature="questions" />
       <QuestionHeading question={question} badge={badge} />
-      <ErrorBanner error={error} title={t('questions.answer.loadFailed')} onRetry={retry} />
+      <ErrorBanner error={error} title={t('questions.answer.loadFailed')} onRetry={retryFetch} />
       {!error && (
         <AnswerBubble question={question} memberId={userId}>
           <AnswerText text={text} />

@@ -8,6 +8,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
+import { playSuccessHaptic } from '../../../services/haptics';
 import { selectUserId } from '../../../store/selectors/members';
 import { encryptAnswer } from '../answerCrypto';
 
@@ -27,6 +28,8 @@ export function useAnswerForm(question, { initialText = '', commitChanges }) {
   const saveAnswer = useAsyncAction(async ({ text }) => {
     const ciphertext = encryptAnswer(text, question.answerKey, crypto);
     await commitChanges(buildAnswerChanges(question, { userId, ciphertext, answeredAt: clock.now() }));
+    // The second answer leads to the reveal, which has its own haptic.
+    if (!question.hasPartnerAnswered) playSuccessHaptic();
   });
 
   return {

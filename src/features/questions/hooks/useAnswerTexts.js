@@ -6,8 +6,9 @@ import { decryptAnswer } from '../answerCrypto';
 
 /**
  * Fetches the user's answer to `question`, and the partner's too once it is revealed. Returns
- * `{ textsByMemberId, error, retry }`. `textsByMemberId` is `null` until all of them have loaded; the text of
- * a deleted account is `null`. It fetches again when the question changes or the connection returns.
+ * `{ textsByMemberId, error, retryFetch }`. `textsByMemberId` is `null` until all of them have loaded; the text of
+ * a deleted account is `null`. It fetches again when the question changes or the connection returns, so being
+ * offline is not an `error`.
  */
 export function useAnswerTexts({ id, answerKey, partnerId, status, updatedAt }) {
   const userId = usePlan(selectUserId);
@@ -28,17 +29,17 @@ export function useAnswerTexts({ id, answerKey, partnerId, status, updatedAt }) 
 
     Promise.all(memberIds.map(fetchEntry)).then(
       (entries) => isCurrent && setTextsByMemberId(Object.fromEntries(entries)),
-      (fetchError) => isCurrent && setError(fetchError),
+      (fetchError) => isCurrent && isOnline && setError(fetchError),
     );
     return () => {
       isCurrent = false;
     };
   }, [fetchAnswer, id, answerKey, userId, partnerId, status, updatedAt, isOnline, retryCount]);
 
-  function retry() {
+  function retryFetch() {
     setError(null);
     setRetryCount(retryCount + 1);
   }
 
-  return { textsByMemberId, error: textsByMemberId ? null : error, retry };
+  return { textsByMemberId, error: textsByMemberId ? null : error, retryFetch };
 }

@@ -19,6 +19,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
+import { playSuccessHaptic } from '../../../services/haptics';
 import { selectMembers } from '../../../store/selectors/members';
 import { selectAskedPromptIds } from '../../../store/selectors/questions';
 import { createAnswerKey } from '../answerCrypto';
@@ -60,6 +61,7 @@ export default function QuestionComposerScreen({ navigation }) {
     const question = { ...wording, memberIds, answerKey: createAnswerKey(crypto) };
     const changes = buildQuestionChanges(question, { createId: crypto.createId });
     await saveChanges(changes);
+    playSuccessHaptic();
     skipPrompt();
     navigation.replace('Question', { questionId: changes[0].recordId });
   });

@@ -57,6 +57,7 @@ export default function QuestionsScreen({ navigation }) {
   );
 
   function getHeadline() {
+    if (!partner) return t('questions.list.endedTitle');
     if (openCount > 0) return t('questions.list.toAnswer', { count: openCount });
     return hasUnreadQuestions ? t('questions.list.unread') : t('questions.list.allAnswered');
   }
@@ -72,7 +73,11 @@ export default function QuestionsScreen({ navigation }) {
           <>
             <LapseBanner feature="questions" />
             {hasQuestions && (
-              <HeadlineCard caption={intro.title} title={getHeadline()} message={t('questions.list.rule')} />
+              <HeadlineCard
+                caption={intro.title}
+                title={getHeadline()}
+                message={partner ? t('questions.list.rule') : t('questions.list.endedMessage')}
+              />
             )}
           </>
         }
