@@ -6,6 +6,7 @@ import { size, spacing } from '../constants/theme';
 import { buildCompletionChanges } from '../domain/meetings/nextMoves';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useFormat } from '../hooks/useFormat';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useMemberName } from '../hooks/useMemberName';
 import { usePlan } from '../hooks/usePlan';
 import { useServices } from '../hooks/useServices';
@@ -23,6 +24,7 @@ export default function NextMoveRow({ nextMove }) {
   const { clock } = useServices();
   const { formatDate } = useFormat();
   const getMemberName = useMemberName();
+  const isLargeText = useIsLargeText();
   const userId = usePlan(selectUserId);
   const today = usePlan((state) => state.today);
   const saveChanges = usePlan((state) => state.saveChanges);
@@ -47,7 +49,7 @@ export default function NextMoveRow({ nextMove }) {
   return (
     <View>
       <View>
-        <View style={styles.checkbox}>
+        <View style={[styles.checkbox, isLargeText && styles.checkboxOnFirstLine]}>
           <Checkbox label={text} isLabelHidden value={isDone} onChange={setDone.run} />
         </View>
         <LedgerRow
@@ -64,7 +66,7 @@ export default function NextMoveRow({ nextMove }) {
           }
           subtitle={describeStatus()}
           subtitleColor={isPastDue ? 'warning' : 'textSecondary'}
-          trailing={<Avatar memberId={assigneeId} size={28} />}
+          trailing={!isLargeText && <Avatar memberId={assigneeId} size={size.avatarMedium} />}
           isPending={nextMove.isPending}
           onPress={() => navigation.navigate('NextMoveEditor', { nextMoveId: id })}
           style={styles.row}
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     left: spacing.md,
     justifyContent: 'center',
   },
+  checkboxOnFirstLine: { maxHeight: size.row },
   checkboxGap: { width: size.iconTile },
   doneText: { textDecorationLine: 'line-through' },
   error: { paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.md },

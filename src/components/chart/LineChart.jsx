@@ -6,6 +6,7 @@ import Svg, { G } from 'react-native-svg';
 
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { playSelectionHaptic } from '../../services/haptics';
 import { getAdjustableProps } from '../adjustableProps';
 import ChartAxes from './ChartAxes';
 import ChartCursor from './ChartCursor';
@@ -49,18 +50,25 @@ export default function LineChart({ label, series, height = 184, hasLineLabels =
 
   const isScrubbed = scrubbedIndex !== null;
   const lineLabels = hasLineLabels && !isScrubbed ? positionLineLabels(layout) : [];
-  const monthIndex = Math.min(Math.max(scrubbedIndex ?? 0, 0), layout.lastIndex);
+  const clampIndex = (index) => Math.min(Math.max(index, 0), layout.lastIndex);
+  const monthIndex = clampIndex(scrubbedIndex ?? 0);
   const reading = readChartMonth(layout, monthIndex);
   const entryTexts = reading.entries.map(({ line, amount }) =>
     t('forms.fields.labelWithValue', { label: line.label, value: formatAmount(amount) }),
   );
 
-  const scrubTo = ({ x }) => setScrubbedIndex(Math.round((x - plotLeft) / layout.monthWidth));
+  function scrubToPosition({ x }) {
+    const index = clampIndex(Math.round((x - plotLeft) / layout.monthWidth));
+    if (index === scrubbedIndex) return;
+    playSelectionHaptic();
+    setScrubbedIndex(index);
+  }
+
   const scrubGesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(scrubTo),
+    Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(scrubToPosition),
     Gesture.Tap()
       .runOnJS(true)
-      .onStart((event) => (isScrubbed ? setScrubbedIndex(null) : scrubTo(event))),
+      .onStart((event) => (isScrubbed ? setScrubbedIndex(null) : scrubToPosition(event))),
   );
   const adjustableProps = getAdjustableProps({
     label,

@@ -14,6 +14,11 @@ export function listHeldMeetings(records) {
   return records.filter((meeting) => meeting.heldAt).sort((left, right) => left.heldAt - right.heldAt);
 }
 
+/** Returns the `heldAt` of a meeting saved at `now`. It follows `latestMeeting` even if a phone's clock is wrong. */
+export function getNextHeldAt(latestMeeting, now) {
+  return latestMeeting ? Math.max(now, latestMeeting.heldAt + 1) : now;
+}
+
 /** Returns the meeting to resume, or `null`. Saving a meeting ends every draft that was started before it. */
 export function findDraft(records, latestMeetingId, today) {
   const isResumable = ({ heldAt, previousMeetingId, draftedOn }) =>

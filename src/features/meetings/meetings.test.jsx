@@ -52,14 +52,15 @@ describe('a meeting', () => {
     expect(screen.getByText('Ask each other')).toBeOnTheScreen();
   });
 
-  test('reports a payment confirmed in step 2 as sorted in the summary', async () => {
+  test('reports a payment confirmed in step 2 as resolved in the summary', async () => {
     const app = await renderMeeting({ step: 2 });
 
     await pressButton(app, 'Confirm paid');
     await pressButton(app, 'Confirm $50 paid');
     await advanceSteps(app, 2, 5);
 
-    expect(screen.getByText('Sorted')).toBeOnTheScreen();
+    expect(screen.getByText('Visa card')).toBeOnTheScreen();
+    expect(screen.queryByText('Left open')).toBeNull();
   });
 
   test('renews a stale agreement without leaving step 3', async () => {
@@ -103,6 +104,15 @@ describe('a meeting', () => {
     await pressButton(app, 'Save meeting');
 
     expect(app.getRecords('meetings')).toMatchObject([{ heldOn: '2027-01-19', wasHeldOnPro: true }]);
+  });
+
+  test('ends on Save after a meeting from a phone whose clock is ahead', async () => {
+    const buildPlan = (builder) => addMeeting(builder, { heldAt: Date.parse('2030-01-01') });
+    const app = await renderMeeting({ step: 5, buildPlan });
+
+    await pressButton(app, 'Save meeting');
+
+    expect(screen.getByRole('heading', { name: 'Meeting saved' })).toBeOnTheScreen();
   });
 
   test('ends when the partner saves it on another phone', async () => {

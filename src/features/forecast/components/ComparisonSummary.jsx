@@ -2,12 +2,14 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import { STRATEGIES } from '../../../domain/forecast';
+import { useFormat } from '../../../hooks/useFormat';
 import { useForecastText } from '../hooks/useForecastText';
 
 /** One sentence on how avalanche and snowball differ in `comparison`. */
 export default function ComparisonSummary({ debtCount, comparison }) {
   const { t } = useTranslation();
   const { getStrategyName, formatEstimate } = useForecastText();
+  const { areAmountsHidden } = useFormat();
   const { forecasts, areIdentical } = comparison;
 
   function renderSentence() {
@@ -24,6 +26,7 @@ export default function ComparisonSummary({ debtCount, comparison }) {
     if (difference === 0) return t('forecast.summary.sameCost');
 
     const strategy = getStrategyName(difference > 0 ? 'avalanche' : 'snowball');
+    if (areAmountsHidden) return t('forecast.summary.cheaperWithoutAmount', { strategy });
     return (
       <Trans
         i18nKey="forecast.summary.cheaper"

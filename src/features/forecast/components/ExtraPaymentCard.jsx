@@ -62,7 +62,6 @@ export default function ExtraPaymentCard({ amount, minimumTotal, isReadOnly, onD
             label={t('forecast.extra.title')}
             value={edit.text ?? format.formatAmountInput(amount)}
             error={edit.error}
-            isMaskable
             onChangeText={changeText}
           />
         )}
@@ -97,7 +96,13 @@ export default function ExtraPaymentCard({ amount, minimumTotal, isReadOnly, onD
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm, paddingBottom: spacing.md + spacing.xxs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: size.minTouchTarget },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    minHeight: size.minTouchTarget,
+  },
+  title: { flexGrow: 1 },
   slider: { marginVertical: -spacing.xs },
 });

@@ -30,35 +30,35 @@ export default function PlanControls({ choices, onChange }) {
   const isPlanShown = planChoices !== null && areChoicesEqual(planChoices, choices);
 
   const restorePlan = useAsyncAction(() => saveChanges(buildSetPayoffPlanChanges(payoffPlan)));
-  const replacePlan = useAsyncAction(async (changes, message) => {
-    await saveChanges(changes);
+  const undoAction = { label: t('common.actions.undo'), onPress: restorePlan.run };
+
+  const choosePlan = useAsyncAction(async () => {
+    await saveChanges(
+      buildChoosePayoffPlanChanges(choices, debts, { today, userId, previousPlan: payoffPlan }),
+    );
     playSuccessHaptic();
-    showToast(message, { action: { label: t('common.actions.undo'), onPress: restorePlan.run } });
+    showToast(t('forecast.plan.chosen'), { action: undoAction });
   });
 
-  function choosePlan() {
-    const changes = buildChoosePayoffPlanChanges(choices, debts, { today, userId, previousPlan: payoffPlan });
-    replacePlan.run(changes, t('forecast.plan.chosen'));
-  }
-
-  function stopPlan() {
+  const stopPlan = useAsyncAction(async () => {
     // Until they are edited, the choices follow the plan and would reset with it.
     onChange(choices);
-    replacePlan.run(buildSetPayoffPlanChanges(null), t('forecast.plan.stopped'));
-  }
+    await saveChanges(buildSetPayoffPlanChanges(null));
+    showToast(t('forecast.plan.stopped'), { tone: 'info', action: undoAction });
+  });
 
   return (
     <>
-      <ErrorBanner error={replacePlan.error ?? restorePlan.error} />
+      <ErrorBanner error={choosePlan.error ?? stopPlan.error ?? restorePlan.error} />
       {isPro && !isPlanShown && (
-        <Button label={t('forecast.plan.use')} isLoading={replacePlan.isRunning} onPress={choosePlan} />
+        <Button label={t('forecast.plan.use')} isLoading={choosePlan.isRunning} onPress={choosePlan.run} />
       )}
       {planChoices && (
         <ChosenPlanCard
           payoffPlan={payoffPlan}
           planChoices={planChoices}
           onShow={isPlanShown ? undefined : () => onChange(planChoices)}
-          onStop={stopPlan}
+          onStop={stopPlan.run}
         />
       )}
     </>

@@ -8,6 +8,7 @@ import LineChart from '../../../components/chart/LineChart';
 import LineSwatch from '../../../components/chart/LineSwatch';
 import TextSlot from '../../../components/TextSlot';
 import { size, spacing } from '../../../constants/theme';
+import { calculateSavings } from '../../../domain/payoff/comparison';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { usePlan } from '../../../hooks/usePlan';

@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
   monthName: { textTransform: 'capitalize' },
   badge: { alignSelf: 'flex-start' },
   lines: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
-  debtName: { flex: 1 },
+  // The payment wraps below the name when less than `flexBasis` would remain beside it.
+  debtName: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -44,6 +44,7 @@ export default function Slider({ label, value, valueText, max, onDrag, onChange 
   }
 
   const dragGesture = Gesture.Pan()
+    .withTestId('slider-drag')
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
     .onUpdate((event) => {

@@ -8,7 +8,6 @@ import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { spacing } from '../../../constants/theme';
 import { STRATEGIES } from '../../../domain/forecast';
 import { getFirstTarget } from '../../../domain/payoff/comparison';
-import { playSelectionHaptic } from '../../../services/haptics';
 import { useForecastText } from '../hooks/useForecastText';
 import ComparisonSummary from './ComparisonSummary';
 import StrategyOption from './StrategyOption';
@@ -22,11 +21,6 @@ export default function StrategyPicker({ input, comparison, onChange }) {
   const { fontScale } = useWindowDimensions();
   const { describeResult } = useForecastText();
   const { debts } = input;
-
-  function selectStrategy(strategy) {
-    playSelectionHaptic();
-    onChange(strategy);
-  }
 
   return (
     <View style={styles.picker}>
@@ -48,7 +42,7 @@ export default function StrategyPicker({ input, comparison, onChange }) {
                 forecast={comparison.forecasts[strategy]}
                 firstTarget={getFirstTarget(input, strategy)}
                 isSelected={strategy === input.strategy}
-                onPress={() => selectStrategy(strategy)}
+                onPress={() => onChange(strategy)}
               />
             </View>
           ))}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
@@ -6,6 +5,7 @@ import Button from '../../../components/Button';
 import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import TextField from '../../../components/form/TextField';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import DeleteButton from '../../../components/sheets/DeleteButton';
 import SheetScreen from '../../../components/sheets/SheetScreen';
 import { buildCreateScenarioChanges, buildEditScenarioChanges } from '../../../domain/payoff/scenarioChanges';
 import { useEditorCommit } from '../../../hooks/useEditorCommit';
@@ -13,7 +13,6 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
-import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 import { selectScenario } from '../../../store/selectors/forecast';
 import { useForecastInput } from '../hooks/useForecastInput';
 import { useForecastText } from '../hooks/useForecastText';
@@ -27,33 +26,31 @@ export default function ScenarioEditorScreen({ route }) {
   const { scenarioId, choices } = route.params;
   const scenario = usePlan((state) => selectScenario(state, scenarioId));
   const input = useForecastInput(choices);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
   const form = useSchemaForm((fields) => z.object({ name: fields.name() }), { name: scenario?.name ?? '' });
-  const { commit, promptProps } = useEditorCommit(form.formState.isDirty);
+  const { saveRecord, deleteRecord, promptProps } = useEditorCommit(form.formState.isDirty);
 
   function saveScenario({ name }) {
     const changes = scenarioId
       ? buildEditScenarioChanges(scenarioId, { name })
       : buildCreateScenarioChanges(name, input, { createId: crypto.createId });
-    return commit.run(changes, t('forecast.scenarios.saved'));
+    return saveRecord.run(changes, t('forecast.scenarios.saved'));
   }
 
   function deleteScenario() {
     const changes = buildEditScenarioChanges(scenarioId, { deleted: true });
-    setIsConfirmingDelete(false);
-    runAfterDismissal(() => commit.run(changes, t('forecast.scenarios.deleted')));
+    deleteRecord.run(changes, t('forecast.scenarios.deleted'));
   }
 
   const submitForm = () => runProAction('forecast', form.handleSubmit(saveScenario));
   const footer = (
     <>
-      <Button label={t('forecast.scenarios.save')} isLoading={commit.isRunning} onPress={submitForm} />
+      <Button label={t('forecast.scenarios.save')} isLoading={saveRecord.isRunning} onPress={submitForm} />
       {scenarioId && (
-        <Button
-          variant="destructive"
+        <DeleteButton
           label={t('forecast.scenarios.delete')}
-          onPress={() => runProAction('forecast', () => setIsConfirmingDelete(true))}
+          title={t('forecast.scenarios.deleteTitle')}
+          message={t('forecast.scenarios.deleteMessage')}
+          onDelete={() => runProAction('forecast', deleteScenario)}
         />
       )}
     </>
@@ -73,18 +70,8 @@ export default function ScenarioEditorScreen({ route }) {
         autoFocus={!scenarioId}
         onSubmitEditing={submitForm}
       />
-      <ErrorBanner error={commit.error} />
+      <ErrorBanner error={saveRecord.error ?? deleteRecord.error} />
       <ConfirmSheet {...promptProps} />
-      <ConfirmSheet
-        isVisible={isConfirmingDelete}
-        title={t('forecast.scenarios.deleteTitle')}
-        message={t('forecast.scenarios.deleteMessage')}
-        confirmLabel={t('common.actions.delete')}
-        isDestructive
-        onConfirm={deleteScenario}
-        onCancel={() => setIsConfirmingDelete(false)}
-        {...dismissalProps}
-      />
     </SheetScreen>
   );
 }

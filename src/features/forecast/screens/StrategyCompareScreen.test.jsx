@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderForecast, SMALL_LOAN, VISA_CARD } from '../../../../test/support/renderForecast';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
@@ -90,6 +91,17 @@ describe('the chosen plan', () => {
       strategy: 'snowball',
       extraMonthly: 100_00,
     });
+  });
+
+  test('stores the extra at which the slider was released', async () => {
+    const app = await renderForecast();
+    fireEvent(screen.getByLabelText('Extra payment'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    const dragEvents = [{ x: 20 }, { x: 80 }, { x: 150 }];
+    await app.runAction(() => fireGestureHandler(getByGestureTestId('slider-drag'), dragEvents));
+
+    await pressButton(app, 'Use this plan');
+
+    expect(app.getRecords('settings')[0].payoffPlan.extraMonthly).toBe(250_00);
   });
 
   test('returns after stopping it is undone', async () => {

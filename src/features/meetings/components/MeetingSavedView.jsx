@@ -28,7 +28,11 @@ export default function MeetingSavedView({ meeting }) {
       <EmptyState
         illustration="allClear"
         title={title}
-        message={t('meetings.saved.message')}
+        message={
+          meeting.nextMoveIds.length > 0
+            ? t('meetings.saved.message')
+            : t('meetings.saved.messageWithoutNextMoves')
+        }
         action={{ label: t('common.actions.done'), onPress: () => navigation.goBack() }}
       >
         <Button

@@ -24,7 +24,7 @@ export default function SuggestionCard() {
       <RowGroup variant="dashed">
         <ListRow
           leading={<IconTile icon={Lightbulb} />}
-          title={nextMoveText}
+          title={<AppText variant="label">{nextMoveText}</AppText>}
           subtitle={reason}
           trailing={
             <AppText variant="footnoteStrong" color="primaryText">

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import {
   buildDraftChanges,
   buildSaveMeetingChanges,
+  getNextHeldAt,
   MEETING_STEPS,
   mergeMeetingItems,
 } from '../../../domain/meetings/meetings';
@@ -47,7 +48,8 @@ export function useMeetingFlow() {
 
   async function saveMeeting() {
     const nextMoveIds = nextMoves.map(({ id }) => id);
-    const values = { items, nextMoveIds, heldAt: clock.now(), savedBy: userId, wasHeldOnPro: isPro };
+    const heldAt = getNextHeldAt(latestMeeting, clock.now());
+    const values = { items, nextMoveIds, heldAt, savedBy: userId, wasHeldOnPro: isPro };
     await saveChanges(buildSaveMeetingChanges(draft, values, changeOptions));
     playSuccessHaptic();
   }

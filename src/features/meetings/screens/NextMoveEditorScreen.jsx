@@ -8,6 +8,7 @@ import DateField from '../../../components/form/DateField';
 import MemberField from '../../../components/form/MemberField';
 import TextField from '../../../components/form/TextField';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import DeleteButton from '../../../components/sheets/DeleteButton';
 import SheetScreen from '../../../components/sheets/SheetScreen';
 import {
   buildCreateNextMoveChanges,
@@ -19,7 +20,6 @@ import { useEditorCommit } from '../../../hooks/useEditorCommit';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPartner } from '../../../store/selectors/members';
 import { selectNextMove } from '../../../store/selectors/nextMoves';
-import DeleteNextMoveButton from '../components/DeleteNextMoveButton';
 import { useNextMoveForm } from '../hooks/useNextMoveForm';
 
 /** Edits the next move `nextMoveId`, or adds one that starts with `text` and follows up `topicId`. */
@@ -32,31 +32,38 @@ export default function NextMoveEditorScreen({ route }) {
   // Fixed when the sheet opens, so that saving writes only the fields that this user changed.
   const [nextMove] = useState(currentNextMove);
   const form = useNextMoveForm(nextMove, text);
-  const { commit, promptProps } = useEditorCommit(form.formState.isDirty);
-  const wasDeletedRemotely = nextMove !== null && currentNextMove === null && !commit.isRunning;
+  const { saveRecord, deleteRecord, promptProps } = useEditorCommit(form.formState.isDirty);
+  const wasDeletedRemotely = nextMove !== null && currentNextMove === null && !deleteRecord.isRunning;
 
   function saveNextMove(values) {
     if (currentNextMove) {
-      return commit.run(buildEditNextMoveChanges(nextMove, values), t('meetings.editor.saved'));
+      return saveRecord.run(buildEditNextMoveChanges(nextMove, values), t('meetings.editor.saved'));
     }
-    return commit.run(
-      buildCreateNextMoveChanges({ ...values, topicId }, changeOptions),
+    return saveRecord.run(
+      buildCreateNextMoveChanges({ ...values, topicId: nextMove?.topicId ?? topicId }, changeOptions),
       t('meetings.editor.added'),
     );
   }
 
   function deleteNextMove() {
-    commit.run(buildDeleteNextMoveChanges(nextMoveId), t('meetings.editor.deleted'));
+    deleteRecord.run(buildDeleteNextMoveChanges(nextMoveId), t('meetings.editor.deleted'));
   }
 
   const footer = (
     <>
       <Button
         label={t('meetings.editor.save')}
-        isLoading={commit.isRunning}
+        isLoading={saveRecord.isRunning}
         onPress={form.handleSubmit(saveNextMove)}
       />
-      {currentNextMove && <DeleteNextMoveButton onDelete={deleteNextMove} />}
+      {currentNextMove && (
+        <DeleteButton
+          label={t('meetings.editor.delete')}
+          title={t('meetings.editor.deleteTitle')}
+          message={t('meetings.editor.deleteMessage')}
+          onDelete={deleteNextMove}
+        />
+      )}
     </>
   );
 
@@ -78,7 +85,7 @@ export default function NextMoveEditorScreen({ route }) {
       />
       {partner && <MemberField control={form.control} name="assigneeId" label={t('meetings.editor.owner')} />}
       <DateField control={form.control} name="dueDate" label={t('meetings.editor.dueDate')} />
-      <ErrorBanner error={commit.error} />
+      <ErrorBanner error={saveRecord.error ?? deleteRecord.error} />
       <ConfirmSheet {...promptProps} />
     </SheetScreen>
   );

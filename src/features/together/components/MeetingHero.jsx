@@ -40,16 +40,17 @@ export default function MeetingHero() {
   const latestMeeting = usePlan(selectLatestMeeting);
   const hasItems = items.length > 0;
 
-  function getOverline() {
-    if (draft)
+  function getCaption() {
+    if (draft) {
       return t('together.hero.paused', { step: draft.stepIndex + 1, stepCount: MEETING_STEPS.length });
+    }
     if (latestMeeting) return t('together.hero.lastHeld', { date: formatDate(latestMeeting.heldOn) });
     return t('together.hero.first');
   }
 
   return (
     <HeadlineCard
-      caption={getOverline()}
+      caption={getCaption()}
       title={hasItems ? t('together.hero.title', { count: items.length }) : t('together.hero.clearTitle')}
       message={hasItems ? describeAgenda(items, t) : t('together.hero.clearMessage')}
     >

@@ -8,7 +8,7 @@ import ListScreen from '../../../../components/layout/ListScreen';
 import ScreenHeader from '../../../../components/layout/ScreenHeader';
 import AvatarPair from '../../../../components/members/AvatarPair';
 import StepIndicator from '../../../../components/StepIndicator';
-import { spacing } from '../../../../constants/theme';
+import { size, spacing } from '../../../../constants/theme';
 import { MEETING_STEPS } from '../../../../domain/meetings/meetings';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
@@ -39,7 +39,7 @@ export default function StepLayout({
       <ScreenHeader
         leading="close"
         title={t('meetings.title')}
-        trailing={<AvatarPair size={28} ringColor="background" />}
+        trailing={<AvatarPair size={size.avatarMedium} ringColor="background" />}
       />
       <View style={styles.progress}>
         <StepIndicator {...position} />

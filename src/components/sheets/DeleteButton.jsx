@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/Button';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
+import Button from '../Button';
+import ConfirmSheet from './ConfirmSheet';
 
-/** Calls `onDelete` once the user has confirmed. */
-export default function DeleteNextMoveButton({ onDelete }) {
+/** Asks with `title` and `message`, and calls `onDelete` once the user has confirmed and the sheet has closed. */
+export default function DeleteButton({ label, title, message, onDelete }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { dismissalProps, runAfterDismissal } = useSheetDismissal();
@@ -18,15 +18,11 @@ export default function DeleteNextMoveButton({ onDelete }) {
 
   return (
     <>
-      <Button
-        variant="destructive"
-        label={t('meetings.editor.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button variant="destructive" label={label} onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         isVisible={isConfirming}
-        title={t('meetings.editor.deleteTitle')}
-        message={t('meetings.editor.deleteMessage')}
+        title={title}
+        message={message}
         confirmLabel={t('common.actions.delete')}
         isDestructive
         onConfirm={confirmDeletion}
