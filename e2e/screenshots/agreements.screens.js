@@ -2,8 +2,10 @@ import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { buildForecastSeed, SMALL_LOAN, VISA_CARD } from '../support/forecast';
+import { getButton, getRadio, getTextbox } from '../support/locators';
 import { openRoute } from '../support/phone';
 import { hideAmounts, removePartner } from '../support/planStates';
+import { fillStorage, stallStorage } from '../support/storageStates';
 
 const NEW_PLAN = buildForecastSeed([VISA_CARD, SMALL_LOAN]);
 const SEEDS_BY_STATE = {
@@ -28,7 +30,7 @@ for (const [stateName, seedOptions] of Object.entries(SEEDS_BY_STATE)) {
   });
 }
 
-test('agreements of the demo plan', async ({ openPlan, t }) => {
+test('agreements in each status, and a counter-proposal', async ({ openPlan, t }) => {
   const { page } = await openPlan({ ...DEMO_PLAN, isPro: true });
 
   await openRoute(page, 'Agreements');
@@ -43,23 +45,51 @@ test('agreements of the demo plan', async ({ openPlan, t }) => {
   await openRoute(page, 'AgreementDetail', { debtId: 'car-loan' });
   await captureScreen(page, 'agreements-proposed');
 
-  await page.getByRole('button', { name: t('agreements.actions.counter') }).click();
-  await page.getByRole('radio', { name: t('agreements.splitMethods.income') }).click();
+  await getButton(page, t('agreements.actions.decline')).click();
+  await captureScreen(page, 'agreements-decline');
+
+  await getButton(page, t('common.actions.cancel')).click();
+  await getButton(page, t('agreements.actions.counter')).click();
+  await getRadio(page, t('agreements.splitMethods.income')).click();
   await captureScreen(page, 'agreements-editor');
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: t('agreements.editor.submit') }).click();
+  await getButton(page, t('agreements.editor.submit')).click();
   await captureScreen(page, 'agreements-not-synced');
 });
 
-test('Partner Balance of the demo plan', async ({ openPlan, t }) => {
+test('a first proposal that is invalid, fails and is saving @regular-width-only', async ({ openPlan, t }) => {
+  const { page } = await openPlan(buildForecastSeed([{ ...VISA_CARD, id: 'visa' }]));
+  const shareInput = getTextbox(page, t('agreements.editor.share', { name: 'Alex' }));
+
+  await openRoute(page, 'AgreementDetail', { debtId: 'visa' });
+  await captureScreen(page, 'agreements-none');
+
+  await getButton(page, t('agreements.actions.propose')).click();
+  await getRadio(page, t('agreements.splitMethods.custom')).click();
+  await shareInput.fill('120');
+  await captureScreen(page, 'agreements-editor-invalid');
+
+  await shareInput.fill('70');
+  await fillStorage(page);
+  await getButton(page, t('agreements.editor.submit')).click();
+  await captureScreen(page, 'agreements-editor-save-failed');
+
+  await stallStorage(page);
+  await getButton(page, t('agreements.editor.submit')).click();
+  await captureScreen(page, 'agreements-editor-saving');
+});
+
+test('Partner Balance by period, and after the partner leaves', async ({ openPlan, t }) => {
   const { couple, page } = await openPlan({ ...DEMO_PLAN, isPro: true, today: '2027-01-19' });
 
   await openRoute(page, 'PartnerBalance');
   await captureScreen(page, 'partner-balance-month');
 
-  await page.getByRole('button', { name: t('agreements.balance.period') }).click();
-  await page.getByRole('radio', { name: t('agreements.balance.allTime') }).click();
+  await getButton(page, t('agreements.balance.period')).click();
+  await captureScreen(page, 'partner-balance-period');
+
+  await getRadio(page, t('agreements.balance.allTime')).click();
   await captureScreen(page, 'partner-balance-all-time');
 
   await hideAmounts(page, t);
@@ -67,6 +97,12 @@ test('Partner Balance of the demo plan', async ({ openPlan, t }) => {
   await captureScreen(page, 'partner-balance-amounts-hidden');
 
   await removePartner(couple);
+  await page.getByText(t('agreements.balance.ended.title')).waitFor();
+  await captureScreen(page, 'partner-balance-former-partner');
+
+  await openRoute(page, 'Agreements');
+  await captureScreen(page, 'agreements-list-former-partner');
+
   await openRoute(page, 'AgreementDetail', { debtId: 'visa' });
   await captureScreen(page, 'agreements-former-partner');
 });

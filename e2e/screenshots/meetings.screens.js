@@ -3,10 +3,12 @@ import { buildArchiveBucketChanges } from '../../src/domain/buckets/bucketChange
 import { addDays, getDayOfMonth } from '../../src/domain/dates';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { goOnline, openRoute } from '../support/phone';
 import { hideAmounts, removePartner } from '../support/planStates';
+import { fillStorage, stallStorage } from '../support/storageStates';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
+const STEPS_BEFORE_SUMMARY = ['funding', 'payments', 'agreements', 'nextMoves'];
 
 /** Extends the demo plan with an unfunded bill and a plan that no longer balances. */
 function buildFullAgenda(builder, couple) {
@@ -23,26 +25,29 @@ test('a meeting with a full agenda', async ({ openPlan, t }) => {
   await captureScreen(page, 'together');
 
   await openRoute(page, 'MoneyMeeting');
-  for (const step of ['funding', 'payments', 'agreements', 'nextMoves']) {
+  for (const step of STEPS_BEFORE_SUMMARY) {
     await captureScreen(page, `meeting-${step}`);
-    await pressButton(page, t(`meetings.${step}.next`));
+    await getButton(page, t(`meetings.${step}.next`)).click();
   }
   await captureScreen(page, 'meeting-summary');
 
-  await pressButton(page, t('meetings.summary.save'));
+  await getButton(page, t('meetings.summary.save')).click();
   await captureScreen(page, 'meeting-saved');
 
   await openRoute(page, 'Activity');
   await captureScreen(page, 'activity');
 });
 
-test('history and next moves on the free tier', async ({ openPlan, t }) => {
+test('history and next moves on the free tier, and after the partner leaves', async ({ openPlan, t }) => {
   const { couple, page } = await openPlan(DEMO_PLAN);
+  const latestMeetingRow = page.getByRole('button', {
+    name: t('meetings.history.nextMoveCount', { count: 2 }),
+  });
 
   await openRoute(page, 'MeetingHistory');
   await captureScreen(page, 'meeting-history');
 
-  await page.getByRole('button', { name: t('meetings.history.nextMoveCount', { count: 2 }) }).click();
+  await latestMeetingRow.click();
   await page.context().setOffline(true);
   await page.getByRole('checkbox', { name: 'Ask Visa for a lower APR' }).click();
   await captureScreen(page, 'meeting-detail');
@@ -57,10 +62,19 @@ test('history and next moves on the free tier', async ({ openPlan, t }) => {
   await captureScreen(page, 'together-former-partner');
 
   await openRoute(page, 'Activity');
-  await captureScreen(page, 'activity-amounts-hidden');
+  await captureScreen(page, 'activity-former-partner-amounts-hidden');
+
+  await openRoute(page, 'MeetingHistory');
+  await latestMeetingRow.click();
+  await captureScreen(page, 'meeting-detail-former-partner-amounts-hidden');
+
+  await openRoute(page, 'MoneyMeeting');
+  await getButton(page, t('meetings.funding.next')).click();
+  await getButton(page, t('meetings.payments.next')).click();
+  await captureScreen(page, 'meeting-agreements-former-partner');
 });
 
-test('a new plan with no partner', { tag: '@regular-width-only' }, async ({ openPlan }) => {
+test('a first meeting with no partner, whose save fails @regular-width-only', async ({ openPlan, t }) => {
   const { page } = await openPlan({ hasPartner: false });
 
   await openRoute(page, 'Together');
@@ -74,4 +88,20 @@ test('a new plan with no partner', { tag: '@regular-width-only' }, async ({ open
 
   await openRoute(page, 'MoneyMeeting');
   await captureScreen(page, 'meeting-all-clear');
+
+  for (const step of STEPS_BEFORE_SUMMARY) await getButton(page, t(`meetings.${step}.next`)).click();
+  await captureScreen(page, 'meeting-summary-all-clear');
+
+  await fillStorage(page);
+  await getButton(page, t('meetings.summary.save')).click();
+  await captureScreen(page, 'meeting-save-failed');
+
+  await stallStorage(page);
+  await getButton(page, t('meetings.summary.save')).click();
+  await captureScreen(page, 'meeting-saving');
+
+  await openRoute(page, 'Together');
+  await openRoute(page, 'NextMoveEditor');
+  await getButton(page, t('meetings.editor.save')).click();
+  await captureScreen(page, 'next-move-editor-invalid');
 });

@@ -1,10 +1,12 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getButton, getRadio, getTextbox } from '../support/locators';
 import { goOnline, openRoute } from '../support/phone';
 import { removePartner } from '../support/planStates';
+import { fillStorage, stallStorage } from '../support/storageStates';
 
-test('questions of the demo plan', async ({ openPlan, t }) => {
+test('questions in each status, offline and after the partner leaves', async ({ openPlan, t }) => {
   const { couple, page } = await openPlan({ ...DEMO_PLAN, isPro: true });
 
   await openRoute(page, 'Questions');
@@ -24,13 +26,13 @@ test('questions of the demo plan', async ({ openPlan, t }) => {
   await page.getByText('Three months of rent').waitFor();
   await captureScreen(page, 'questions-waiting');
 
-  await page.getByRole('button', { name: t('questions.waiting.change') }).click();
+  await getButton(page, t('questions.waiting.change')).click();
   await page.context().setOffline(true);
   await captureScreen(page, 'questions-change-offline');
 
   await openRoute(page, 'Together');
   await openRoute(page, 'Question', { questionId: 'childhood' });
-  await page.getByText(t('questions.answer.loadFailed')).waitFor();
+  await page.getByText(t('questions.answer.offline')).first().waitFor();
   await captureScreen(page, 'questions-revealed-offline');
 
   await removePartner(couple);
@@ -38,4 +40,32 @@ test('questions of the demo plan', async ({ openPlan, t }) => {
   await openRoute(page, 'Together');
   await openRoute(page, 'Questions');
   await captureScreen(page, 'questions-former-partner');
+
+  await openRoute(page, 'Question', { questionId: 'enoughSavings' });
+  await captureScreen(page, 'questions-closed');
+});
+
+test('a written question whose answer fails to save @regular-width-only', async ({ openPlan, t }) => {
+  const { page } = await openPlan({ isPro: true });
+
+  await openRoute(page, 'QuestionComposer');
+  await getRadio(page, t('questions.composer.writeOwn')).click();
+  await getTextbox(page, t('questions.composer.label')).fill(
+    'How would you feel about selling the second car?',
+  );
+  await captureScreen(page, 'questions-composer-own');
+
+  await getButton(page, t('questions.composer.submit')).click();
+  await getButton(page, t('questions.withdraw.action')).click();
+  await captureScreen(page, 'questions-withdraw');
+
+  await getButton(page, t('common.actions.cancel')).click();
+  await getTextbox(page, t('questions.answer.label')).fill('Relieved, mostly.');
+  await fillStorage(page);
+  await getButton(page, t('questions.answer.save')).click();
+  await captureScreen(page, 'questions-save-failed');
+
+  await stallStorage(page);
+  await getButton(page, t('questions.answer.save')).click();
+  await captureScreen(page, 'questions-saving');
 });
