@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../../components/IconButton';
@@ -11,6 +13,9 @@ import NextMoveList from '../components/NextMoveList';
 
 export default function TogetherScreen({ navigation }) {
   const { t } = useTranslation();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
+
   const activityButton = (
     <IconButton
       icon={History}
@@ -20,7 +25,10 @@ export default function TogetherScreen({ navigation }) {
   );
 
   return (
-    <Screen header={<TabHeader title={t('navigation.tabs.together')} trailing={activityButton} />}>
+    <Screen
+      ref={scrollRef}
+      header={<TabHeader title={t('navigation.tabs.together')} trailing={activityButton} />}
+    >
       <MeetingHero />
       <NextMoveList />
       <CoupleFeatures />
