@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderForecast, SMALL_LOAN, VISA_CARD } from '../../../../test/support/renderForecast';
@@ -96,7 +97,7 @@ describe('the chosen plan', () => {
   test('stores the extra at which the slider was released', async () => {
     const app = await renderForecast();
     fireEvent(screen.getByLabelText('Extra payment'), 'layout', { nativeEvent: { layout: { width: 300 } } });
-    const dragEvents = [{ x: 20 }, { x: 80 }, { x: 150 }];
+    const dragEvents = [20, 80, 150].map((x) => ({ state: State.ACTIVE, x }));
     await app.runAction(() => fireGestureHandler(getByGestureTestId('slider-drag'), dragEvents));
 
     await pressButton(app, 'Use this plan');
