@@ -6,7 +6,7 @@ import { MILLI_PERCENT_SCALE } from '../../domain/percent';
 import { yieldToEventLoop } from '../../sync/scheduling';
 
 /** Rows built between yields: under 10 ms without a JIT. */
-const BATCH_ROW_COUNT = 150;
+const DEFAULT_BATCH_ROW_COUNT = 150;
 const LINE_END = '\r\n';
 
 const COLUMN_ORDER = [
@@ -56,13 +56,14 @@ function serializeRows(cellRows, { decimalSeparator }) {
 function* generateRowBatches(tables, context) {
   let batch = [];
   for (const table of tables) {
+    const { batchRowCount = DEFAULT_BATCH_ROW_COUNT } = table;
     const commonCells = {
       record: context.t(`csvExport.tables.${table.id}.record`),
       currency: context.currency,
     };
     for (const item of table.listItems(context.ledger)) {
       batch.push(...table.buildRows(item, context).map((row) => ({ ...row, ...commonCells })));
-      if (batch.length >= BATCH_ROW_COUNT) {
+      if (batch.length >= batchRowCount) {
         yield batch;
         batch = [];
       }

@@ -96,6 +96,14 @@ test('lists the planned and paid amounts of each assignment', async () => {
   ]);
 });
 
+test('lists a paycheck with no open line as closed', async () => {
+  builder.addDebt({ id: 'visa', minimum: 100_00, dueDay: 5 });
+  builder.recordPaycheck({ amount: 100_00 });
+  builder.confirmPayment(VISA_IN_MARCH);
+
+  expect(await exportRows('Paycheck')).toMatchObject([{ Status: 'Closed' }]);
+});
+
 test('reports progress after each batch', async () => {
   for (let bucketCount = 1; bucketCount < 300; bucketCount += 1) builder.addBucket();
   const onProgress = jest.fn();

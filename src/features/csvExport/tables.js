@@ -1,4 +1,4 @@
-import { listPaycheckLines } from '../../domain/ledger/paycheckSummary';
+import { listPaycheckLines, summarizePaycheck } from '../../domain/ledger/paycheckSummary';
 import { PAID_BY_BOTH } from '../../domain/payments/paymentIndex';
 
 function getTargetStatus({ archived, isPaidOff }, t) {
@@ -31,12 +31,13 @@ function buildBucketRow(bucket, { t }) {
   };
 }
 
-function buildPaycheckRow(paycheck, { t, getMemberName }) {
+function buildPaycheckRow(paycheck, { ledger, t, getMemberName }) {
+  const { status } = summarizePaycheck(ledger, paycheck.id);
   return {
     date: paycheck.date,
     member: getMemberName(paycheck.earnerId),
     amount: paycheck.amount,
-    status: t(`csvExport.statuses.${paycheck.status}`),
+    status: t(`csvExport.statuses.${status}`),
   };
 }
 
@@ -68,7 +69,8 @@ function buildPaymentRow(entry, { ledger, t, getMemberName }) {
 
 /**
  * `buildRows(item, context)` maps each item of `listItems(ledger)` to rows keyed by `columns`.
- * Amounts are in minor units and `apr` is in thousandths of a percent.
+ * Amounts are in minor units and `apr` is in thousandths of a percent. A table whose rows are slow to build
+ * sets a lower `batchRowCount` than the default of `buildCsv`.
  */
 export const TABLES = [
   {
@@ -87,6 +89,8 @@ export const TABLES = [
   },
   {
     id: 'paychecks',
+    // A paycheck's status is derived from all of its lines.
+    batchRowCount: 20,
     columns: ['date', 'member', 'amount', 'status'],
     countRows: (ledger) => ledger.planIndex.paychecks.length,
     listItems: (ledger) => ledger.planIndex.paychecks,

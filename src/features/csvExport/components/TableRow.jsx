@@ -1,7 +1,7 @@
-import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
+import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,8 @@ import { selectLedger } from '../../../store/selectors/ledger';
 
 const TABLE_ICONS = {
   debts: CreditCard,
-  buckets: Wallet,
-  paychecks: Banknote,
+  buckets: Layers,
+  paychecks: Wallet,
   assignments: ListChecks,
   payments: CircleCheck,
 };

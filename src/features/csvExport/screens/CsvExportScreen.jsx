@@ -67,7 +67,7 @@ export default function CsvExportScreen({ navigation, route }) {
     <Screen header={header} footer={footer}>
       <SyncNotice />
       <HeroCard style={styles.hero}>
-        {!isPro && <Badge tone="success" label={t('csvExport.free')} style={styles.badge} />}
+        {!isPro && <Badge tone="onHero" label={t('csvExport.free')} style={styles.badge} />}
         <AppText role="heading" variant="heading" color="onHero">
           {t('csvExport.heading')}
         </AppText>
