@@ -1,4 +1,6 @@
-// Invite codes have 6 characters and omit the look-alikes I, O, 0 and 1.
+export const INVITE_CODE_LENGTH = 6;
+
+// Invite codes omit the look-alikes I, O, 0 and 1.
 const CODE_PATTERN = /^[A-HJ-NP-Z2-9]{6}$/;
 const LINK_PATTERN = /\/join\/([A-HJ-NP-Z2-9]{6})\b/i;
 const UPPERCASE_CANDIDATE_PATTERN = /\b[A-HJ-NP-Z2-9]{3}[ -]?[A-HJ-NP-Z2-9]{3}\b/g;
@@ -21,6 +23,16 @@ function findCodeInMessage(message) {
   return codes.length === 1 ? codes[0] : null;
 }
 
+export function buildInviteLink(code) {
+  return `zeroward://join/${code}`;
+}
+
+/** Returns the code of the invite link in `text`, or `null` if it holds none. */
+export function parseInviteLink(text) {
+  const linkMatch = text.match(LINK_PATTERN);
+  return linkMatch && normalizeCode(linkMatch[1]);
+}
+
 /**
  * Returns the invite code in `input`, which is a typed code, an invite link or a message containing either.
  * Returns `null` if `input` holds no code or several.
@@ -28,9 +40,14 @@ function findCodeInMessage(message) {
 export function parseInviteCode(input) {
   const text = input.normalize('NFKC');
 
-  const linkMatch = text.match(LINK_PATTERN);
-  if (linkMatch) return normalizeCode(linkMatch[1]);
+  const linkCode = parseInviteLink(text);
+  if (linkCode) return linkCode;
 
   const typedCode = normalizeCode(text);
   return CODE_PATTERN.test(typedCode) ? typedCode : findCodeInMessage(text);
+}
+
+/** Returns the code in a pasted link or message, or else the characters typed so far. */
+export function extractInviteCode(input) {
+  return parseInviteCode(input) ?? normalizeCode(input.normalize('NFKC')).slice(0, INVITE_CODE_LENGTH);
 }

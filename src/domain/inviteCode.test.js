@@ -1,4 +1,4 @@
-import { parseInviteCode } from './inviteCode';
+import { buildInviteLink, extractInviteCode, parseInviteCode, parseInviteLink } from './inviteCode';
 
 test.each([
   ['a clean code', 'K7M2QX'],
@@ -30,4 +30,16 @@ test.each([
   ['a message with two codes', 'Try K7M2QX or else B4N8TR'],
 ])('returns null for %s', (_description, input) => {
   expect(parseInviteCode(input)).toBeNull();
+});
+
+test('reads the code back from its link', () => {
+  expect(parseInviteLink(buildInviteLink('K7M2QX'))).toBe('K7M2QX');
+});
+
+test('ignores a link to another path', () => {
+  expect(parseInviteLink('zeroward://debts/K7M2QX')).toBeNull();
+});
+
+test('normalizes a partly typed code', () => {
+  expect(extractInviteCode('k7m-2')).toBe('K7M2');
 });

@@ -43,12 +43,12 @@ describe('Welcome', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@example');
   });
 
-  test('retries an unreachable request from the banner', async () => {
+  test('sends the code on a retry after an unreachable request', async () => {
     const app = await renderWelcome();
     app.services.functions.refuseNextCall('requestEmailCode');
     await pressButton(app, 'Email me a code');
 
-    await pressButton(app, 'Try again');
+    await pressButton(app, 'Email me a code');
 
     expect(screen.getByText(/code we sent to alex@example.com/)).toBeVisible();
   });

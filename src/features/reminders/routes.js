@@ -1,7 +1,7 @@
 import ReminderListScreen from './screens/ReminderListScreen';
-import RemindersScreen from './screens/RemindersScreen';
+import ReminderSettingsScreen from './screens/ReminderSettingsScreen';
 
 export const remindersRoutes = [
-  { name: 'Reminders', component: RemindersScreen },
+  { name: 'Reminders', component: ReminderSettingsScreen },
   { name: 'ReminderList', component: ReminderListScreen },
 ];

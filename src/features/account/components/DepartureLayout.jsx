@@ -25,7 +25,7 @@ export default function DepartureLayout({ actionLabel, confirmation, onConfirm, 
   }
 
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader title={actionLabel} />}>
       {children}
       <PreparationSection />
       {/* Not a pinned footer: in a short window, the user must scroll past the free export to reach it. */}

@@ -13,6 +13,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { selectUserId } from '../../../store/selectors/members';
 import { selectIsCurrencyLocked, selectPlanDetails } from '../../../store/selectors/planDetails';
@@ -21,6 +22,7 @@ import { selectIsCurrencyLocked, selectPlanDetails } from '../../../store/select
 export default function PlanDetailsScreen({ navigation, route }) {
   const focusedField = route.params?.focusedField;
   const { t } = useTranslation();
+  const { showToast } = useToast();
   const userId = usePlan(selectUserId);
   const planDetails = usePlan(selectPlanDetails);
   const isCurrencyLocked = usePlan(selectIsCurrencyLocked);
@@ -43,11 +45,11 @@ export default function PlanDetailsScreen({ navigation, route }) {
     form.handleSubmit(async (values) => {
       // The partner may have added the first amount since a currency was chosen here.
       const currency = isCurrencyLocked ? initialValues.currency : values.currency;
-      const changes = buildPlanDetailsChanges(userId, initialValues, { ...values, currency });
-      if (changes.length > 0) await saveChanges(changes);
+      await saveChanges(buildPlanDetailsChanges(userId, initialValues, { ...values, currency }));
       playSuccessHaptic();
       skipPrompt();
       navigation.goBack();
+      showToast(t('account.members.detailsSaved'));
     }),
   );
 

@@ -8,7 +8,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import GradientFill from '../../../components/GradientFill';
 import Logo from '../../../components/Logo';
-import { spacing } from '../../../constants/theme';
+import { fontScaleLimit, spacing } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 /** An opaque, full-screen logo. While `isLocked`, it also shows the unlock button. */
@@ -25,7 +25,14 @@ export default function PrivacyCover({ isLocked, hasFailed, onUnlock }) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, insetStyle]}>
         <View style={styles.summary}>
           <Logo size={104} />
-          <AppText role="heading" variant="title" color="onHero" align="center" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            color="onHero"
+            align="center"
+            maxFontSizeMultiplier={fontScaleLimit.title}
+            style={styles.title}
+          >
             {isLocked ? t('appLock.title') : t('common.appName')}
           </AppText>
           {isLocked && (

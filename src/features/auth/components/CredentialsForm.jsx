@@ -11,11 +11,13 @@ import EmailField from './EmailField';
 export default function CredentialsForm({ form, passwordType, passwordHint, submitLabel, onSubmit }) {
   const { t } = useTranslation();
   const submit = useAsyncAction(form.handleSubmit(onSubmit));
+  const hasInitialEmail = form.formState.defaultValues.email !== '';
 
   return (
     <>
       <EmailField
         control={form.control}
+        autoFocus={!hasInitialEmail}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
@@ -26,10 +28,11 @@ export default function CredentialsForm({ form, passwordType, passwordHint, subm
         icon={Lock}
         label={t('auth.fields.password')}
         hint={passwordHint}
+        autoFocus={hasInitialEmail}
         returnKeyType="go"
         onSubmitEditing={() => submit.run()}
       />
-      <RefusalBanner error={submit.error} keyPrefix="auth.errors" onRetry={submit.run} />
+      <RefusalBanner error={submit.error} keyPrefix="auth.errors" />
       <Button label={submitLabel} isLoading={submit.isRunning} onPress={() => submit.run()} />
     </>
   );

@@ -46,8 +46,13 @@ export default function PasswordResetScreen({ navigation, route }) {
   return (
     <Screen header={<ScreenHeader />} bottomOffset={SUBMIT_BUTTON_CLEARANCE}>
       <ScreenTitle title={t('auth.reset.title')} message={t('auth.reset.message')} />
-      <EmailField control={form.control} returnKeyType="send" onSubmitEditing={() => sendLink.run()} />
-      <RefusalBanner error={sendLink.error} keyPrefix="auth.errors" onRetry={sendLink.run} />
+      <EmailField
+        control={form.control}
+        autoFocus={route.params.email === ''}
+        returnKeyType="send"
+        onSubmitEditing={() => sendLink.run()}
+      />
+      <RefusalBanner error={sendLink.error} keyPrefix="auth.errors" />
       <Button label={t('auth.reset.submit')} isLoading={sendLink.isRunning} onPress={() => sendLink.run()} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
@@ -34,7 +34,7 @@ export default function PasswordSignInScreen({ navigation, route }) {
         submitLabel={t('auth.signIn.submit')}
         onSubmit={signInWithPassword}
       />
-      <View style={styles.links}>
+      <View>
         <Button
           variant="text"
           label={t('auth.signIn.forgotPassword')}
@@ -49,7 +49,3 @@ export default function PasswordSignInScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexGrow: 1, justifyContent: 'space-between' },
-});

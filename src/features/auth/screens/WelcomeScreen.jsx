@@ -51,7 +51,7 @@ export default function WelcomeScreen({ navigation }) {
         />
       )}
       <EmailField control={form.control} returnKeyType="send" onSubmitEditing={() => requestCode.run()} />
-      <RefusalBanner error={requestCode.error} keyPrefix="auth.errors" onRetry={requestCode.run} />
+      <RefusalBanner error={requestCode.error} keyPrefix="auth.errors" />
       <Button
         label={t('auth.welcome.requestCode')}
         isLoading={requestCode.isRunning}

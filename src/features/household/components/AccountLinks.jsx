@@ -27,7 +27,6 @@ export default function AccountLinks() {
           label={t('household.accountLinks.signOut')}
           onPress={signOut.run}
         />
-
         <Button
           variant="text"
           size="small"

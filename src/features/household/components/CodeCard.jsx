@@ -3,6 +3,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import { size, spacing } from '../../../constants/theme';
@@ -46,15 +47,10 @@ export default function CodeCard({ invite, isExpired = false, onCopy, children }
         </AppText>
       </View>
       {!isExpired && (
-        <View style={styles.actions}>
-          <CopyButton
-            text={invite?.code}
-            label={t('common.actions.copy')}
-            onCopy={onCopy}
-            style={styles.copyButton}
-          />
+        <ButtonRow>
+          <CopyButton text={invite?.code} label={t('common.actions.copy')} onCopy={onCopy} />
           {children}
-        </View>
+        </ButtonRow>
       )}
     </Card>
   );
@@ -64,6 +60,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: spacing.xl },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   statusText: { flexShrink: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  copyButton: { flexGrow: 1 },
 });

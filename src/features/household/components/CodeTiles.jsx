@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Skeleton from '../../../components/feedback/Skeleton';
 import { radius, size, spacing } from '../../../constants/theme';
+import { INVITE_CODE_LENGTH } from '../../../domain/inviteCode';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTheme } from '../../../hooks/useTheme';
-import { INVITE_CODE_LENGTH } from '../inviteCodeInput';
 
 /** One tile per character of `code`, which screen readers spell out. Without a `code` the tiles pulse. */
 export default function CodeTiles({ code, color }) {
@@ -14,6 +15,7 @@ export default function CodeTiles({ code, color }) {
   const label = code
     ? t('household.code.spelledOut', { characters: [...code].join(' ') })
     : t('common.loading');
+  useAnnouncement(code && label);
 
   return (
     <View accessible role="img" aria-label={label} style={styles.tiles}>

@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { playSelectionHaptic } from '../../../services/haptics';
 
 /** Copies `text` and says so in its own label, since a toast would cover a two-button footer. */
-export default function CopyButton({ text, label, onCopy, style }) {
+export default function CopyButton({ text, label, onCopy }) {
   const { t } = useTranslation();
   const [copiedText, setCopiedText] = useState(null);
   const isCopied = copiedText === text;
@@ -29,7 +29,6 @@ export default function CopyButton({ text, label, onCopy, style }) {
       label={isCopied ? t('household.copied') : label}
       disabled={!text}
       onPress={copyText}
-      style={style}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import TextField from '../../../components/form/TextField';
 import InitialAvatar from '../../../components/members/InitialAvatar';
+import { size } from '../../../constants/theme';
 
 /** The `displayName` field, with a live preview of the avatar in `colorKey`. */
 export default function DisplayNameField({ control, colorKey, ...fieldProps }) {
@@ -15,7 +16,7 @@ export default function DisplayNameField({ control, colorKey, ...fieldProps }) {
       name="displayName"
       type="givenName"
       label={t('household.fields.displayName')}
-      trailing={<InitialAvatar name={displayName} colorKey={colorKey} size={28} />}
+      trailing={<InitialAvatar name={displayName} colorKey={colorKey} size={size.avatarMedium} />}
       {...fieldProps}
     />
   );

@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../../components/Button';
 import Banner from '../../../components/feedback/Banner';
@@ -11,21 +11,19 @@ import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import Screen from '../../../components/layout/Screen';
 import ScreenTitle from '../../../components/layout/ScreenTitle';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import { buildInviteLink } from '../../../domain/inviteCode';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { usePartnerInvite } from '../hooks/usePartnerInvite';
-import { buildInviteLink } from '../inviteLink';
 import CodeCard from './CodeCard';
 import PairingDiagram from './PairingDiagram';
-
-// In points. In a shorter window, the diagram would push the code out of view.
-const MIN_WINDOW_HEIGHT_FOR_DIAGRAM = 760;
 
 /** Invite Partner while the household has one member. During `isSetupStep` the plan and its code are new. */
 export default function Invitation({ header, isSetupStep, onClose }) {
   const { t } = useTranslation();
   const { shareSheet } = useServices();
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { invite, isExpired, creation } = usePartnerInvite();
   const [isShared, setIsShared] = useState(false);
   const [isConfirmingReplacement, setIsConfirmingReplacement] = useState(false);
@@ -65,11 +63,11 @@ export default function Invitation({ header, isSetupStep, onClose }) {
 
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
-      {windowHeight >= MIN_WINDOW_HEIGHT_FOR_DIAGRAM && <PairingDiagram />}
+      {!isShortWindow && <PairingDiagram />}
       <ScreenTitle
         align="center"
         title={t('household.invite.title')}
-        message={t('household.invite.message')}
+        message={isExpired ? t('household.invite.expiredMessage') : t('household.invite.message')}
       />
       {!isSetupStep && !isExpired && (
         <Banner
@@ -90,7 +88,6 @@ export default function Invitation({ header, isSetupStep, onClose }) {
               label={t('household.invite.newCode')}
               disabled={!invite}
               onPress={() => setIsConfirmingReplacement(true)}
-              style={styles.newCodeButton}
             />
           )}
         </CodeCard>
@@ -109,5 +106,4 @@ export default function Invitation({ header, isSetupStep, onClose }) {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  newCodeButton: { flexGrow: 1 },
 });

@@ -9,8 +9,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import CodeInput from '../../../components/form/CodeInput';
 import { spacing } from '../../../constants/theme';
-import { parseInviteCode } from '../../../domain/inviteCode';
-import { extractInviteCode } from '../inviteCodeInput';
+import { extractInviteCode, parseInviteCode } from '../../../domain/inviteCode';
 
 /**
  * The `code` field of `form`, filled in whenever an invite link supplies a `linkCode`. `onComplete` fires when

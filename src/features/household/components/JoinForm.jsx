@@ -17,7 +17,7 @@ import { useSession } from '../../../hooks/useSession';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { selectInvite } from '../../../store/selectors/invite';
 import { selectPlanName } from '../../../store/selectors/settings';
-import { createInviteCodeSchema } from '../inviteCodeInput';
+import { createInviteCodeSchema } from '../inviteCodeSchema';
 import DisplayNameField from './DisplayNameField';
 import InviteCodeField from './InviteCodeField';
 
@@ -73,9 +73,7 @@ export default function JoinForm({ linkCode, defaultDisplayName }) {
         linkCode={linkCode}
         onComplete={() => form.setFocus('displayName')}
       />
-      {!needsReplacement && (
-        <RefusalBanner error={join.error} keyPrefix="household.errors" onRetry={join.run} />
-      )}
+      {!needsReplacement && <RefusalBanner error={join.error} keyPrefix="household.errors" />}
       <DisplayNameField
         control={form.control}
         colorKey="partnerB"

@@ -6,7 +6,7 @@ import Svg, { Line } from 'react-native-svg';
 import Icon from '../../../components/Icon';
 import Logo from '../../../components/Logo';
 import Avatar from '../../../components/members/Avatar';
-import { radius, spacing } from '../../../constants/theme';
+import { motion, radius, spacing } from '../../../constants/theme';
 import { useMember } from '../../../hooks/useMember';
 import { usePlan } from '../../../hooks/usePlan';
 import { useTheme } from '../../../hooks/useTheme';
@@ -46,7 +46,7 @@ export default function PairingDiagram() {
       <Logo hasTile size={48} />
       <Connector color={partnerColor} isDotted={!partner} />
       {partner ? (
-        <Animated.View entering={ZoomIn}>
+        <Animated.View entering={ZoomIn.duration(motion.durationMs.transition)}>
           <Avatar memberId={partner.id} size={AVATAR_SIZE} />
         </Animated.View>
       ) : (

@@ -1,7 +1,7 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
-import { parseInviteLink } from '../inviteLink';
+import { parseInviteLink } from '../../../domain/inviteCode';
 
 /**
  * Stores the code of each opened invite link as `pendingInviteCode` in `sessionStore`. The caller must never

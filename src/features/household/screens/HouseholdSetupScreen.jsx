@@ -19,9 +19,10 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
+import { playSuccessHaptic } from '../../../services/haptics';
 import DisplayNameField from '../components/DisplayNameField';
 import SetupStepHeader from '../components/SetupStepHeader';
-import SignOutSheet from '../components/SignOutSheet';
+import SwitchAccountSheet from '../components/SwitchAccountSheet';
 
 export default function HouseholdSetupScreen({ navigation }) {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export default function HouseholdSetupScreen({ navigation }) {
     form.handleSubmit(async (values) => {
       const bucketNames = t('household.setup.starterBuckets', { returnObjects: true });
       await createHousehold({ ...values, initialChanges: buildStarterBucketChanges(bucketNames, { today }) });
+      playSuccessHaptic();
     }),
   );
 
@@ -58,7 +60,7 @@ export default function HouseholdSetupScreen({ navigation }) {
 
   const footer = (
     <>
-      <RefusalBanner error={create.error} keyPrefix="household.errors" onRetry={create.run} />
+      <RefusalBanner error={create.error} keyPrefix="household.errors" />
       <Button label={t('household.setup.create')} isLoading={create.isRunning} onPress={() => create.run()} />
       <PromptLink
         prompt={t('household.setup.joinPrompt')}
@@ -94,7 +96,7 @@ export default function HouseholdSetupScreen({ navigation }) {
         title={t('household.setup.keyTitle')}
         message={t('household.setup.keyMessage')}
       />
-      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+      <SwitchAccountSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
     </Screen>
   );
 }

@@ -85,16 +85,16 @@ export default function RecoveryKeyScreen({ navigation }) {
     <Screen header={<ScreenHeader trailing={savedBadge} />} footer={footer}>
       <IllustratedTitle
         illustration="key"
-        heightRatio={0.14}
-        title={t('household.recoveryKey.title')}
+        isCompact
+        title={isSaved ? t('household.recoveryKey.savedTitle') : t('household.recoveryKey.title')}
         message={t('household.recoveryKey.message')}
       />
+      <RecoveryKeyCard recoveryKey={recoveryKey} onCopy={() => setIsExported(true)} />
       <Banner
         tone="warning"
         title={t('household.recoveryKey.warningTitle')}
         message={t('household.recoveryKey.warningMessage')}
       />
-      <RecoveryKeyCard recoveryKey={recoveryKey} onCopy={() => setIsExported(true)} />
     </Screen>
   );
 }

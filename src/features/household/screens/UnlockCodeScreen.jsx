@@ -33,7 +33,7 @@ export default function UnlockCodeScreen({ navigation }) {
     <Button label={t('common.actions.done')} onPress={() => navigation.goBack()} />
   ) : (
     <>
-      <ErrorBanner error={createCode.error} title={t('household.code.failed')} onRetry={createCode.run} />
+      <ErrorBanner error={createCode.error} title={t('household.code.failed')} />
       <Button
         label={t('household.unlockCode.create')}
         isLoading={createCode.isRunning}
@@ -46,7 +46,7 @@ export default function UnlockCodeScreen({ navigation }) {
     <Screen header={<ScreenHeader />} footer={footer} contentStyle={styles.content}>
       <IllustratedTitle
         illustration="lock"
-        heightRatio={unlockInvite ? 0.15 : 0.25}
+        isCompact={Boolean(unlockInvite ?? partnerInvite)}
         title={t('household.unlockCode.title')}
         message={t('household.unlockCode.message')}
       />

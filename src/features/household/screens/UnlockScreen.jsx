@@ -19,7 +19,6 @@ export default function UnlockScreen({ navigation }) {
     <Screen contentStyle={styles.content}>
       <IllustratedTitle
         illustration="lock"
-        heightRatio={0.25}
         title={t('household.unlock.title')}
         message={t('household.unlock.message')}
       />

@@ -10,8 +10,9 @@ import ScreenTitle from '../../../components/layout/ScreenTitle';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
+import { playSuccessHaptic } from '../../../services/haptics';
 import InviteCodeField from '../components/InviteCodeField';
-import { createInviteCodeSchema } from '../inviteCodeInput';
+import { createInviteCodeSchema } from '../inviteCodeSchema';
 
 /** The optional param `code` comes from an invite link. */
 export default function UnlockWithCodeScreen({ route }) {
@@ -19,9 +20,10 @@ export default function UnlockWithCodeScreen({ route }) {
   const unlockWithCode = useSession((state) => state.unlockWithCode);
   const form = useSchemaForm(() => z.object({ code: createInviteCodeSchema(t) }), { code: '' });
   const unlock = useAsyncAction(
-    form.handleSubmit(({ code }) => {
+    form.handleSubmit(async ({ code }) => {
       Keyboard.dismiss();
-      return unlockWithCode(code);
+      await unlockWithCode(code);
+      playSuccessHaptic();
     }),
   );
 
@@ -41,7 +43,7 @@ export default function UnlockWithCodeScreen({ route }) {
         linkCode={route.params?.code}
         onComplete={unlock.run}
       />
-      <RefusalBanner error={unlock.error} keyPrefix="household.errors" onRetry={unlock.run} />
+      <RefusalBanner error={unlock.error} keyPrefix="household.errors" />
     </Screen>
   );
 }

@@ -2,22 +2,23 @@ import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
 import RefusalBanner from '../../../components/feedback/RefusalBanner';
 import TextField from '../../../components/form/TextField';
 import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import ScreenTitle from '../../../components/layout/ScreenTitle';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import { spacing } from '../../../constants/theme';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
+import { playSuccessHaptic } from '../../../services/haptics';
 
 export default function UnlockWithKeyScreen() {
   const { t } = useTranslation();
@@ -29,15 +30,20 @@ export default function UnlockWithKeyScreen() {
   );
   const { promptProps } = useDiscardPrompt(form.formState.isDirty);
 
-  const unlockFromField = form.handleSubmit(({ keyText }) => unlockWithRecoveryKey(keyText));
+  async function unlockFromText(text) {
+    await unlockWithRecoveryKey(text);
+    playSuccessHaptic();
+  }
+
+  const unlockFromField = form.handleSubmit(({ keyText }) => unlockFromText(keyText));
 
   async function unlockFromClipboard() {
-    await unlockWithRecoveryKey(await getStringAsync());
+    await unlockFromText(await getStringAsync());
   }
 
   async function unlockFromFile() {
     const fileText = await files.pickTextFile();
-    if (fileText !== null) await unlockWithRecoveryKey(fileText);
+    if (fileText !== null) await unlockFromText(fileText);
   }
 
   // One action runs all three sources, so the banner always describes the latest attempt.
@@ -70,28 +76,21 @@ export default function UnlockWithKeyScreen() {
         spellCheck={false}
       />
       <RefusalBanner error={unlock.error} keyPrefix="household.errors" />
-      <View style={styles.sources}>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon={ClipboardPaste}
           label={t('household.unlock.withKey.paste')}
           onPress={() => unlock.run(unlockFromClipboard)}
-          style={styles.source}
         />
         <Button
           variant="secondary"
           icon={FileText}
           label={t('household.unlock.withKey.pickFile')}
           onPress={() => unlock.run(unlockFromFile)}
-          style={styles.source}
         />
-      </View>
+      </ButtonRow>
       <ConfirmSheet {...promptProps} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  source: { flexGrow: 1 },
-});

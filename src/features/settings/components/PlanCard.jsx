@@ -31,15 +31,11 @@ export default function PlanCard() {
         hasChevron
         leading={<AvatarPair size={40} />}
         title={
-          <AppText variant="subheading" numberOfLines={2}>
+          <AppText variant="subheading" maxLineCount={3}>
             {planName}
           </AppText>
         }
-        subtitle={
-          <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
-            {memberSummary}
-          </AppText>
-        }
+        subtitle={memberSummary}
       />
     </Card>
   );

@@ -13,7 +13,7 @@ import ScreenHeader from '../../../components/layout/ScreenHeader';
 import RowGroup from '../../../components/lists/RowGroup';
 import Logo from '../../../components/Logo';
 import OperatorContact from '../../../components/OperatorContact';
-import { spacing } from '../../../constants/theme';
+import { fontScaleLimit, spacing } from '../../../constants/theme';
 import SettingsRow from '../components/SettingsRow';
 
 export default function AboutScreen({ navigation }) {
@@ -23,7 +23,7 @@ export default function AboutScreen({ navigation }) {
     <Screen header={<ScreenHeader title={t('settings.about.title')} />}>
       <HeroCard style={styles.hero}>
         <Logo size={56} />
-        <AppText variant="title" color="onHero">
+        <AppText variant="title" color="onHero" maxFontSizeMultiplier={fontScaleLimit.title}>
           {t('common.appName')}
         </AppText>
         <AppText variant="bodySmall" color="onHeroSecondary" align="center">

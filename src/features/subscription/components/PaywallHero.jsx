@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
 import Logo from '../../../components/Logo';
-import { radius, spacing } from '../../../constants/theme';
+import { fontScaleLimit, radius, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
 import { listBenefits } from '../benefits';
 
@@ -21,7 +21,13 @@ export default function PaywallHero({ feature, hasLogo }) {
             <Logo size={56} />
           </View>
         )}
-        <AppText role="heading" variant="title" color="onHero" align="center">
+        <AppText
+          role="heading"
+          variant="title"
+          color="onHero"
+          align="center"
+          maxFontSizeMultiplier={fontScaleLimit.title}
+        >
           {t('subscription.productName')}
         </AppText>
         <AppText variant="bodySmall" color="onHeroSecondary" align="center">

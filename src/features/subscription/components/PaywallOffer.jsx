@@ -5,7 +5,6 @@ import Button from '../../../components/Button';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useRestorePurchase } from '../../../hooks/useRestorePurchase';
 import { useServices } from '../../../hooks/useServices';
-import { playSelectionHaptic } from '../../../services/haptics';
 import { purchasePlan } from '../actions';
 import { useStorePlans } from '../hooks/useStorePlans';
 import PaywallLayout from './PaywallLayout';
@@ -21,11 +20,6 @@ export default function PaywallOffer({ feature }) {
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
   const purchaseAction = useAsyncAction(() => purchasePlan(services, selectedPlan.id));
   const { restorePurchase, isRestoring } = useRestorePurchase();
-
-  function selectPlan(planId) {
-    playSelectionHaptic();
-    setSelectedPlanId(planId);
-  }
 
   return (
     <PaywallLayout
@@ -43,7 +37,7 @@ export default function PaywallOffer({ feature }) {
         status={status}
         plans={plans}
         selectedPlanId={selectedPlan?.id}
-        onSelect={selectPlan}
+        onSelect={setSelectedPlanId}
         disabled={purchaseAction.isRunning}
       />
       <PurchaseFooter

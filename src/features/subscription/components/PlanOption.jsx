@@ -6,6 +6,7 @@ import CheckIndicator from '../../../components/form/CheckIndicator';
 import Touchable from '../../../components/Touchable';
 import { fractionScale, radius, spacing, typography } from '../../../constants/theme';
 import { splitDisplayPrice } from '../../../domain/storePrices';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../hooks/useTheme';
 
 export const PLAN_OPTION_MIN_HEIGHT = 68;
@@ -20,6 +21,7 @@ export default function PlanOption({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { leading, fraction, trailing } = splitDisplayPrice(displayPrice);
   const borderColor = isSelected ? colors.primary : colors.divider;
 
@@ -31,24 +33,26 @@ export default function PlanOption({
       {...touchableProps}
     >
       <CheckIndicator isChecked={isSelected} />
-      <View style={styles.description}>
-        <View style={styles.titleRow}>
-          <AppText variant="label">{title}</AppText>
-          {badge && <Badge label={badge} />}
+      <View style={[styles.content, !isLargeText && styles.contentRow]}>
+        <View style={styles.description}>
+          <View style={styles.titleRow}>
+            <AppText variant="label">{title}</AppText>
+            {badge && <Badge label={badge} />}
+          </View>
+          <AppText variant="footnote" color="textSecondary">
+            {detail}
+          </AppText>
         </View>
-        <AppText variant="footnote" color="textSecondary">
-          {detail}
-        </AppText>
-      </View>
-      <View style={styles.price}>
-        <AppText variant="subheading" align="right">
-          {leading}
-          <Text style={styles.fraction}>{fraction}</Text>
-          {trailing}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" align="right">
-          {period}
-        </AppText>
+        <View style={!isLargeText && styles.trailingPrice}>
+          <AppText variant="subheading">
+            {leading}
+            <Text style={styles.fraction}>{fraction}</Text>
+            {trailing}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {period}
+          </AppText>
+        </View>
       </View>
     </Touchable>
   );
@@ -65,8 +69,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  description: { flex: 1 },
+  content: { flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
+  contentRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  description: { flexShrink: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  price: { maxWidth: '45%', gap: spacing.xxs },
+  trailingPrice: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xxs },
   fraction: { fontSize: typography.subheading.fontSize * fractionScale.small },
 });

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildFakePurchase } from '../../../../dev/fakePurchase';
+import { chooseOption } from '../../../../test/support/formActions';
 import { renderApp } from '../../../../test/support/renderApp';
+import { pressButton } from '../../../../test/support/screenActions';
 import { CURRENT_TIME, DAY_MS, SAM } from '../../../../test/support/testHousehold';
 import { ServiceError } from '../../../services/ServiceError';
 import { selectSubscription, selectTier } from '../../../store/selectors/entitlement';
@@ -15,11 +17,6 @@ async function renderPaywall({ params, billingSettings = {}, ...options } = {}) 
   app = await renderApp(options);
   app.services.billing.settingsStore.setState(billingSettings);
   await app.navigate('Paywall', params);
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await app.waitForIdle();
 }
 
 const getTier = () => selectTier(app.planStore.getState());
@@ -37,7 +34,7 @@ describe('the offer', () => {
   test('states the trial terms of the selected plan', async () => {
     await renderPaywall();
 
-    await pressControl(/Monthly/, 'radio');
+    await chooseOption(app, /Monthly/);
 
     expect(screen.getByText(/^Free for 7 days for new subscribers, then \$6\.99 a month\./)).toBeVisible();
   });
@@ -60,7 +57,7 @@ describe('the offer', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/The store is unavailable/);
 
     app.services.billing.settingsStore.setState({ isAvailable: true });
-    await pressControl('Try again');
+    await pressButton(app, 'Try again');
 
     expect(screen.getByRole('button', { name: TRIAL_BUTTON })).toBeVisible();
   });
@@ -78,7 +75,7 @@ describe('the offer', () => {
   ])('links to %s', async (linkName, title) => {
     await renderPaywall();
 
-    await pressControl(linkName);
+    await pressButton(app, linkName);
 
     expect(screen.getByRole('heading', { name: title })).toBeVisible();
   });
@@ -88,8 +85,8 @@ describe('a purchase', () => {
   test('buys the selected plan', async () => {
     await renderPaywall();
 
-    await pressControl(/Monthly/, 'radio');
-    await pressControl(TRIAL_BUTTON);
+    await chooseOption(app, /Monthly/);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(selectSubscription(app.planStore.getState())).toMatchObject({ planId: 'monthly', isTrial: true });
   });
@@ -98,7 +95,7 @@ describe('a purchase', () => {
     const returnTo = { name: 'Subscription', params: { debtId: 'visa' } };
     await renderPaywall({ params: { returnTo } });
 
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(app.getCurrentRoute()).toMatchObject(returnTo);
   });
@@ -106,7 +103,7 @@ describe('a purchase', () => {
   test('returns to the previous screen without returnTo', async () => {
     await renderPaywall({ route: { name: 'Subscription' } });
 
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(app.getCurrentRoute().name).toBe('Subscription');
   });
@@ -115,8 +112,8 @@ describe('a purchase', () => {
     await renderPaywall();
     const purchase = jest.spyOn(app.services.billing, 'purchase').mockReturnValue(new Promise(() => {}));
 
-    await pressControl(TRIAL_BUTTON);
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(screen.getByRole('button', { name: TRIAL_BUTTON })).toBeBusy();
     expect(purchase).toHaveBeenCalledTimes(1);
@@ -125,7 +122,7 @@ describe('a purchase', () => {
   test('is silent when cancelled', async () => {
     await renderPaywall({ billingSettings: { purchaseErrorCode: 'purchaseCancelled' } });
 
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(screen.queryByRole('alert')).toBeNull();
     expect(screen.getByRole('button', { name: TRIAL_BUTTON })).toBeEnabled();
@@ -137,7 +134,7 @@ describe('a purchase', () => {
   ])('explains %s and leaves the tier unchanged', async (purchaseErrorCode, message) => {
     await renderPaywall({ billingSettings: { purchaseErrorCode } });
 
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
     expect(getTier()).toBe('free');
@@ -147,7 +144,7 @@ describe('a purchase', () => {
     await renderPaywall();
     await app.goOffline();
 
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(screen.getByText(/We can’t reach Zeroward/)).toBeVisible();
     expect(await app.services.billing.getEntitlement()).toBeNull();
@@ -160,7 +157,7 @@ describe('a purchase', () => {
       .mockResolvedValueOnce({ entitlement: 'free' })
       .mockRejectedValueOnce(new ServiceError('verificationUnavailable'));
 
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Your purchase went through/);
   });
@@ -169,7 +166,7 @@ describe('a purchase', () => {
     await renderPaywall({ billingSettings: { entitlement: ACTIVE_PURCHASE } });
     const purchase = jest.spyOn(app.services.billing, 'purchase');
 
-    await pressControl(TRIAL_BUTTON);
+    await pressButton(app, TRIAL_BUTTON);
 
     expect(getTier()).toBe('pro');
     expect(purchase).not.toHaveBeenCalled();
@@ -188,7 +185,7 @@ describe('Restore', () => {
   test('unlocks Pro with the store account’s purchase', async () => {
     await renderPaywall({ billingSettings: { entitlement: ACTIVE_PURCHASE } });
 
-    await pressControl('Restore');
+    await pressButton(app, 'Restore');
 
     expect(getTier()).toBe('pro');
   });
@@ -196,7 +193,7 @@ describe('Restore', () => {
   test('says so when the store account has no subscription', async () => {
     await renderPaywall();
 
-    await pressControl('Restore');
+    await pressButton(app, 'Restore');
 
     expect(screen.getByText('This store account has no active subscription.')).toBeOnTheScreen();
   });
@@ -205,7 +202,7 @@ describe('Restore', () => {
     await renderPaywall({ billingSettings: { entitlement: ACTIVE_PURCHASE } });
     app.services.functions.refuseNextCall('setEntitlement', 'purchaseOtherAccount');
 
-    await pressControl('Restore');
+    await pressButton(app, 'Restore');
 
     expect(screen.getByText(/belongs to another Zeroward account/)).toBeOnTheScreen();
   });

@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import Button from '../../../components/Button';
 import Banner from '../../../components/feedback/Banner';
@@ -12,10 +11,9 @@ import LegalLinks from '../../../components/LegalLinks';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import ManageSubscriptionRow from '../../../components/pro/ManageSubscriptionRow';
+import RestorePurchaseRow from '../../../components/pro/RestorePurchaseRow';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
-import { useRestorePurchase } from '../../../hooks/useRestorePurchase';
-import { useTheme } from '../../../hooks/useTheme';
 import { selectSubscription, selectTier } from '../../../store/selectors/entitlement';
 import { selectUserId } from '../../../store/selectors/members';
 import { listBenefits } from '../benefits';
@@ -24,9 +22,7 @@ import SubscriptionHero from '../components/SubscriptionHero';
 
 export default function SubscriptionScreen({ navigation }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const getMemberName = useMemberName();
-  const { restorePurchase, isRestoring } = useRestorePurchase();
   const userId = usePlan(selectUserId);
   const tier = usePlan(selectTier);
   const subscription = usePlan(selectSubscription);
@@ -69,13 +65,7 @@ export default function SubscriptionScreen({ navigation }) {
       )}
       <RowGroup>
         {isSubscriber && <ManageSubscriptionRow store={subscription.store} />}
-        <ListRow
-          aria-busy={isRestoring}
-          leading={<IconTile icon={RotateCcw} />}
-          title={t('subscription.restore.action')}
-          trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.primary} />}
-          onPress={restorePurchase}
-        />
+        <RestorePurchaseRow leading={<IconTile icon={RotateCcw} />} />
       </RowGroup>
       <LegalLinks />
     </Screen>

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { renderApp } from '../../../../test/support/renderApp';
+import { pressButton } from '../../../../test/support/screenActions';
 import { HOUSEHOLD_ID } from '../../../../test/support/testHousehold';
 
 const route = { name: 'Subscription' };
@@ -19,8 +20,7 @@ test.each([
 ])('%s opens the Paywall', async (name, options) => {
   const app = await renderApp({ route, ...options });
 
-  fireEvent.press(screen.getByRole('button', { name }));
-  await app.waitForIdle();
+  await pressButton(app, name);
 
   expect(app.getCurrentRoute().name).toBe('Paywall');
 });

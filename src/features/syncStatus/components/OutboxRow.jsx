@@ -24,16 +24,27 @@ export default function OutboxRow({ entry, onDiscard }) {
   const isReadable = entry.changes.length > 0;
   const savedDate = isReadable ? formatRelativeDate(getLocalDate(entry.savedAt)) : null;
   const subject = t(`sync.subjects.${collection}`);
-  const rowProps = {
-    title: targetName ?? subject,
-    subtitle: targetName ? subject : savedDate,
-    trailing: <NotSyncedBadge />,
-  };
+  const title = targetName ?? subject;
+  const subtitle = targetName ? subject : savedDate;
 
-  if (!entry.refusal) return <ListRow {...rowProps} leading={<IconTile icon={CloudUpload} />} />;
+  if (!entry.refusal) {
+    return (
+      <ListRow
+        leading={<IconTile icon={CloudUpload} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={<NotSyncedBadge />}
+      />
+    );
+  }
 
   return (
-    <ListRow {...rowProps} leading={<IconTile icon={CloudAlert} tone="error" />}>
+    <ListRow
+      leading={<IconTile icon={CloudAlert} tone="error" />}
+      title={title}
+      subtitle={subtitle}
+      trailing={<NotSyncedBadge />}
+    >
       <AppText variant="footnote" color="error">
         {t([`sync.refusals.${entry.refusal}`, 'sync.refusals.unknown'])}
       </AppText>
@@ -43,6 +54,7 @@ export default function OutboxRow({ entry, onDiscard }) {
             size="small"
             variant="secondary"
             label={t('sync.retry')}
+            accessibilityHint={title}
             onPress={() => retryEntry(entry.id)}
           />
         )}
@@ -50,6 +62,7 @@ export default function OutboxRow({ entry, onDiscard }) {
           size="small"
           variant="outline"
           label={t('sync.discard.action')}
+          accessibilityHint={title}
           onPress={() => onDiscard(entry.id)}
         />
       </View>

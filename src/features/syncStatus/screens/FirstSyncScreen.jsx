@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/feedback/EmptyState';
+import ErrorBanner from '../../../components/feedback/ErrorBanner';
 import SkeletonRows from '../../../components/feedback/SkeletonRows';
-import HeroCard from '../../../components/HeroCard';
+import HeadlineCard from '../../../components/HeadlineCard';
 import Screen from '../../../components/layout/Screen';
 import Logo from '../../../components/Logo';
 import ProgressBar from '../../../components/ProgressBar';
 import { spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSession } from '../../../hooks/useSession';
@@ -22,37 +24,46 @@ export default function FirstSyncScreen() {
   const { t } = useTranslation();
   const progress = usePlan(selectProgressFraction);
   const loadErrorCode = useSession((state) => state.loadErrorCode);
-  const retryLoad = useSession((state) => state.retryLoad);
-  const signOut = useSession((state) => state.signOut);
+  const retryLoad = useAsyncAction(useSession((state) => state.retryLoad));
+  const signOut = useAsyncAction(useSession((state) => state.signOut));
   const errorMessage = useErrorMessage(loadErrorCode && { code: loadErrorCode });
+  useAnnouncement(errorMessage);
 
   if (loadErrorCode) {
     return (
       <Screen>
         <EmptyState
-          illustration="offline"
+          illustration={loadErrorCode === 'unreachable' ? 'offline' : 'error'}
           title={t('sync.firstSync.errorTitle')}
           message={errorMessage}
-          action={{ label: t('common.actions.retry'), onPress: () => retryLoad() }}
+          action={{
+            label: t('common.actions.retry'),
+            isLoading: retryLoad.isRunning,
+            onPress: retryLoad.run,
+          }}
         >
-          <Button variant="text" label={t('sync.firstSync.signOut')} onPress={() => signOut()} />
+          <Button variant="text" label={t('sync.firstSync.signOut')} onPress={signOut.run} />
         </EmptyState>
+        <ErrorBanner error={signOut.error} />
       </Screen>
     );
   }
 
   return (
     <Screen contentStyle={styles.content}>
-      <HeroCard style={styles.hero}>
-        <Logo />
-        <AppText role="heading" variant="title" color="onHero">
-          {t('sync.firstSync.title')}
-        </AppText>
-        <ProgressBar variant="onHero" progress={progress} label={t('sync.firstSync.title')} />
-        <AppText variant="footnote" color="onHeroSecondary">
-          {t('sync.firstSync.message')}
-        </AppText>
-      </HeroCard>
+      <HeadlineCard
+        caption={
+          <View style={styles.logo}>
+            <Logo />
+          </View>
+        }
+        title={t('sync.firstSync.title')}
+        message={t('sync.firstSync.message')}
+      >
+        <View style={styles.progress}>
+          <ProgressBar variant="onHero" progress={progress} label={t('sync.firstSync.title')} />
+        </View>
+      </HeadlineCard>
       <SkeletonRows rowCount={5} />
     </Screen>
   );
@@ -60,5 +71,6 @@ export default function FirstSyncScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xxxl },
-  hero: { gap: spacing.md },
+  logo: { marginBottom: spacing.md },
+  progress: { marginTop: spacing.md },
 });

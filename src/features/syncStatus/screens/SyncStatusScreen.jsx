@@ -24,12 +24,17 @@ export default function SyncStatusScreen() {
     setEntryIdToDiscard(null);
   });
 
+  function cancelDiscard() {
+    discard.clearError();
+    setEntryIdToDiscard(null);
+  }
+
   const emptyState =
     notices.length === 0 ? (
       <EmptyState illustration="allClear" title={t('sync.synced.title')} message={t('sync.synced.message')} />
     ) : (
       <EmptyState
-        illustration="offline"
+        illustration={notices[0].id === 'offline' ? 'offline' : 'error'}
         title={t('sync.nothingWaiting')}
         message={t('sync.synced.message')}
       />
@@ -58,7 +63,7 @@ export default function SyncStatusScreen() {
         isDestructive
         isLoading={discard.isRunning}
         onConfirm={discard.run}
-        onCancel={() => setEntryIdToDiscard(null)}
+        onCancel={cancelDiscard}
       >
         <ErrorBanner error={discard.error} />
       </ConfirmSheet>

@@ -9,7 +9,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSession } from '../../../hooks/useSession';
 
 /** The way back from Household Setup, which has no Settings: sign out or delete the account. */
-export default function SignOutSheet({ isVisible, onClose }) {
+export default function SwitchAccountSheet({ isVisible, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const email = useSession((state) => state.user?.email);

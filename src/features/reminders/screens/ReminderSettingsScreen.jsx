@@ -17,7 +17,7 @@ import NotificationStatusBanner from '../components/NotificationStatusBanner';
 import ReminderKindRow from '../components/ReminderKindRow';
 import ReminderTimeRow from '../components/ReminderTimeRow';
 
-export default function RemindersScreen({ navigation }) {
+export default function ReminderSettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { isEnabled, setEnabled } = useReminderSettings();
 
