@@ -4,6 +4,7 @@ import { adminAuth } from '../../dev/backend/admin';
 import { createEmail } from '../../dev/seed/seedUser';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getButton, getTextbox } from '../support/locators';
 import { readEmailCode } from '../support/readEmailCode';
 
 test('sign-in by code', async ({ openPhone, t }) => {
@@ -11,16 +12,23 @@ test('sign-in by code', async ({ openPhone, t }) => {
   const { email } = await adminAuth.createUser({ email: createEmail(), password: 'unverified' });
   await captureScreen(page, 'auth-welcome');
 
+  await page.getByRole('textbox').fill('alex@example');
+  await getButton(page, t('auth.welcome.requestCode')).click();
+  await captureScreen(page, 'auth-welcome-invalid');
+
   await page.getByRole('textbox').fill(email);
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: t('auth.welcome.requestCode') }).click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await getButton(page, t('auth.welcome.requestCode')).click();
+  await expect(page.getByText(t('common.errors.unreachable'))).toBeVisible();
   await captureScreen(page, 'auth-welcome-offline');
 
   await page.context().setOffline(false);
-  await page.getByRole('button', { name: t('common.actions.retry') }).click();
+  await getButton(page, t('auth.welcome.requestCode')).click();
   const code = await readEmailCode(email);
-  const codeInput = page.getByRole('textbox', { name: t('auth.code.label') });
+  const codeInput = getTextbox(page, t('auth.code.label'));
+  await expect(codeInput).toBeFocused();
+  await captureScreen(page, 'auth-code');
+
   await codeInput.fill(code === '482917' ? '482918' : '482917');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'auth-code-mismatch');
@@ -39,18 +47,23 @@ test('sign-in by password', async ({ openPhone, t }) => {
   await captureScreen(page, 'auth-welcome-invited');
 
   await page.getByRole('textbox').fill(createEmail());
-  await page.getByRole('button', { name: t('auth.welcome.usePassword') }).click();
+  await getButton(page, t('auth.welcome.usePassword')).click();
   await captureScreen(page, 'auth-password-sign-in');
 
-  await page.getByRole('button', { name: t('auth.signIn.forgotPassword') }).click();
+  await page.getByLabel(t('auth.fields.password'), { exact: true }).fill('wrong-password');
+  await getButton(page, t('auth.signIn.submit')).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'auth-password-refused');
+
+  await getButton(page, t('auth.signIn.forgotPassword')).click();
   await captureScreen(page, 'auth-password-reset');
 
-  await page.getByRole('button', { name: t('auth.reset.submit') }).click();
-  const backButton = page.getByRole('button', { name: t('auth.reset.backToSignIn') });
+  await getButton(page, t('auth.reset.submit')).click();
+  const backButton = getButton(page, t('auth.reset.backToSignIn'));
   await expect(backButton).toBeVisible();
   await captureScreen(page, 'auth-password-reset-sent');
 
   await backButton.click();
-  await page.getByRole('button', { name: t('auth.signIn.signUp') }).click();
+  await getButton(page, t('auth.signIn.signUp')).click();
   await captureScreen(page, 'auth-password-sign-up');
 });

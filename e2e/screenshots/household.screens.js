@@ -5,23 +5,28 @@ import { seedCouple } from '../../dev/seed/seedCouple';
 import { seedUser } from '../../dev/seed/seedUser';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openRoute, setClock } from '../support/phone';
+import { getButton, getHeading, getTextbox } from '../support/locators';
+import { openRoute, setClock, waitForRoute } from '../support/phone';
 
 async function waitForCode(page, t) {
-  await expect(page.getByRole('button', { name: t('common.actions.copy') })).toBeEnabled();
+  await expect(getButton(page, t('common.actions.copy'))).toBeEnabled();
 }
 
 test('setup and joining', async ({ openPhone, openPlan, t }) => {
   const page = await openPhone({ user: await seedUser() });
-  await page.getByRole('textbox', { name: t('household.fields.displayName') }).fill('Sam');
+  await getTextbox(page, t('household.fields.displayName')).fill('Sam');
   await captureScreen(page, 'household-setup');
 
-  await page.getByRole('button', { name: t('common.actions.back') }).click();
+  await getButton(page, t('common.actions.back')).click();
   await captureScreen(page, 'household-setup-sign-out');
 
-  await page.getByRole('button', { name: t('common.actions.close') }).click();
+  await getButton(page, t('common.actions.close')).click();
   await expect(page.getByText(t('household.setup.signOutTitle'))).toBeHidden();
-  await page.getByRole('button', { name: t('household.setup.create') }).click();
+  await getButton(page, t('household.setup.join')).click();
+  await captureScreen(page, 'household-join');
+
+  await getButton(page, t('common.actions.back')).click();
+  await getButton(page, t('household.setup.create')).click();
   await waitForCode(page, t);
   await captureScreen(page, 'household-invite');
 
@@ -35,8 +40,8 @@ test('setup and joining', async ({ openPhone, openPlan, t }) => {
   await captureScreen(inviterPage, 'household-invite-expired');
 
   await openRoute(page, 'JoinPlan');
-  const codeInput = page.getByRole('textbox', { name: t('household.join.code') });
-  const joinButton = page.getByRole('button', { name: t('household.join.submit') });
+  const codeInput = getTextbox(page, t('household.join.code'));
+  const joinButton = getButton(page, t('household.join.submit'));
   await codeInput.fill('K7M4QX');
   await joinButton.click();
   await expect(page.getByRole('alert')).toBeVisible();
@@ -44,7 +49,7 @@ test('setup and joining', async ({ openPhone, openPlan, t }) => {
 
   await codeInput.fill(code);
   await joinButton.click();
-  const replaceButton = page.getByRole('button', { name: t('household.join.replaceConfirm') });
+  const replaceButton = getButton(page, t('household.join.replaceConfirm'));
   await expect(replaceButton).toBeVisible();
   await captureScreen(page, 'household-join-replace');
 
@@ -56,33 +61,63 @@ test('setup and joining', async ({ openPhone, openPlan, t }) => {
   await captureScreen(inviterPage, 'household-join-already-sharing');
 });
 
-test('recovery key and unlock code', async ({ openPlan, t }) => {
-  const { page } = await openPlan();
-  await openRoute(page, 'RecoveryKey');
-  await captureScreen(page, 'household-recovery-key');
-
-  await page.getByRole('button', { name: t('household.recoveryKey.copy') }).click();
-  await captureScreen(page, 'household-recovery-key-copied');
-
+test('a failed invite, an unlock code and the recovery key', async ({ openPlan, t }) => {
+  const { page } = await openPlan({ hasPartner: false });
   await openRoute(page, 'UnlockCode');
   await captureScreen(page, 'household-unlock-code-start');
 
-  await page.getByRole('button', { name: t('household.unlockCode.create') }).click();
+  await getButton(page, t('common.actions.back')).click();
+  const heldRequest = new Promise((resolve) => page.route('**/createInvite', resolve, { times: 1 }));
+  await openRoute(page, 'InvitePartner');
+  await captureScreen(page, 'household-invite-loading');
+
+  await (await heldRequest).abort();
+  const retryButton = getButton(page, t('common.actions.retry'));
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, 'household-invite-failed');
+
+  await retryButton.click();
+  await getButton(page, t('household.invite.newCode')).click();
+  await captureScreen(page, 'household-invite-replace');
+
+  await getButton(page, t('common.actions.cancel')).click();
+  await expect(page.getByText(t('household.invite.replaceTitle'))).toBeHidden();
+  await getButton(page, t('household.invite.later')).click();
+  await openRoute(page, 'UnlockCode');
+  await captureScreen(page, 'household-unlock-code-warning');
+
+  await getButton(page, t('household.unlockCode.create')).click();
   await waitForCode(page, t);
   await captureScreen(page, 'household-unlock-code');
+
+  await openRoute(page, 'RecoveryKey');
+  await captureScreen(page, 'household-recovery-key');
+
+  await getButton(page, t('household.recoveryKey.copy')).click();
+  await captureScreen(page, 'household-recovery-key-copied');
+
+  await getButton(page, t('household.recoveryKey.confirm')).click();
+  await waitForRoute(page, 'UnlockCode');
+  await openRoute(page, 'RecoveryKey');
+  await captureScreen(page, 'household-recovery-key-saved');
 });
 
 test('locked phone', async ({ openPhone, t }) => {
   const { alex } = await seedCouple();
   const page = await openPhone({ user: alex });
-  await expect(page.getByRole('heading', { name: t('household.unlock.title') })).toBeVisible();
+  await expect(getHeading(page, t('household.unlock.title'))).toBeVisible();
   await captureScreen(page, 'household-unlock');
+
+  await openRoute(page, 'LeaveHousehold');
+  await captureScreen(page, 'account-leave-locked');
 
   await openRoute(page, 'UnlockWithCode');
   await captureScreen(page, 'household-unlock-with-code');
 
   await openRoute(page, 'UnlockWithKey');
-  await page.getByRole('textbox', { name: t('household.unlock.withKey.label') }).fill('ZWK1-000G-40R4-0M30');
-  await page.getByRole('button', { name: t('household.unlock.submit') }).click();
+  await captureScreen(page, 'household-unlock-with-key');
+
+  await getTextbox(page, t('household.unlock.withKey.label')).fill('ZWK1-000G-40R4-0M30');
+  await getButton(page, t('household.unlock.submit')).click();
   await captureScreen(page, 'household-unlock-with-key-refused');
 });

@@ -2,6 +2,7 @@ import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openRoute, setClock } from '../support/phone';
+import { hideAmounts } from '../support/planStates';
 import { setPushState } from '../support/push';
 
 test('reminder settings and in-app reminders', async ({ openPlan, t }) => {
@@ -19,6 +20,10 @@ test('reminder settings and in-app reminders', async ({ openPlan, t }) => {
 
   await openRoute(page, 'Home');
   await captureScreen(page, 'reminders-home');
+
+  await hideAmounts(page, t);
+  await openRoute(page, 'ReminderList');
+  await captureScreen(page, 'reminders-list-hidden');
 });
 
 test('disabled, unreachable and empty @regular-width-only', async ({ openPlan, t }) => {
@@ -32,4 +37,7 @@ test('disabled, unreachable and empty @regular-width-only', async ({ openPlan, t
   await setPushState(page, { isReachable: false });
   await page.getByRole('switch', { name: t('reminders.settings.enable') }).click();
   await captureScreen(page, 'reminders-unreachable');
+
+  await page.getByRole('button', { name: t('reminders.settings.time') }).click();
+  await captureScreen(page, 'reminders-time');
 });

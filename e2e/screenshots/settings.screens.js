@@ -1,10 +1,11 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import { openRoute } from '../support/phone';
 
-test('a new free plan', async ({ openPlan, t }) => {
-  const { page } = await openPlan();
+test('Settings and the export of a free plan of one', async ({ openPlan, t }) => {
+  const { page } = await openPlan({ hasPartner: false });
   await openRoute(page, 'CsvExport');
   await captureScreen(page, 'settings-export-locked');
 
@@ -14,11 +15,11 @@ test('a new free plan', async ({ openPlan, t }) => {
   await openRoute(page, 'Settings');
   await captureScreen(page, 'settings-free');
 
-  await page.getByRole('button', { name: t('settings.account.signOut') }).click();
+  await getButton(page, t('settings.account.signOut')).click();
   await captureScreen(page, 'settings-sign-out');
 });
 
-test('a Pro plan', async ({ openPlan, t }) => {
+test('the export of a Pro plan, About and Appearance', async ({ openPlan, t }) => {
   const { page } = await openPlan({ ...DEMO_PLAN, isPro: true });
   await openRoute(page, 'CsvExport');
   await captureScreen(page, 'settings-export');
@@ -27,7 +28,7 @@ test('a Pro plan', async ({ openPlan, t }) => {
   await page.evaluate(() => {
     globalThis.zeroward.services.files.shareFile = () => new Promise(() => {});
   });
-  await page.getByRole('button', { name: t('csvExport.exportAll') }).click();
+  await getButton(page, t('csvExport.exportAll')).click();
   await captureScreen(page, 'settings-export-progress');
 
   await openRoute(page, 'About');
@@ -42,6 +43,12 @@ test('a Pro plan', async ({ openPlan, t }) => {
 test('the lock screen', async ({ openPlan, t }) => {
   const { page } = await openPlan({}, { preferences: { isAppLockEnabled: true } });
   await page.reload();
-  await page.getByRole('heading', { name: t('appLock.title') }).waitFor();
+  await getHeading(page, t('appLock.title')).waitFor();
   await captureScreen(page, 'settings-app-lock');
+
+  await page.evaluate(() => {
+    globalThis.zeroward.services.biometrics.authenticate = async () => 'failed';
+  });
+  await getButton(page, t('appLock.unlock')).click();
+  await captureScreen(page, 'settings-app-lock-failed');
 });

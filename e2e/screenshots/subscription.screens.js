@@ -3,13 +3,12 @@ import { expect } from '@playwright/test';
 import { setBillingSettings, suspendBillingMethod } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { openRoute } from '../support/phone';
 
 test('paywall', async ({ openPlan, t }) => {
   const { page } = await openPlan();
-  const trialButton = page.getByRole('button', {
-    name: t('subscription.paywall.startDayTrial', { count: 7 }),
-  });
+  const trialButton = getButton(page, t('subscription.paywall.startDayTrial', { count: 7 }));
 
   await openRoute(page, 'Paywall');
   await expect(trialButton).toBeVisible();
@@ -22,6 +21,11 @@ test('paywall', async ({ openPlan, t }) => {
   await trialButton.click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'paywall-failed');
+
+  await setBillingSettings(page, { purchaseErrorCode: 'purchasePending' });
+  await trialButton.click();
+  await expect(page.getByText(t('subscription.errors.purchasePending'))).toBeVisible();
+  await captureScreen(page, 'paywall-pending');
 
   await suspendBillingMethod(page, 'purchase');
   await trialButton.click();
@@ -36,7 +40,7 @@ test('paywall without prices', { tag: '@regular-width-only' }, async ({ openPlan
   await captureScreen(page, 'paywall-unavailable');
 
   await suspendBillingMethod(page, 'getPlans');
-  await page.getByRole('button', { name: t('common.actions.retry') }).click();
+  await getButton(page, t('common.actions.retry')).click();
   await captureScreen(page, 'paywall-loading');
 });
 
@@ -63,7 +67,7 @@ test('lapsed subscription', async ({ openPlan }) => {
   await captureScreen(page, 'settings-lapsed');
 });
 
-test('free tier and legal texts', { tag: '@regular-width-only' }, async ({ openPlan }) => {
+test('free tier and legal texts', async ({ openPlan }) => {
   const { page } = await openPlan();
 
   await openRoute(page, 'Subscription');

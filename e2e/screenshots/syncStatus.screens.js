@@ -1,25 +1,46 @@
+import { expect } from '@playwright/test';
+
 import { seedCouple } from '../../dev/seed/seedCouple';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openRoute, signIn, waitForRoute } from '../support/phone';
+import { getButton, getHeading, getTextbox } from '../support/locators';
+import { goOnline, openRoute, signIn, waitForRoute } from '../support/phone';
 
-test('synced, then offline with an unsent edit', async ({ openPlan, t }) => {
+test('an edit that is unsent, then refused', async ({ openPlan, t }) => {
   const { page } = await openPlan();
   await openRoute(page, 'SyncStatus');
   await captureScreen(page, 'sync-status');
 
   await page.context().setOffline(true);
+  await captureScreen(page, 'sync-status-offline-empty');
+
   await openRoute(page, 'PlanDetails');
-  await page.getByRole('textbox', { name: t('household.fields.planName') }).fill('Year of zero');
-  await page.getByRole('button', { name: t('common.actions.saveChanges') }).click();
+  await getTextbox(page, t('household.fields.planName')).fill('Year of zero');
+  await getButton(page, t('common.actions.saveChanges')).click();
   await waitForRoute(page, 'SyncStatus');
   await captureScreen(page, 'sync-status-offline');
 
   await openRoute(page, 'Settings');
   await captureScreen(page, 'settings-offline');
+
+  await openRoute(page, 'LeaveHousehold');
+  await captureScreen(page, 'account-leave-unsent');
+
+  await openRoute(page, 'SyncStatus');
+  await page.evaluate(() => {
+    globalThis.zeroward.services.database.updateDocuments = () =>
+      Promise.reject({ code: 'permissionDenied' });
+  });
+  await goOnline(page);
+  const discardButton = getButton(page, t('sync.discard.action'));
+  await expect(discardButton).toBeVisible();
+  await captureScreen(page, 'sync-status-refused');
+
+  await discardButton.click();
+  await captureScreen(page, 'sync-status-discard');
 });
 
-test('the first sync', async ({ openPhone }) => {
+test('the first sync, then offline', async ({ openPhone, t }) => {
   const { alex, householdId, householdKey } = await seedCouple();
   const page = await openPhone();
   await page.evaluate(
@@ -35,4 +56,8 @@ test('the first sync', async ({ openPhone }) => {
   await signIn(page, alex);
   await waitForRoute(page, 'FirstSync');
   await captureScreen(page, 'sync-first');
+
+  await page.context().setOffline(true);
+  await expect(getHeading(page, t('sync.firstSync.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'sync-first-offline');
 });
