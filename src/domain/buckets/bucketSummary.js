@@ -1,4 +1,4 @@
-import { compareChronologically, sumBy } from '../arrays';
+import { compareChronologically } from '../arrays';
 import { listTargetEntries } from '../payments/paymentIndex';
 import { BUCKET_KINDS, isSavingsKind } from './bucketKinds';
 
@@ -6,9 +6,12 @@ const NO_SAVINGS = { savedAmount: null, depositedAmount: null, withdrawnAmount: 
 const NO_PROGRESS = { progressRatio: null, remainingAmount: null };
 
 function sumSavings(entries) {
-  const withdrawals = entries.filter((entry) => entry.kind === 'withdrawal');
-  const withdrawnAmount = sumBy(withdrawals, 'amount');
-  const depositedAmount = sumBy(entries, 'amount') - withdrawnAmount;
+  let depositedAmount = 0;
+  let withdrawnAmount = 0;
+  entries.forEach(({ kind, amount }) => {
+    if (kind === 'withdrawal') withdrawnAmount += amount;
+    else depositedAmount += amount;
+  });
   // Undoing a deposit can leave more withdrawn than deposited.
   return { savedAmount: Math.max(0, depositedAmount - withdrawnAmount), depositedAmount, withdrawnAmount };
 }
