@@ -14,10 +14,12 @@ function hasSameDebts(payoffPlan, debts) {
 }
 
 // A month's payments fall on any of its days, so every total between its opening and closing one is on track.
-function getExpectedRange({ balances }, elapsedMonthCount) {
+function getExpectedRange(payoffPlan, { balances }, elapsedMonthCount) {
   const getBalance = (index) => balances[Math.max(0, index)] ?? 0;
   const bounds = [getBalance(elapsedMonthCount - 1), getBalance(elapsedMonthCount)];
-  return { minBalance: Math.min(...bounds), maxBalance: Math.max(...bounds) };
+  // The planner offers the plan's payments in the month of choosing too, a month before the baseline's first.
+  const monthlyBudget = sumBy(payoffPlan.debts, 'minimum') + payoffPlan.extraMonthly;
+  return { minBalance: Math.min(...bounds) - monthlyBudget, maxBalance: Math.max(...bounds) };
 }
 
 /**
@@ -34,7 +36,7 @@ export function getPlanStanding({ payoffPlan, baseline, debts, today }) {
   // The baseline includes interest, which a balance gains only with the next lender figure.
   const total = sumBy(openDebts, 'balance') + sumBy(openDebts, 'estimatedInterest');
   const elapsedMonthCount = countMonthsBetween(getMonth(payoffPlan.chosenOn), month);
-  const { minBalance, maxBalance } = getExpectedRange(baseline, elapsedMonthCount);
+  const { minBalance, maxBalance } = getExpectedRange(payoffPlan, baseline, elapsedMonthCount);
   // Interest can post before the month's payments.
   const tolerance = sumBy(listInterestCosts(openDebts, month), 'interest');
 

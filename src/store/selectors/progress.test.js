@@ -85,10 +85,10 @@ describe('milestones', () => {
 });
 
 describe('plan standing', () => {
-  // The plan expects 900 at the start of March and 800 at its end.
+  // The plan expects 900 at the start of March and 800 at its end, or 700 with a payment in January.
   test.each([
-    [250_00, { status: 'ahead', amount: 50_00 }],
-    [200_00, { status: 'onTrack', amount: 0 }],
+    [350_00, { status: 'ahead', amount: 50_00 }],
+    [300_00, { status: 'onTrack', amount: 0 }],
     [100_00, { status: 'onTrack', amount: 0 }],
     [60_00, { status: 'behind', amount: 40_00 }],
   ])('after payments of %i is %j', (paidAmount, expectedStanding) => {
