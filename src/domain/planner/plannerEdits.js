@@ -64,7 +64,7 @@ export function resolveRegularInput(plan, edits) {
   };
 }
 
-// An obligation can shrink after `coveredAmount` was entered. A saved line keeps what was already paid from it.
+// An obligation can shrink after `coveredAmount` was entered. A skipped line keeps its saved amount.
 function limitCoverage({ requiredAmount, defaultAmount }, coveredAmount) {
   return Math.min(coveredAmount, Math.max(requiredAmount, defaultAmount));
 }

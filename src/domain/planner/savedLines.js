@@ -24,6 +24,7 @@ function getSavedFields({ planned, actual, skippedAmount }) {
 // A saved line stays when the planner no longer offers it, but the open part of an obligation is freed.
 function createRetainedLine(savedLine) {
   const { target, kind, dueMonth, dueDate, occurrenceDate, commitment, planned, openAmount } = savedLine;
+  const paidRequirement = Math.min(savedLine.requiredAmount, savedLine.actual, planned);
   return createPlanLine(target, {
     ...getSavedFields(savedLine),
     kind,
@@ -31,6 +32,7 @@ function createRetainedLine(savedLine) {
     dueDate,
     occurrenceDate,
     obligationAmount: commitment.originalAmount,
+    requiredAmount: kind === 'protected' ? paidRequirement : 0,
     defaultAmount: dueMonth ? planned - openAmount : planned,
   });
 }

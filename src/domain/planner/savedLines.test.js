@@ -77,6 +77,15 @@ describe('correcting a saved paycheck', () => {
     expect(checkPlan(plan, { paycheckAmount: 900_00, amounts: {} }).leftToAssign).toBe(40_00);
   });
 
+  test('keeps what was paid to a deleted debt protected', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00 });
+    builder.confirmPayment(MINIMUM, { amount: 60_00 });
+
+    builder.applyChanges(buildArchiveDebtChanges('visa'));
+
+    expect(builder.openPlanner({ paycheckId }).essentialsTotal).toBe(60_00);
+  });
+
   test('keeps the open line of a bucket that no longer recurs', () => {
     const recurring = { interval: 'monthly', startDate: '2027-03-05', amount: 40_00 };
     builder = createTestPlan({ today: '2027-03-01', isPro: true });

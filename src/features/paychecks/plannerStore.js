@@ -23,6 +23,8 @@ export function createPlannerStore({ planStore, services }, params = {}) {
     isRescueDismissed: false,
     // The keys of the lines that the user has focused or added, latest last.
     visitedKeys: [],
+    // The key of the line whose input takes the focus when it appears.
+    autoFocusKey: null,
     invalidLineCount: 0,
     essentialSheet: { isVisible: false, lineKey: null, openCount: 0 },
 
@@ -65,7 +67,8 @@ export function createPlannerStore({ planStore, services }, params = {}) {
       setIsEditingAmount: (isEditingAmount) => set({ isEditingAmount }),
       openRescue: () => set({ isEditingAmount: false, isRescueDismissed: false }),
       dismissRescue: () => set({ isRescueDismissed: true }),
-      visitLine: (lineKey) => set({ visitedKeys: [...get().visitedKeys, lineKey] }),
+      visitLine: (lineKey) => set({ visitedKeys: [...get().visitedKeys, lineKey], autoFocusKey: null }),
+      revealLine: (lineKey) => set({ visitedKeys: [...get().visitedKeys, lineKey], autoFocusKey: lineKey }),
 
       openEssentialSheet(lineKey) {
         const openCount = get().essentialSheet.openCount + 1;

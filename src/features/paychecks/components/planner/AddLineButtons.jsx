@@ -13,6 +13,7 @@ import RowGroup from '../../../../components/lists/RowGroup';
 import Sheet from '../../../../components/sheets/Sheet';
 import { DEBT_ICONS } from '../../../../constants/debtIcons';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useSheetDismissal } from '../../../../hooks/useSheetDismissal';
 import { usePlanner } from '../../hooks/usePlanner';
 
 /** Adds a row for one of `debtLines`, or for a new bucket. */
@@ -22,6 +23,7 @@ export default function AddLineButtons({ debtLines }) {
   const { formatPercent } = useFormat();
   const { actions } = usePlanner();
   const [isChoosingDebt, setIsChoosingDebt] = useState(false);
+  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
   const buttonProps = { variant: 'secondary', size: 'pill', icon: Plus, style: styles.button };
 
   function openDebtSheet() {
@@ -30,8 +32,8 @@ export default function AddLineButtons({ debtLines }) {
   }
 
   function addDebtLine(line) {
-    actions.visitLine(line.key);
     setIsChoosingDebt(false);
+    runAfterDismissal(() => actions.revealLine(line.key));
   }
 
   return (
@@ -51,6 +53,7 @@ export default function AddLineButtons({ debtLines }) {
         title={t('paychecks.lines.chooseDebt')}
         subtitle={t('paychecks.lines.chooseDebtHint')}
         onClose={() => setIsChoosingDebt(false)}
+        {...dismissalProps}
       >
         <RowGroup variant="plain">
           {debtLines.map((line) => (

@@ -24,7 +24,7 @@ export default function EssentialRow({ line }) {
   const format = useFormat();
   const { actions } = usePlanner();
   const amount = usePlannerInput(({ amounts }) => Math.max(amounts[line.key], line.requiredAmount));
-  const isRaised = line.requiredAmount > 0 && amount > line.requiredAmount;
+  const isRaised = !line.isSkipped && amount > line.requiredAmount;
   const caption = getCaption(line, { t, format });
 
   function openSheet() {

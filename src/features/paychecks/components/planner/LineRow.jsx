@@ -39,6 +39,7 @@ export default function LineRow({ line, isActiveByDefault = false }) {
   const isActive = usePlannerState(({ visitedKeys }) =>
     visitedKeys.length > 0 ? visitedKeys.at(-1) === line.key : isActiveByDefault,
   );
+  const hasAutoFocus = usePlannerState((state) => state.autoFocusKey === line.key);
   const { isFocused, focusProps } = useFocusState({ onFocus: () => actions.visitLine(line.key) });
   const { text, errorMessage, changeText } = useAmountText(amount, (typedAmount) =>
     actions.updateEdits((edits) => setLineAmount(plan, edits, line, typedAmount)),
@@ -70,6 +71,7 @@ export default function LineRow({ line, isActiveByDefault = false }) {
             value={text}
             error={visibleError}
             accessibilityHint={visibleError ?? subtitle}
+            autoFocus={hasAutoFocus}
             onChangeText={changeText}
             {...focusProps}
           />
@@ -83,5 +85,5 @@ export default function LineRow({ line, isActiveByDefault = false }) {
 
 const styles = StyleSheet.create({
   // The touch target overlaps the row's padding, and the digits align with the other amounts.
-  input: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  input: { marginVertical: -5, marginRight: -spacing.sm },
 });

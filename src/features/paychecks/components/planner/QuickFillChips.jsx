@@ -29,7 +29,9 @@ export default function QuickFillChips() {
   const isExtraAssigned = usePlannerInput(
     ({ amounts }) => extraLine && getLineAmount(extraLine, amounts) >= extraAmount,
   );
-  const canRepeat = usePlannerInput((input) => plan.previousAmounts !== null && input.paycheckAmount > 0);
+  const canRepeat = usePlannerInput(
+    (input) => !plan.isCorrection && plan.previousAmounts !== null && getFlexibleAmount(plan, input) > 0,
+  );
   const isRepeated = usePlannerInput((input) => canRepeat && matchesPreviousAmounts(plan, input));
   if (!canRepeat && !extraLine) return null;
 

@@ -28,7 +28,8 @@ function listCells(items) {
   const cutoffIndex = items.findLastIndex((item) => item.shortfall === 0) + 1;
   const coveredCells = createCells(items.slice(0, cutoffIndex), 0);
   const shortCells = createCells(items.slice(cutoffIndex), cutoffIndex);
-  return shortCells.length > 0 ? [...coveredCells, CUTOFF_CELL, ...shortCells] : coveredCells;
+  const cutoffCells = coveredCells.length > 0 && shortCells.length > 0 ? [CUTOFF_CELL] : [];
+  return [...coveredCells, ...cutoffCells, ...shortCells];
 }
 
 /** The `items` of `summarizeRescue` as a list that can be reordered. A drag scrolls `scrollViewRef`. */

@@ -17,7 +17,7 @@ export default function RescueNotes() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const getMemberName = useMemberName();
-  const { paycheckId } = usePlanner().plan;
+  const { paycheckId, protectedLines } = usePlanner().plan;
   const override = usePlan((state) => selectPaycheckOverride(state, paycheckId));
   const partner = usePlan(selectPartner);
 
@@ -33,7 +33,7 @@ export default function RescueNotes() {
         />
       )}
       <AppText variant="footnote" color="textSecondary" align="center">
-        {partner
+        {partner && protectedLines.length > 1
           ? t('paychecks.rescue.noteWithPartner', { name: getMemberName(partner.id) })
           : t('paychecks.rescue.note')}
       </AppText>

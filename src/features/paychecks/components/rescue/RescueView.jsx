@@ -32,6 +32,12 @@ export default function RescueView() {
   const [areBucketsVisible, setAreBucketsVisible] = useState(false);
   if (!areBucketsVisible && rescue.coveredAmount < paycheckAmount) setAreBucketsVisible(true);
 
+  function showBuckets() {
+    const firstBucketLine = plan.flexibleLines.find((line) => line.targetType === 'bucket');
+    if (firstBucketLine) actions.revealLine(firstBucketLine.key);
+    setAreBucketsVisible(true);
+  }
+
   return (
     <Screen
       ref={scrollViewRef}
@@ -57,7 +63,7 @@ export default function RescueView() {
           size="small"
           icon={ShoppingBasket}
           label={t('paychecks.rescue.keepMoney')}
-          onPress={() => setAreBucketsVisible(true)}
+          onPress={showBuckets}
         />
       )}
     </Screen>

@@ -116,6 +116,14 @@ test('gives the amount freed from a line to a bucket', async () => {
   expect(screen.getByRole('button', { name: 'Save rescue plan' })).toBeEnabled();
 });
 
+test('focuses the first bucket when money is kept for other needs', async () => {
+  const app = await renderRescue();
+
+  await pressButton(app, 'Keep some for food or other needs');
+
+  expect(screen.getByLabelText('Groceries')).toHaveProp('autoFocus', true);
+});
+
 test('offers to record the paycheck that covers the shortfall next', async () => {
   const schedule = { frequency: 'monthly', daysOfMonth: [19], expectedAmount: 1000_00 };
   const app = await renderRescue({
