@@ -113,7 +113,9 @@ test('what Debt Rescue left short @regular-width-only', async ({ openPlan }) => 
   await captureScreen(page, 'obligation-not-due');
   await pressFrontButton(page, 'Close');
 
-  await pressFrontButton(page, /^Rent.*Short/);
+  await pressFrontButton(page, /^Rent.*Assigned/);
+  await captureScreen(page, 'confirm-short');
+  await pressFrontButton(page, 'More options');
   await captureScreen(page, 'obligation-short');
   await pressFrontButton(page, /^Correct this month’s amount/);
   await captureScreen(page, 'obligation-correction');

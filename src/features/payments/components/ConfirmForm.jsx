@@ -46,7 +46,7 @@ function describeOpenAmount(commitment, { t, formatAmount }) {
 export default function ConfirmForm({ commitment, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount, parseAmountInput } = useFormat();
+  const { areAmountsHidden, formatAmount, parseAmountInput } = useFormat();
   const { getTitle, describeDueDate } = useCommitmentText();
   const { changeOptions, saveEntries, closeSheet } = usePaymentActions();
   const { form, isDirty } = useConfirmForm(commitment);
@@ -95,7 +95,9 @@ export default function ConfirmForm({ commitment, children }) {
       <ErrorBanner error={confirm.error} />
       <Button
         label={
-          amount > 0 ? t(wordingKeys.confirm, { amount: formatAmount(amount) }) : t('payments.confirm.submit')
+          amount > 0 && !areAmountsHidden
+            ? t(wordingKeys.confirm, { amount: formatAmount(amount) })
+            : t('payments.confirm.submit')
         }
         isLoading={confirm.isRunning}
         onPress={() => confirm.run()}

@@ -46,6 +46,13 @@ export default function ConfirmNotice({ commitment }) {
   if (commitment.isSetAside) {
     return <Banner message={t('payments.confirm.setAside', { date: formatDate(commitment.dueDate) })} />;
   }
+  if (commitment.openAmount > 0 && commitment.shortfall > 0) {
+    const amounts = {
+      total: formatAmount(commitment.unpaidAmount),
+      amount: formatAmount(commitment.shortfall),
+    };
+    return <Banner tone="warning" message={t('payments.confirm.short', amounts)} />;
+  }
   if (openLineCount > 1) {
     return (
       <Banner icon={Layers} message={t('payments.confirm.severalPaychecks', { count: openLineCount })} />

@@ -15,7 +15,7 @@ import { usePaymentActions } from '../hooks/usePaymentActions';
 /** Asks why, then skips what is open on `commitment` and calls `onSkipped`. `form` is from `useSkipForm`. */
 export default function SkipSheet({ commitment, form, onSkipped, ...sheetProps }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormat();
+  const { areAmountsHidden, formatAmount } = useFormat();
   const { getTitle } = useCommitmentText();
   const { changeOptions, saveEntries } = usePaymentActions();
   const reason = useWatch({ control: form.control, name: 'reason' });
@@ -44,7 +44,11 @@ export default function SkipSheet({ commitment, form, onSkipped, ...sheetProps }
       message={
         commitment.unpaidAmount > 0 ? t('payments.skip.carriesForward') : t('payments.skip.closesLine')
       }
-      confirmLabel={t('payments.skip.confirm', { amount: formatAmount(commitment.openAmount) })}
+      confirmLabel={
+        areAmountsHidden
+          ? t('payments.skip.submit')
+          : t('payments.skip.confirm', { amount: formatAmount(commitment.openAmount) })
+      }
       isLoading={skip.isRunning}
       onConfirm={skip.run}
       {...sheetProps}

@@ -123,6 +123,14 @@ describe('a planned line', () => {
     expect(app.getRecords('confirmations')[0].assignmentIds).toHaveLength(2);
   });
 
+  test('that Debt Rescue left short says how much is due in all', async () => {
+    const app = await renderPromise({ paycheck: { amount: 70_00 } });
+
+    await pressButton(app, /Assigned/);
+
+    expect(screen.getByText(/^\$100 is due in all\. The \$30/)).toBeOnTheScreen();
+  });
+
   test('dated before the lender balance says that the balance includes it', async () => {
     const app = await openVisaLine();
 

@@ -46,7 +46,7 @@ function OpenAmount({ commitment }) {
 /** Confirms the chosen open lines at their planned amounts: those of `paycheckId`, or of every paycheck. */
 export default function ConfirmSeveralScreen({ route }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate } = useFormat();
+  const { areAmountsHidden, formatAmount, formatDate } = useFormat();
   const { getTitle, describeDueDate } = useCommitmentText();
   const { changeOptions, saveEntries, closeSheet } = usePaymentActions();
   const getPayerId = useDefaultPayerId();
@@ -81,7 +81,11 @@ export default function ConfirmSeveralScreen({ route }) {
     <>
       <ErrorBanner error={confirm.error} />
       <Button
-        label={count > 0 ? t('payments.several.confirm', { count, amount }) : t('payments.confirm.submit')}
+        label={
+          count > 0 && !areAmountsHidden
+            ? t('payments.several.confirm', { count, amount })
+            : t('payments.confirm.submit')
+        }
         disabled={count === 0}
         isLoading={confirm.isRunning}
         onPress={confirm.run}
