@@ -16,7 +16,7 @@ const VARIANTS = {
  * A round icon-only button; `label` is its accessible name.
  * `variant` is 'surface' (on the screen background), 'muted' (on a card or sheet), 'plain' or 'onHero'.
  */
-export default function IconButton({ icon, label, variant = 'surface', disabled, style, ...touchableProps }) {
+export default function IconButton({ icon, label, variant = 'surface', disabled, ...touchableProps }) {
   const { colors, shadows } = useTheme();
   const { background, foreground } = VARIANTS[variant];
 
@@ -30,7 +30,6 @@ export default function IconButton({ icon, label, variant = 'surface', disabled,
         { backgroundColor: colors[background] },
         variant === 'surface' && shadows.card,
         disabled && styles.disabled,
-        style,
       ]}
       {...touchableProps}
     >

@@ -50,7 +50,7 @@ export default function NextMoveRow({ nextMove }) {
     <View>
       <View>
         <View style={[styles.checkbox, isLargeText && styles.checkboxOnFirstLine]}>
-          <Checkbox label={text} isLabelHidden value={isDone} onChange={setDone.run} />
+          <Checkbox label={text} value={isDone} onChange={setDone.run} />
         </View>
         <LedgerRow
           leading={<View style={styles.checkboxGap} />}

@@ -16,13 +16,7 @@ const TIMING = { duration: motion.durationMs.progress };
  * `progress` is a fraction from 0 to 1; `label` is the accessible name.
  * `variant` is 'success' (confirmed money), 'primary' (planned money, steps) or 'onHero'.
  */
-export default function ProgressBar({
-  progress,
-  label,
-  variant = 'success',
-  height = size.progressBar,
-  style,
-}) {
+export default function ProgressBar({ progress, label, variant = 'success', height = size.progressBar }) {
   const { colors } = useTheme();
   const { track, fill } = VARIANTS[variant];
   // The comparison also maps NaN, from a total of zero, to 0.
@@ -37,7 +31,7 @@ export default function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.pill, { backgroundColor: colors[track] }, style]}
+      style={[styles.pill, { backgroundColor: colors[track] }]}
     >
       <Animated.View style={[styles.pill, { height, minWidth: percent > 0 ? height : 0 }, widthStyle]}>
         <GradientFill colorKeys={fill} />

@@ -20,13 +20,13 @@ const EMPTY_SEGMENTS = [{ variant: 'empty', value: 1 }];
  * Shows the parts of a total. `segments` is `[{ variant, value }]`, each with a different key of `VARIANTS`.
  * The bar is decorative, so state the values in text beside it.
  */
-export default function SegmentedBar({ segments, height = size.progressBar, style }) {
+export default function SegmentedBar({ segments, height = size.progressBar }) {
   const { colors } = useTheme();
   const positiveSegments = segments.filter((segment) => segment.value > 0);
   const visibleSegments = positiveSegments.length > 0 ? positiveSegments : EMPTY_SEGMENTS;
 
   return (
-    <View aria-hidden style={[styles.bar, { height }, style]}>
+    <View aria-hidden style={[styles.bar, { height }]}>
       {visibleSegments.map(({ variant, value }) => {
         const { gradient, background, border, borderStyle } = VARIANTS[variant];
         return (

@@ -6,20 +6,15 @@ import { useTheme } from '../hooks/useTheme';
 
 /**
  * Fills the first `step` of `stepCount` segments. They span the parent's width unless `segmentWidth` is set
- * (40 in a header). `label` replaces the accessible name "Step 2 of 5".
+ * (40 in a header). Its accessible name is "Step 2 of 5".
  */
-export default function StepIndicator({ step, stepCount, segmentWidth, label }) {
+export default function StepIndicator({ step, stepCount, segmentWidth }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const widthStyle = segmentWidth ? { width: segmentWidth } : { flex: 1 };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label ?? t('common.step', { step, stepCount })}
-      style={styles.steps}
-    >
+    <View accessible role="img" aria-label={t('common.step', { step, stepCount })} style={styles.steps}>
       {Array.from({ length: stepCount }, (_, index) => (
         <View
           key={index}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /** Tracks the focus of the input that receives `focusProps`, and calls the optional handlers. */
-export function useFocusState({ onFocus, onBlur }) {
+export function useFocusState({ onFocus, onBlur } = {}) {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus() {

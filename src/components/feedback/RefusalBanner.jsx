@@ -5,14 +5,14 @@ import ErrorBanner from './ErrorBanner';
 
 /**
  * An `ErrorBanner` for a feature with its own error codes. A code that has a `{ title, message }` under the
- * translation key `keyPrefix` is a refusal, which a retry cannot fix, so `onRetry` applies only to other codes.
+ * translation key `keyPrefix` is shown with that text.
  */
-export default function RefusalBanner({ error, keyPrefix, onRetry }) {
+export default function RefusalBanner({ error, keyPrefix }) {
   const { t, i18n } = useTranslation();
   if (!error) return null;
 
   const refusalKey = `${keyPrefix}.${error.code}`;
-  if (!i18n.exists(`${refusalKey}.title`)) return <ErrorBanner error={error} onRetry={onRetry} />;
+  if (!i18n.exists(`${refusalKey}.title`)) return <ErrorBanner error={error} />;
 
   return <Banner tone="error" title={t(`${refusalKey}.title`)} message={t(`${refusalKey}.message`)} />;
 }

@@ -9,11 +9,11 @@ import InputFrame from './InputFrame';
  * An amount field in the plan's currency. Its value is text: start from `formatAmountInput` and parse with
  * `fields.amount()`. `deps` names the fields to revalidate when it changes. Other props go to the TextInput.
  */
-export default function AmountField({ control, name, label, hint, deps, style, ...textInputProps }) {
+export default function AmountField({ control, name, label, hint, deps, ...textInputProps }) {
   const { inputProps, isFocused, error } = useTextController({ control, name, deps });
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error}>
       <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
         <AmountInput
           aria-label={label}

@@ -30,13 +30,11 @@ export default function CodeInput({
   normalizeText,
   onChangeText,
   onComplete,
-  onFocus,
-  onBlur,
   ...textInputProps
 }) {
   const theme = useTheme();
   const keypadProps = useKeypadProps();
-  const { isFocused, focusProps } = useFocusState({ onFocus, onBlur });
+  const { isFocused, focusProps } = useFocusState();
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   function handleChangeText(text) {

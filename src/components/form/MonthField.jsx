@@ -5,8 +5,8 @@ import { useFormat } from '../../hooks/useFormat';
 import MonthSheet from './MonthSheet';
 import PickerField from './PickerField';
 
-/** A field whose value is a 'YYYY-MM' month or `null`. `min` and `max` are optional and inclusive. */
-export default function MonthField({ min, max, ...fieldProps }) {
+/** A field whose value is a 'YYYY-MM' month or `null`. `min` is optional and inclusive. */
+export default function MonthField({ min, ...fieldProps }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormat();
 
@@ -15,7 +15,7 @@ export default function MonthField({ min, max, ...fieldProps }) {
       icon={Calendar}
       placeholder={t('forms.fields.chooseMonth')}
       formatValue={(month) => month && formatMonth(month)}
-      renderSheet={(sheetProps) => <MonthSheet min={min} max={max} {...sheetProps} />}
+      renderSheet={(sheetProps) => <MonthSheet min={min} {...sheetProps} />}
       {...fieldProps}
     />
   );

@@ -26,7 +26,6 @@ export default function PickerField({
   formatValue,
   formatDetail,
   renderSheet,
-  style,
 }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
@@ -49,7 +48,7 @@ export default function PickerField({
 
   return (
     <>
-      <Field label={label} hint={hint} error={error} style={style}>
+      <Field label={label} hint={hint} error={error}>
         <Touchable
           aria-label={t('forms.fields.labelWithValue', { label, value: spokenValue })}
           accessibilityHint={error ?? hint}

@@ -12,7 +12,7 @@ import ControlLabel from './ControlLabel';
  * short `detail`, and the indicator. At large text sizes, `detail` goes below `hint`.
  * Put the rows in a View with `role="radiogroup"`.
  */
-export default function Radio({ label, hint, detail, leading, isSelected, onPress, disabled, style }) {
+export default function Radio({ label, hint, detail, leading, isSelected, onPress, style }) {
   const isLargeText = useIsLargeText();
   const secondaryLines = [hint, isLargeText && detail].filter(Boolean);
 
@@ -22,7 +22,6 @@ export default function Radio({ label, hint, detail, leading, isSelected, onPres
       aria-label={label}
       accessibilityHint={[detail, hint].filter(Boolean).join(', ')}
       aria-checked={isSelected}
-      disabled={disabled}
       onPress={onPress}
       style={[styles.row, style]}
     >

@@ -4,11 +4,11 @@ import Field from './Field';
 import SegmentedControl from './SegmentedControl';
 
 /** A field with two to four visible `options`, each `{ value, label, leading? }`. */
-export default function SegmentedField({ control, name, label, hint, options, style }) {
+export default function SegmentedField({ control, name, label, hint, options }) {
   const { field, fieldState } = useController({ control, name });
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
       <SegmentedControl
         label={label}
         options={options}

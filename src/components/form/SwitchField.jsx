@@ -7,11 +7,11 @@ import Field from './Field';
 import Switch from './Switch';
 
 /** A boolean field: `label` and `hint` on the left, the switch on the right. */
-export default function SwitchField({ control, name, label, hint, style }) {
+export default function SwitchField({ control, name, label, hint }) {
   const { field, fieldState } = useController({ control, name });
 
   return (
-    <Field error={fieldState.error?.message} style={style}>
+    <Field error={fieldState.error?.message}>
       <View style={styles.row}>
         <ControlLabel label={label} hint={hint} />
         <Switch label={label} value={field.value} onChange={field.onChange} disabled={field.disabled} />

@@ -36,7 +36,6 @@ export default function TextField({
   type = 'text',
   icon,
   trailing,
-  style,
   ...textInputProps
 }) {
   const { t } = useTranslation();
@@ -47,7 +46,7 @@ export default function TextField({
   const { multiline, returnKeyType } = textInputProps;
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error}>
       <InputFrame icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
         <TextInput
           aria-label={label}
