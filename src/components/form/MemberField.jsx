@@ -24,13 +24,10 @@ export default function MemberField({ sharedLabel, sharedValue = null, ...fieldP
   const hasAvatarPair = members.length > 1 && windowWidth >= AVATAR_PAIR_MIN_WINDOW_WIDTH;
   const [initialValue] = useState(useWatch({ control: fieldProps.control, name: fieldProps.name }));
 
-  const memberIds = new Set(members.map((member) => member.id));
-  if (initialValue && initialValue !== sharedValue) memberIds.add(initialValue);
-
-  const options = [...memberIds].map((memberId) => ({
-    value: memberId,
-    label: getMemberName(memberId),
-    leading: <Avatar memberId={memberId} size={size.avatarSmall} />,
+  const options = members.map((member) => ({
+    value: member.id,
+    label: getMemberName(member.id),
+    leading: <Avatar memberId={member.id} size={size.avatarSmall} />,
   }));
   if (sharedLabel) {
     options.push({
@@ -38,6 +35,9 @@ export default function MemberField({ sharedLabel, sharedValue = null, ...fieldP
       label: sharedLabel,
       leading: hasAvatarPair && <AvatarPair size={size.avatarSmall} ringColor="disabled" />,
     });
+  }
+  if (initialValue && !options.some((option) => option.value === initialValue)) {
+    options.push({ value: initialValue, label: getMemberName(initialValue) });
   }
 
   return <SegmentedField options={options} {...fieldProps} />;

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
   group: { borderRadius: radius.lg, paddingVertical: spacing.xxs },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
   plain: { marginHorizontal: -spacing.cardPadding },
-  clip: { overflow: 'hidden' },
-  rows: { marginTop: -size.divider },
+  // Twice the divider is clipped, because a fractional pixel ratio can round it into view.
+  clip: { overflow: 'hidden', marginTop: size.divider },
+  rows: { marginTop: -2 * size.divider },
 });
