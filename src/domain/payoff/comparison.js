@@ -24,12 +24,20 @@ export function compareStrategies(
   return { forecasts: { avalanche, snowball, minimumsOnly }, areIdentical };
 }
 
-/** Returns the `{ monthCount, interest }` that `forecast` saves over `baseline`, or `null` unless both pay off. */
-export function calculateSavings(forecast, baseline) {
+/** Rounds `amount` to a multiple of `unit` minor units, except where that would hide a small amount. */
+export function roundEstimate(amount, unit) {
+  return amount < unit ? amount : Math.round(amount / unit) * unit;
+}
+
+/**
+ * Returns the `{ monthCount, interest }` that `forecast` saves over `baseline`, or `null` unless both pay off.
+ * `interest` is the difference of the estimates rounded to `unit`, so that it matches the figures on screen.
+ */
+export function calculateSavings(forecast, baseline, unit) {
   if (forecast.outcome !== 'paidOff' || baseline.outcome !== 'paidOff') return null;
   return {
     monthCount: baseline.monthCount - forecast.monthCount,
-    interest: baseline.totalInterest - forecast.totalInterest,
+    interest: roundEstimate(baseline.totalInterest, unit) - roundEstimate(forecast.totalInterest, unit),
   };
 }
 

@@ -8,7 +8,7 @@ import { useForecastText } from '../hooks/useForecastText';
 /** One sentence on how avalanche and snowball differ in `comparison`. */
 export default function ComparisonSummary({ debtCount, comparison }) {
   const { t } = useTranslation();
-  const { getStrategyName, formatEstimate } = useForecastText();
+  const { getStrategyName, estimateSavings, formatEstimate } = useForecastText();
   const { areAmountsHidden } = useFormat();
   const { forecasts, areIdentical } = comparison;
 
@@ -22,7 +22,7 @@ export default function ComparisonSummary({ debtCount, comparison }) {
     }
     if (areIdentical) return t('forecast.summary.identical');
 
-    const difference = forecasts.snowball.totalInterest - forecasts.avalanche.totalInterest;
+    const difference = estimateSavings(forecasts.avalanche, forecasts.snowball).interest;
     if (difference === 0) return t('forecast.summary.sameCost');
 
     const strategy = getStrategyName(difference > 0 ? 'avalanche' : 'snowball');

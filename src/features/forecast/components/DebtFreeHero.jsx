@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import { spacing, typography } from '../../../constants/theme';
-import { calculateSavings } from '../../../domain/payoff/comparison';
 import { useForecastText } from '../hooks/useForecastText';
 
 // The average advance of Inter Bold in a wide headline such as "November 2028", in em.
@@ -24,7 +23,7 @@ function getHeadlineStyle(headline, availableWidth) {
 export default function DebtFreeHero({ forecast, workingExtra, minimumsForecast }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { describeDateHeading, formatEstimate } = useForecastText();
+  const { describeDateHeading, estimateSavings, formatEstimate } = useForecastText();
   const headline = describeDateHeading(forecast);
   const headlineStyle = getHeadlineStyle(headline, (width - 2 * spacing.screenHorizontal) / fontScale);
 
@@ -34,7 +33,7 @@ export default function DebtFreeHero({ forecast, workingExtra, minimumsForecast 
       return { tone: 'warning', icon: SlidersHorizontal, label: t('forecast.hero.workingExtra', { amount }) };
     }
 
-    const savings = calculateSavings(forecast, minimumsForecast);
+    const savings = estimateSavings(forecast, minimumsForecast);
     if (!savings) return { icon: TrendingDown, label: t('forecast.hero.minimumsUnpaid') };
     if (savings.monthCount > 0) {
       return { icon: TrendingDown, label: t('forecast.hero.sooner', { count: savings.monthCount }) };

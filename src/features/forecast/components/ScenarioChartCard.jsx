@@ -8,7 +8,6 @@ import LineChart from '../../../components/chart/LineChart';
 import LineSwatch from '../../../components/chart/LineSwatch';
 import TextSlot from '../../../components/TextSlot';
 import { size, spacing } from '../../../constants/theme';
-import { calculateSavings } from '../../../domain/payoff/comparison';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { usePlan } from '../../../hooks/usePlan';
@@ -21,7 +20,7 @@ import { useForecastText } from '../hooks/useForecastText';
 export default function ScenarioChartCard({ scenarios }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { describeDate, describeInterest, formatEstimate } = useForecastText();
+  const { describeDate, describeInterest, estimateSavings, formatEstimate } = useForecastText();
   const startMonth = usePlan(selectForecastStartMonth);
   const isLargeText = useIsLargeText();
   const isNarrowWindow = useIsNarrowWindow();
@@ -43,7 +42,7 @@ export default function ScenarioChartCard({ scenarios }) {
 
   function listAdvantages(forecast) {
     const otherLine = lines.find((line) => line.forecast !== forecast);
-    const savings = otherLine && calculateSavings(forecast, otherLine.forecast);
+    const savings = otherLine && estimateSavings(forecast, otherLine.forecast);
     if (!savings) return [];
 
     return [

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getMinorUnitScale } from '../../../domain/currencies';
+import { calculateSavings, roundEstimate } from '../../../domain/payoff/comparison';
 import { useFormat } from '../../../hooks/useFormat';
 
 const STRATEGY_NAME_KEYS = {
@@ -23,9 +24,13 @@ export function useForecastText() {
     return t(STRATEGY_NAME_KEYS[strategy]);
   }
 
-  /** Rounds to whole major units, except where that would hide a small amount. */
   function formatEstimate(amount) {
-    return formatAmount(amount < scale ? amount : Math.round(amount / scale) * scale);
+    return formatAmount(roundEstimate(amount, scale));
+  }
+
+  /** The result of `calculateSavings`, rounded as `formatEstimate` rounds. */
+  function estimateSavings(forecast, baseline) {
+    return calculateSavings(forecast, baseline, scale);
   }
 
   /** "June 2029", or why there is no date. `monthStyle` is that of `formatMonth`. */
@@ -68,6 +73,7 @@ export function useForecastText() {
   return {
     getStrategyName,
     formatEstimate,
+    estimateSavings,
     describeDate,
     describeDateHeading,
     describeDuration,

@@ -11,6 +11,14 @@ function swipeUp(label) {
   });
 }
 
+async function dragSliderToMiddle(app) {
+  const dragEvents = [20, 80, 150].map((x) => ({ state: State.ACTIVE, x }));
+  fireEvent(screen.getByLabelText('Extra payment'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireGestureHandler(getByGestureTestId('slider-drag'), dragEvents);
+  // The worklets mock calls back through microtasks, which the fake timers hold.
+  await app.runAction(jest.runAllTicks);
+}
+
 describe('What-If', () => {
   test('compares the strategies for a typed extra', async () => {
     const app = await renderForecast();
@@ -96,9 +104,7 @@ describe('the chosen plan', () => {
 
   test('stores the extra at which the slider was released', async () => {
     const app = await renderForecast();
-    fireEvent(screen.getByLabelText('Extra payment'), 'layout', { nativeEvent: { layout: { width: 300 } } });
-    const dragEvents = [20, 80, 150].map((x) => ({ state: State.ACTIVE, x }));
-    await app.runAction(() => fireGestureHandler(getByGestureTestId('slider-drag'), dragEvents));
+    await dragSliderToMiddle(app);
 
     await pressButton(app, 'Use this plan');
 
@@ -127,7 +133,7 @@ describe('states', () => {
       { debts: [VISA_CARD, { ...SMALL_LOAN, aprMilliPercent: 29_000 }] },
       /come out the same/,
     ],
-    ['the free tier', { isPro: false }, 'See Pro plans'],
+    ['the free tier', { isPro: false }, 'See Zeroward Pro'],
   ])('explains %s', async (_, options, expectedText) => {
     await renderForecast(options);
 
