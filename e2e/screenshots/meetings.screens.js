@@ -8,8 +8,6 @@ import { goOnline, openRoute } from '../support/phone';
 import { hideAmounts, removePartner } from '../support/planStates';
 import { fillStorage, stallStorage } from '../support/storageStates';
 
-const STEPS_BEFORE_SUMMARY = ['funding', 'payments', 'agreements', 'nextMoves'];
-
 /** Extends the demo plan with an unfunded bill and a plan that no longer balances. */
 function buildFullAgenda(builder, couple) {
   DEMO_PLAN.buildPlan(builder, couple);
@@ -25,7 +23,7 @@ test('a meeting with a full agenda', async ({ openPlan, t }) => {
   await captureScreen(page, 'together');
 
   await openRoute(page, 'MoneyMeeting');
-  for (const step of STEPS_BEFORE_SUMMARY) {
+  for (const step of ['funding', 'payments', 'agreements', 'nextMoves']) {
     await captureScreen(page, `meeting-${step}`);
     await getButton(page, t(`meetings.${step}.next`)).click();
   }
@@ -89,7 +87,10 @@ test('a first meeting with no partner, whose save fails @regular-width-only', as
   await openRoute(page, 'MoneyMeeting');
   await captureScreen(page, 'meeting-all-clear');
 
-  for (const step of STEPS_BEFORE_SUMMARY) await getButton(page, t(`meetings.${step}.next`)).click();
+  await getButton(page, t('meetings.funding.next')).click();
+  await getButton(page, t('meetings.payments.next')).click();
+  await getButton(page, t('meetings.agreements.soloNext')).click();
+  await getButton(page, t('meetings.nextMoves.next')).click();
   await captureScreen(page, 'meeting-summary-all-clear');
 
   await fillStorage(page);

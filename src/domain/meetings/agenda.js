@@ -20,15 +20,8 @@ function createPaycheckItem(paycheck) {
 }
 
 function createBalanceItem(debt) {
-  const { id, name, lenderBalance, asOfDate } = debt;
-  return {
-    id: `balance-${id}`,
-    type: 'staleBalance',
-    name,
-    amount: lenderBalance,
-    date: asOfDate,
-    source: debt,
-  };
+  const { id, name, asOfDate } = debt;
+  return { id: `balance-${id}`, type: 'staleBalance', name, amount: null, date: asOfDate, source: debt };
 }
 
 function createAgreementItem(summary) {
@@ -68,7 +61,11 @@ export function buildAgenda({
   };
 }
 
-/** Lists each item of `agenda` once. An obligation that is in two steps is listed as 'pastDue'. */
+/**
+ * Lists each item of `agenda` once. An obligation that is in two steps is listed as 'unfunded' if a plan left it
+ * short, and otherwise as 'pastDue', since it may only need confirming.
+ */
 export function listAgendaItems({ funding, payments, agreements }) {
-  return [...indexById([...funding, ...payments, ...agreements]).values()];
+  const paymentsWithoutShortfall = payments.filter(({ source }) => !source.shortfall);
+  return [...indexById([...funding, ...paymentsWithoutShortfall, ...agreements]).values()];
 }

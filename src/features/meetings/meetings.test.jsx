@@ -157,6 +157,6 @@ describe('the history of four meetings on the free tier', () => {
 
     await app.navigate('MeetingDetail', { meetingId: app.getRecords('meetings')[0].id });
 
-    expect(screen.getByRole('button', { name: 'Unlock with Pro' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'See Zeroward Pro' })).toBeOnTheScreen();
   });
 });

@@ -32,6 +32,15 @@ describe('agenda', () => {
     expect(listTypes(selectAgendaItems(createPastDuePlan().state))).toEqual(['pastDue']);
   });
 
+  test('counts a past-due payment that a plan left short as unfunded', () => {
+    const builder = createTestPlan({ today: '2027-03-01' });
+    builder.addDebt({ minimum: 50_00, dueDay: 15 });
+    builder.recordPaycheck({ amount: 20_00 });
+    builder.setToday('2027-03-16');
+
+    expect(selectAgendaItems(builder.state)[0]).toMatchObject({ type: 'unfunded', amount: 30_00 });
+  });
+
   test('omits a past-due bill from the debt payments', () => {
     const builder = createTestPlan({ today: '2027-03-01' });
     builder.addBill({ dueDay: 15 });
@@ -55,15 +64,14 @@ describe('agenda', () => {
     expect(selectAgenda(builder.state).funding).toMatchObject([{ type: 'unbalanced', amount: 50_00 }]);
   });
 
-  test('lists a lender balance over 45 days old as the lender stated it', () => {
+  test('lists a lender balance over 45 days old without its outdated amount', () => {
     const builder = createTestPlan({ today: '2027-03-01' });
-    builder.addDebt({ id: 'visa', balance: 5000_00 });
-    builder.confirmPayment({ targetId: 'visa' }, { amount: 100_00 });
+    builder.addDebt();
     builder.setToday('2027-04-16');
 
     expect(selectAgenda(builder.state).payments.at(-1)).toMatchObject({
       type: 'staleBalance',
-      amount: 5000_00,
+      amount: null,
     });
   });
 

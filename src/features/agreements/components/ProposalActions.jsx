@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
@@ -9,6 +8,7 @@ import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildOwnerChanges, buildResponseChanges } from '../../../domain/agreements/agreementChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { usePlan } from '../../../hooks/usePlan';
 import { useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../services/haptics';
@@ -38,7 +38,6 @@ export default function ProposalActions({ summary, onEdit }) {
   const { showToast } = useToast();
   const changeOptions = useChangeOptions();
   const saveChanges = usePlan((state) => state.saveChanges);
-  const [isConfirming, setIsConfirming] = useState(false);
   const { debt, proposal, isAwaitingUser } = summary;
   const options = isAwaitingUser ? RECIPIENT_OPTIONS : PROPOSER_OPTIONS;
 
@@ -49,15 +48,14 @@ export default function ProposalActions({ summary, onEdit }) {
     showToast(t('agreements.toasts.accepted'));
   });
 
-  const closeProposal = useAsyncAction(async () => {
-    setIsConfirming(false);
+  const closeProposal = useConfirmedAction(async () => {
     await saveChanges(buildResponseChanges(proposal.id, options.closeDecision, changeOptions));
     showToast(t(options.closeToastKey), { tone: 'info' });
   });
 
   return (
     <>
-      <ErrorBanner error={acceptProposal.error ?? closeProposal.error} />
+      <ErrorBanner error={acceptProposal.error} />
       {isAwaitingUser && (
         <Button
           icon={Check}
@@ -68,16 +66,16 @@ export default function ProposalActions({ summary, onEdit }) {
       )}
       <ButtonRow>
         <Button variant="secondary" label={t(options.editKey)} onPress={onEdit} />
-        <Button variant="outline" label={t(options.closeKey)} onPress={() => setIsConfirming(true)} />
+        <Button variant="outline" label={t(options.closeKey)} onPress={closeProposal.openSheet} />
       </ButtonRow>
       <ConfirmSheet
-        isVisible={isConfirming}
         title={t(options.closeTitleKey)}
         message={t(options.closeMessageKey)}
         confirmLabel={t(options.closeConfirmKey)}
-        onConfirm={closeProposal.run}
-        onCancel={() => setIsConfirming(false)}
-      />
+        {...closeProposal.sheetProps}
+      >
+        <ErrorBanner error={closeProposal.error} />
+      </ConfirmSheet>
     </>
   );
 }

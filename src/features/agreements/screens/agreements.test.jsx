@@ -153,6 +153,6 @@ describe('Partner Balance', () => {
   test('offers Pro on the free tier', async () => {
     await renderRoute('PartnerBalance', null, { isPro: false });
 
-    expect(screen.getByRole('button', { name: 'Unlock with Pro' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'See Zeroward Pro' })).toBeOnTheScreen();
   });
 });

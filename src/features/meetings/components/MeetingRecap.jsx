@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
 import FactsCard from '../../../components/FactsCard';
-import Banner from '../../../components/feedback/Banner';
 import Icon from '../../../components/Icon';
 import Section from '../../../components/layout/Section';
 import { LEDGER_ICON_SIZE } from '../../../components/ledger/LedgerRow';
@@ -13,6 +12,7 @@ import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import NextMoveRow from '../../../components/NextMoveRow';
 import { useTopicText } from '../hooks/useTopicText';
+import AllClearCard from './AllClearCard';
 
 function ItemRow({ item }) {
   const { t } = useTranslation();
@@ -58,7 +58,11 @@ export default function MeetingRecap({ items, nextMoves }) {
 
   return (
     <>
-      <FactsCard facts={facts} />
+      {items.length > 0 ? (
+        <FactsCard facts={facts} />
+      ) : (
+        <AllClearCard title={t('meetings.recap.clearTitle')} message={t('meetings.recap.clearMessage')} />
+      )}
       {nextMoves.length > 0 && (
         <Section title={t('meetings.nextMoves.name')}>
           <RowGroup>
@@ -68,7 +72,7 @@ export default function MeetingRecap({ items, nextMoves }) {
           </RowGroup>
         </Section>
       )}
-      {items.length > 0 ? (
+      {items.length > 0 && (
         <Section title={t('meetings.recap.items')}>
           <RowGroup>
             {items.map((item) => (
@@ -76,13 +80,6 @@ export default function MeetingRecap({ items, nextMoves }) {
             ))}
           </RowGroup>
         </Section>
-      ) : (
-        <Banner
-          tone="success"
-          isAnnounced={false}
-          title={t('meetings.recap.clearTitle')}
-          message={t('meetings.recap.clearMessage')}
-        />
       )}
     </>
   );

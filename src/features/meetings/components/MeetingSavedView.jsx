@@ -9,6 +9,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectUserId } from '../../../store/selectors/members';
+import { selectOpenNextMoves } from '../../../store/selectors/nextMoves';
 
 /** Ends the flow on both phones once either member has saved `meeting`. */
 export default function MeetingSavedView({ meeting }) {
@@ -16,6 +17,7 @@ export default function MeetingSavedView({ meeting }) {
   const navigation = useNavigation();
   const getMemberName = useMemberName();
   const userId = usePlan(selectUserId);
+  const hasOpenNextMoves = usePlan(selectOpenNextMoves).length > 0;
   const title =
     meeting.savedBy === userId
       ? t('meetings.saved.title')
@@ -28,11 +30,7 @@ export default function MeetingSavedView({ meeting }) {
       <EmptyState
         illustration="allClear"
         title={title}
-        message={
-          meeting.nextMoveIds.length > 0
-            ? t('meetings.saved.message')
-            : t('meetings.saved.messageWithoutNextMoves')
-        }
+        message={hasOpenNextMoves ? t('meetings.saved.message') : t('meetings.saved.messageWithoutNextMoves')}
         action={{ label: t('common.actions.done'), onPress: () => navigation.goBack() }}
       >
         <Button

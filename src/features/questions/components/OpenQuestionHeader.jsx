@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ErrorBanner from '../../../components/feedback/ErrorBanner';
@@ -9,9 +8,8 @@ import ScreenHeader from '../../../components/layout/ScreenHeader';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildWithdrawQuestionChanges } from '../../../domain/questions/questionChanges';
 import { canWithdrawQuestion } from '../../../domain/questions/questionStatus';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { usePlan } from '../../../hooks/usePlan';
-import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 import { useToast } from '../../../hooks/useToast';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 
@@ -22,44 +20,29 @@ export default function OpenQuestionHeader({ question, onWithdrawn }) {
   const { showToast } = useToast();
   const isPro = usePlan(selectIsPro);
   const saveChanges = usePlan((state) => state.saveChanges);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { dismissalProps, runAfterDismissal } = useSheetDismissal();
 
-  const withdrawQuestion = useAsyncAction(async () => {
+  const withdrawal = useConfirmedAction(async () => {
     await saveChanges(buildWithdrawQuestionChanges(question.id));
     onWithdrawn?.();
     navigation.goBack();
     showToast(t('questions.withdraw.done'), { tone: 'info' });
   });
 
-  function closeSheet() {
-    setIsConfirming(false);
-    withdrawQuestion.clearError();
-  }
-
-  function confirmWithdrawal() {
-    closeSheet();
-    runAfterDismissal(withdrawQuestion.run);
-  }
-
   const withdrawButton = isPro && canWithdrawQuestion(question) && (
-    <IconButton icon={Trash2} label={t('questions.withdraw.action')} onPress={() => setIsConfirming(true)} />
+    <IconButton icon={Trash2} label={t('questions.withdraw.action')} onPress={withdrawal.openSheet} />
   );
 
   return (
     <>
       <ScreenHeader title={t('questions.detailTitle')} trailing={withdrawButton} />
       <ConfirmSheet
-        isVisible={isConfirming || withdrawQuestion.error !== null}
         title={t('questions.withdraw.title')}
         message={t('questions.withdraw.message')}
         confirmLabel={t('questions.withdraw.confirm')}
         isDestructive
-        onConfirm={confirmWithdrawal}
-        onCancel={closeSheet}
-        {...dismissalProps}
+        {...withdrawal.sheetProps}
       >
-        <ErrorBanner error={withdrawQuestion.error} />
+        <ErrorBanner error={withdrawal.error} />
       </ConfirmSheet>
     </>
   );

@@ -31,7 +31,7 @@ export default function AgreementsStep({ flow }) {
       }}
       allClear={{ title: t('meetings.agreements.clearTitle'), message: getClearMessage() }}
       prompt={partner ? t('meetings.agreements.prompt') : t('meetings.agreements.soloPrompt')}
-      forwardLabel={t('meetings.agreements.next')}
+      forwardLabel={partner ? t('meetings.agreements.next') : t('meetings.agreements.soloNext')}
     />
   );
 }
