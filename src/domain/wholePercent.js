@@ -1,7 +1,12 @@
 import { MILLI_PERCENT_SCALE } from './percent';
 
-/** Rounds `ratio` (0 to 1) to a whole percentage in milli-percent. Only a `ratio` of 1 gives 100%. */
+// In percent. It absorbs floating-point error, as in 0.29 * 100 = 28.999999999999996.
+const EPSILON = 1e-12;
+
+/**
+ * Rounds `ratio` (0 to 1) down to a whole percentage in milli-percent, so that no milestone's percentage is
+ * shown before it is reached.
+ */
 export function roundToWholePercent(ratio) {
-  const maxPercent = ratio < 1 ? 99 : 100;
-  return Math.min(Math.round(ratio * 100), maxPercent) * MILLI_PERCENT_SCALE;
+  return Math.floor(ratio * 100 + EPSILON) * MILLI_PERCENT_SCALE;
 }
