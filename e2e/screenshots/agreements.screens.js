@@ -1,5 +1,6 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
+import { closeSheet } from '../support/closeSheet';
 import { test } from '../support/fixtures';
 import { buildForecastSeed, SMALL_LOAN, VISA_CARD } from '../support/forecast';
 import { getButton, getRadio, getTextbox } from '../support/locators';
@@ -48,7 +49,7 @@ test('agreements in each status, and a counter-proposal', async ({ openPlan, t }
   await getButton(page, t('agreements.actions.decline')).click();
   await captureScreen(page, 'agreements-decline');
 
-  await getButton(page, t('common.actions.cancel')).click();
+  await closeSheet(page, t('common.actions.cancel'));
   await getButton(page, t('agreements.actions.counter')).click();
   await getRadio(page, t('agreements.splitMethods.income')).click();
   await captureScreen(page, 'agreements-editor');

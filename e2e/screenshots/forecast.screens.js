@@ -1,5 +1,6 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
+import { closeSheet } from '../support/closeSheet';
 import { test } from '../support/fixtures';
 import { buildForecastSeed, SMALL_LOAN, VISA_CARD } from '../support/forecast';
 import { getButton, getTextbox } from '../support/locators';
@@ -71,7 +72,7 @@ test('a forecast with What-If, its schedule and scenarios', async ({ openPlan, t
   await getRow(page, t('forecast.debtFreeBy.title')).click();
   await captureScreen(page, 'forecast-target-month');
 
-  await getButton(page, t('common.actions.close')).click();
+  await closeSheet(page, t('common.actions.close'));
   await getRow(page, t('forecast.lumpSums.add')).click();
   await getTextbox(page, t('forecast.lumpSums.amount')).fill('2400');
   await captureScreen(page, 'forecast-lump-sum');
@@ -84,7 +85,7 @@ test('a forecast with What-If, its schedule and scenarios', async ({ openPlan, t
   await getRow(page, t('forecast.scenarios.saveAs')).click();
   await captureScreen(page, 'forecast-scenario-editor');
 
-  await getButton(page, t('common.actions.close')).click();
+  await closeSheet(page, t('common.actions.close'));
   await getRow(page, t('forecast.schedule.title')).click();
   await captureScreen(page, 'forecast-schedule');
 

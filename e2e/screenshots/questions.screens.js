@@ -1,5 +1,6 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { captureScreen } from '../support/captureScreen';
+import { closeSheet } from '../support/closeSheet';
 import { test } from '../support/fixtures';
 import { getButton, getRadio, getTextbox } from '../support/locators';
 import { goOnline, openRoute } from '../support/phone';
@@ -59,7 +60,7 @@ test('a written question whose answer fails to save @regular-width-only', async 
   await getButton(page, t('questions.withdraw.action')).click();
   await captureScreen(page, 'questions-withdraw');
 
-  await getButton(page, t('common.actions.cancel')).click();
+  await closeSheet(page, t('common.actions.cancel'));
   await getTextbox(page, t('questions.answer.label')).fill('Relieved, mostly.');
   await fillStorage(page);
   await getButton(page, t('questions.answer.save')).click();
