@@ -107,6 +107,8 @@ module.exports = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
+    // Without the scene life cycle, an SDK 57 app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXTS.en }],
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
@@ -123,7 +125,6 @@ module.exports = {
     ['./plugins/withAndroidAccentColor', { light: PRIMARY_COLOR, dark: '#B197FC' }],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
     './plugins/withHiddenRecentsPreview',
-    './plugins/withSceneLifeCycle',
     ...sentryPlugins,
   ],
 };
