@@ -11,6 +11,7 @@ import Icon from '../../../components/Icon';
 import ListRow from '../../../components/lists/ListRow';
 import { radius, size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../hooks/useTheme';
 import { useForecastText } from '../hooks/useForecastText';
 
@@ -20,6 +21,7 @@ export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
   const { colors } = useTheme();
   const { formatMonth } = useFormat();
   const { formatEstimate } = useForecastText();
+  const isLargeText = useIsLargeText();
   const { month, payment, interest, balance, lines } = scheduleMonth;
   const describeBalance = (amount) => t('forecast.schedule.left', { amount: formatEstimate(amount) });
 
@@ -37,7 +39,7 @@ export default function ScheduleRow({ scheduleMonth, isExpanded, onPress }) {
   function renderLine(line) {
     return (
       <View key={line.debt.id}>
-        <View style={styles.row}>
+        <View style={!isLargeText && styles.line}>
           <AppText variant="footnoteStrong" style={styles.debtName}>
             {line.debt.name}
           </AppText>
@@ -101,6 +103,6 @@ const styles = StyleSheet.create({
   monthName: { textTransform: 'capitalize' },
   badge: { alignSelf: 'flex-start' },
   lines: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
-  // The payment wraps below the name when less than `flexBasis` would remain beside it.
-  debtName: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  debtName: { flexShrink: 1 },
 });
