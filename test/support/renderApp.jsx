@@ -19,7 +19,9 @@ import {
 import { createTestServices } from './testServices';
 import { waitForSession } from './waitForSession';
 
-// React captures a stack for each element in development, which is slow at Jest's limit of 100 frames.
+// In development, React captures a stack for up to 10,000 elements per second of `performance.now`. A constant
+// time limits that to the first 10,000 of a test file. Fake timers install their own `performance` for the app.
+performance.now = () => 0;
 Error.stackTraceLimit = 8;
 
 function listSeededMembers(stage, hasPartner) {
