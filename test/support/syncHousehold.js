@@ -1,5 +1,5 @@
+import { encryptActions } from '../../dev/seed/encryptActions';
 import { createSyncEngine } from '../../src/sync/syncEngine';
-import { buildEncryptedDocuments } from './buildEncryptedDocuments';
 import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryNetwork } from './memoryNetwork';
 import { createMemoryServer } from './memoryServer';
@@ -89,8 +89,8 @@ export function createSyncHousehold({ isPro = false } = {}) {
       currentTime += durationMs;
     },
     seedRecords(changes) {
-      const context = { ...keyContext, crypto, ownerId: 'alex', editTime: currentTime };
-      server.writeDocuments(HOUSEHOLD_ID, buildEncryptedDocuments(changes, context));
+      const action = { changes, userId: 'alex', time: currentTime };
+      server.writeDocuments(HOUSEHOLD_ID, encryptActions([action], keyContext));
     },
   };
 }

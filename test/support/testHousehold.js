@@ -1,10 +1,10 @@
+import { encryptActions } from '../../dev/seed/encryptActions';
 import { SETTINGS_RECORD_ID } from '../../src/domain/collections';
 import { formatRecoveryKey } from '../../src/domain/recoveryKey';
 import { KEY_LENGTH } from '../../src/services/keyStore';
 import { wrapHouseholdKey } from '../../src/store/session/inviteKey';
 import { getRecordPath } from '../../src/sync/changes';
 import { createSyncEngine } from '../../src/sync/syncEngine';
-import { buildEncryptedDocuments } from './buildEncryptedDocuments';
 import { createMemoryBackend } from './memoryBackend';
 import { createNodeCrypto } from './nodeCrypto';
 import { createTestServices } from './testServices';
@@ -93,8 +93,8 @@ export function seedHousehold({ clock, server }, options = {}) {
 
   ownedChanges.forEach(({ ownerId, editTime, ...change }, index) => {
     const defaultEditTime = currentTime - ownedChanges.length + index;
-    const context = { ...KEY_CONTEXT, crypto, ownerId, editTime: editTime ?? defaultEditTime };
-    server.writeDocuments(HOUSEHOLD_ID, buildEncryptedDocuments([change], context));
+    const action = { changes: [change], userId: ownerId, time: editTime ?? defaultEditTime };
+    server.writeDocuments(HOUSEHOLD_ID, encryptActions([action], KEY_CONTEXT));
   });
 }
 
