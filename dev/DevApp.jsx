@@ -2,7 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 import App from '../src/App';
 import { createDevServices } from './createDevServices';
-import DevPanel from './DevPanel';
+import DevPanel from './panel/DevPanel';
 
 const services = createDevServices();
 const navigationRef = createNavigationContainerRef();

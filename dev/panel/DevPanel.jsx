@@ -1,12 +1,13 @@
 import { DevSettings, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
-import AppText from '../src/components/AppText';
-import Button from '../src/components/Button';
-import { lightTheme, spacing } from '../src/constants/theme';
-import { AppContext } from '../src/store/AppContext';
+import AppText from '../../src/components/AppText';
+import Button from '../../src/components/Button';
+import { lightTheme, spacing } from '../../src/constants/theme';
+import { AppContext } from '../../src/store/AppContext';
+import { browserDevMenu } from '../browser/browserDevMenu';
 import BillingPanel from './BillingPanel';
-import { browserDevMenu } from './browser/browserDevMenu';
+import PushPanel from './PushPanel';
 
 const TITLE = 'Developer panel';
 const STATUS_BAR_CLEARANCE = 72;
@@ -14,7 +15,8 @@ const STATUS_BAR_CLEARANCE = 72;
 const useIsOpen = create(() => false);
 const closePanel = () => useIsOpen.setState(false);
 
-const devMenu = Platform.OS === 'web' ? browserDevMenu : DevSettings;
+const isBrowser = Platform.OS === 'web';
+const devMenu = isBrowser ? browserDevMenu : DevSettings;
 devMenu.addMenuItem(TITLE, () => useIsOpen.setState(true));
 
 /** Controls the stand-ins. It opens from the phone's developer menu, or from a button beside the preview. */
@@ -28,6 +30,8 @@ export default function DevPanel({ services }) {
         {/* The panel is outside App, and the shared hooks read `services` from this context. */}
         <AppContext value={{ services }}>
           <BillingPanel services={services} />
+          {/* A phone has the real PushService. */}
+          {isBrowser && <PushPanel push={services.push} onReminderPress={closePanel} />}
         </AppContext>
         <Button label="Close" onPress={closePanel} />
       </ScrollView>
