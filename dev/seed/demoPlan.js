@@ -1,13 +1,19 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
+import { addDemoAgreements } from './demo/agreements';
+import { addDemoBuckets } from './demo/buckets';
+import { addDemoForecast } from './demo/forecast';
+import { addDemoMeetings } from './demo/meetings';
+import { addDemoPaydays } from './demo/paydays';
+import { addDemoQuestions } from './demo/questions';
+import { addDemoSetup } from './demo/setup';
 
-const DEMO_DIRECTORY = path.join(__dirname, 'demo');
-
-/** Calls the `addDemoRecords(builder, couple)` of each file in demo/, in file name order. */
 function buildPlan(builder, couple) {
-  for (const fileName of readdirSync(DEMO_DIRECTORY).sort()) {
-    require(path.join(DEMO_DIRECTORY, fileName)).addDemoRecords(builder, couple);
-  }
+  addDemoSetup(builder, couple);
+  addDemoPaydays(builder, couple);
+  addDemoBuckets(builder, couple);
+  addDemoForecast(builder, couple);
+  addDemoAgreements(builder, couple);
+  addDemoQuestions(builder, couple);
+  addDemoMeetings(builder, couple);
 }
 
 /** The `seedCouple` options for a plan that has been in use for about half a year. */

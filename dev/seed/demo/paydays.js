@@ -38,7 +38,7 @@ function isLeftOpen({ targetId, dueMonth }) {
   return isVisaExtra || ['store-card', 'weekend-away', EMERGENCY_FUND_ID].includes(targetId);
 }
 
-/** Assigns the debt minimums so that both members stay close to the shares in 35-agreements.js. */
+/** Assigns the debt minimums so that both members stay close to the shares in agreements.js. */
 function getDemoPayerId({ targetId, dueDate, earnerId }, { alex, sam, today }) {
   if (dueDate === null) return earnerId;
 
@@ -79,7 +79,7 @@ function findOpenLine(builder, targetId) {
 }
 
 /** Advances to today. The latest paycheck ends with open, past-due, partial, skipped and confirmed lines. */
-export function addDemoRecords(builder, couple) {
+export function addDemoPaydays(builder, couple) {
   simulateHistory(builder, couple);
 
   builder.setUser(couple.sam.id);

@@ -48,7 +48,7 @@ const BILLS = [
 ];
 
 /** Adds the debts, buckets and pay schedules. */
-export function addDemoRecords(builder, couple) {
+export function addDemoSetup(builder, couple) {
   const { alex, sam, today } = couple;
   const getShiftedDay = (dayOffset) => getDayOfMonth(addDays(today, dayOffset));
 

@@ -1,7 +1,7 @@
 import { addAgreement, addProposal, addResponse } from '../together';
 
 /** Leaves three agreements active, one of them with a change that waits for Alex, and one past review. */
-export function addDemoRecords(builder, { alex, sam }) {
+export function addDemoAgreements(builder, { alex, sam }) {
   const evenSplitId = addProposal(builder, { debtId: 'visa', userId: sam.id, ageDays: 178 });
   addResponse(builder, evenSplitId, { userId: alex.id, ageDays: 177 });
   addAgreement(builder, {

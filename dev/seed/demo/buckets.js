@@ -4,7 +4,7 @@ import { buildWithdrawalChanges } from '../../../src/domain/payments/paymentChan
 import { selectBucket } from '../../../src/store/selectors/buckets';
 
 /** Adds a withdrawal from the emergency fund and an archived bucket. */
-export function addDemoRecords(builder, { today }) {
+export function addDemoBuckets(builder, { today }) {
   const emergencyFund = selectBucket(builder.state, 'starter-3');
   const withdrawal = { amount: 380_00, date: addDays(today, -24), note: 'New tires' };
   builder.applyChanges(buildWithdrawalChanges(emergencyFund, withdrawal, builder.changeOptions));

@@ -18,7 +18,7 @@ function rewindState(state, date) {
 }
 
 /** Adds a payoff plan that Sam chose three months ago, and scenarios of both partners. */
-export function addDemoRecords(builder, { alex, sam, today }) {
+export function addDemoForecast(builder, { alex, sam, today }) {
   const chosenOn = addDays(today, -PLAN_AGE_DAYS);
   const earlierDebts = selectForecastDebts(rewindState(builder.state, chosenOn));
   builder.applyChanges(

@@ -49,7 +49,7 @@ function addDemoNextMove(builder, couple, heldOn, { assignee, dueInDays, isDone,
 }
 
 /** Adds five past meetings, the latest of which left two open next moves. */
-export function addDemoRecords(builder, couple) {
+export function addDemoMeetings(builder, couple) {
   const { userId, today, currentTime } = builder.state;
 
   for (const meeting of MEETINGS) {

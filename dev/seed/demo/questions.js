@@ -33,7 +33,7 @@ const QUESTIONS = [
 const READ_QUESTION_IDS = { alex: ['childhood'], sam: ['childhood', 'windfall'] };
 
 /** Adds two revealed questions, and one that waits for each partner. A question's id is its `promptId`. */
-export function addDemoRecords(builder, couple) {
+export function addDemoQuestions(builder, couple) {
   for (const { promptId, ageDays, answers } of QUESTIONS) {
     const [askerName] = Object.keys(answers);
     const text = questionTexts.prompts[promptId];
