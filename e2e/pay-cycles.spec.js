@@ -3,13 +3,13 @@ import { expect } from '@playwright/test';
 import { getDebtRow } from './support/debts';
 import { dragRow } from './support/dragRow';
 import { test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getRadio } from './support/locators';
 import { FIRST_PAYDAY, REPEAT_PAYDAY } from './support/payCycle';
 import { enterPaycheckAmount, openPlanner } from './support/paychecks';
 import { confirmLine } from './support/payments';
 import { goOnline, openRoute, waitForRoute } from './support/phone';
 
-const getRescueRow = (page, name) => page.getByRole('button', { name: new RegExp(`^\\d ${name}`) });
+const getRescueRow = (page, name) => getButton(page, new RegExp(`^\\d ${name}`));
 const getDragHandle = (page, targetId) => page.getByTestId(`drag-handle-${targetId}`);
 
 /** Resolves to a function that resolves to the number of taps on `page` since this call. */
@@ -28,8 +28,8 @@ test('acceptance check 3: Debt Rescue opens with a shortfall of 200 on the last 
   const { page } = await openPlan({
     today: '2027-01-15',
     buildPlan(builder) {
-      builder.addBucket({ name: 'Childcare', kind: 'bill', icon: 'children', amount: 500_00, dueDay: 25 });
-      builder.addBucket({ name: 'Rent', kind: 'bill', icon: 'home', amount: 700_00, dueDay: 20 });
+      builder.addBill({ name: 'Childcare', amount: 500_00, dueDay: 25 });
+      builder.addBill({ name: 'Rent', amount: 700_00, dueDay: 20 });
     },
   });
   await openPlanner(page);
@@ -52,7 +52,7 @@ test('shows the partner an order changed by dragging', async ({ openCouple }) =>
   await getButton(alexPage, 'Save rescue plan').click();
 
   await openRoute(samPage, 'PaycheckHistory');
-  await samPage.getByRole('button', { name: /Reordered by Alex/ }).click();
+  await getButton(samPage, /Reordered by Alex/).click();
   await getButton(samPage, 'Edit plan').click();
   await expect(getRescueRow(samPage, 'Car loan')).toHaveAccessibleName(/^1 Car loan.*Covered/);
   await expect(samPage.getByText('Alex changed the order on Jan 15')).toBeVisible();
@@ -81,7 +81,7 @@ test('counts a payment confirmed on both phones once, at the agreed amount', asy
     },
   });
   const pages = [alexPage, samPage];
-  const getConflictNote = (page) => page.getByRole('button', { name: /Visa card was confirmed twice/ });
+  const getConflictNote = (page) => getButton(page, /Visa card was confirmed twice/);
   for (const page of pages) await openRoute(page, 'PaydayPromise', { paycheckId });
 
   await samPage.context().setOffline(true);
@@ -92,7 +92,7 @@ test('counts a payment confirmed on both phones once, at the agreed amount', asy
 
   await getConflictNote(samPage).click();
   await getButton(samPage, 'Same payment').click();
-  await samPage.getByRole('radio', { name: /\$250/ }).click();
+  await getRadio(samPage, /\$250/).click();
 
   await expect(getConflictNote(alexPage)).toBeHidden();
   for (const page of pages) {

@@ -20,7 +20,7 @@ async function openPaywall(page) {
 
 function addFiveCustomBuckets(builder) {
   for (const name of ['Fuel', 'Pets', 'Gifts', 'Clothes', 'Hobbies']) {
-    builder.addBucket({ name, kind: 'spending', icon: 'spending' });
+    builder.addBucket({ name });
   }
 }
 

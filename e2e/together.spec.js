@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 
 import { addQuestion } from '../dev/seed/together';
 import { test } from './support/fixtures';
-import { VISA_CARD } from './support/forecast';
 import { getButton } from './support/locators';
 import { openRoute, restartApp, setClock } from './support/phone';
 
@@ -22,12 +21,10 @@ async function pressButtons(page, names) {
 function addVisaCard(builder) {
   builder.addDebt({
     name: 'Visa card',
-    type: 'card',
     balance: 3000_00,
     aprMilliPercent: 24_990,
     minimum: 50_00,
     dueDay: 15,
-    borrowerId: null,
   });
 }
 
@@ -51,7 +48,7 @@ for (const { description, buildPlan, tabName } of PAST_DUE_CASES) {
     await getButton(page, 'Next: payments').click();
 
     await expect(page.getByText('Step 2 of 5 · Unconfirmed debt payments')).toBeVisible();
-    await expect(page.getByRole('button', { name: /^Visa card Was due Jan 15 \$50/ })).toBeVisible();
+    await expect(getButton(page, /^Visa card Was due Jan 15 \$50/)).toBeVisible();
   });
 }
 
@@ -140,7 +137,7 @@ test('two simultaneous answers reveal on both phones', async ({ openCouple }) =>
 
 test('an agreement accepted across two phones gives both the same shares', async ({ openCouple }) => {
   function buildPlan(builder) {
-    builder.addDebt({ ...VISA_CARD, id: 'visa', type: 'card', dueDay: 15, borrowerId: null });
+    builder.addDebt({ id: 'visa' });
     builder.confirmPayment({ targetType: 'debt', targetId: 'visa' }, { amount: 100_01 });
   }
   const { alexPage, samPage } = await openCouple({ isPro: true, today: '2027-01-19', buildPlan });

@@ -12,10 +12,23 @@ import { suggestSetAside } from '../../src/domain/planner/setAside';
 import { selectCommitment } from '../../src/store/selectors/commitments';
 import { selectDebt } from '../../src/store/selectors/debts';
 import { selectMembers } from '../../src/store/selectors/members';
-import { selectPlannerContext } from '../../src/store/selectors/paychecks';
+import { selectPaycheckSummary, selectPlannerContext } from '../../src/store/selectors/paychecks';
 import { applyActions } from './applyActions';
 
-const ACTION_INTERVAL_MILLISECONDS = 1000;
+const ACTION_INTERVAL_MS = 1000;
+
+// Every field has a default, so that a test states only the values that matter.
+const DEFAULT_DEBT = {
+  name: 'Visa card',
+  type: 'card',
+  balance: 5000_00,
+  aprMilliPercent: 0,
+  minimum: 50_00,
+  dueDay: 15,
+  borrowerId: null,
+};
+const DEFAULT_BUCKET = { name: 'Groceries', kind: 'spending', icon: 'spending' };
+const DEFAULT_BILL = { name: 'Rent', kind: 'bill', icon: 'bill', amount: 900_00, dueDay: 20 };
 
 function getMorningTime(date) {
   return new Date(`${date}T08:00:00`).getTime();
@@ -92,19 +105,25 @@ export class PlanBuilder {
 
   /** Applies `changes` as one action, and returns the first record id. `overrides` replaces action fields. */
   applyChanges(changes, overrides) {
-    const time = this.state.currentTime + ACTION_INTERVAL_MILLISECONDS;
+    const time = this.state.currentTime + ACTION_INTERVAL_MS;
     const action = { changes, userId: this.state.userId, time, ...overrides };
     this.actions.push(action);
     this.setState({ records: applyActions(this.state.records, [action]), currentTime: time });
     return changes[0]?.recordId;
   }
 
-  addDebt({ id = this.createId(), ...values }) {
-    return this.applyChanges(buildCreateDebtChanges(values, { ...this.changeOptions, debtId: id }));
+  addDebt({ id = this.createId(), ...values } = {}) {
+    const debt = { ...DEFAULT_DEBT, ...values };
+    return this.applyChanges(buildCreateDebtChanges(debt, { ...this.changeOptions, debtId: id }));
   }
 
-  addBucket({ id = this.createId(), ...values }) {
-    return this.applyChanges(buildCreateBucketChanges(values, { ...this.changeOptions, bucketId: id }));
+  addBucket({ id = this.createId(), ...values } = {}) {
+    const bucket = { ...DEFAULT_BUCKET, ...values };
+    return this.applyChanges(buildCreateBucketChanges(bucket, { ...this.changeOptions, bucketId: id }));
+  }
+
+  addBill(values) {
+    return this.addBucket({ ...DEFAULT_BILL, ...values });
   }
 
   setPaySchedule(memberId, schedule) {
@@ -132,6 +151,11 @@ export class PlanBuilder {
     const plan = this.openPlanner(values);
     const amounts = fillAmounts(plan, plan.amount, { extraAmounts, restTargetId });
     return this.applyChanges(buildSavePlanChanges(plan, { paycheckAmount: plan.amount, amounts }));
+  }
+
+  /** Returns the first line to `targetId` in the summary of `paycheckId`. */
+  findLine(paycheckId, targetId) {
+    return selectPaycheckSummary(this.state, paycheckId).lines.find((line) => line.targetId === targetId);
   }
 
   /** Builds, without applying, a payment of the commitment that `selectCommitment` finds for `query`. */

@@ -1,5 +1,3 @@
-const DEBT_DEFAULTS = { type: 'card', dueDay: 15, borrowerId: null };
-
 export const VISA_CARD = { name: 'Visa card', balance: 3000_00, aprMilliPercent: 25_000, minimum: 90_00 };
 export const SMALL_LOAN = {
   name: 'Small loan',
@@ -14,6 +12,6 @@ export function buildForecastSeed(debts) {
   return {
     isPro: true,
     today: '2027-01-19',
-    buildPlan: (builder) => debts.forEach((debt) => builder.addDebt({ ...DEBT_DEFAULTS, ...debt })),
+    buildPlan: (builder) => debts.forEach((debt) => builder.addDebt(debt)),
   };
 }

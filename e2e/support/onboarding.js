@@ -58,3 +58,27 @@ export async function joinPlan(page, code, options) {
     await waitForRoute(page, 'Home');
   });
 }
+
+/** Signs up on a new phone and creates a plan. Resolves to `{ page, email, inviteCode }`. */
+export async function startPlan(openPhone, planValues) {
+  const page = await openPhone();
+  const email = await signUp(page);
+  return { page, email, inviteCode: await createPlan(page, planValues) };
+}
+
+/** Signs up on a new phone, and resolves to its page on Household Setup. */
+export async function openNewAccount(openPhone) {
+  const page = await openPhone();
+  await signUp(page);
+  return page;
+}
+
+/** Like `startPlan`, with a partner who signs up and joins. Resolves to `{ alexPage, samPage }`. */
+export async function startSharedPlan(openPhone) {
+  const [{ page: alexPage, inviteCode }, samPage] = await Promise.all([
+    startPlan(openPhone),
+    openNewAccount(openPhone),
+  ]);
+  await joinPlan(samPage, inviteCode);
+  return { alexPage, samPage };
+}

@@ -1,3 +1,4 @@
+import { getButton, getTextbox } from './locators';
 import { waitForRoute } from './phone';
 
 /** Opens the planner from any tab. */
@@ -18,7 +19,7 @@ export async function enterPaycheckAmount(page, amountText) {
 
 /** `title` is a bucket's name, or "Extra to" and a debt's name. */
 export function getLineInput(page, title) {
-  return page.getByRole('textbox', { name: title, exact: true });
+  return getTextbox(page, title);
 }
 
 /**
@@ -33,6 +34,6 @@ export async function recordPaycheck(page, { amount, lineAmounts = {}, restName 
   }
   await getLineInput(page, restName).focus();
   await page.getByRole('button', { name: 'Put the rest here' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await waitForRoute(page, 'PaydayPromise');
 }

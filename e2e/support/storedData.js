@@ -15,14 +15,19 @@ export async function findHouseholdRef(email) {
   return adminFirestore.doc(`households/${user.get('householdId')}`);
 }
 
+/** Resolves to the documents of every collection directly below `parent`: `adminFirestore` or a document. */
+export async function listChildDocuments(parent) {
+  const collections = await parent.listCollections();
+  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
+  return snapshots.flatMap((snapshot) => snapshot.docs);
+}
+
 /** Resolves to the paths and data, as text, of every top-level document and those below `householdRef`. */
 export async function dumpFirestore(householdRef) {
-  const collections = [
-    ...(await adminFirestore.listCollections()),
-    ...(await householdRef.listCollections()),
+  const documents = [
+    ...(await listChildDocuments(adminFirestore)),
+    ...(await listChildDocuments(householdRef)),
   ];
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  const documents = snapshots.flatMap((snapshot) => snapshot.docs);
   return appendDecodedBase64(
     JSON.stringify(documents.map((document) => [document.ref.path, document.data()])),
   );
