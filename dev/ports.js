@@ -5,6 +5,7 @@ export const DEFAULT_PORTS = {
   firestore: 8080,
   firestoreWebsocket: 9150,
   functions: 5001,
+  functionsInspector: 9228,
   hub: 4400,
   logging: 4500,
   eventarc: 9299,

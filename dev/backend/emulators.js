@@ -13,7 +13,13 @@ import { buildEmulatorConfig } from './emulatorConfig';
 const WORKING_DIRECTORY = path.join(CACHE_DIRECTORY, `emulators-${PORT_OFFSET}`);
 const LOG_PATH = path.join(WORKING_DIRECTORY, 'emulators.log');
 
-const CLI_ARGS = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
+const CLI_ARGS = [
+  'emulators:start',
+  '--only=auth,firestore,functions',
+  `--project=${PROJECT_ID}`,
+  // This also runs every call in one process, instead of starting one per function and per concurrent call.
+  `--inspect-functions=${PORTS.functionsInspector}`,
+];
 const CLI_ENV = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // The optimizing compiler would compete with the tests for CPU during the emulator's first minutes.
