@@ -13,7 +13,7 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   timeout: 180_000,
-  // The Functions emulator starts a process on the first call of each function.
+  // The emulators answer their first requests slowly.
   expect: { timeout: 30_000 },
   use: {
     baseURL,
@@ -27,7 +27,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.js' },
+    { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.js', use: { canReusePages: true } },
     { name: 'households', testDir: 'e2e/households', testMatch: '*.household.js', timeout: 900_000 },
     { name: 'benchmark', testDir: 'bench/system', testMatch: 'screens.bench.js', timeout: 900_000 },
     { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 1.25 } },
@@ -46,7 +46,7 @@ export default defineConfig({
   ],
   webServer: {
     command: 'node --import tsx dev/scripts/serveWebExport.js',
-    url: `${baseURL}/phone-frame.css`,
+    url: `${baseURL}/blank.html`,
     // `npm run dev` serves the same entry on this port.
     reuseExistingServer: true,
     timeout: 600_000,

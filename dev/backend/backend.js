@@ -6,7 +6,7 @@ import { fetchInbox } from './inbox';
 import { startMailServer } from './mailServer';
 
 /** The inbox starts last, so its answer means that the emulators are ready too. */
-export async function isBackendRunning() {
+async function isBackendRunning() {
   const inbox = await fetchInbox().catch(() => null);
   return inbox?.projectId === PROJECT_ID;
 }
@@ -29,4 +29,10 @@ export async function runWithBackend({ isLan = false, onNotice = () => {}, signa
   } finally {
     await stopEmulators();
   }
+}
+
+/** Awaits `task()` on the backend that is already running, or else on one that it starts and stops. */
+export async function runWithSharedBackend(signal, task) {
+  if (await isBackendRunning()) await task();
+  else await runWithBackend({ signal }, task);
 }

@@ -1,8 +1,9 @@
 // Usage: runTests.js SUITE[,SUITE...] [arguments for Jest or Playwright]
-import { isBackendRunning, runWithBackend } from '../backend/backend';
+import { runWithSharedBackend } from '../backend/backend';
 import { EMULATOR_CLIENT_ENV } from '../backend/clientEnvironment';
 import { findChromium } from '../tools/prerequisites';
 import { runCommand, runScript } from '../tools/processes';
+import { updateWebExport } from '../tools/webExport';
 
 // One zone on each side of UTC: a date parsed or printed as UTC is off by a day in one of them.
 const TIME_ZONES = ['America/Los_Angeles', 'Asia/Tokyo'];
@@ -24,9 +25,8 @@ const STEPS_BY_SUITE = {
 };
 
 const [suiteList, ...runnerArgs] = process.argv.slice(2);
-const steps = suiteList.split(',').flatMap((suiteName) => STEPS_BY_SUITE[suiteName]);
 
-async function runSteps(signal) {
+async function runSteps(steps, signal) {
   for (const { runner, options, env } of steps) {
     const subcommand = runner === 'playwright' ? ['test'] : [];
     // `options` come last because their list-valued flags would consume a file name.
@@ -36,13 +36,22 @@ async function runSteps(signal) {
 }
 
 runScript(async (signal) => {
-  // A missing browser is reported before the earlier suites have taken their minutes.
-  if (steps.some((step) => step.runner === 'playwright')) findChromium();
+  const steps = suiteList.split(',').flatMap((suiteName) => STEPS_BY_SUITE[suiteName]);
+  const standaloneSteps = steps.filter((step) => !step.needsBackend);
+  const backendSteps = steps.filter((step) => step.needsBackend);
+  const needsBrowser = steps.some((step) => step.runner === 'playwright');
 
-  const needsBackend = steps.some((step) => step.needsBackend);
-  if (needsBackend && !(await isBackendRunning())) {
-    await runWithBackend({ signal }, () => runSteps(signal));
-  } else {
-    await runSteps(signal);
+  // A missing browser is reported before the earlier suites have taken their minutes.
+  if (needsBrowser) findChromium();
+
+  // Alone, the emulators' startup and the export would leave a core idle, so both overlap the first steps.
+  const firstPhase = Promise.all([
+    runSteps(standaloneSteps, signal),
+    needsBrowser && updateWebExport(signal),
+  ]);
+  async function runBackendSteps() {
+    await firstPhase;
+    await runSteps(backendSteps, signal);
   }
+  await Promise.all([firstPhase, backendSteps.length > 0 && runWithSharedBackend(signal, runBackendSteps)]);
 });

@@ -18,16 +18,20 @@ export async function runScript(main) {
   } catch (error) {
     console.error(error instanceof ScriptError ? `\n${error.message}` : error);
     process.exitCode = 1;
+    controller.abort(error);
   }
 }
 
-/** Runs `command` in the foreground, and rejects unless it exits with code 0. `signal` interrupts it. */
-export async function runCommand(command, args, { cwd = ROOT_DIRECTORY, env, signal }) {
+/**
+ * Runs `command`, and rejects unless it exits with code 0. `signal` interrupts it, and `isQuiet` discards its
+ * standard output.
+ */
+export async function runCommand(command, args, { cwd = ROOT_DIRECTORY, env, isQuiet = false, signal }) {
   signal.throwIfAborted();
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: 'inherit',
+    stdio: isQuiet ? ['ignore', 'ignore', 'inherit'] : 'inherit',
   });
   const interruptChild = () => child.kill('SIGINT');
 

@@ -2,10 +2,10 @@ import { CLOCK_OFFSET_KEY } from '../../dev/browser/browserClock';
 import { createKeyStoreService } from '../../src/services/keyStore';
 import { createPreferencesStore } from '../../src/store/preferencesStore';
 
-/** Resolves to the `{ name, value }` entries with which a phone starts, written by the app's own modules. */
+/** Resolves to the values, by key, with which a phone starts, written by the app's own modules. */
 export async function buildLocalStorage({ user, couple, preferences = {}, time }) {
-  const entries = [];
-  const setItem = (name, value) => entries.push({ name, value });
+  const valuesByKey = new Map();
+  const setItem = (key, value) => valuesByKey.set(key, value);
 
   createPreferencesStore({ setItem }).setState(preferences);
 
@@ -16,5 +16,5 @@ export async function buildLocalStorage({ user, couple, preferences = {}, time }
     const keyStore = createKeyStoreService({ setItemAsync: setItem });
     await keyStore.saveKey(user.id, couple.householdId, couple.householdKey);
   }
-  return entries;
+  return Object.fromEntries(valuesByKey);
 }

@@ -5,11 +5,18 @@ import { i18n } from '../../src/i18n';
 import { checkAccessibility } from './accessibility';
 import { attachListeners } from './attachListeners';
 import { buildLocalStorage } from './buildLocalStorage';
+import { createPagePool } from './pagePool';
 import { signIn, waitForApp, waitForRoute } from './phone';
 import { waitForStableScreen } from './waitForStableScreen';
 
 export const test = baseTest.extend({
   hasLongContent: [false, { option: true }],
+  canReusePages: [false, { option: true, scope: 'worker' }],
+
+  pagePool: [
+    ({ browser, canReusePages }, use) => use(createPagePool(browser, { canReusePages })),
+    { scope: 'worker' },
+  ],
 
   /** Translates into the project's locale, for locators that must work in every language. */
   t: ({ locale }, use) => use(i18n.getFixedT(locale)),
@@ -19,18 +26,18 @@ export const test = baseTest.extend({
    * phone. With `user` it is signed in. With `couple` too, it holds the household key and shows Home.
    * When the test ends, no phone may have had an uncaught error or show a serious axe violation.
    */
-  async openPhone({ browser, baseURL }, use) {
+  async openPhone({ pagePool }, use) {
     const pages = [];
     const pageErrors = [];
+    const recordError = (error) => pageErrors.push(error.stack);
 
     await use(async ({ user, couple, time, preferences, path = '/', ...contextOptions } = {}) => {
-      const localStorage = await buildLocalStorage({ user, couple, time, preferences });
-      const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
-      const context = await browser.newContext({ storageState, ...contextOptions });
-      const page = await context.newPage();
+      const page = await pagePool.acquirePage(contextOptions);
       pages.push(page);
-      page.on('pageerror', (error) => pageErrors.push(error.stack));
+      page.on('pageerror', recordError);
 
+      const storedValues = await buildLocalStorage({ user, couple, time, preferences });
+      await page.evaluate((values) => Object.assign(localStorage, values), storedValues);
       await page.goto(path);
       await waitForApp(page);
       await attachListeners(page, async () => {
@@ -44,7 +51,8 @@ export const test = baseTest.extend({
     for (const page of pages.filter((openedPage) => !openedPage.isClosed())) {
       await waitForStableScreen(page);
       await checkAccessibility(page, 'the last screen');
-      await page.context().close();
+      page.off('pageerror', recordError);
+      await pagePool.releasePage(page);
     }
   },
 
