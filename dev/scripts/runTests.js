@@ -5,53 +5,66 @@ import { findChromium } from '../tools/prerequisites';
 import { runCommand, runScript } from '../tools/processes';
 import { updateWebExport } from '../tools/webExport';
 
+const PLATFORMS = ['ios', 'android'];
+
 // One zone on each side of UTC: a date parsed or printed as UTC is off by a day in one of them.
 const TIME_ZONES = ['America/Los_Angeles', 'Asia/Tokyo'];
 
 // Rendering allocates many short-lived objects; a larger young generation halves the time spent collecting.
 const RENDERING_ENV = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128` };
 
-const STEPS_BY_SUITE = {
-  unit: [{ runner: 'jest', options: ['--selectProjects', 'unit', 'ios', 'android'], env: RENDERING_ENV }],
-  timezone: TIME_ZONES.map((timeZone) => ({
-    runner: 'jest',
-    options: ['--selectProjects', 'timezone'],
-    env: { TZ: timeZone },
-  })),
-  emulator: [{ runner: 'jest', options: ['--selectProjects', 'emulator'], needsBackend: true }],
-  e2e: [{ runner: 'playwright', options: ['--project', 'journeys'], needsBackend: true }],
-  households: [{ runner: 'playwright', options: ['--project', 'households'], needsBackend: true }],
-  screenshots: [{ runner: 'playwright', options: ['--project', 'screenshots*'], needsBackend: true }],
-};
-
+// `runnerArgs` go before the project flags, which take a list and would consume a file name.
 const [suiteList, ...runnerArgs] = process.argv.slice(2);
 
-async function runSteps(steps, signal) {
-  for (const { runner, options, env } of steps) {
-    const subcommand = runner === 'playwright' ? ['test'] : [];
-    // `options` come last because their list-valued flags would consume a file name.
-    const args = [...subcommand, ...runnerArgs, ...options];
-    await runCommand(runner, args, { env: { ...EMULATOR_CLIENT_ENV, ...env }, signal });
-  }
+function buildPlaywrightRun(project) {
+  return { command: 'playwright', args: ['test', ...runnerArgs, '--project', project] };
+}
+
+function buildJestRun(project) {
+  return { command: 'jest', args: [...runnerArgs, '--selectProjects', project] };
+}
+
+/** For a Jest run beside another. `CI` turns off the progress display, which the two would overwrite. */
+function buildInBandJestRun(project, env) {
+  const { command, args } = buildJestRun(project);
+  return { command, args: [...args, '--runInBand'], env: { ...env, CI: 'true' } };
+}
+
+// The `runs` of one suite are concurrent.
+const SUITES = {
+  unit: { runs: [buildJestRun('unit')] },
+  // Jest reports a leak if a worker takes 500 ms to exit, and freeing the heap of these tests takes longer.
+  screens: { runs: PLATFORMS.map((platform) => buildInBandJestRun(platform, RENDERING_ENV)) },
+  timezone: { runs: TIME_ZONES.map((timeZone) => buildInBandJestRun('timezone', { TZ: timeZone })) },
+  emulator: { runs: [buildJestRun('emulator')], needsBackend: true },
+  e2e: { runs: [buildPlaywrightRun('journeys')], needsBackend: true, needsBrowser: true },
+  households: { runs: [buildPlaywrightRun('households')], needsBackend: true, needsBrowser: true },
+  screenshots: { runs: [buildPlaywrightRun('screenshots*')], needsBackend: true, needsBrowser: true },
+};
+
+async function runSuites(suites, signal) {
+  const startRun = ({ command, args, env }) =>
+    runCommand(command, args, { env: { ...EMULATOR_CLIENT_ENV, ...env }, signal });
+  for (const { runs } of suites) await Promise.all(runs.map(startRun));
 }
 
 runScript(async (signal) => {
-  const steps = suiteList.split(',').flatMap((suiteName) => STEPS_BY_SUITE[suiteName]);
-  const standaloneSteps = steps.filter((step) => !step.needsBackend);
-  const backendSteps = steps.filter((step) => step.needsBackend);
-  const needsBrowser = steps.some((step) => step.runner === 'playwright');
+  const suites = suiteList.split(',').map((suiteName) => SUITES[suiteName]);
+  const standaloneSuites = suites.filter((suite) => !suite.needsBackend);
+  const backendSuites = suites.filter((suite) => suite.needsBackend);
+  const needsBrowser = suites.some((suite) => suite.needsBrowser);
 
   // A missing browser is reported before the earlier suites have taken their minutes.
   if (needsBrowser) findChromium();
 
-  // Alone, the emulators' startup and the export would leave a core idle, so both overlap the first steps.
-  const firstPhase = Promise.all([
-    runSteps(standaloneSteps, signal),
-    needsBrowser && updateWebExport(signal),
-  ]);
-  async function runBackendSteps() {
-    await firstPhase;
-    await runSteps(backendSteps, signal);
+  // Alone, the web export and the emulators' startup would leave a core idle, so both overlap other suites.
+  const firstTasks = [runSuites(standaloneSuites, signal)];
+  if (needsBrowser) firstTasks.push(updateWebExport(signal));
+
+  async function runBackendSuites() {
+    await Promise.all(firstTasks);
+    await runSuites(backendSuites, signal);
   }
-  await Promise.all([firstPhase, backendSteps.length > 0 && runWithSharedBackend(signal, runBackendSteps)]);
+  const backendTask = backendSuites.length > 0 ? runWithSharedBackend(signal, runBackendSuites) : null;
+  await Promise.all([...firstTasks, backendTask]);
 });
