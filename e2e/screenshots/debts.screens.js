@@ -7,7 +7,7 @@ import { hideAmounts, removePartner } from '../support/planStates';
 import { fillStorage, stallStorage } from '../support/storageStates';
 
 const CARD = { type: 'card', aprMilliPercent: 24_990, minimum: 40_00, dueDay: 25, borrowerId: null };
-const LONGEST_NAME = 'Northwestern Mutual Home Equity Line of Credit (Joint, 2019)';
+const LONGEST_NAME = 'Lakeside Community Credit Union home equity line (two of us)';
 const LARGEST_AMOUNT = 10_000_000_00;
 
 function addUnusualDebts(builder) {

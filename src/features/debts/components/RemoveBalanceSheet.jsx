@@ -19,7 +19,7 @@ export default function RemoveBalanceSheet({ balanceUpdate, onCancel }) {
 
   const removeAction = useAsyncAction(async () => {
     await saveChanges(buildRemoveBalanceChanges(debt, balanceUpdate.id));
-    showToast(t('debts.removeBalance.done'));
+    showToast(t('debts.removeBalance.done'), { tone: 'info' });
   });
 
   return (

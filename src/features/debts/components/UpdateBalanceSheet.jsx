@@ -88,13 +88,6 @@ export default function UpdateBalanceSheet({ debt, initialBalance = debt.balance
         hint={describeDifference()}
         autoFocus={!debt.needsLenderBalance}
       />
-      <DateField
-        control={control}
-        name="asOfDate"
-        label={t('debts.balance.date')}
-        hint={t('debts.balance.dateHint')}
-        {...dateRange}
-      />
       {question && (
         <BalanceQuestionField
           control={control}
@@ -103,6 +96,13 @@ export default function UpdateBalanceSheet({ debt, initialBalance = debt.balance
           unconfirmedCommitments={unconfirmedCommitments}
         />
       )}
+      <DateField
+        control={control}
+        name="asOfDate"
+        label={t('debts.balance.date')}
+        hint={t('debts.balance.dateHint')}
+        {...dateRange}
+      />
       <ConfirmSheet {...promptProps} />
     </SheetScreen>
   );
