@@ -33,7 +33,10 @@ export function useBucketSubtitle(bucket) {
       return t('buckets.list.billPaid', { date: formatDate(lastPayment.date) });
     }
     const isPartlyPlanned = totals?.openAmount > 0 && totals.openAmount < obligation.unpaidAmount;
-    return isPartlyPlanned ? t('buckets.list.billToward', terms) : t('buckets.list.billDue', terms);
+    if (!isPartlyPlanned) return t('buckets.list.billDue', terms);
+    return obligation.unfundedAmount > 0
+      ? t('buckets.list.billToward', terms)
+      : t('buckets.list.billFunded', terms);
   }
 
   function describeSavings() {
