@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { playSuccessHaptic } from '../services/haptics';
 import { useAsyncAction } from './useAsyncAction';
 import { useErrorMessage } from './useErrorMessage';
 import { usePlan } from './usePlan';
@@ -14,6 +15,7 @@ export function useRestoreTarget() {
 
   const restoreAction = useAsyncAction(async ({ name }, changes) => {
     await saveChanges(changes);
+    playSuccessHaptic();
     showToast(t('targets.restore.done', { name }));
   });
   const errorMessage = useErrorMessage(restoreAction.error);
