@@ -27,7 +27,7 @@ const PIECE_SHAPES = [
 // Successive multiples of the golden angle spread points evenly with no visible pattern.
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const MIN_DISTANCE_RATIO = 0.58;
-// In points. `RESERVED_HEIGHT` keeps the headline, facts and buttons visible on a short phone.
+// In points. `RESERVED_HEIGHT` is for the headline, facts and buttons below the confetti.
 const MIN_HEIGHT = 150;
 const MAX_HEIGHT = 290;
 const RESERVED_HEIGHT = 560;

@@ -12,12 +12,15 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useTheme } from '../../../hooks/useTheme';
 import { selectBalanceHistory, selectPlannedBalances } from '../../../store/selectors/progress';
 
+/** The total by month against the chosen plan. Renders nothing while there is only a flat line to draw. */
 export default function BalanceChartCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatAmount, formatMonth } = useFormat();
   const history = usePlan(selectBalanceHistory);
   const plannedBalances = usePlan(selectPlannedBalances);
+  const hasBalanceChanged = history.amounts.some((amount) => amount !== history.amounts[0]);
+  if (!hasBalanceChanged && !plannedBalances) return null;
 
   const series = [
     {
