@@ -10,7 +10,7 @@ import FieldError from './FieldError';
 
 const MAX_FONT_SCALE = 1.2;
 const ICON_SLOT_WIDTH = spacing.sm + size.iconLarge;
-const AVERAGE_CHARACTER_WIDTH = typography.display.fontSize * 0.54;
+const AVERAGE_CHARACTER_WIDTH = typography.display.fontSize * 0.6;
 
 /** Estimates the width in points of the formatted `value` in the display variant. */
 function estimateDisplayWidth(value, format) {
