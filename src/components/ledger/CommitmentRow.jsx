@@ -7,6 +7,7 @@ import { isSavingsKind } from '../../domain/buckets/bucketKinds';
 import { findSolePayerId } from '../../domain/payments/payers';
 import { useCommitmentText } from '../../hooks/useCommitmentText';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMemberName } from '../../hooks/useMemberName';
 import Amount from '../amounts/Amount';
 import AppText from '../AppText';
@@ -55,10 +56,11 @@ function ProgressText({ item }) {
 
 function LineAmount({ line }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
-      <View style={styles.amount}>
+      <View style={[styles.amount, !isLargeText && styles.rightAligned]}>
         <Amount amount={line.openAmount} />
         {line.status === 'partial' && (
           <AppText variant="footnote" color="textSecondary">
@@ -106,8 +108,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'flex-end',
     columnGap: spacing.xs,
     maxWidth: '100%',
   },
+  rightAligned: { justifyContent: 'flex-end' },
 });

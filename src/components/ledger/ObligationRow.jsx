@@ -3,6 +3,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
 
 import { useCommitmentText } from '../../hooks/useCommitmentText';
+import { useFormat } from '../../hooks/useFormat';
 import Amount from '../amounts/Amount';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -44,11 +45,30 @@ const APPEARANCES = {
   },
 };
 
+function ObligationSubtitle({ obligation }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const { describeDueDate, describeObligation } = useCommitmentText();
+  const { isNotDue, isPastDue, isSetAside, unfundedAmount } = obligation;
+
+  return (
+    <>
+      <AppText variant="footnote" color={isPastDue ? 'warning' : 'textSecondary'}>
+        {isNotDue ? describeObligation(obligation) : describeDueDate(obligation)}
+      </AppText>
+      {isSetAside && unfundedAmount > 0 && (
+        <AppText variant="footnote" color="textSecondary">
+          {t('ledger.rows.leftToFund', { amount: formatAmount(unfundedAmount) })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
 /** An `obligation` and its funding, which opens the Obligation sheet. `children` go below the row. */
 export default function ObligationRow({ obligation, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { describeDueDate, describeObligation } = useCommitmentText();
   const { targetId, dueMonth, shortfall, fundingStatus } = obligation;
   const { labelKey, color, amountField, status } = APPEARANCES[shortfall > 0 ? 'short' : fundingStatus];
 
@@ -62,8 +82,7 @@ export default function ObligationRow({ obligation, children }) {
         )
       }
       title={obligation.name}
-      subtitle={obligation.isNotDue ? describeObligation(obligation) : describeDueDate(obligation)}
-      subtitleColor={obligation.isPastDue ? 'warning' : 'textSecondary'}
+      subtitle={<ObligationSubtitle obligation={obligation} />}
       trailing={
         <>
           <Amount amount={obligation[amountField]} />

@@ -20,7 +20,7 @@ const PARTS = [
   { name: 'setAside', variant: 'covered', labelKey: 'payments.breakdown.setAside' },
   { name: 'skipped', variant: 'skipped', labelKey: 'payments.breakdown.skipped' },
   { name: 'short', variant: 'short', labelKey: 'payments.breakdown.short' },
-  { name: 'unfunded', variant: 'empty', labelKey: 'payments.breakdown.unfunded' },
+  { name: 'unfunded', variant: 'empty', labelKey: 'ledger.rows.leftToFund' },
 ];
 
 function LegendMark({ variant }) {

@@ -127,6 +127,19 @@ describe('Obligation', () => {
   const getAmountDue = (app, dueMonth) =>
     selectCommitment(app.planStore.getState(), { targetId: 'visa', dueMonth }).amount;
 
+  test('that is partly set aside shows what is left to fund in its row', async () => {
+    await renderPlan(
+      (builder) => {
+        builder.addBill({ amount: 400_00, dueDay: 3 });
+        builder.setPaySchedule('alex', { frequency: 'monthly', daysOfMonth: [1], expectedAmount: 300_00 });
+        builder.recordPaycheck({ amount: 1000_00 });
+      },
+      { route: { name: 'Upcoming' } },
+    );
+
+    expect(screen.getByRole('button', { name: /^Rent/ })).toHaveTextContent(/\$300 left to fund/);
+  });
+
   test('lists the paycheck that funds it', async () => {
     const app = await renderPromise();
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../../components/AppText';
 import MemberDot from '../../../../components/members/MemberDot';
+import TextSlot from '../../../../components/TextSlot';
 import { spacing } from '../../../../constants/theme';
 import { getLocalDate } from '../../../../domain/localTime';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -13,13 +13,19 @@ import { selectPaycheckOverride } from '../../../../store/selectors/paychecks';
 import { usePlanner } from '../../hooks/usePlanner';
 
 /** Who last overrode this paycheck's order, and what follows from an override and from a shortfall. */
-export default function RescueNotes() {
+export default function RescueNotes({ isCoveredByExpectedPay }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const getMemberName = useMemberName();
   const { paycheckId, protectedLines } = usePlanner().plan;
   const override = usePlan((state) => selectPaycheckOverride(state, paycheckId));
   const partner = usePlan(selectPartner);
+  const sentences = [
+    partner &&
+      protectedLines.length > 1 &&
+      t('paychecks.rescue.orderNote', { name: getMemberName(partner.id) }),
+    !isCoveredByExpectedPay && t('paychecks.rescue.meetingNote'),
+  ];
 
   return (
     <View style={styles.notes}>
@@ -32,11 +38,9 @@ export default function RescueNotes() {
           })}
         />
       )}
-      <AppText variant="footnote" color="textSecondary" align="center">
-        {partner && protectedLines.length > 1
-          ? t('paychecks.rescue.noteWithPartner', { name: getMemberName(partner.id) })
-          : t('paychecks.rescue.note')}
-      </AppText>
+      <TextSlot variant="footnote" color="textSecondary" align="center">
+        {sentences.filter(Boolean).join('\n')}
+      </TextSlot>
     </View>
   );
 }

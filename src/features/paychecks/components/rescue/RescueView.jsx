@@ -56,7 +56,7 @@ export default function RescueView() {
       <RescueSummary rescue={rescue} paycheckAmount={paycheckAmount} essentialsTotal={plan.essentialsTotal} />
       <RescueList items={rescue.items} scrollViewRef={scrollViewRef} />
       {areBucketsVisible && <BucketsSection />}
-      <RescueNotes />
+      <RescueNotes isCoveredByExpectedPay={rescue.coveringPayday !== null} />
       {!areBucketsVisible && (
         <Button
           variant="text"
