@@ -56,7 +56,7 @@ export async function playMarch(alex, sam) {
     await pressRow(sam, 'home.upcoming.title');
     await expect(getText(sam, '$2,360.00')).toBeVisible();
     await expectMessage(sam, 'home.upcoming.expectedPay', { amount: '$5,200' });
-    await expectRow(sam, 'Rent', '$700');
+    await expectRow(sam, 'Rent', '$700', '$1,100');
     await goBack(sam);
   });
 

@@ -53,7 +53,7 @@ export async function setUpPlan(alex, sam) {
     await pressRow(sam, 'debts.list.forecastTitle');
     await sam.page.getByRole('radio', { name: 'Snowball' }).click();
     await fillField(sam, 'forecast.extra.title', '300');
-    await expect(getText(sam, 'December 2028').first()).toBeVisible();
+    await expect(getText(sam, 'December 2028')).toBeVisible();
     await pressButton(sam, 'forecast.plan.use');
     await goBack(sam);
   });
