@@ -24,7 +24,7 @@ export default function ScreenHeader({ title, leading = 'back', onBack, trailing
 
   return (
     <View style={styles.header}>
-      <View style={{ width: isLargeText ? size.iconButton : trailingWidth }}>
+      <View style={{ width: title && !isLargeText ? trailingWidth : size.iconButton }}>
         {leading === 'back' && (
           <IconButton icon={ChevronLeft} label={t('common.actions.back')} onPress={goBack} />
         )}

@@ -38,6 +38,12 @@ test('links to a refused edit from any screen', async () => {
   expect(screen.getByText(/This change wasn’t allowed/)).toBeOnTheScreen();
 });
 
+test('does not cover a refused edit with the link to it', async () => {
+  await renderRefusedEdit({ route: ROUTE });
+
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
+});
+
 test('sends a refused edit on Retry', async () => {
   const app = await renderRefusedEdit({ route: ROUTE });
 

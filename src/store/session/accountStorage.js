@@ -4,7 +4,7 @@ import { erasePendingSetup } from './pendingSetup';
 // Nothing in this file rejects. The server can supply these values again, so a full or failing disk must
 // not keep anyone from signing in, signing out or leaving.
 
-const SESSION_USER_KEY = 'zeroward.sessionUser';
+const LAST_USER_KEY = 'zeroward.sessionUser';
 
 function getAccountKey(userId) {
   return `zeroward.account.${userId}`;
@@ -24,15 +24,15 @@ async function writeJson(storage, key, value) {
 
 /** Resolves with the `{ id, email }` of the last user who signed in, or null if they signed out. */
 export function readSessionUser(storage) {
-  return readJson(storage, SESSION_USER_KEY);
+  return readJson(storage, LAST_USER_KEY);
 }
 
 export function writeSessionUser(storage, user) {
-  return writeJson(storage, SESSION_USER_KEY, user);
+  return writeJson(storage, LAST_USER_KEY, user);
 }
 
 export async function clearSessionUser(storage) {
-  await storage.removeItem(SESSION_USER_KEY).catch(() => {});
+  await storage.removeItem(LAST_USER_KEY).catch(() => {});
 }
 
 /** Resolves with `{ household }`, whose value is null for a user without one, or null if nothing is cached. */

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod/v3';
 
 import Button from '../../../components/Button';
 import Screen from '../../../components/layout/Screen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import ScreenTitle from '../../../components/layout/ScreenTitle';
-import PromptLink from '../../../components/PromptLink';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
 import CredentialsForm from '../components/CredentialsForm';
@@ -25,8 +23,18 @@ export default function PasswordSignInScreen({ navigation, route }) {
     navigation.navigate(routeName, { email: form.getValues('email') });
   }
 
+  // In the header, because the keyboard opens with the screen and covers what is below the form.
+  const signUpButton = (
+    <Button
+      variant="secondary"
+      size="pill"
+      label={t('auth.signIn.signUp')}
+      onPress={() => navigateWithEmail('PasswordSignUp')}
+    />
+  );
+
   return (
-    <Screen header={<ScreenHeader />} bottomOffset={SUBMIT_BUTTON_CLEARANCE}>
+    <Screen header={<ScreenHeader trailing={signUpButton} />} bottomOffset={SUBMIT_BUTTON_CLEARANCE}>
       <ScreenTitle title={t('auth.signIn.title')} message={t('auth.signIn.message')} />
       <CredentialsForm
         form={form}
@@ -34,18 +42,11 @@ export default function PasswordSignInScreen({ navigation, route }) {
         submitLabel={t('auth.signIn.submit')}
         onSubmit={signInWithPassword}
       />
-      <View>
-        <Button
-          variant="text"
-          label={t('auth.signIn.forgotPassword')}
-          onPress={() => navigateWithEmail('PasswordReset')}
-        />
-        <PromptLink
-          prompt={t('auth.signIn.signUpPrompt')}
-          label={t('auth.signIn.signUp')}
-          onPress={() => navigateWithEmail('PasswordSignUp')}
-        />
-      </View>
+      <Button
+        variant="text"
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() => navigateWithEmail('PasswordReset')}
+      />
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ export default function Invitation({ header, isSetupStep, onClose }) {
   const { invite, isExpired, creation } = usePartnerInvite();
   const [isShared, setIsShared] = useState(false);
   const [isConfirmingReplacement, setIsConfirmingReplacement] = useState(false);
+  const needsNewCode = isExpired || creation.error !== null;
 
   const share = useAsyncAction(async () => {
     const { code } = invite;
@@ -43,15 +44,14 @@ export default function Invitation({ header, isSetupStep, onClose }) {
   const footer = (
     <>
       <ErrorBanner error={share.error} />
-      {isExpired ? (
-        <Button icon={RefreshCw} label={t('household.invite.renew')} onPress={replaceCode} />
-      ) : (
+      {needsNewCode ? (
         <Button
-          icon={Share}
-          label={t('household.invite.share')}
-          disabled={!invite || creation.error !== null}
-          onPress={share.run}
+          icon={RefreshCw}
+          label={creation.error ? t('common.actions.retry') : t('household.invite.renew')}
+          onPress={replaceCode}
         />
+      ) : (
+        <Button icon={Share} label={t('household.invite.share')} disabled={!invite} onPress={share.run} />
       )}
       <Button
         variant="text"
@@ -69,7 +69,7 @@ export default function Invitation({ header, isSetupStep, onClose }) {
         title={t('household.invite.title')}
         message={isExpired ? t('household.invite.expiredMessage') : t('household.invite.message')}
       />
-      {!isSetupStep && !isExpired && (
+      {!isSetupStep && !needsNewCode && (
         <Banner
           icon={History}
           title={t('household.invite.historyTitle')}
@@ -78,12 +78,12 @@ export default function Invitation({ header, isSetupStep, onClose }) {
       )}
       {/* A failed replacement may already have revoked the previous code, so that code is not shown. */}
       {creation.error ? (
-        <ErrorBanner error={creation.error} title={t('household.code.failed')} onRetry={creation.run} />
+        <ErrorBanner error={creation.error} title={t('household.code.failed')} />
       ) : (
         <CodeCard invite={invite} isExpired={isExpired} onCopy={() => setIsShared(true)}>
           {!isSetupStep && (
             <Button
-              variant="text"
+              variant="outline"
               icon={RefreshCw}
               label={t('household.invite.newCode')}
               disabled={!invite}

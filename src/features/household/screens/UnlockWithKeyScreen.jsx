@@ -71,6 +71,7 @@ export default function UnlockWithKeyScreen() {
         control={form.control}
         name="keyText"
         label={t('household.unlock.withKey.label')}
+        placeholder={t('household.unlock.withKey.placeholder')}
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}

@@ -6,7 +6,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useSession } from '../../../hooks/useSession';
 import { useToast } from '../../../hooks/useToast';
 
-/** Tells the user on any screen that the server refused an edit. */
+/** Tells the user that the server refused an edit, unless Sync Status is already showing it. */
 export default function RefusalToast() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ export default function RefusalToast() {
   const hasRefusal = usePlan((state) => state.outboxEntries.some((entry) => entry.refusal));
 
   useEffect(() => {
-    if (!isPlanOpen || !hasRefusal) return;
+    if (!isPlanOpen || !hasRefusal || navigation.getCurrentRoute()?.name === 'SyncStatus') return;
     const action = { label: t('sync.refusalToast.action'), onPress: () => navigation.navigate('SyncStatus') };
     showToast(t('sync.refusalToast.message'), { tone: 'error', action });
   }, [isPlanOpen, hasRefusal, navigation, showToast, t]);
