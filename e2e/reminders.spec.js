@@ -30,11 +30,7 @@ test('with permission denied, a reminder shows in the app until the partner pays
   });
 
   await test.step('Sam’s confirmation removes it', async () => {
-    await openRoute(samPage, 'ConfirmAction', {
-      targetType: 'bucket',
-      targetId: 'phone',
-      dueMonth: '2027-01',
-    });
+    await openRoute(samPage, 'ConfirmAction', { targetId: 'phone', dueMonth: '2027-01' });
     await getButton(samPage, /^Confirm .* paid$/).click();
 
     await expect(getLineRow(alexPage, 'Phone bill')).toBeHidden();

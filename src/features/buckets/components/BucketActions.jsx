@@ -27,7 +27,7 @@ export default function BucketActions({ bucket, isReadOnly }) {
       {canRecordPayment && (
         <Button
           label={t(KIND_TEXT_KEYS[bucket.kind].recordAction)}
-          onPress={() => navigation.navigate('ConfirmAction', { targetType: 'bucket', targetId: bucket.id })}
+          onPress={() => navigation.navigate('ConfirmAction', { targetId: bucket.id })}
         />
       )}
       {canWithdraw && (

@@ -32,7 +32,7 @@ export default function DebtActions({ debt }) {
       <Button
         variant="secondary"
         label={t('debts.detail.recordPayment')}
-        onPress={() => navigation.navigate('ConfirmAction', { targetType: 'debt', targetId: debt.id })}
+        onPress={() => navigation.navigate('ConfirmAction', { targetId: debt.id })}
       />
     </ButtonRow>
   );

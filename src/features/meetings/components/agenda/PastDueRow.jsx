@@ -10,11 +10,11 @@ export default function PastDueRow({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const obligation = item.source;
-  const { targetType, targetId, dueMonth } = obligation;
+  const { targetId, dueMonth } = obligation;
   const action = {
     icon: Check,
     label: t('meetings.actions.confirmPaid'),
-    onPress: () => navigation.navigate('ConfirmAction', { targetType, targetId, dueMonth }),
+    onPress: () => navigation.navigate('ConfirmAction', { targetId, dueMonth }),
   };
   const buttons = <ItemActions item={item} action={action} />;
 
