@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from './useFormat';
 
+// `text` must contain no amount: once it is saved, hiding amounts cannot mask it.
 function createNextMoveAction(t, text) {
   return { label: t('progress.insights.addNextMove'), routeName: 'NextMoveEditor', params: { text } };
 }
@@ -43,14 +44,8 @@ function describeLowMinimum({ target, interest }, t, { formatAmount }) {
   };
 }
 
-function describeEndingPromotion({ target, amount, startMonth }, t, format) {
-  const { areAmountsHidden, formatAmount, formatMonth, formatPercent } = format;
+function describeEndingPromotion({ target, startMonth }, t, { formatMonth, formatPercent }) {
   const values = { name: target.name, month: formatMonth(target.promotion.endMonth, 'name') };
-  // The text is saved as a next move, so it can hold neither a hidden amount nor its mask.
-  const nextMoveText = areAmountsHidden
-    ? t('progress.insights.endingPromotion.nextMoveWithoutAmount', values)
-    : t('progress.insights.endingPromotion.nextMove', { ...values, amount: formatAmount(amount) });
-
   return {
     icon: Hourglass,
     title: t('progress.insights.endingPromotion.title', values),
@@ -59,7 +54,7 @@ function describeEndingPromotion({ target, amount, startMonth }, t, format) {
       startMonth: formatMonth(startMonth, 'name'),
       apr: formatPercent(target.aprMilliPercent),
     }),
-    action: createNextMoveAction(t, nextMoveText),
+    action: createNextMoveAction(t, t('progress.insights.endingPromotion.nextMove', values)),
   };
 }
 

@@ -59,7 +59,7 @@ describe('Insights', () => {
     expect(screen.getByText('All of it comes from Visa card.')).toBeOnTheScreen();
   });
 
-  test('turns the payment that clears a promotion into a next move', async () => {
+  test('turns an ending promotion into a next move without an amount', async () => {
     const promotion = { aprMilliPercent: 0, endMonth: '2027-04' };
     const app = await renderProRoute('Insights', (builder) =>
       builder.addDebt({ balance: 1000_00, aprMilliPercent: 24_000, promotion }),
@@ -67,6 +67,6 @@ describe('Insights', () => {
 
     await pressButton(app, 'Add next move');
 
-    expect(screen.getByDisplayValue('Pay $250 a month on Visa card through April')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Pay off Visa card by the end of April')).toBeOnTheScreen();
   });
 });
