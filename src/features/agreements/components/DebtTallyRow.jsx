@@ -11,7 +11,6 @@ import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { size, spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
-import { getSpokenText } from '../../../i18n/amountMask';
 import { useAgreementText } from '../hooks/useAgreementText';
 
 function MemberAmount({ member }) {
@@ -24,7 +23,7 @@ function MemberAmount({ member }) {
   });
 
   return (
-    <LabelledGraphic label={getSpokenText(label)} style={styles.memberAmount}>
+    <LabelledGraphic label={label} style={styles.memberAmount}>
       <Amount amount={member.confirmedAmount} />
       <Avatar memberId={member.id} size={size.avatarSmall} />
     </LabelledGraphic>
