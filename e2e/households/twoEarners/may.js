@@ -77,6 +77,9 @@ export async function playMay(alex, sam) {
     await expectEssentials(sam, { Rent: '$1,100.00' });
     await savePlan(sam);
     await goBack(sam);
+    await openTab(alex, 'buckets');
+    await expectRow(alex, 'Rent', '$1,800 funded');
+    await openTab(alex, 'home');
   });
 
   await test.step('Both phones show the figures for May', async () => {
