@@ -1,7 +1,10 @@
-import * as Sentry from '@sentry/react-native';
-
-import { createCrashReportService } from './crashReports';
 import { ServiceError } from './ServiceError';
+
+// The SDK starts a cleanup interval as it loads. On real timers, that would outlive this file.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = require('@sentry/react-native');
+
+const { createCrashReportService } = require('./crashReports');
 
 const DSN = 'http://key@127.0.0.1:9/1';
 
