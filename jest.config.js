@@ -1,4 +1,22 @@
+// These need no Babel plugin, and would take a third of Babel's time.
+const ESBUILD_PACKAGES = '@react-navigation|@scure|@sentry|react-native-reanimated|standard-navigation';
+
+function createTransform(platform) {
+  const babelOptions = {
+    // With `engine`, Babel keeps the syntax that Hermes supports, as it does under Metro.
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    // Most test files never render a sortable list, whose package is slow to load.
+    presets: [['babel-preset-expo', { lazyImports: ['react-native', 'react-native-sortables'] }]],
+  };
+  return {
+    [`/node_modules/(${ESBUILD_PACKAGES})/.*\\.js$`]: '<rootDir>/test/support/esbuildTransformer.js',
+    '\\.[jt]sx?$': ['babel-jest', babelOptions],
+  };
+}
+
 const baseProject = {
+  // Jest's sandbox intercepts every read of a global, unless it is listed here.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dev/dist/'],
   setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.js'],
 };
@@ -6,6 +24,7 @@ const baseProject = {
 const nodeProject = {
   ...baseProject,
   testEnvironment: 'node',
+  transform: createTransform(),
   transformIgnorePatterns: ['/node_modules/(?!@scure/)'],
 };
 
@@ -16,10 +35,10 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.jsx', '<rootDir>/src/services/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.js'],
-    moduleNameMapper: {
-      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    },
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/support/TestIcon.jsx' },
+    transform: createTransform(platform),
     transformIgnorePatterns: [
+      '/node_modules/.*/lib/commonjs/.*\\.js$',
       '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|@sentry/react-native|@scure/|standard-navigation)',
     ],
   };
@@ -28,7 +47,7 @@ function createPhoneProject(platform) {
 module.exports = {
   // The default of one worker fewer than there are cores would leave a two-core machine with one.
   maxWorkers: '100%',
-  // The first test of a run also pays for transforming React Native, or for starting a function.
+  // The first test of a run also pays for transforming React Native.
   testTimeout: 60_000,
   projects: [
     {
