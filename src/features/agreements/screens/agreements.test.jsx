@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addAgreement, addProposal } from '../../../../dev/seed/together';
 import { chooseOption } from '../../../../test/support/formActions';
-import { renderCouple } from '../../../../test/support/renderCouple';
+import { renderProPlan } from '../../../../test/support/renderProPlan';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 import { SAM } from '../../../../test/support/testHousehold';
 
@@ -11,7 +11,7 @@ function renderRoute(name, buildPlan, options) {
     builder.addDebt({ id: 'visa' });
     buildPlan?.(builder);
   }
-  return renderCouple(buildPlanWithVisa, { route: { name, params: { debtId: 'visa' } }, ...options });
+  return renderProPlan(buildPlanWithVisa, { route: { name, params: { debtId: 'visa' } }, ...options });
 }
 
 const addSamProposal = (builder) =>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addAnswer, addQuestion } from '../../../../dev/seed/together';
 import { chooseOption } from '../../../../test/support/formActions';
-import { renderCouple } from '../../../../test/support/renderCouple';
+import { renderProPlan } from '../../../../test/support/renderProPlan';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 import { buildAnswerChanges, buildWithdrawQuestionChanges } from '../../../domain/questions/questionChanges';
 import { ServiceError } from '../../../services/ServiceError';
@@ -14,7 +14,7 @@ function renderQuestion(answers, options) {
     addQuestion(builder, { id: 'question', promptId: 'bestPurchase', text: 'Notre meilleure dépense ?' });
     for (const [userId, text] of Object.entries(answers)) addAnswer(builder, 'question', { userId, text });
   }
-  return renderCouple(buildPlan, {
+  return renderProPlan(buildPlan, {
     route: { name: 'Question', params: { questionId: 'question' } },
     ...options,
   });
