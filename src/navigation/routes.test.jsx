@@ -63,7 +63,6 @@ describe('accessibility audit', () => {
     const params = {
       debtId: 'visa',
       bucketId: 'weekend-away',
-      targetType: 'debt',
       targetId: 'store-card',
       dueMonth: '2027-01',
       questionId: 'enoughSavings',
