@@ -25,6 +25,11 @@ test('a repeat payday and its sheets', async ({ openPlan, t }) => {
   await captureScreen(page, 'paychecks-essential');
   await getButton(page, t('common.actions.done')).click();
 
+  await getButton(page, new RegExp(`^${t('paychecks.planner.nextPayday')}`)).click();
+  await getTextbox(page, t('paychecks.planner.nextPaydayTitle')).fill('2027-01-21');
+  await getButton(page, t('common.actions.done')).click();
+  await captureScreen(page, 'paychecks-planner-next-payday');
+
   await getButton(page, t('paychecks.lines.addExtra')).click();
   await captureScreen(page, 'paychecks-extra-debt');
 });

@@ -31,12 +31,21 @@ function getPayPeriod({ ledger, members }, { paycheckId, earnerId, date, nextPay
 
   const defaultNextPayday = canKeepSavedPeriod(savedPaycheck, { earnerId, date })
     ? savedPaycheck.nextPayday
-    : getNextHouseholdPayday(members, paychecks, date)?.date;
-  const nextPayday = nextPaydayOverride ?? defaultNextPayday ?? null;
+    : (getNextHouseholdPayday(members, paychecks, date)?.date ?? null);
+  const nextPayday = nextPaydayOverride ?? defaultNextPayday;
 
   const endDate = getLastDueDate(date, nextPayday, ledger.today);
   const expectedPaydays = listExpectedPaydays(members, paychecks, date, endDate);
-  return { paycheckId, earnerId, date, nextPayday, nextPaydayOverride, endDate, expectedPaydays };
+  return {
+    paycheckId,
+    earnerId,
+    date,
+    nextPayday,
+    defaultNextPayday,
+    nextPaydayOverride,
+    endDate,
+    expectedPaydays,
+  };
 }
 
 // An Essential bill is planned through its obligation, and a prefilled bucket through its recurring line.
@@ -88,7 +97,8 @@ function findPreviousAmounts(ledger, plan) {
  * nextPaydayOverride? }`, where `paycheckId` is a new id, or that of a draft or paycheck to reopen.
  *
  * Returns `values` with:
- * - `nextPayday`: `null` when none is known. `expectedPaydays`: the unrecorded paydays from `date` on.
+ * - `nextPayday`, and `defaultNextPayday`, which applies without an override: `null` when none is known.
+ * - `expectedPaydays`: the unrecorded paydays from `date` on.
  * - `lines` (see planLines.js), also split into `protectedLines` (by priority), `setAsideLines` (candidates;
  *   show those with an amount) and `flexibleLines` (recurring, buckets, then extra to each debt).
  * - `essentialsTotal`: a smaller paycheck opens Debt Rescue.

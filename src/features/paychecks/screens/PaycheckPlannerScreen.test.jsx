@@ -42,14 +42,27 @@ test('leaves the partner’s payday for today when the earner changes', async ()
   expect(screen.getByRole('button', { name: /^Date/ })).toHaveTextContent(/Jan 19/);
 });
 
+async function changeNextPayday(app, date) {
+  await pressButton(app, /^Next payday/);
+  await enterText(app, 'date picker', date);
+  await pressButton(app, 'Done');
+}
+
 test('protects what is due before a changed next payday', async () => {
   const app = await renderPayday((builder) => builder.addBill({ amount: 200_00, dueDay: 5 }));
 
-  await pressButton(app, /^Next payday/);
-  await enterText(app, 'date picker', '2027-02-10');
-  await pressButton(app, 'Done');
+  await changeNextPayday(app, '2027-02-10');
 
   expect(getCounter()).toHaveAccessibleName('$750.00 left to assign');
+});
+
+test('resets a changed next payday to the scheduled one', async () => {
+  const app = await renderPayday();
+  await changeNextPayday(app, '2027-02-10');
+
+  await pressButton(app, /^Reset next payday/);
+
+  expect(screen.getByRole('button', { name: /^Next payday/ })).toHaveTextContent(/Feb 2$/);
 });
 
 test('masks the planner and an Essential’s sheet while amounts are hidden', async () => {

@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import Button from '../../../../components/Button';
 import Chip from '../../../../components/Chip';
 import ChipRow from '../../../../components/ChipRow';
 import DateTimeSheet from '../../../../components/form/DateTimeSheet';
@@ -18,14 +15,14 @@ import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
 import { selectMembers } from '../../../../store/selectors/members';
 import { usePlanner, usePlannerState } from '../../hooks/usePlanner';
+import PayScheduleButton from './PayScheduleButton';
 
 // Allows quarterly pay, and keeps a mistyped year from protecting years of Essentials.
 const MAX_DAYS_AHEAD = 93;
 
-/** The paycheck's earner, date and next payday, and the offer to set a pay schedule. */
+/** The paycheck's earner, date and next payday. */
 export default function PaycheckChips() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDate } = useFormat();
   const getMemberName = useMemberName();
   const members = usePlan(selectMembers);
@@ -35,7 +32,6 @@ export default function PaycheckChips() {
   const [openValueName, setOpenValueName] = useState(null);
 
   const canChangeEarner = members.some((member) => member.id !== plan.earnerId);
-  const canAddSchedule = members.some((member) => member.id === plan.earnerId && !member.paySchedule);
   const earnerOptions = members.map(({ id }) => ({
     value: id,
     label: getMemberName(id),
@@ -78,16 +74,7 @@ export default function PaycheckChips() {
           style={styles.chip}
         />
       </ChipRow>
-      {canAddSchedule && !plan.isCorrection && (
-        <Button
-          variant="text"
-          size="small"
-          icon={CalendarPlus}
-          label={t('paychecks.planner.addSchedule')}
-          onPress={() => navigation.navigate('PaySchedule', { memberId: plan.earnerId })}
-          style={styles.scheduleButton}
-        />
-      )}
+      <PayScheduleButton />
       <OptionSheet
         title={t('paychecks.planner.earnerTitle')}
         options={earnerOptions}
@@ -116,5 +103,4 @@ export default function PaycheckChips() {
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  scheduleButton: { alignSelf: 'center', marginTop: spacing.xs, marginBottom: -spacing.md },
 });
