@@ -7,6 +7,7 @@ import {
   buildConflictPlan,
   buildDecemberPlan,
   buildRescuePlan,
+  buildReversalPlan,
   buildSetAsidePlan,
 } from '../support/paymentPlans';
 import { openRoute } from '../support/phone';
@@ -121,7 +122,7 @@ test('what Debt Rescue left short @regular-width-only', async ({ openPlan }) => 
   await captureScreen(page, 'obligation-correction');
 });
 
-test('set-aside money and missing records @regular-width-only', async ({ openPlan }) => {
+test('set-aside money, a draft and missing records @regular-width-only', async ({ openPlan }) => {
   const { page } = await openPromise(openPlan, { buildPlan: buildSetAsidePlan });
   await captureScreen(page, 'promise-set-aside');
 
@@ -129,11 +130,30 @@ test('set-aside money and missing records @regular-width-only', async ({ openPla
   await captureScreen(page, 'confirm-set-aside');
   await pressFrontButton(page, 'Close');
 
+  await openRoute(page, 'PaydayPromise', { paycheckId: 'draft' });
+  await captureScreen(page, 'promise-draft');
+
   await openRoute(page, 'PaydayPromise', { paycheckId: 'deleted' });
   await captureScreen(page, 'promise-deleted');
 
   await openRoute(page, 'ConfirmAction', { assignmentId: 'unknown' });
   await captureScreen(page, 'confirm-missing');
+});
+
+test('an undone payment and a withdrawal @regular-width-only', async ({ openPlan }) => {
+  let entryIds;
+  const { page } = await openPlan({
+    today: '2027-01-19',
+    buildPlan(builder, couple) {
+      entryIds = buildReversalPlan(builder, couple);
+    },
+  });
+
+  await openRoute(page, 'PaymentDetail', { paymentId: entryIds.paymentId });
+  await captureScreen(page, 'payment-undone');
+
+  await openRoute(page, 'PaymentDetail', { paymentId: entryIds.withdrawalId });
+  await captureScreen(page, 'payment-withdrawal');
 });
 
 test('a former partner’s payment after 30 days @regular-width-only', async ({ openPlan }) => {

@@ -1,7 +1,9 @@
 // `buildPlan` functions for the states of a Payday Promise. They expect `today` to be 2027-01-19.
 import { buildNotDueChanges } from '../../src/domain/ledger/obligationChanges';
+import { buildWithdrawalChanges } from '../../src/domain/payments/paymentChanges';
 import { buildEditPaymentChanges, buildUndoPaymentChanges } from '../../src/domain/payments/revisionChanges';
-import { buildDeletePaycheckChanges } from '../../src/domain/planner/planChanges';
+import { buildDeletePaycheckChanges, buildSaveDraftChanges } from '../../src/domain/planner/planChanges';
+import { selectBucket } from '../../src/store/selectors/buckets';
 import { selectCommitment } from '../../src/store/selectors/commitments';
 import { selectPaymentDetail } from '../../src/store/selectors/payments';
 
@@ -33,13 +35,30 @@ export function buildRescuePlan(builder, { sam }) {
   builder.applyChanges(buildNotDueChanges(selectCommitment(builder.state, UTILITIES), true));
 }
 
-/** A paycheck that sets money aside for Rent, after one with the id 'deleted'. */
+/** A paycheck that sets money aside for Rent, after one with the id 'deleted', and Sam's with the id 'draft'. */
 export function buildSetAsidePlan(builder, { sam }) {
   addEssentials(builder);
   builder.setPaySchedule(sam.id, { frequency: 'monthly', daysOfMonth: [25], expectedAmount: 900_00 });
   builder.recordPaycheck({ paycheckId: 'deleted', amount: 1400_00 });
   builder.applyChanges(buildDeletePaycheckChanges('deleted'));
   builder.recordPaycheck({ amount: 1400_00 });
+  const draft = builder.openPlanner({ paycheckId: 'draft', earnerId: sam.id });
+  builder.applyChanges(buildSaveDraftChanges(draft, { paycheckAmount: 900_00, amounts: {} }));
+}
+
+/** Returns the ids of a Visa card payment that Sam undid, and of a withdrawal from the emergency fund. */
+export function buildReversalPlan(builder, { sam, today }) {
+  addEssentials(builder);
+  builder.recordPaycheck({ amount: 2150_00 });
+  const paymentId = builder.confirmPayment(VISA);
+  const payment = selectPaymentDetail(builder.state, paymentId);
+  builder.applyChanges(buildUndoPaymentChanges(payment, builder.changeOptions), { userId: sam.id });
+
+  const fund = selectBucket(builder.state, 'starter-3');
+  builder.confirmPayment({ targetId: fund.id }, { amount: 600_00 });
+  const withdrawal = { amount: 380_00, date: today, note: 'New tires' };
+  const withdrawalId = builder.applyChanges(buildWithdrawalChanges(fund, withdrawal, builder.changeOptions));
+  return { paymentId, withdrawalId };
 }
 
 /** Both members confirmed Visa card. Alex edited the Utilities payment while Sam undid it. */
