@@ -38,12 +38,7 @@ export default function PaymentHero({ entry, commitment, lines }) {
         {getTitle(commitment)}
       </AppText>
       {amount > 0 && (
-        <Amount
-          amount={amount}
-          variant="display"
-          color={hasMovedMoney ? 'textPrimary' : 'textSecondary'}
-          style={entry.isUndone && styles.undoneAmount}
-        />
+        <Amount amount={amount} variant="display" color={hasMovedMoney ? 'textPrimary' : 'textSecondary'} />
       )}
       <View style={styles.badges}>
         <Badge {...getBadgeProps(entry, t)} />
@@ -56,6 +51,5 @@ export default function PaymentHero({ entry, commitment, lines }) {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
   title: { paddingTop: spacing.sm },
-  undoneAmount: { textDecorationLine: 'line-through' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });
