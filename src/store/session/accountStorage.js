@@ -22,7 +22,7 @@ async function writeJson(storage, key, value) {
   await storage.setItem(key, JSON.stringify(value)).catch(() => {});
 }
 
-/** Resolves with the `{ id, email }` of the last user who signed in, or null if they signed out. */
+/** Resolves with the `{ id, email }` of the last user who signed in, or null once their session has ended. */
 export function readSessionUser(storage) {
   return readJson(storage, LAST_USER_KEY);
 }

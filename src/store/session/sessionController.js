@@ -1,5 +1,6 @@
 import { createTaskQueue } from '../../sync/scheduling';
 import {
+  clearSessionUser,
   eraseHouseholdData,
   readCachedAccount,
   readSessionUser,
@@ -95,6 +96,8 @@ export function createSessionController({ services, sessionStore, planStore }) {
   async function applyUser(user) {
     if (!user) {
       closeAccount({ expiredUser: await readSessionUser(storage) });
+      // Otherwise every later launch would open this user's plan until `auth` reports.
+      await clearSessionUser(storage);
       return;
     }
     const currentUser = getState().user;
