@@ -1,14 +1,14 @@
 /**
- * Adapts `storage` (AsyncStorage) for Firebase Auth's persistence. At launch the SDK reads, parses and rewrites
- * the stored user. If any of those steps throws, it never reports an auth state, even after a later sign-in.
+ * Adapts `storage` (AsyncStorage) for Firebase Auth's persistence. At launch the SDK reads and parses the stored
+ * user, then rewrites or removes it. If any of those steps throws, the SDK never reports an auth state, even
+ * after a later sign-in, so no method here rejects.
  */
 export function createAuthStorage(storage) {
-  /** An unreadable or corrupt value counts as missing, so the user is asked to sign in. */
+  /** A value that is unreadable, corrupt or not a user counts as missing, which leads to sign-in. */
   async function getItem(key) {
     try {
       const json = await storage.getItem(key);
-      JSON.parse(json);
-      return json;
+      return JSON.parse(json)?.uid ? json : null;
     } catch {
       return null;
     }
@@ -19,13 +19,9 @@ export function createAuthStorage(storage) {
     await storage.setItem(key, json).catch(() => {});
   }
 
-  /** Rejects only if the value is still readable, because the next launch would then undo a sign-out. */
+  /** The session's `signOut` action reports a storage that cannot remove values. */
   async function removeItem(key) {
-    try {
-      await storage.removeItem(key);
-    } catch (error) {
-      if ((await getItem(key)) !== null) throw error;
-    }
+    await storage.removeItem(key).catch(() => {});
   }
 
   return { getItem, setItem, removeItem };

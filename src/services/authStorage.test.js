@@ -42,6 +42,7 @@ afterEach(() => deleteApp(getApp()));
 test.each([
   ['cannot be read', { getItem: rejectOperation }],
   ['is corrupt', { getItem: async () => '{"uid":"al' }],
+  ['has no uid', { getItem: async () => '{}' }],
   ['can be neither read nor removed', { getItem: rejectOperation, removeItem: rejectOperation }],
 ])('starts signed out when the stored user %s', async (_description, methods) => {
   const auth = await launchAuth(methods);
@@ -55,8 +56,11 @@ test('stays signed in when the stored user cannot be rewritten', async () => {
   expect(auth.currentUser.uid).toBe('alex');
 });
 
-test('rejects a sign-out that leaves the user stored', async () => {
+test('starts signed out when an expired user cannot be removed', async () => {
+  const refusal = { ok: false, json: async () => ({ error: { message: 'TOKEN_EXPIRED' } }) };
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(refusal);
+
   const auth = await launchAuth({ removeItem: rejectOperation });
 
-  await expect(auth.signOut()).rejects.toThrow('disk I/O error');
+  expect(auth.currentUser).toBeNull();
 });

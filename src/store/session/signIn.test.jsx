@@ -84,6 +84,14 @@ describe('ending a session', () => {
     expect(device.getPlan().records.debts).toMatchObject([{ name: 'Visa', isPending: false }]);
   });
 
+  test('refuses a sign-out that the next launch would undo', async () => {
+    jest.spyOn(device.services.storage, 'removeItem').mockRejectedValue(new Error('disk I/O error'));
+
+    await expect(device.runAction('signOut')).rejects.toMatchObject({ code: 'storageUnavailable' });
+
+    expect(device.getSession().stage).toBe('ready');
+  });
+
   test('reports a session that expired while the app was closed', async () => {
     device.stop();
     await device.services.auth.signOut();

@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n';
-import { clearSessionUser } from './accountStorage';
+import { ServiceError } from '../../services/ServiceError';
+import { clearSessionUser, readSessionUser } from './accountStorage';
 
 /** `email` and `code` are a form's parsed values. A successful action changes the stage through the auth listener. */
 export function createSignInActions({ services, sessionStore }) {
@@ -25,6 +26,8 @@ export function createSignInActions({ services, sessionStore }) {
     /** Keeps the household key, the cache and unsent edits for the user's next sign-in. */
     async signOut() {
       await clearSessionUser(storage);
+      // Storage that cannot remove this user cannot remove Firebase Auth's, which the next launch would restore.
+      if (await readSessionUser(storage)) throw new ServiceError('storageUnavailable');
       await auth.signOut();
     },
   };
