@@ -1,12 +1,14 @@
 import { add } from 'date-fns/add';
+import { getLocales } from 'expo-localization';
 import { createStore } from 'zustand/vanilla';
 
+import { MICROS_PER_MAJOR_UNIT } from '../src/domain/storePrices';
 import { ServiceError } from '../src/services/ServiceError';
 import { buildFakePurchase } from './fakePurchase';
 
 const PLANS = [
-  { id: 'annual', displayPrice: '$49.99', priceMicros: 49_990_000, currency: 'USD' },
-  { id: 'monthly', displayPrice: '$6.99', priceMicros: 6_990_000, currency: 'USD' },
+  { id: 'annual', priceMicros: 49_990_000, currency: 'USD' },
+  { id: 'monthly', priceMicros: 6_990_000, currency: 'USD' },
 ];
 const PLAN_DURATIONS = { annual: { years: 1 }, monthly: { months: 1 } };
 const TRIAL_DAY_COUNT = 7;
@@ -21,6 +23,11 @@ const DEFAULT_SETTINGS = {
   // The purchase that `restore` and `getEntitlement` return.
   entitlement: null,
 };
+
+function formatPrice({ priceMicros, currency }) {
+  const majorUnits = priceMicros / MICROS_PER_MAJOR_UNIT;
+  return majorUnits.toLocaleString(getLocales()[0].languageTag, { style: 'currency', currency });
+}
 
 /** A BillingService with no store behind it. `settingsStore` is a zustand store that controls its responses. */
 export function createFakeBilling(clock) {
@@ -40,7 +47,7 @@ export function createFakeBilling(clock) {
   async function getPlans() {
     const { isTrialEligible } = await simulateRequest();
     const trial = isTrialEligible ? { unit: 'day', count: TRIAL_DAY_COUNT } : null;
-    return PLANS.map((plan) => ({ ...plan, trial }));
+    return PLANS.map((plan) => ({ ...plan, displayPrice: formatPrice(plan), trial }));
   }
 
   async function purchase(planId, accountToken) {

@@ -1,5 +1,5 @@
 // Stores report prices in micros, millionths of a major unit, in a currency that may differ from the plan's.
-const MICROS_PER_MAJOR_UNIT = 1_000_000;
+export const MICROS_PER_MAJOR_UNIT = 1_000_000;
 const MONTHS_PER_YEAR = 12;
 
 /** Returns a twelfth of the annual price, in major units. */
