@@ -34,5 +34,6 @@ test('the CSV export parses back to the plan', async ({ openPlan }) => {
     { Record: 'Assignment', Name: 'Store card', Amount: 60, Paid: 60 },
     { Record: 'Assignment', Name: '家賃, "joint"', Amount: 940.5, Paid: 0 },
     { Record: 'Payment', Name: 'Store card', Amount: 60, Note: "'=2+3" },
+    { Record: 'Lender balance', Name: 'Store card', Date: '2027-01-15', Balance: 2000 },
   ]);
 });

@@ -61,7 +61,7 @@ function* generateRowBatches(tables, context) {
       record: context.t(`csvExport.tables.${table.id}.record`),
       currency: context.currency,
     };
-    for (const item of table.listItems(context.ledger)) {
+    for (const item of table.listItems(context)) {
       batch.push(...table.buildRows(item, context).map((row) => ({ ...row, ...commonCells })));
       if (batch.length >= batchRowCount) {
         yield batch;
@@ -74,14 +74,15 @@ function* generateRowBatches(tables, context) {
 
 /**
  * Resolves with the CSV text of `tables` (items of `TABLES`) under one header row. `options` is
- * `{ ledger, currency, decimalSeparator, t, getMemberName }`. `onProgress` receives a fraction from 0 to 1.
+ * `{ ledger, balanceUpdates, currency, decimalSeparator, t, getMemberName }`. `onProgress` receives a fraction
+ * from 0 to 1.
  */
 export async function buildCsv(tables, options, onProgress) {
   // Thousands of rows share a few labels, and each i18next lookup is slow without a JIT.
   const context = { ...options, t: weakMapMemoize(options.t) };
   const columns = listColumns(tables);
   const header = columns.map((column) => context.t(`csvExport.columns.${column}`));
-  const totalRowCount = tables.reduce((sum, table) => sum + table.countRows(context.ledger), 0);
+  const totalRowCount = tables.reduce((sum, table) => sum + table.countRows(context), 0);
   const chunks = [serializeRows([header], context)];
   let rowCount = 0;
 

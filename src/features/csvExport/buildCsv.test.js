@@ -4,7 +4,7 @@ import { createTestPlan } from '../../../test/support/testPlan';
 import { buildWithdrawalChanges } from '../../domain/payments/paymentChanges';
 import { i18n } from '../../i18n';
 import { selectBucket } from '../../store/selectors/buckets';
-import { selectLedger } from '../../store/selectors/ledger';
+import { selectExportSources } from '../../store/selectors/csvExport';
 import { buildCsv } from './buildCsv';
 import { TABLES } from './tables';
 
@@ -20,7 +20,7 @@ beforeEach(() => {
 function exportText(options, onProgress) {
   return buildCsv(
     TABLES,
-    { ...DEFAULT_OPTIONS, ledger: selectLedger(builder.state), ...options },
+    { ...DEFAULT_OPTIONS, ...selectExportSources(builder.state), ...options },
     onProgress,
   );
 }
@@ -102,6 +102,16 @@ test('lists a paycheck with no open line as closed', async () => {
   builder.confirmPayment(VISA_IN_MARCH);
 
   expect(await exportRows('Paycheck')).toMatchObject([{ Status: 'Closed' }]);
+});
+
+test('lists the lender balances of a debt by date', async () => {
+  builder.addDebt({ id: 'visa', balance: 900_00 });
+  builder.updateBalance('visa', 950_00, '2027-02-10');
+
+  expect(await exportRows('Lender balance')).toMatchObject([
+    { Name: 'Visa card', Date: '2027-02-10', Balance: '950.00' },
+    { Name: 'Visa card', Date: '2027-03-01', Balance: '900.00' },
+  ]);
 });
 
 test('reports progress after each batch', async () => {

@@ -1,3 +1,4 @@
+import { listBalanceEvents } from '../../domain/debts/debtHistory';
 import { listPaycheckLines, summarizePaycheck } from '../../domain/ledger/paycheckSummary';
 import { PAID_BY_BOTH } from '../../domain/payments/paymentIndex';
 
@@ -67,8 +68,18 @@ function buildPaymentRow(entry, { ledger, t, getMemberName }) {
   };
 }
 
+function buildBalanceRows(debt, { balanceUpdates }) {
+  const debtUpdates = balanceUpdates.filter((update) => update.debtId === debt.id);
+  return listBalanceEvents(debtUpdates, []).map(({ date, balanceAfter }) => ({
+    date,
+    name: debt.name,
+    balance: balanceAfter,
+  }));
+}
+
 /**
- * `buildRows(item, context)` maps each item of `listItems(ledger)` to rows keyed by `columns`.
+ * `countRows` and `listItems` take the result of `selectExportSources`.
+ * `buildRows(item, context)` maps each listed item to rows keyed by `columns`.
  * Amounts are in minor units and `apr` is in thousandths of a percent. A table whose rows are slow to build
  * sets a lower `batchRowCount` than the default of `buildCsv`.
  */
@@ -76,15 +87,15 @@ export const TABLES = [
   {
     id: 'debts',
     columns: ['name', 'type', 'member', 'balance', 'minimum', 'apr', 'dueDay', 'status'],
-    countRows: (ledger) => ledger.debts.length,
-    listItems: (ledger) => ledger.debts,
+    countRows: ({ ledger }) => ledger.debts.length,
+    listItems: ({ ledger }) => ledger.debts,
     buildRows: (debt, context) => [buildDebtRow(debt, context)],
   },
   {
     id: 'buckets',
     columns: ['name', 'type', 'amount', 'balance', 'target', 'dueDay', 'status'],
-    countRows: (ledger) => ledger.buckets.length,
-    listItems: (ledger) => ledger.buckets,
+    countRows: ({ ledger }) => ledger.buckets.length,
+    listItems: ({ ledger }) => ledger.buckets,
     buildRows: (bucket, context) => [buildBucketRow(bucket, context)],
   },
   {
@@ -92,22 +103,29 @@ export const TABLES = [
     // A paycheck's status is derived from all of its lines.
     batchRowCount: 20,
     columns: ['date', 'member', 'amount', 'status'],
-    countRows: (ledger) => ledger.planIndex.paychecks.length,
-    listItems: (ledger) => ledger.planIndex.paychecks,
+    countRows: ({ ledger }) => ledger.planIndex.paychecks.length,
+    listItems: ({ ledger }) => ledger.planIndex.paychecks,
     buildRows: (paycheck, context) => [buildPaycheckRow(paycheck, context)],
   },
   {
     id: 'assignments',
     columns: ['date', 'name', 'type', 'member', 'amount', 'paid', 'dueDate', 'status'],
-    countRows: (ledger) => ledger.planIndex.plannedAssignments.length,
-    listItems: (ledger) => ledger.planIndex.plannedPaychecks,
+    countRows: ({ ledger }) => ledger.planIndex.plannedAssignments.length,
+    listItems: ({ ledger }) => ledger.planIndex.plannedPaychecks,
     buildRows: buildAssignmentRows,
   },
   {
     id: 'payments',
     columns: ['date', 'name', 'type', 'member', 'amount', 'note'],
-    countRows: (ledger) => ledger.paymentIndex.countedEntries.length,
-    listItems: (ledger) => ledger.paymentIndex.countedEntries,
+    countRows: ({ ledger }) => ledger.paymentIndex.countedEntries.length,
+    listItems: ({ ledger }) => ledger.paymentIndex.countedEntries,
     buildRows: (entry, context) => [buildPaymentRow(entry, context)],
+  },
+  {
+    id: 'balances',
+    columns: ['date', 'name', 'balance'],
+    countRows: ({ balanceUpdates }) => balanceUpdates.length,
+    listItems: ({ ledger }) => ledger.debts,
+    buildRows: buildBalanceRows,
   },
 ];

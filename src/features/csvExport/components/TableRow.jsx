@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -10,7 +11,7 @@ import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/lists/ListRow';
 import { usePlan } from '../../../hooks/usePlan';
-import { selectLedger } from '../../../store/selectors/ledger';
+import { selectExportSources } from '../../../store/selectors/csvExport';
 
 const TABLE_ICONS = {
   debts: CreditCard,
@@ -18,12 +19,13 @@ const TABLE_ICONS = {
   paychecks: Wallet,
   assignments: ListChecks,
   payments: CircleCheck,
+  balances: Landmark,
 };
 
 /** An item of `TABLES` with its row count. Unless it is empty, pressing it calls `onExport`. */
 export default function TableRow({ table, onExport }) {
   const { t } = useTranslation();
-  const rowCount = table.countRows(usePlan(selectLedger));
+  const rowCount = table.countRows(usePlan(selectExportSources));
   const hasRows = rowCount > 0;
 
   return (

@@ -7,7 +7,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { useServices } from '../../../hooks/useServices';
-import { selectLedger } from '../../../store/selectors/ledger';
+import { selectExportSources } from '../../../store/selectors/csvExport';
 import { selectCurrency } from '../../../store/selectors/settings';
 import { buildCsv } from '../buildCsv';
 
@@ -18,7 +18,7 @@ export function useCsvExport() {
   const { files } = useServices();
   const [deviceLocale] = useLocales();
   const getMemberName = useMemberName();
-  const ledger = usePlan(selectLedger);
+  const sources = usePlan(selectExportSources);
   const currency = usePlan(selectCurrency);
   const today = usePlan((state) => state.today);
   const [progress, setProgress] = useState(0);
@@ -28,7 +28,7 @@ export function useCsvExport() {
     const decimalSeparator = deviceLocale.decimalSeparator === ',' ? ',' : '.';
     const text = await buildCsv(
       tables,
-      { ledger, currency, decimalSeparator, t, getMemberName },
+      { ...sources, currency, decimalSeparator, t, getMemberName },
       setProgress,
     );
     // Leaving the screen cancels the export.
