@@ -1,24 +1,21 @@
 /** Item counts of the free tier. Starter buckets do not count as custom buckets. */
 export const FREE_LIMITS = { customBuckets: 5, goals: 1, meetings: 3 };
 
-/**
- * Every Pro feature. `benefit` is the Paywall row that describes it. A feature with `hasSavedData` opens
- * read-only after a lapse.
- */
+/** Every Pro feature. `benefit` is the Paywall row that describes it. */
 export const PRO_FEATURES = {
-  forecast: { benefit: 'payoff', hasSavedData: true },
-  promotions: { benefit: 'payoff', hasSavedData: false },
-  progress: { benefit: 'payoff', hasSavedData: false },
-  insights: { benefit: 'payoff', hasSavedData: false },
-  agreements: { benefit: 'fairness', hasSavedData: true },
-  partnerBalance: { benefit: 'fairness', hasSavedData: true },
-  questions: { benefit: 'conversations', hasSavedData: true },
-  meetingHistory: { benefit: 'conversations', hasSavedData: false },
-  buckets: { benefit: 'planning', hasSavedData: false },
-  goals: { benefit: 'planning', hasSavedData: false },
-  recurring: { benefit: 'planning', hasSavedData: false },
-  homeCards: { benefit: 'planning', hasSavedData: false },
-  csvExport: { benefit: 'planning', hasSavedData: false },
+  forecast: { benefit: 'payoff', isReadableAfterLapse: true },
+  promotions: { benefit: 'payoff', isReadableAfterLapse: false },
+  progress: { benefit: 'payoff', isReadableAfterLapse: true },
+  insights: { benefit: 'payoff', isReadableAfterLapse: true },
+  agreements: { benefit: 'fairness', isReadableAfterLapse: true },
+  partnerBalance: { benefit: 'fairness', isReadableAfterLapse: true },
+  questions: { benefit: 'conversations', isReadableAfterLapse: true },
+  meetingHistory: { benefit: 'conversations', isReadableAfterLapse: false },
+  buckets: { benefit: 'planning', isReadableAfterLapse: false },
+  goals: { benefit: 'planning', isReadableAfterLapse: false },
+  recurring: { benefit: 'planning', isReadableAfterLapse: false },
+  homeCards: { benefit: 'planning', isReadableAfterLapse: false },
+  csvExport: { benefit: 'planning', isReadableAfterLapse: false },
 };
 
 /**
@@ -35,11 +32,11 @@ export function getTier(household, currentTime) {
 
 /** Returns 'full', 'readOnly' or 'locked'. `feature` is a key of `PRO_FEATURES`. */
 export function getFeatureAccess(feature, tier) {
-  const { hasSavedData } = PRO_FEATURES[feature];
+  const { isReadableAfterLapse } = PRO_FEATURES[feature];
   if (tier === 'pro') {
     return 'full';
   }
-  return tier === 'lapsed' && hasSavedData ? 'readOnly' : 'locked';
+  return tier === 'lapsed' && isReadableAfterLapse ? 'readOnly' : 'locked';
 }
 
 /** Returns the free limit toward which a bucket counts: 'buckets', 'goals' or `null`. */

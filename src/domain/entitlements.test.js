@@ -43,6 +43,8 @@ describe('getFeatureAccess', () => {
     ['agreements', 'lapsed', 'readOnly'],
     ['agreements', 'free', 'locked'],
     ['partnerBalance', 'lapsed', 'readOnly'],
+    ['progress', 'lapsed', 'readOnly'],
+    ['insights', 'lapsed', 'readOnly'],
     ['csvExport', 'lapsed', 'locked'],
   ])('%s on tier %s is %s', (feature, tier, expectedAccess) => {
     expect(getFeatureAccess(feature, tier)).toBe(expectedAccess);
