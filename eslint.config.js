@@ -90,11 +90,15 @@ module.exports = defineConfig([
     // Parsing every imported package would take most of the run time.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
-      'import/no-cycle': 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
+  },
+  {
+    // Nothing imports these, so they are in no cycle, and the rule would traverse the whole app for each one.
+    ignores: ['**/*.{bench,household,screens,spec,test}.{js,jsx}'],
+    rules: { 'import/no-cycle': 'error' },
   },
   {
     files: ['index.js', '{src,functions,modules}/**/*.{js,jsx}'],
