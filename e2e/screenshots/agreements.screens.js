@@ -31,6 +31,14 @@ for (const [stateName, seedOptions] of Object.entries(SEEDS_BY_STATE)) {
   });
 }
 
+test('agreements without debts @regular-width-only', async ({ openPlan }) => {
+  const { page } = await openPlan({ isPro: true });
+
+  await openRoute(page, 'Agreements');
+
+  await captureScreen(page, 'agreements-no-debts');
+});
+
 test('agreements in each status, and a counter-proposal', async ({ openPlan, t }) => {
   const { page } = await openPlan({ ...DEMO_PLAN, isPro: true });
 

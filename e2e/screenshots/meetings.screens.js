@@ -1,6 +1,8 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
+import { addMeeting } from '../../dev/seed/meetings';
 import { buildArchiveBucketChanges } from '../../src/domain/buckets/bucketChanges';
 import { addDays, getDayOfMonth } from '../../src/domain/dates';
+import { FREE_LIMITS } from '../../src/domain/entitlements';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
@@ -14,6 +16,10 @@ function buildFullAgenda(builder, couple) {
   const dueDay = getDayOfMonth(addDays(couple.today, 5));
   builder.addBucket({ name: 'Car insurance', kind: 'bill', icon: 'bill', amount: 128_00, dueDay });
   builder.applyChanges(buildArchiveBucketChanges('starter-3'));
+}
+
+function exceedFreeMeetingLimit(builder) {
+  for (let index = 0; index <= FREE_LIMITS.meetings; index += 1) addMeeting(builder);
 }
 
 test('a meeting with a full agenda', async ({ openPlan, t }) => {
@@ -70,6 +76,19 @@ test('history and next moves on the free tier, and after the partner leaves', as
   await getButton(page, t('meetings.funding.next')).click();
   await getButton(page, t('meetings.payments.next')).click();
   await captureScreen(page, 'meeting-agreements-former-partner');
+});
+
+test('a meeting beyond the free limit @regular-width-only', async ({ openPlan, t }) => {
+  const { page } = await openPlan({ buildPlan: exceedFreeMeetingLimit });
+  const meetingRows = page.getByRole('button', {
+    name: t('together.activity.events.meeting.saved', { name: 'Alex' }),
+  });
+
+  await openRoute(page, 'Activity');
+  await meetingRows.last().click();
+
+  await page.getByText(t('meetings.history.limitTitle')).waitFor();
+  await captureScreen(page, 'meeting-detail-locked');
 });
 
 test('a first meeting with no partner, whose save fails @regular-width-only', async ({ openPlan, t }) => {

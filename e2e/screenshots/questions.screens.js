@@ -46,6 +46,18 @@ test('questions in each status, offline and after the partner leaves', async ({ 
   await captureScreen(page, 'questions-closed');
 });
 
+test('answers that fail to load while online @regular-width-only', async ({ openPlan, t }) => {
+  const { page } = await openPlan({ ...DEMO_PLAN, isPro: true });
+  await page.evaluate(() => {
+    globalThis.zeroward.services.database.getDocument = () => Promise.reject({ code: 'unknown' });
+  });
+
+  await openRoute(page, 'Question', { questionId: 'windfall' });
+
+  await page.getByText(t('questions.answer.loadFailed')).waitFor();
+  await captureScreen(page, 'questions-load-failed');
+});
+
 test('a written question whose answer fails to save @regular-width-only', async ({ openPlan, t }) => {
   const { page } = await openPlan({ isPro: true });
 
