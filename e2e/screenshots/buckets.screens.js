@@ -38,6 +38,9 @@ test('buckets and their details', async ({ openPlan, t }) => {
   await openRoute(page, 'BucketDetail', { bucketId: 'starter-3' });
   await captureScreen(page, 'bucket-detail-savings');
 
+  await openRoute(page, 'BucketEditor', { bucketId: 'starter-1' });
+  await captureScreen(page, 'bucket-editor-with-history');
+
   await openRoute(page, 'BucketHistory', { bucketId: 'weekend-away' });
   await captureScreen(page, 'bucket-history');
 

@@ -7,6 +7,7 @@ import {
   buildRestoreBucketChanges,
   buildStarterBucketChanges,
 } from './bucketChanges';
+import { listAllowedKinds } from './bucketKinds';
 
 function createPlanWithWithdrawal({ target, depositedAmount, withdrawnAmount }) {
   const builder = createTestPlan();
@@ -50,6 +51,22 @@ test('clears the bill fields when a bill becomes another kind', () => {
   );
 
   expect(change.fields).toEqual({ kind: 'spending', essential: false, amount: null, dueDay: null });
+});
+
+test.each([
+  ['spending', ['bill', 'spending']],
+  ['goal', ['savings', 'goal']],
+])('limits a %s bucket with a payment to the kinds %j', (kind, expectedKinds) => {
+  expect(listAllowedKinds(kind, [{ kind: 'payment', amount: 80_00 }])).toEqual(expectedKinds);
+});
+
+test('allows every kind for a bucket that has only skips', () => {
+  expect(listAllowedKinds('spending', [{ kind: 'skip', amount: 0 }])).toEqual([
+    'bill',
+    'spending',
+    'savings',
+    'goal',
+  ]);
 });
 
 test('lists a deleted bucket again once it is restored', () => {

@@ -12,6 +12,7 @@ export default function ChoiceTile({
   label,
   isIconOnly = false,
   isSelected,
+  disabled,
   style,
   ...touchableProps
 }) {
@@ -27,7 +28,8 @@ export default function ChoiceTile({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.tile, surfaceStyle, style]}
+      disabled={disabled}
+      style={[styles.tile, surfaceStyle, disabled && !isSelected && styles.unavailable, style]}
       {...touchableProps}
     >
       <Icon icon={icon} color={color} size={24} />
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.md,
   },
+  unavailable: { opacity: 0.4 },
 });

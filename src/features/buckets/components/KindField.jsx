@@ -10,13 +10,16 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { KIND_TEXT_KEYS } from '../kindTextKeys';
 import ChoiceTile from './ChoiceTile';
 
-export default function KindField({ control }) {
+/** Shows every kind, and disables those that are not in `allowedKinds`. */
+export default function KindField({ control, allowedKinds }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { field } = useController({ control, name: 'kind' });
+  const isLimited = allowedKinds.length < BUCKET_KINDS.length;
+  const hint = isLimited ? t('buckets.editor.kindLimited') : t(KIND_TEXT_KEYS[field.value].hint);
 
   return (
-    <Field label={t('buckets.editor.kind')} hint={t(KIND_TEXT_KEYS[field.value].hint)}>
+    <Field label={t('buckets.editor.kind')} hint={hint}>
       <View role="radiogroup" aria-label={t('buckets.editor.kind')} style={styles.options}>
         {BUCKET_KINDS.map((kind) => (
           <ChoiceTile
@@ -24,7 +27,7 @@ export default function KindField({ control }) {
             icon={getBucketIcon({ kind })}
             label={t(KIND_TEXT_KEYS[kind].name)}
             isSelected={kind === field.value}
-            disabled={field.disabled}
+            disabled={field.disabled || !allowedKinds.includes(kind)}
             style={isLargeText ? styles.halfWidth : styles.quarterWidth}
             onPress={() => field.onChange(kind)}
           />

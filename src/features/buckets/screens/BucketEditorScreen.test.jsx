@@ -4,6 +4,8 @@ import { chooseOption, pickOption, toggleSwitch } from '../../../../test/support
 import { renderPlan } from '../../../../test/support/renderPlan';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 
+const GROCERIES_ROUTE = { name: 'BucketEditor', params: { bucketId: 'groceries' } };
+
 const renderNewBucket = (kind, options) =>
   renderPlan(() => {}, { route: { name: 'BucketEditor', params: { kind } }, ...options });
 
@@ -93,8 +95,6 @@ describe('a recurring amount', () => {
 });
 
 describe('at the free limits', () => {
-  const GROCERIES_ROUTE = { name: 'BucketEditor', params: { bucketId: 'groceries' } };
-
   test('a sixth bucket keeps its name through the Paywall and is saved after the purchase', async () => {
     const app = await renderPlan(fillFreeLimits, {
       route: { name: 'BucketEditor', params: { kind: 'spending' } },
@@ -126,6 +126,14 @@ describe('at the free limits', () => {
 
     expect(app.getRecords('buckets')[0].name).toBe('Food');
   });
+});
+
+test('a spending bucket with a payment cannot become savings', async () => {
+  const buildPlan = (builder) => builder.confirmPayment({ targetId: 'groceries' }, { amount: 80_00 });
+
+  await renderPlan(buildPlan, { route: GROCERIES_ROUTE });
+
+  expect(screen.getByRole('radio', { name: 'Savings' })).toBeDisabled();
 });
 
 test('an over-limit bucket cannot be saved after a lapse', async () => {
