@@ -47,12 +47,13 @@ function getRemovalFields({ removedUpdateIds = [] }, balanceUpdateId) {
 /**
  * Records a lender balance for the debt summary `debt`. A `balance` of 0 marks it paid off.
  * - `isCorrection`: it replaces the latest lender balance.
- * - `paidCommitments`: open commitments that it already includes, which are confirmed with it.
+ * - `paidCommitments`: open commitments that it already includes, which are confirmed with it as paid by
+ *   `getPayerId(commitment)`.
  */
 export function buildUpdateBalanceChanges(
   debt,
   { balance, asOfDate, isCorrection = false, paidCommitments = [] },
-  { createId },
+  { createId, getPayerId },
 ) {
   const correctionFields = isCorrection ? getRemovalFields(debt, debt.balanceUpdateId) : {};
   return [
@@ -61,7 +62,7 @@ export function buildUpdateBalanceChanges(
       ...getResumeFields(debt, balance, asOfDate),
       ...correctionFields,
     }),
-    ...buildConfirmAsPlannedChanges(paidCommitments, { today: asOfDate, createId }),
+    ...buildConfirmAsPlannedChanges(paidCommitments, { today: asOfDate, createId, getPayerId }),
   ];
 }
 

@@ -226,6 +226,19 @@ describe('Update balance', () => {
     expect(app.getRecords('confirmations')).toMatchObject([{ targetId: 'visa', amount: 50_00 }]);
   });
 
+  test('confirms a former partner’s line as paid by the user', async () => {
+    function buildPlan(builder) {
+      builder.addDebt({ id: 'visa' });
+      builder.recordPaycheck({ amount: 1000_00, earnerId: 'former-partner' });
+    }
+    const app = await renderPlan(buildPlan, { route: UPDATE_ROUTE });
+
+    await enterText(app, 'Lender balance', '0');
+    await pressButton(app, 'Mark as paid off');
+
+    expect(app.getRecords('confirmations')).toMatchObject([{ paidBy: 'alex' }]);
+  });
+
   test('celebrates a confirmed 0 on the last debt', async () => {
     const app = await renderVisa({}, { route: UPDATE_ROUTE });
 

@@ -13,6 +13,7 @@ import { DEBT_ICONS } from '../../../constants/debtIcons';
 import { buildUpdateBalanceChanges } from '../../../domain/debts/debtChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
+import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
@@ -28,6 +29,7 @@ export default function UpdateBalanceSheet({ debt, initialBalance = debt.balance
   const { formatAmount } = useFormat();
   const { showToast } = useToast();
   const changeOptions = useChangeOptions();
+  const getPayerId = useDefaultPayerId();
   const saveChanges = usePlan((state) => state.saveChanges);
   const { form, typedBalance, question, unconfirmedCommitments, dateRange } = useBalanceForm(
     debt,
@@ -44,7 +46,7 @@ export default function UpdateBalanceSheet({ debt, initialBalance = debt.balance
 
   async function saveBalance({ balance, asOfDate, answers }) {
     const values = { balance, asOfDate, ...getAnswerValues(answers) };
-    await saveChanges(buildUpdateBalanceChanges(debt, values, changeOptions));
+    await saveChanges(buildUpdateBalanceChanges(debt, values, { ...changeOptions, getPayerId }));
     skipPrompt();
     if (isPayoff) {
       navigation.replace('DebtPaidOff', { debtId: debt.id });
