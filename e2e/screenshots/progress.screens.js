@@ -60,6 +60,16 @@ test('progress before the first payment @regular-width-only', async ({ openPlan 
   await captureScreen(page, 'progress-not-started');
 });
 
+test('progress and insights after a lapse', async ({ openPlan }) => {
+  const { page } = await openPlan({ ...DEMO_PLAN, today: '2027-01-19', hasLapsed: true });
+
+  await openRoute(page, 'DebtProgress');
+  await captureScreen(page, 'progress-lapsed');
+
+  await openRoute(page, 'Insights');
+  await captureScreen(page, 'progress-insights-lapsed');
+});
+
 test('locked progress @regular-width-only', async ({ openPlan }) => {
   const { page } = await openPlan();
 

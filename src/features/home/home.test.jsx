@@ -161,6 +161,14 @@ describe('Pro cards', () => {
     expect(app.getCurrentRoute().name).toBe('Paywall');
   });
 
+  test('become links to their screens after a lapse', async () => {
+    const app = await renderPlan(addPlannedPaycheck, { hasLapsed: true });
+
+    await pressButton(app, /^Shared progress/);
+
+    expect(app.getCurrentRoute().name).toBe('DebtProgress');
+  });
+
   test('count down to the debt-free month of the chosen plan', async () => {
     function buildPlan(builder) {
       addPlannedPaycheck(builder);

@@ -12,6 +12,11 @@ function addPaidDownDebt(builder) {
   builder.confirmPayment({ targetId: 'visa' }, { amount: 200_00 });
 }
 
+function addOutdatedPlan(builder) {
+  addPaidDownDebt(builder);
+  builder.addDebt({ name: 'Store card' });
+}
+
 test.each(['DebtProgress', 'Insights'])('%s offers the Paywall on Free', async (name) => {
   await renderPlan(addPaidDownDebt, { route: { name } });
 
@@ -38,10 +43,7 @@ describe('Shared progress', () => {
   });
 
   test('restarts a plan that was made for other debts', async () => {
-    const app = await renderProRoute('DebtProgress', (builder) => {
-      addPaidDownDebt(builder);
-      builder.addDebt({ name: 'Store card' });
-    });
+    const app = await renderProRoute('DebtProgress', addOutdatedPlan);
 
     await pressButton(app, 'Restart from today');
 
@@ -68,5 +70,23 @@ describe('Insights', () => {
     await pressButton(app, 'Add next move');
 
     expect(screen.getByDisplayValue('Pay off Visa card by the end of April')).toBeOnTheScreen();
+  });
+});
+
+describe('after a lapse', () => {
+  const renderLapsedRoute = (name, buildPlan) => renderPlan(buildPlan, { hasLapsed: true, route: { name } });
+
+  test('Shared progress stays readable', async () => {
+    await renderLapsedRoute('DebtProgress', addPaidDownDebt);
+
+    expect(screen.getByText('Paid off together')).toBeOnTheScreen();
+  });
+
+  test('restarting the plan leads to the Paywall', async () => {
+    const app = await renderLapsedRoute('DebtProgress', addOutdatedPlan);
+
+    await pressButton(app, 'Restart from today');
+
+    expect(app.getCurrentRoute().name).toBe('Paywall');
   });
 });

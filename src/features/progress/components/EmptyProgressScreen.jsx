@@ -11,11 +11,10 @@ import { useProAccess } from '../../../hooks/useProAccess';
 export default function EmptyProgressScreen({ feature, headerTitle, title, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasLapsed, isFeatureLocked } = useProAccess();
-  const paywallLabel = hasLapsed ? t('subscription.lapse.renew') : t('progress.seePro');
+  const { isFeatureLocked } = useProAccess();
 
   const action = isFeatureLocked(feature)
-    ? { label: paywallLabel, onPress: () => navigation.navigate('Paywall', { feature }) }
+    ? { label: t('progress.seePro'), onPress: () => navigation.navigate('Paywall', { feature }) }
     : { label: t('debts.add'), icon: Plus, onPress: () => navigation.navigate('DebtEditor') };
 
   return (

@@ -13,6 +13,7 @@ import { STANDING_APPEARANCES } from '../../../constants/progress';
 import { spacing } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
+import { useProAccess } from '../../../hooks/useProAccess';
 import { selectPayoffPlan } from '../../../store/selectors/forecast';
 import { selectPlanStanding } from '../../../store/selectors/progress';
 import { useRestartPlan } from '../hooks/useRestartPlan';
@@ -29,6 +30,7 @@ export default function PlanStandingCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatDate } = useFormat();
+  const { runProAction } = useProAccess();
   const payoffPlan = usePlan(selectPayoffPlan);
   const standing = usePlan(selectPlanStanding);
   const restartAction = useRestartPlan();
@@ -67,7 +69,7 @@ export default function PlanStandingCard() {
                 size="small"
                 label={t('progress.standing.restart')}
                 isLoading={restartAction.isRunning}
-                onPress={() => restartAction.run()}
+                onPress={() => runProAction('progress', restartAction.run)}
               />
               <Button
                 variant="outline"

@@ -4,6 +4,7 @@ import HideAmountsButton from '../../../components/amounts/HideAmountsButton';
 import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
 import ListScreen from '../../../components/layout/ListScreen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
+import LapseBanner from '../../../components/pro/LapseBanner';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { selectCountedDebts } from '../../../store/selectors/debts';
@@ -38,6 +39,7 @@ export default function DebtProgressScreen() {
       ListHeaderComponent={
         <>
           <PaidOffTotal isPending={debts.some((debt) => debt.isPending)} />
+          <LapseBanner feature="progress" />
           <BalanceChartCard />
           {debts.some((debt) => debt.balance > 0) && <PlanStandingCard />}
           <MilestonesSection />

@@ -7,6 +7,7 @@ import EstimateDisclaimer from '../../../components/EstimateDisclaimer';
 import EmptyState from '../../../components/feedback/EmptyState';
 import ListScreen from '../../../components/layout/ListScreen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
+import LapseBanner from '../../../components/pro/LapseBanner';
 import { spacing } from '../../../constants/theme';
 import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
@@ -42,7 +43,12 @@ export default function InsightsScreen() {
       header={<ScreenHeader title={t('progress.insights.title')} trailing={<HideAmountsButton />} />}
       sections={otherInsights.length > 0 ? [section] : []}
       renderRow={(insight) => <InsightRow insight={insight} />}
-      ListHeaderComponent={interestCost && <InterestHero insight={interestCost} />}
+      ListHeaderComponent={
+        <>
+          <LapseBanner feature="insights" />
+          {interestCost && <InterestHero insight={interestCost} />}
+        </>
+      }
       ListEmptyComponent={
         <Card style={styles.allClear}>
           <EmptyState

@@ -8,7 +8,6 @@ import IconTile from '../../../../components/IconTile';
 import Section from '../../../../components/layout/Section';
 import ListRow from '../../../../components/lists/ListRow';
 import RowGroup from '../../../../components/lists/RowGroup';
-import LapseBanner from '../../../../components/pro/LapseBanner';
 import ProBadge from '../../../../components/pro/ProBadge';
 import { listHomeCards } from '../../../../domain/home/homeCards';
 import { usePlan } from '../../../../hooks/usePlan';
@@ -16,6 +15,7 @@ import { usePreferences } from '../../../../hooks/usePreferences';
 import { useProAccess } from '../../../../hooks/useProAccess';
 import { selectDebtTotals } from '../../../../store/selectors/debts';
 import HomeCard from './HomeCard';
+import LapsedCardLinks from './LapsedCardLinks';
 
 function PaywallLink() {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ function PaywallLink() {
   );
 }
 
-/** The visible Pro cards in the user's order, or one link to the Paywall. Every card is about debts. */
+/** The visible Pro cards in the user's order, or links without Pro. Every card is about debts. */
 export default function ProCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export default function ProCards() {
   const { highestBalance } = usePlan(selectDebtTotals);
   const storedCards = usePreferences((state) => state.homeCardSettings);
   if (highestBalance === 0) return null;
-  if (hasLapsed) return <LapseBanner feature="progress" message={t('home.cards.lapsed')} />;
+  if (hasLapsed) return <LapsedCardLinks />;
   if (!isPro) return <PaywallLink />;
 
   const visibleCards = listHomeCards(storedCards).filter((card) => card.isVisible);
