@@ -1,5 +1,5 @@
 import { getDefaultPayerId } from '../domain/payments/payers';
-import { usePlan } from '../hooks/usePlan';
+import { usePlan } from './usePlan';
 import { selectMembers, selectUserId } from '../store/selectors/members';
 
 /** Returns `getPayerId(commitment)`: who a payment is recorded for, unless the user says otherwise. */

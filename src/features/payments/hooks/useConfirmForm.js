@@ -5,7 +5,7 @@ import { z } from 'zod/v3';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useDefaultPayerId } from './useDefaultPayerId';
+import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 
 /** Returns the form of a new payment of `commitment`, with `{ amount, date, paidBy, note }`. */
 export function useConfirmForm(commitment) {

@@ -18,7 +18,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { selectConfirmableCommitments } from '../../../store/selectors/commitments';
 import { selectPaycheckSummary } from '../../../store/selectors/paychecks';
 import UnavailableSheet from '../components/UnavailableSheet';
-import { useDefaultPayerId } from '../hooks/useDefaultPayerId';
+import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 /** Returns `null` when the paycheck `paycheckId` is unknown or deleted. */

@@ -19,7 +19,7 @@ import ObligationOptions from '../components/ObligationOptions';
 import ObligationSummary from '../components/ObligationSummary';
 import UnavailableSheet from '../components/UnavailableSheet';
 import { useCorrectionForm } from '../hooks/useCorrectionForm';
-import { useDefaultPayerId } from '../hooks/useDefaultPayerId';
+import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 function ObligationSheet({ obligation }) {
