@@ -1,4 +1,4 @@
-import { DevSettings, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
+import { DevSettings, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import AppText from '../../src/components/AppText';
@@ -23,23 +23,33 @@ devMenu.addMenuItem(TITLE, () => useIsOpen.setState(true));
 export default function DevPanel({ services }) {
   return (
     <Modal visible={useIsOpen()} aria-label={TITLE} onRequestClose={closePanel}>
-      <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+      <View style={[styles.background, styles.header]}>
         <AppText variant="title" role="heading">
           {TITLE}
         </AppText>
+        <Button label="Close" onPress={closePanel} />
+      </View>
+      <ScrollView style={styles.background} contentContainerStyle={styles.content}>
         {/* The panel is outside App, and the shared hooks read `services` from this context. */}
         <AppContext value={{ services }}>
           <BillingPanel services={services} />
           {/* A phone has the real PushService. */}
           {isBrowser && <PushPanel push={services.push} onReminderPress={closePanel} />}
         </AppContext>
-        <Button label="Close" onPress={closePanel} />
       </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: lightTheme.colors.background },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: STATUS_BAR_CLEARANCE },
+  background: { backgroundColor: lightTheme.colors.background },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+    paddingTop: STATUS_BAR_CLEARANCE,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
 });
