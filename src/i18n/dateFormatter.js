@@ -63,7 +63,7 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
       case 1:
         return t('forms.format.tomorrowWithDate', { date: formatDate(date) });
       default:
-        return formatDate(date, 'weekday');
+        return capitalizeText(formatDate(date, 'weekday'));
     }
   }
 

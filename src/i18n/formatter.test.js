@@ -123,6 +123,10 @@ describe('dates', () => {
     expect(createTestFormatter({ language: 'fr' }).formatMonthHeading('2029-03')).toBe('Mars 2029');
   });
 
+  test('capitalizes the weekday of a French relative date', () => {
+    expect(createTestFormatter({ language: 'fr' }).formatRelativeDate('2027-03-04')).toBe('Jeu. 4\u00a0mars');
+  });
+
   test('capitalizes a French date in a heading', () => {
     expect(createTestFormatter({ language: 'fr' }).formatDateHeading('2027-01-19')).toBe(
       'Mardi 19\u00a0janvier',
