@@ -63,6 +63,14 @@ export default function AgreementsScreen({ navigation }) {
     icon: Plus,
     onPress: () => navigation.navigate('DebtEditor'),
   };
+  const emptyState = (
+    <EmptyState
+      illustration="debts"
+      title={intro.title}
+      message={t('agreements.list.noDebtsMessage')}
+      action={addDebtAction}
+    />
+  );
 
   return (
     <CoupleFeatureGuard feature="agreements" header={header} intro={intro} hasHistory={hasHistory}>
@@ -77,7 +85,7 @@ export default function AgreementsScreen({ navigation }) {
             {summaries.length > 0 && <AgreementsHero summaries={summaries} hasPartner={partner !== null} />}
           </>
         }
-        ListEmptyComponent={<EmptyState {...intro} illustration="debts" action={addDebtAction} />}
+        ListEmptyComponent={emptyState}
       />
     </CoupleFeatureGuard>
   );
