@@ -2,7 +2,7 @@ import { FlatList, SectionList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useScreenContentStyle } from '../../hooks/useScreenContentStyle';
-import RowGroupItem from '../lists/RowGroupItem';
+import VirtualizedRow from '../lists/VirtualizedRow';
 import ScreenFrame from './ScreenFrame';
 import SectionHeader from './SectionHeader';
 
@@ -19,11 +19,7 @@ export default function ListScreen({ header, footer, data, sections, renderRow, 
 
   function renderItem({ item, index, section }) {
     const rows = section ? section.data : data;
-    return (
-      <RowGroupItem index={index} count={rows.length}>
-        {renderRow(item)}
-      </RowGroupItem>
-    );
+    return <VirtualizedRow item={item} index={index} count={rows.length} renderRow={renderRow} />;
   }
 
   const sharedProps = {
