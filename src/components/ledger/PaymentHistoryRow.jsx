@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { usePayerName } from '../../hooks/usePayerName';
 import Amount from '../amounts/Amount';
-import NotSyncedBadge from '../feedback/NotSyncedBadge';
-import ListRow from '../lists/ListRow';
 import TextSlot from '../TextSlot';
+import LedgerRow from './LedgerRow';
 import PayerAvatar from './PayerAvatar';
 
 /** A `payment` in the history of a debt or bucket, which opens its detail. `caption` goes below the amount. */
@@ -18,7 +17,7 @@ export default function PaymentHistoryRow({ payment, title, caption }) {
   const payerName = getPayerName(payment.paidBy);
 
   return (
-    <ListRow
+    <LedgerRow
       leading={<PayerAvatar paidBy={payment.paidBy} />}
       title={title}
       subtitle={t('targets.history.memberAndDate', { name: payerName, date: formatDate(payment.date) })}
@@ -28,9 +27,9 @@ export default function PaymentHistoryRow({ payment, title, caption }) {
           <TextSlot variant="caption" color="textSecondary" align="right">
             {caption}
           </TextSlot>
-          {payment.isPending && <NotSyncedBadge />}
         </>
       }
+      isPending={payment.isPending}
       onPress={() => navigation.navigate('PaymentDetail', { paymentId: payment.id })}
     />
   );
