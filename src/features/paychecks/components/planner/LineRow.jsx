@@ -10,7 +10,7 @@ import Icon from '../../../../components/Icon';
 import ListRow from '../../../../components/lists/ListRow';
 import TextSlot from '../../../../components/TextSlot';
 import { getBucketIcon } from '../../../../constants/bucketIcons';
-import { spacing } from '../../../../constants/theme';
+import { size, spacing } from '../../../../constants/theme';
 import { getLineAmount } from '../../../../domain/planner/planAmounts';
 import { setLineAmount } from '../../../../domain/planner/plannerEdits';
 import { useCommitmentText } from '../../../../hooks/useCommitmentText';
@@ -53,37 +53,47 @@ export default function LineRow({ line, isActiveByDefault = false }) {
   useEffect(() => (isInvalid ? actions.registerInvalidLine() : undefined), [isInvalid, actions]);
 
   return (
-    <ListRow
-      leading={<Icon icon={getLineIcon(line)} color="primaryText" />}
-      title={title}
-      subtitle={
-        <>
-          <TextSlot variant="footnote" color="textSecondary">
-            {subtitle}
-          </TextSlot>
-          {isActive && !visibleError && <BalanceLineButton line={line} title={title} />}
-        </>
-      }
-      trailing={
-        <View style={styles.input}>
-          <InlineAmountInput
-            label={title}
-            value={text}
-            error={visibleError}
-            accessibilityHint={visibleError ?? subtitle}
-            autoFocus={hasAutoFocus}
-            onChangeText={changeText}
-            {...focusProps}
-          />
+    <>
+      <ListRow
+        leading={<Icon icon={getLineIcon(line)} color="primaryText" />}
+        title={title}
+        subtitle={
+          <>
+            <TextSlot variant="footnote" color="textSecondary">
+              {subtitle}
+            </TextSlot>
+            {isActive && !visibleError && <BalanceLineButton line={line} title={title} />}
+          </>
+        }
+        trailing={
+          <View style={styles.input}>
+            <InlineAmountInput
+              label={title}
+              value={text}
+              error={visibleError}
+              accessibilityHint={visibleError ?? subtitle}
+              autoFocus={hasAutoFocus}
+              onChangeText={changeText}
+              {...focusProps}
+            />
+          </View>
+        }
+      />
+      {visibleError && (
+        <View style={styles.error}>
+          <FieldError message={visibleError} />
         </View>
-      }
-    >
-      {visibleError && <FieldError message={visibleError} />}
-    </ListRow>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   // The touch target overlaps the row's padding, and the digits align with the other amounts.
   input: { marginVertical: -5, marginRight: -spacing.sm },
+  error: {
+    paddingBottom: spacing.md,
+    paddingLeft: spacing.cardPadding + size.icon + spacing.md,
+    paddingRight: spacing.cardPadding,
+  },
 });
