@@ -10,7 +10,7 @@ export default function EntryRows({ commitment, entries = commitment.entries, on
   return entries.map((entry) => (
     <SettledRow
       key={entry.id}
-      entry={entry}
+      entries={[entry]}
       title={t(getEntryNounKey(entry, commitment.target))}
       status={entry.kind === 'skip' ? 'skipped' : 'confirmed'}
       amount={entry.amount}

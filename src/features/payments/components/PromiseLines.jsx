@@ -25,10 +25,12 @@ function SettledLineRow({ line }) {
   const navigation = useNavigation();
   const { getTitle } = useCommitmentText();
   const latestEntry = line.entries.at(-1);
+  // After "Skip the rest", the amount is that of the payments, which the other member may have made.
+  const latestPayment = line.entries.findLast((entry) => entry.kind === 'payment');
 
   return (
     <SettledRow
-      entry={latestEntry}
+      entries={line.entries.filter((entry) => entry === latestPayment || entry === latestEntry)}
       title={getTitle(line)}
       status={line.status}
       amount={line.status === 'skipped' ? line.skippedAmount : line.actual}

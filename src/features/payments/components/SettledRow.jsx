@@ -4,12 +4,14 @@ import StatusIcon from '../../../components/ledger/StatusIcon';
 import StatusLabel from '../../../components/ledger/StatusLabel';
 import EntryCaption from './EntryCaption';
 
-/** Confirmed or skipped money. `entry` is the payment or skip that settled it; an `amount` of 0 is omitted. */
-export default function SettledRow({ entry, status, amount, ...rowProps }) {
+/** Confirmed or skipped money. Each of `entries`, payments or skips, gets a caption. An `amount` of 0 is omitted. */
+export default function SettledRow({ entries, status, amount, ...rowProps }) {
   return (
     <LedgerRow
       leading={<StatusIcon status={status} />}
-      subtitle={<EntryCaption entry={entry} />}
+      subtitle={entries.map((entry) => (
+        <EntryCaption key={entry.id} entry={entry} />
+      ))}
       trailing={
         <>
           {amount > 0 && (

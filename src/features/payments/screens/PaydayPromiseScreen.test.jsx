@@ -39,6 +39,17 @@ describe('Payday Promise', () => {
     expect(app.getRecords('confirmations')).toMatchObject([{ paidBy: 'alex' }, { paidBy: 'alex' }]);
   });
 
+  test('names the payer of a line whose rest the other member skipped', async () => {
+    await renderPromise({
+      after(builder) {
+        builder.confirmPayment(VISA_MINIMUM, { amount: 60_00, paidBy: 'sam' });
+        builder.skipCommitment(VISA_MINIMUM, 'Car repair');
+      },
+    });
+
+    expect(screen.getByRole('button', { name: /^Visa card/ })).toHaveTextContent(/Sam · Jan 19/);
+  });
+
   test('leaves an unchecked line open', async () => {
     const app = await renderPromise();
 
