@@ -1,6 +1,6 @@
 import { getDefaultPayerId } from '../domain/payments/payers';
-import { usePlan } from './usePlan';
 import { selectMembers, selectUserId } from '../store/selectors/members';
+import { usePlan } from './usePlan';
 
 /** Returns `getPayerId(commitment)`: who a payment is recorded for, unless the user says otherwise. */
 export function useDefaultPayerId() {

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
+import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 
 /** Returns the form of a new payment of `commitment`, with `{ amount, date, paidBy, note }`. */
 export function useConfirmForm(commitment) {

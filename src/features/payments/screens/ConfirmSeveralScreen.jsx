@@ -13,12 +13,12 @@ import { sumBy } from '../../../domain/arrays';
 import { buildConfirmAsPlannedChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectConfirmableCommitments } from '../../../store/selectors/commitments';
 import { selectPaycheckSummary } from '../../../store/selectors/paychecks';
 import UnavailableSheet from '../components/UnavailableSheet';
-import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 /** Returns `null` when the paycheck `paycheckId` is unknown or deleted. */

@@ -11,6 +11,7 @@ import { buildNotDueChanges } from '../../../domain/ledger/obligationChanges';
 import { buildAlreadyPaidChanges } from '../../../domain/payments/paymentChanges';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCommitmentText } from '../../../hooks/useCommitmentText';
+import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectCommitment } from '../../../store/selectors/commitments';
@@ -19,7 +20,6 @@ import ObligationOptions from '../components/ObligationOptions';
 import ObligationSummary from '../components/ObligationSummary';
 import UnavailableSheet from '../components/UnavailableSheet';
 import { useCorrectionForm } from '../hooks/useCorrectionForm';
-import { useDefaultPayerId } from '../../../hooks/useDefaultPayerId';
 import { usePaymentActions } from '../hooks/usePaymentActions';
 
 function ObligationSheet({ obligation }) {
