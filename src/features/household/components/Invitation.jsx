@@ -28,6 +28,7 @@ export default function Invitation({ header, isSetupStep, onClose }) {
   const [isShared, setIsShared] = useState(false);
   const [isConfirmingReplacement, setIsConfirmingReplacement] = useState(false);
   const needsNewCode = isExpired || creation.error !== null;
+  const codeMessage = isExpired ? t('household.invite.expiredMessage') : t('household.invite.message');
 
   const share = useAsyncAction(async () => {
     const { code } = invite;
@@ -67,7 +68,7 @@ export default function Invitation({ header, isSetupStep, onClose }) {
       <ScreenTitle
         align="center"
         title={t('household.invite.title')}
-        message={isExpired ? t('household.invite.expiredMessage') : t('household.invite.message')}
+        message={creation.error ? null : codeMessage}
       />
       {!isSetupStep && !needsNewCode && (
         <Banner
