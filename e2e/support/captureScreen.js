@@ -23,6 +23,11 @@ function measureOverflow(page) {
   });
 }
 
+async function extendViewport(page, extraHeight) {
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width, height: Math.min(height + extraHeight, MAX_VIEWPORT_HEIGHT) });
+}
+
 async function writeImage(page, name, colorScheme) {
   const { outputSubdirectory = '' } = test.info().project.metadata;
   await page.emulateMedia({ colorScheme });
@@ -46,8 +51,10 @@ export async function captureScreen(page, name) {
   if (overflowHeight < MIN_OVERFLOW_HEIGHT) return;
 
   const viewport = page.viewportSize();
-  const fullHeight = Math.min(viewport.height + overflowHeight, MAX_VIEWPORT_HEIGHT);
-  await page.setViewportSize({ ...viewport, height: fullHeight });
+  await extendViewport(page, overflowHeight);
+  // Some screens add an illustration in a taller window.
+  await waitForStableScreen(page);
+  await extendViewport(page, await measureOverflow(page));
   await writeImage(page, `${name}-full`, 'light');
   await page.setViewportSize(viewport);
 }
