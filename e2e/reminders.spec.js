@@ -24,7 +24,7 @@ test('with permission denied, a reminder shows in the app until the partner pays
 
   await test.step('Home links to the reminder', async () => {
     await alexPage.getByRole('button', { name: 'Back' }).click();
-    await getButton(alexPage, /^1 reminder/).click();
+    await getButton(alexPage, /^1 more reminder/).click();
 
     await expect(getLineRow(alexPage, 'Phone bill')).toContainText('$60 due tomorrow');
   });

@@ -135,7 +135,7 @@ describe('in-app reminders', () => {
     async (pushState) => {
       const { app } = await renderRentPlan({ pushState });
 
-      await pressButton(app, /1 reminder/);
+      await pressButton(app, /1 more reminder/);
 
       expect(screen.getByRole('button', { name: '$900 due tomorrow' })).toBeOnTheScreen();
     },
@@ -144,7 +144,7 @@ describe('in-app reminders', () => {
   test('are not linked from Home while notifications are delivered', async () => {
     await renderRentPlan();
 
-    expect(screen.queryByRole('button', { name: /1 reminder/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /1 more reminder/ })).toBeNull();
   });
 
   test('link to the system settings when permission is denied', async () => {
