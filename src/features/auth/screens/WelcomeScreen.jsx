@@ -31,7 +31,8 @@ export default function WelcomeScreen({ navigation }) {
   );
 
   // A banner replaces the tagline, so that the submit button stays visible in a short window.
-  const tagline = expiredUser || hasPendingInvite ? null : t('auth.welcome.message');
+  const hasBanner = Boolean(expiredUser || hasPendingInvite || requestCode.error);
+  const tagline = hasBanner ? null : t('auth.welcome.message');
 
   return (
     <WelcomeLayout>

@@ -75,6 +75,7 @@ export default function CsvExportScreen({ navigation, route }) {
           {t('csvExport.message')}
         </AppText>
       </HeroCard>
+      <Banner tone="neutral" icon={LockKeyholeOpen} message={t('csvExport.privacy')} />
       <Section title={t('csvExport.tablesTitle')}>
         <RowGroup>
           {TABLES.map((table) => (
@@ -82,7 +83,6 @@ export default function CsvExportScreen({ navigation, route }) {
           ))}
         </RowGroup>
       </Section>
-      <Banner tone="neutral" icon={LockKeyholeOpen} message={t('csvExport.privacy')} />
     </Screen>
   );
 }
