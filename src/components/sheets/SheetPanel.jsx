@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   footer: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.screenHorizontal,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
