@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import Amount from '../../../components/amounts/Amount';
 import AppText from '../../../components/AppText';
-import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
+import LedgerRow from '../../../components/ledger/LedgerRow';
 import PaymentHistoryRow from '../../../components/ledger/PaymentHistoryRow';
-import ListRow from '../../../components/lists/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { KIND_TEXT_KEYS } from '../kindTextKeys';
@@ -28,7 +27,7 @@ export default function BucketHistoryRow({ entry, bucketKind }) {
   const details = { name: getMemberName(entry.createdBy), date: formatDate(entry.date), note: entry.note };
 
   return (
-    <ListRow
+    <LedgerRow
       leading={<IconTile icon={isWithdrawal ? ArrowUpRight : Minus} tone="neutral" isRound />}
       title={isWithdrawal ? t('buckets.history.withdrawal') : t('common.statuses.skipped')}
       subtitle={
@@ -36,12 +35,8 @@ export default function BucketHistoryRow({ entry, bucketKind }) {
           {entry.note ? t('buckets.history.withNote', details) : t('targets.history.memberAndDate', details)}
         </AppText>
       }
-      trailing={
-        <>
-          {isWithdrawal && <Amount amount={-entry.amount} />}
-          {entry.isPending && <NotSyncedBadge />}
-        </>
-      }
+      trailing={isWithdrawal && <Amount amount={-entry.amount} />}
+      isPending={entry.isPending}
       onPress={() => navigation.navigate('PaymentDetail', { paymentId: entry.id })}
     />
   );

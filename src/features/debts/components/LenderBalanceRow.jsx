@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Amount from '../../../components/amounts/Amount';
-import NotSyncedBadge from '../../../components/feedback/NotSyncedBadge';
 import IconTile from '../../../components/IconTile';
-import ListRow from '../../../components/lists/ListRow';
+import LedgerRow from '../../../components/ledger/LedgerRow';
 import TextSlot from '../../../components/TextSlot';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
@@ -34,7 +33,7 @@ export default function LenderBalanceRow({ row }) {
 
   return (
     <>
-      <ListRow
+      <LedgerRow
         accessible
         leading={
           <IconTile icon={isPayoff ? Check : RefreshCw} tone={isPayoff ? 'success' : 'neutral'} isRound />
@@ -50,9 +49,9 @@ export default function LenderBalanceRow({ row }) {
             <TextSlot variant="caption" color="textSecondary" align="right">
               {describeChange(row.change)}
             </TextSlot>
-            {row.isPending && <NotSyncedBadge />}
           </>
         }
+        isPending={row.isPending}
         accessibilityHint={row.isRemovable ? t('debts.removeBalance.hint') : undefined}
         onPress={row.isRemovable ? () => setIsRemoving(true) : undefined}
       />
