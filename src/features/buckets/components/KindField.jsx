@@ -7,6 +7,7 @@ import { getBucketIcon } from '../../../constants/bucketIcons';
 import { spacing } from '../../../constants/theme';
 import { BUCKET_KINDS } from '../../../domain/buckets/bucketKinds';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { KIND_TEXT_KEYS } from '../kindTextKeys';
 import ChoiceTile from './ChoiceTile';
 
@@ -14,6 +15,7 @@ import ChoiceTile from './ChoiceTile';
 export default function KindField({ control, allowedKinds }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const { field } = useController({ control, name: 'kind' });
   const isLimited = allowedKinds.length < BUCKET_KINDS.length;
   const hint = isLimited ? t('buckets.editor.kindLimited') : t(KIND_TEXT_KEYS[field.value].hint);
@@ -28,7 +30,7 @@ export default function KindField({ control, allowedKinds }) {
             label={t(KIND_TEXT_KEYS[kind].name)}
             isSelected={kind === field.value}
             disabled={field.disabled || !allowedKinds.includes(kind)}
-            style={isLargeText ? styles.halfWidth : styles.quarterWidth}
+            style={isLargeText || isNarrowWindow ? styles.halfWidth : styles.quarterWidth}
             onPress={() => field.onChange(kind)}
           />
         ))}
