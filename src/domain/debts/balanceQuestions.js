@@ -1,5 +1,7 @@
 // A lower lender balance has several possible causes, and each leads to different figures.
 
+import { sumBy } from '../arrays';
+
 /**
  * Whether `balance` lowers the highest lender balance of `debt` on that balance's own date, with no payment
  * since. If the earlier figure was mistyped, the difference must not count as paid off.
@@ -24,7 +26,8 @@ export function listUnconfirmedCommitments(debt, confirmableCommitments) {
  * - 'includesPlan': whether it includes `unconfirmedCommitments`. Confirming them later would count them twice.
  */
 export function getBalanceQuestion(debt, { balance, asOfDate }, { unconfirmedCommitments, today }) {
-  if (isLikelyCorrection(debt, { balance, asOfDate })) return 'correction';
+  const matchesPlan = debt.balance - balance === sumBy(unconfirmedCommitments, 'openAmount');
+  if (!matchesPlan && isLikelyCorrection(debt, { balance, asOfDate })) return 'correction';
   if (unconfirmedCommitments.length === 0) return null;
   if (balance === 0) return 'paidOffByPlan';
   // An older statement can precede the payments, whose dates then decide whether it includes them.

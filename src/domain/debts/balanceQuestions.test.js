@@ -18,6 +18,10 @@ test('does not take a figure that follows a payment for a correction', () => {
   expect(getQuestion({ debt: { asOfDate: TODAY, balance: 950_00 }, balance: 940_00 })).toBeNull();
 });
 
+test('does not take a drop by the open line’s amount for a correction', () => {
+  expect(getQuestion({ debt: { asOfDate: TODAY }, balance: 950_00, hasOpenLine: true })).toBe('includesPlan');
+});
+
 test('asks whether an open line paid the debt off', () => {
   expect(getQuestion({ balance: 0, hasOpenLine: true })).toBe('paidOffByPlan');
 });
