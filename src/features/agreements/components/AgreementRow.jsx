@@ -13,6 +13,7 @@ import { useMemberName } from '../../../hooks/useMemberName';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectIsPro } from '../../../store/selectors/entitlement';
 import { selectMembers } from '../../../store/selectors/members';
+import { STATUS_BADGES } from '../agreementLabels';
 import { useAgreementText } from '../hooks/useAgreementText';
 import MemberBar from './MemberBar';
 
@@ -31,7 +32,7 @@ export default function AgreementRow({ summary }) {
   const routeName = canPropose && history.length === 0 ? 'AgreementEditor' : 'AgreementDetail';
 
   function getSubtitleProps() {
-    if (!hasPartner) return { subtitle: t('agreements.statuses.ended') };
+    if (!hasPartner) return { subtitle: t(STATUS_BADGES[history[0].status].labelKey) };
     if (isAwaitingUser) {
       const name = getMemberName(proposal.createdBy);
       return { subtitle: t('agreements.list.proposedBy', { name }), subtitleColor: 'primaryText' };
