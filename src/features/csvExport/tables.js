@@ -101,7 +101,7 @@ export const TABLES = [
   {
     id: 'paychecks',
     // A paycheck's status is derived from all of its lines.
-    batchRowCount: 20,
+    batchRowCount: 8,
     columns: ['date', 'member', 'amount', 'status'],
     countRows: ({ ledger }) => ledger.planIndex.paychecks.length,
     listItems: ({ ledger }) => ledger.planIndex.paychecks,
