@@ -12,7 +12,6 @@ import CurrencyField from '../../../components/form/CurrencyField';
 import TextField from '../../../components/form/TextField';
 import Screen from '../../../components/layout/Screen';
 import ScreenTitle from '../../../components/layout/ScreenTitle';
-import PromptLink from '../../../components/PromptLink';
 import { buildStarterBucketChanges } from '../../../domain/buckets/bucketChanges';
 import { getDefaultCurrency } from '../../../domain/currencies';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -21,6 +20,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
 import { playSuccessHaptic } from '../../../services/haptics';
 import DisplayNameField from '../components/DisplayNameField';
+import PromptLink from '../components/PromptLink';
 import SetupStepHeader from '../components/SetupStepHeader';
 import SwitchAccountSheet from '../components/SwitchAccountSheet';
 

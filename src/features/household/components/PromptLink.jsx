@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText';
-import Button from './Button';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 
 /** A centred question, `prompt`, followed by the text button that answers it. */
 export default function PromptLink({ prompt, label, onPress }) {
