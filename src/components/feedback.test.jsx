@@ -155,6 +155,14 @@ describe('delayed feedback', () => {
     expect(screen.getByText('Not synced')).toBeOnTheScreen();
   });
 
+  test('NotSyncedBadge stays when the connection returns within the grace period', () => {
+    const { planStore } = renderComponent(<NotSyncedBadge />, { plan: buildPlan(false) });
+
+    act(() => planStore.setState(buildPlan(true)));
+
+    expect(screen.getByText('Not synced')).toBeOnTheScreen();
+  });
+
   test('NotSyncedBadge appears after a grace period while online', () => {
     renderComponent(<NotSyncedBadge />, { plan: buildPlan(true) });
     expect(screen.queryByText('Not synced')).toBeNull();

@@ -16,13 +16,15 @@ const GRACE_PERIOD_MS = 2000;
 export default function NotSyncedBadge({ isImmediate = false, style }) {
   const { t } = useTranslation();
   const isSyncHealthy = usePlan((state) => selectSyncNotices(state).length === 0);
-  const [hasGracePeriodEnded, setHasGracePeriodEnded] = useState(isImmediate);
+  const [isShown, setIsShown] = useState(isImmediate);
+  // Once shown it stays until the edit is acknowledged, even if sync recovers within the grace period.
+  if (!isSyncHealthy && !isShown) setIsShown(true);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setHasGracePeriodEnded(true), GRACE_PERIOD_MS);
+    const timeoutId = setTimeout(() => setIsShown(true), GRACE_PERIOD_MS);
     return () => clearTimeout(timeoutId);
   }, []);
 
-  if (isSyncHealthy && !hasGracePeriodEnded) return null;
+  if (!isShown) return null;
   return <Badge label={t('common.notSynced')} tone="neutral" icon={CloudOff} style={style} />;
 }
