@@ -4,7 +4,8 @@ import { addDebt } from './support/debts';
 import { test } from './support/fixtures';
 import { startPlan } from './support/onboarding';
 import { recordPaycheck } from './support/paychecks';
-import { confirmLine, getLineRow } from './support/payments';
+import { confirmLine } from './support/payments';
+import { waitForEmptyOutbox } from './support/phone';
 import { dumpFirestore, dumpPhoneStorage, findHouseholdRef } from './support/storedData';
 
 test('stores no name, note or amount in Firestore or on the phone', async ({ openPhone }) => {
@@ -16,7 +17,7 @@ test('stores no name, note or amount in Firestore or on the phone', async ({ ope
   await addDebt(page, { name: 'Sapphire card', balance: '7364821.37', minimum: '1928374.65' });
   await recordPaycheck(page, { amount: '5647382.91' });
   await confirmLine(page, 'Sapphire card', { note: 'Birthday money' });
-  await expect(getLineRow(page, 'Sapphire card')).not.toContainText('Not synced');
+  await waitForEmptyOutbox(page);
   await page.context().setOffline(true);
   await addDebt(page, { name: 'Unsent mortgage' });
 

@@ -4,7 +4,7 @@ import { addDebt, getDebtRow } from './support/debts';
 import { test } from './support/fixtures';
 import { getButton, getTextbox } from './support/locators';
 import { startPlan, startSharedPlan } from './support/onboarding';
-import { goOnline, openRoute, restartApp, waitForRoute } from './support/phone';
+import { goOnline, openRoute, restartApp, waitForRoute, waitForEmptyOutbox } from './support/phone';
 
 /** From the Debts tab, replaces the text of one field of the debt `name`, and returns to the tab. */
 async function editDebt(page, name, { label, text }) {
@@ -45,7 +45,7 @@ test('merges one partner’s offline APR change with the other’s offline renam
 test('opens and edits the plan offline after a restart', async ({ openPhone }) => {
   const { page } = await startPlan(openPhone);
   await addDebt(page, { name: 'Visa card' });
-  await expect(getDebtRow(page, 'Visa card')).not.toContainText('Not synced');
+  await waitForEmptyOutbox(page);
   await page.context().setOffline(true);
 
   await restartApp(page);

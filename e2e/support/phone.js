@@ -56,6 +56,11 @@ export async function setClock(page, time) {
   );
 }
 
+/** Resolves once the server has acknowledged every saved edit. Online, "Not synced" appears too late to tell. */
+export async function waitForEmptyOutbox(page) {
+  await page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/outbox/')));
+}
+
 /** Reverses `page.context().setOffline(true)`, and resolves once the phone receives changes again. */
 export async function goOnline(page) {
   await attachListeners(page, async () => {
