@@ -12,6 +12,7 @@ const VARIANTS = {
   short: { background: 'warningContainer', border: 'warningOutline' },
   partnerA: { background: 'partnerA' },
   partnerB: { background: 'partnerB' },
+  formerPartner: { background: 'formerPartner' },
   empty: { background: 'progressTrack' },
 };
 const EMPTY_SEGMENTS = [{ variant: 'empty', value: 1 }];
