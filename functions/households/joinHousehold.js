@@ -5,6 +5,7 @@ import { findInviteRef, getInviteKeyRef, inviteCodeSchema } from '../invites/inv
 import { refreshEntitlement } from '../purchases/refreshEntitlement.js';
 import { CallableError } from '../shared/CallableError.js';
 import { enforceRateLimit } from '../shared/rateLimits.js';
+import { runOptimisticUpdate } from '../shared/runOptimisticUpdate.js';
 import { decryptText } from '../shared/serverCrypto.js';
 import { cleanUpFormerHouseholds, findUserHousehold, removeMember, setUserHousehold } from './membership.js';
 
@@ -48,17 +49,17 @@ function assertReplaceable(currentHousehold, replaceSoloHousehold) {
   }
 }
 
-/** Marks the invite used and adds `uid` to its household, in one transaction. */
+/**
+ * Marks the invite used and adds `uid` to its household, in one transaction. It locks only the caller's own
+ * documents, and fails its precondition if the invite or its household changes before the commit.
+ */
 function redeemInvite({ firestore, clock, getServerSecret }, { inviteRef, uid, replaceSoloHousehold }) {
   const householdRef = inviteRef.parent.parent;
+  const inviteKeyRef = getInviteKeyRef(householdRef);
 
   return firestore.runTransaction(async (transaction) => {
-    const [invite, inviteKey, household, user] = await transaction.getAll(
-      inviteRef,
-      getInviteKeyRef(householdRef),
-      householdRef,
-      firestore.doc(`users/${uid}`),
-    );
+    const user = await transaction.get(firestore.doc(`users/${uid}`));
+    const [invite, inviteKey, household] = await firestore.getAll(inviteRef, inviteKeyRef, householdRef);
     const refusalCode = findRefusalCode({ invite, inviteKey, household, uid, now: clock.now() });
     if (refusalCode) {
       throw new CallableError(refusalCode, `The invite was refused with ${refusalCode}`);
@@ -70,14 +71,15 @@ function redeemInvite({ firestore, clock, getServerSecret }, { inviteRef, uid, r
         assertReplaceable(currentHousehold, replaceSoloHousehold);
         removeMember(transaction, currentHousehold, user);
       }
-      transaction.update(householdRef, { memberIds: FieldValue.arrayUnion(uid) });
+      const memberIds = FieldValue.arrayUnion(uid);
+      transaction.update(householdRef, { memberIds }, { lastUpdateTime: household.updateTime });
       setUserHousehold(transaction, user, household.id);
     }
-    transaction.update(inviteRef, { usedBy: uid });
+    transaction.update(inviteRef, { usedBy: uid }, { lastUpdateTime: invite.updateTime });
 
     return {
       householdId: household.id,
-      wrappedKey: decryptText(getServerSecret(), inviteKey.ref.path, inviteKey.get('encryptedKey')),
+      wrappedKey: decryptText(getServerSecret(), inviteKeyRef.path, inviteKey.get('encryptedKey')),
       salt: invite.get('salt'),
     };
   });
@@ -93,7 +95,9 @@ export async function joinHousehold(dependencies, caller, { code, replaceSoloHou
   if (!inviteRef) {
     throw new CallableError('inviteUnknown', 'code matches no invite');
   }
-  const result = await redeemInvite(dependencies, { inviteRef, uid, replaceSoloHousehold });
+  const result = await runOptimisticUpdate(() =>
+    redeemInvite(dependencies, { inviteRef, uid, replaceSoloHousehold }),
+  );
   await refreshEntitlement(dependencies, result.householdId);
   await cleanUpFormerHouseholds(dependencies, uid);
   return result;

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { findAccount, revokeSessions } from '../accounts/sessions.js';
 import { CallableError } from '../shared/CallableError.js';
 import { enforceRateLimit } from '../shared/rateLimits.js';
+import { runOptimisticUpdate } from '../shared/runOptimisticUpdate.js';
 import {
   EMAIL_CODE_LENGTH,
   emailTextSchema,
@@ -22,31 +23,21 @@ export const verifyEmailCodeSchema = z.strictObject({
 
 /** Deletes the stored code if `code` matches it. Otherwise counts the attempt and throws. */
 async function consumeEmailCode(dependencies, email, code) {
-  const { firestore, clock } = dependencies;
-  const emailCodeRef = getEmailCodeRef(dependencies, email);
-
-  async function checkCode(transaction) {
-    const emailCode = (await transaction.get(emailCodeRef)).data();
-    if (!emailCode || emailCode.expiresAt.toMillis() <= clock.now()) {
-      throw new CallableError('codeExpired', 'email has no unexpired code');
-    }
-    if (emailCode.attemptCount >= MAX_ATTEMPT_COUNT) {
-      throw new CallableError('tooManyAttempts', `The code is locked after ${MAX_ATTEMPT_COUNT} attempts`);
-    }
-    if (emailCode.codeHash !== hashEmailCode(dependencies, email, code)) {
-      // Throwing here would roll the attempt count back.
-      transaction.update(emailCodeRef, { attemptCount: emailCode.attemptCount + 1 });
-      return false;
-    }
-    transaction.delete(emailCodeRef);
-    return true;
+  const snapshot = await getEmailCodeRef(dependencies, email).get();
+  const emailCode = snapshot.data();
+  if (!emailCode || emailCode.expiresAt.toMillis() <= dependencies.clock.now()) {
+    throw new CallableError('codeExpired', 'email has no unexpired code');
+  }
+  if (emailCode.attemptCount >= MAX_ATTEMPT_COUNT) {
+    throw new CallableError('tooManyAttempts', `The code is locked after ${MAX_ATTEMPT_COUNT} attempts`);
   }
 
-  // A simultaneous guess can conflict with each of the counted attempts before it reads the final count.
-  const isMatch = await firestore.runTransaction(checkCode, { maxAttempts: MAX_ATTEMPT_COUNT + 1 });
-  if (!isMatch) {
+  const precondition = { lastUpdateTime: snapshot.updateTime };
+  if (emailCode.codeHash !== hashEmailCode(dependencies, email, code)) {
+    await snapshot.ref.update({ attemptCount: emailCode.attemptCount + 1 }, precondition);
     throw new CallableError('codeMismatch', 'code does not match the latest code sent to email');
   }
+  await snapshot.ref.delete(precondition);
 }
 
 /**
@@ -66,7 +57,7 @@ export async function verifyEmailCode(dependencies, caller, data) {
   const { auth } = dependencies;
   const email = parseEmail(data.email);
   await enforceRateLimit(dependencies, 'codeGuessesPerIp', caller.ipAddress);
-  await consumeEmailCode(dependencies, email, data.code);
+  await runOptimisticUpdate(() => consumeEmailCode(dependencies, email, data.code));
 
   const existingAccount = await findAccount(auth, { email });
   const account = existingAccount ?? (await auth.createUser({ email, emailVerified: true }));

@@ -10,7 +10,7 @@ import {
   UNKNOWN_CODE,
 } from './support/testServer';
 
-// These tests run concurrently because each waits seconds for the emulator's transaction lock timeout.
+// These tests run concurrently because the emulator takes seconds to time out two conflicting transactions.
 const server = createTestServer();
 
 function callSimultaneously(callCount, sendCall) {
