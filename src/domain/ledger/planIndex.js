@@ -34,6 +34,7 @@ export function indexPlans(paycheckRecords, assignments) {
     drafts: paychecks.filter((paycheck) => paycheck.status === 'draft'),
     plannedAssignments,
     paychecksById: indexById(paychecks),
+    plannedPaychecksByDate: groupBy(plannedPaychecks, (paycheck) => paycheck.date),
     assignmentsById,
     assignmentsByCommitmentId: groupBy(plannedAssignments, getCommitmentId),
   };
@@ -41,8 +42,9 @@ export function indexPlans(paycheckRecords, assignments) {
 
 /** Returns the id of another planned paycheck with the same `earnerId` and `date`, or `null`. */
 export function findDuplicatePaycheckId(planIndex, { id, earnerId, date }) {
-  const duplicate = planIndex.plannedPaychecks.find(
-    (paycheck) => paycheck.date === date && paycheck.earnerId === earnerId && paycheck.id !== id,
+  const sameDatePaychecks = planIndex.plannedPaychecksByDate.get(date) ?? [];
+  const duplicate = sameDatePaychecks.find(
+    (paycheck) => paycheck.earnerId === earnerId && paycheck.id !== id,
   );
   return duplicate?.id ?? null;
 }
