@@ -7,14 +7,22 @@ import { getLineKey, listExtraLines, listObligationLines, listRecurringLines } f
 import { restoreSavedAmounts } from './savedLines';
 import { calculateUnassignedBalance } from './unassignedBalance';
 
-// The paydays that followed a saved paycheck have been recorded since, so a correction keeps its period.
+// A pay schedule or a member can have changed since the save, so a correction keeps its period if it can.
 function canKeepSavedPeriod(savedPaycheck, { earnerId, date }) {
   return (
-    savedPaycheck?.status === 'planned' &&
     savedPaycheck.earnerId === earnerId &&
     savedPaycheck.date === date &&
     savedPaycheck.nextPaydayOverride === null
   );
+}
+
+function getDefaultNextPayday(members, paychecks, { savedPaycheck, earnerId, date }) {
+  const isCorrection = savedPaycheck?.status === 'planned';
+  if (isCorrection && canKeepSavedPeriod(savedPaycheck, { earnerId, date })) return savedPaycheck.nextPayday;
+
+  // The paydays of later paychecks were still to come on the `date` of a corrected one.
+  const receivedPaychecks = isCorrection ? paychecks.filter((paycheck) => paycheck.date <= date) : paychecks;
+  return getNextHouseholdPayday(members, receivedPaychecks, date)?.date ?? null;
 }
 
 // Returns the latest due date for which a paycheck on `date` can have a line.
@@ -29,9 +37,7 @@ function getPayPeriod({ ledger, members }, { paycheckId, earnerId, date, nextPay
   const savedPaycheck = paychecksById.get(paycheckId);
   const paychecks = [...plannedPaychecks.filter(({ id }) => id !== paycheckId), { earnerId, date }];
 
-  const defaultNextPayday = canKeepSavedPeriod(savedPaycheck, { earnerId, date })
-    ? savedPaycheck.nextPayday
-    : (getNextHouseholdPayday(members, paychecks, date)?.date ?? null);
+  const defaultNextPayday = getDefaultNextPayday(members, paychecks, { savedPaycheck, earnerId, date });
   const nextPayday = nextPaydayOverride ?? defaultNextPayday;
 
   const endDate = getLastDueDate(date, nextPayday, ledger.today);

@@ -11,6 +11,7 @@ import { canRaiseLine } from './planLines';
 import { resolveRegularInput } from './plannerEdits';
 
 const MINIMUM = { targetId: 'visa', dueMonth: '2027-03' };
+const WEEKLY = { frequency: 'weekly', anchorDate: '2027-03-01', expectedAmount: 900_00 };
 
 let builder;
 
@@ -108,11 +109,40 @@ describe('correcting a saved paycheck', () => {
   });
 
   test('keeps its next payday after that payday was recorded', () => {
-    builder.setPaySchedule('alex', { frequency: 'weekly', anchorDate: '2027-03-01', expectedAmount: 900_00 });
+    builder.setPaySchedule('alex', WEEKLY);
     const paycheckId = builder.recordPaycheck({ date: '2027-03-01' });
     builder.recordPaycheck({ date: '2027-03-08' });
 
     expect(builder.openPlanner({ paycheckId }).nextPayday).toBe('2027-03-08');
+  });
+
+  test('resets a changed next payday to the one that followed its date', () => {
+    builder.setPaySchedule('alex', WEEKLY);
+    const paycheckId = builder.recordPaycheck({ date: '2027-03-01', nextPaydayOverride: '2027-03-12' });
+    builder.recordPaycheck({ date: '2027-03-08' });
+
+    expect(builder.openPlanner({ paycheckId, nextPaydayOverride: null }).nextPayday).toBe('2027-03-08');
+  });
+
+  test('ends its period on a payday that was recorded since, when its date changes', () => {
+    builder.setPaySchedule('alex', WEEKLY);
+    const paycheckId = builder.recordPaycheck({ date: '2027-03-01' });
+    builder.recordPaycheck({ date: '2027-03-08' });
+
+    expect(builder.openPlanner({ paycheckId, date: '2027-03-02' }).nextPayday).toBe('2027-03-08');
+  });
+
+  test('does not reset its next payday to one whose pay had already arrived', () => {
+    builder.setPaySchedule('sam', WEEKLY);
+    builder.recordPaycheck({ earnerId: 'sam', date: '2027-03-05' });
+    const paycheckId = builder.recordPaycheck({
+      earnerId: 'alex',
+      amount: 400_00,
+      date: '2027-03-06',
+      nextPaydayOverride: '2027-03-12',
+    });
+
+    expect(builder.openPlanner({ paycheckId, nextPaydayOverride: null }).nextPayday).toBe('2027-03-15');
   });
 
   test('funds the short lines when a larger amount ends Debt Rescue', () => {
