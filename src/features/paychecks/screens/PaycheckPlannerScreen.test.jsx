@@ -65,6 +65,15 @@ test('resets a changed next payday to the scheduled one', async () => {
   expect(screen.getByRole('button', { name: /^Next payday/ })).toHaveTextContent(/Feb 2$/);
 });
 
+test('clears a chosen next payday when no pay schedule gives one', async () => {
+  const app = await renderPlanner();
+  await changeNextPayday(app, '2027-02-10');
+
+  await pressButton(app, 'Clear the next payday');
+
+  expect(screen.getByRole('button', { name: /^Next payday/ })).toHaveTextContent(/Add$/);
+});
+
 test('masks the planner and an Essential’s sheet while amounts are hidden', async () => {
   const app = await renderPayday(undefined, { preferences: { areAmountsHidden: true } });
 
@@ -194,6 +203,17 @@ test('adds extra to a chosen debt', async () => {
   await pressButton(app, 'Put the rest here');
 
   expect(screen.getByLabelText('Extra to Visa card')).toHaveDisplayValue('950');
+});
+
+test('offers a debt for an extra at its promotional APR', async () => {
+  const promotion = { aprMilliPercent: 1_990, endMonth: '2027-06' };
+  const app = await renderPayday((builder) =>
+    builder.addDebt({ name: 'Store card', aprMilliPercent: 29_990, promotion }),
+  );
+
+  await pressButton(app, 'Extra to a debt');
+
+  expect(screen.getByRole('button', { name: /^Store card/ })).toHaveTextContent(/1\.99% APR/);
 });
 
 test('repeats the previous plan', async () => {

@@ -12,7 +12,10 @@ import ListRow from '../../../../components/lists/ListRow';
 import RowGroup from '../../../../components/lists/RowGroup';
 import Sheet from '../../../../components/sheets/Sheet';
 import { DEBT_ICONS } from '../../../../constants/debtIcons';
+import { getMonth } from '../../../../domain/dates';
+import { getAprInForce } from '../../../../domain/interest';
 import { useFormat } from '../../../../hooks/useFormat';
+import { usePlan } from '../../../../hooks/usePlan';
 import { useSheetDismissal } from '../../../../hooks/useSheetDismissal';
 import { usePlanner } from '../../hooks/usePlanner';
 
@@ -22,6 +25,7 @@ export default function AddLineButtons({ debtLines }) {
   const navigation = useNavigation();
   const { formatPercent } = useFormat();
   const { actions } = usePlanner();
+  const month = usePlan((state) => getMonth(state.today));
   const [isChoosingDebt, setIsChoosingDebt] = useState(false);
   const { dismissalProps, runAfterDismissal } = useSheetDismissal();
   const buttonProps = { variant: 'secondary', size: 'pill', icon: Plus, style: styles.button };
@@ -61,7 +65,7 @@ export default function AddLineButtons({ debtLines }) {
               key={line.key}
               leading={<IconTile icon={DEBT_ICONS[line.target.type]} />}
               title={line.name}
-              subtitle={t('paychecks.lines.apr', { apr: formatPercent(line.target.aprMilliPercent) })}
+              subtitle={t('paychecks.lines.apr', { apr: formatPercent(getAprInForce(line.target, month)) })}
               trailing={<Amount amount={line.target.balance} />}
               onPress={() => addDebtLine(line)}
             />
