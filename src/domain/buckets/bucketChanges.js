@@ -1,5 +1,5 @@
 import { buildFieldChanges, pickChangedFields } from '../recordChanges';
-import { canRecur, isSavingsKind } from './bucketKinds';
+import { pickKindFields } from './bucketKinds';
 
 const STARTER_BUCKETS = [
   { id: 'starter-1', nameKey: 'groceries', kind: 'spending', icon: 'groceries' },
@@ -7,28 +7,9 @@ const STARTER_BUCKETS = [
   { id: 'starter-3', nameKey: 'emergencyFund', kind: 'savings', icon: 'emergency' },
 ];
 
-// Clears the fields that do not apply to `kind`.
-function pickBucketFields({
-  name,
-  kind,
-  icon,
-  essential = true,
-  amount,
-  dueDay,
-  target = null,
-  recurring = null,
-}) {
-  const isBill = kind === 'bill';
-  return {
-    name,
-    kind,
-    icon,
-    essential: isBill && essential,
-    amount: isBill ? amount : null,
-    dueDay: isBill ? dueDay : null,
-    target: isSavingsKind(kind) ? target : null,
-    recurring: canRecur({ kind, essential }) ? recurring : null,
-  };
+function pickBucketFields(values) {
+  const { name, kind, icon } = values;
+  return { name, kind, icon, ...pickKindFields(values) };
 }
 
 function buildNewBucketChanges(bucketId, values, { today, isStarter }) {

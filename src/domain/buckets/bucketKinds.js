@@ -11,12 +11,19 @@ export function canRecur({ kind, essential }) {
   return kind !== 'bill' || !essential;
 }
 
-/**
- * Lists the kinds to which a bucket of `currentKind` with `entries` can change. A payment means money saved in
- * a savings kind and money spent in the others, so a bucket with a confirmed amount stays in its group.
- */
-export function listAllowedKinds(currentKind, entries) {
-  const hasConfirmedAmount = entries.some((entry) => entry.amount > 0);
-  if (!hasConfirmedAmount) return BUCKET_KINDS;
-  return BUCKET_KINDS.filter((kind) => isSavingsKind(kind) === isSavingsKind(currentKind));
+/** Returns the fields of a bucket that depend on its `kind`, with those that do not apply cleared. */
+export function pickKindFields({ kind, essential = true, amount, dueDay, target = null, recurring = null }) {
+  const isBill = kind === 'bill';
+  return {
+    essential: isBill && essential,
+    amount: isBill ? amount : null,
+    dueDay: isBill ? dueDay : null,
+    target: isSavingsKind(kind) ? target : null,
+    recurring: canRecur({ kind, essential }) ? recurring : null,
+  };
+}
+
+/** Returns the kind that `target` had for the author of `entry`, or `undefined` if `target` is a debt. */
+export function getRecordedKind(entry, target) {
+  return entry.bucketKind ?? target.kind;
 }

@@ -1,16 +1,16 @@
 import { compareChronologically } from '../arrays';
 import { listTargetEntries } from '../payments/paymentIndex';
-import { BUCKET_KINDS, isSavingsKind } from './bucketKinds';
+import { BUCKET_KINDS, getRecordedKind, isSavingsKind, pickKindFields } from './bucketKinds';
 
 const NO_SAVINGS = { savedAmount: null, depositedAmount: null, withdrawnAmount: null };
 const NO_PROGRESS = { progressRatio: null, remainingAmount: null };
 
-function sumSavings(entries) {
+function sumSavings(bucket, entries) {
   let depositedAmount = 0;
   let withdrawnAmount = 0;
-  entries.forEach(({ kind, amount }) => {
-    if (kind === 'withdrawal') withdrawnAmount += amount;
-    else depositedAmount += amount;
+  entries.forEach((entry) => {
+    if (entry.kind === 'withdrawal') withdrawnAmount += entry.amount;
+    else if (isSavingsKind(getRecordedKind(entry, bucket))) depositedAmount += entry.amount;
   });
   // Undoing a deposit can leave more withdrawn than deposited.
   return { savedAmount: Math.max(0, depositedAmount - withdrawnAmount), depositedAmount, withdrawnAmount };
@@ -24,10 +24,12 @@ function getProgress(savedAmount, target) {
   };
 }
 
-function summarizeBucket(bucket, paymentIndex) {
+function summarizeBucket(record, paymentIndex) {
+  // Concurrent edits merge field by field, which can leave fields in `record` that contradict its `kind`.
+  const bucket = { ...record, ...pickKindFields(record) };
   if (!isSavingsKind(bucket.kind)) return { ...bucket, ...NO_SAVINGS, ...NO_PROGRESS };
 
-  const savings = sumSavings(listTargetEntries(paymentIndex, bucket.id));
+  const savings = sumSavings(bucket, listTargetEntries(paymentIndex, bucket.id));
   return { ...bucket, ...savings, ...getProgress(savings.savedAmount, bucket.target) };
 }
 

@@ -15,6 +15,7 @@ function buildEntryChanges(commitment, fields, createId) {
   const commitmentFields = {
     targetType: commitment.targetType,
     targetId: commitment.targetId,
+    bucketKind: commitment.target.kind ?? null,
     dueMonth: commitment.dueMonth,
     obligationAmount: commitment.originalAmount,
     commitmentId: commitment.id,

@@ -1,4 +1,4 @@
-import { isSavingsKind } from '../../domain/buckets/bucketKinds';
+import { getRecordedKind, isSavingsKind } from '../../domain/buckets/bucketKinds';
 
 const PAYMENT_KEYS = {
   title: 'payments.wording.payment.title',
@@ -30,14 +30,15 @@ const SPENDING_KEYS = {
   noun: 'payments.wording.spending.noun',
 };
 
-/** Returns the translation keys for confirming money to `target`: paid, moved to savings, or spent. */
-export function getWordingKeys(target) {
-  if (isSavingsKind(target.kind)) return DEPOSIT_KEYS;
-  return target.kind === 'spending' ? SPENDING_KEYS : PAYMENT_KEYS;
+/** Returns the translation keys for money that is paid, saved or spent. A debt has no `bucketKind`. */
+export function getWordingKeys(bucketKind) {
+  if (isSavingsKind(bucketKind)) return DEPOSIT_KEYS;
+  return bucketKind === 'spending' ? SPENDING_KEYS : PAYMENT_KEYS;
 }
 
 /** Returns the translation key of what `entry` is called, such as "Payment" or "Withdrawal". */
 export function getEntryNounKey(entry, target) {
   if (entry.kind === 'skip') return 'payments.detail.skip';
-  return entry.kind === 'withdrawal' ? 'payments.detail.withdrawal' : getWordingKeys(target).noun;
+  if (entry.kind === 'withdrawal') return 'payments.detail.withdrawal';
+  return getWordingKeys(getRecordedKind(entry, target)).noun;
 }

@@ -8,19 +8,21 @@ import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
 import LedgerRow from '../../../components/ledger/LedgerRow';
 import PaymentHistoryRow from '../../../components/ledger/PaymentHistoryRow';
+import { getRecordedKind } from '../../../domain/buckets/bucketKinds';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMemberName } from '../../../hooks/useMemberName';
 import { KIND_TEXT_KEYS } from '../kindTextKeys';
 
-/** Shows an `entry` (payment, withdrawal or skip) of a bucket of `bucketKind`. */
-export default function BucketHistoryRow({ entry, bucketKind }) {
+/** Shows an `entry` (payment, withdrawal or skip) of `bucket`. */
+export default function BucketHistoryRow({ entry, bucket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const getMemberName = useMemberName();
 
   if (entry.kind === 'payment') {
-    return <PaymentHistoryRow payment={entry} title={t(KIND_TEXT_KEYS[bucketKind].payment)} />;
+    const textKeys = KIND_TEXT_KEYS[getRecordedKind(entry, bucket)];
+    return <PaymentHistoryRow payment={entry} title={t(textKeys.payment)} />;
   }
 
   const isWithdrawal = entry.kind === 'withdrawal';

@@ -57,7 +57,7 @@ export default function BucketDetailScreen({ navigation, route }) {
         <HistoryPreview
           title={t('buckets.history.title')}
           rows={entries}
-          renderRow={(entry) => <BucketHistoryRow entry={entry} bucketKind={bucket.kind} />}
+          renderRow={(entry) => <BucketHistoryRow entry={entry} bucket={bucket} />}
           onSeeAll={() => navigation.navigate('BucketHistory', { bucketId })}
         />
       ) : (

@@ -6,7 +6,6 @@ import ArchiveTargetButton from '../../../components/ledger/ArchiveTargetButton'
 import TargetEditorLayout from '../../../components/ledger/TargetEditorLayout';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { buildCreateBucketChanges, buildEditBucketChanges } from '../../../domain/buckets/bucketChanges';
-import { listAllowedKinds } from '../../../domain/buckets/bucketKinds';
 import { MAX_BUCKET_COUNT } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useChangeOptions } from '../../../hooks/useChangeOptions';
@@ -14,7 +13,7 @@ import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { usePlan } from '../../../hooks/usePlan';
 import { useToast } from '../../../hooks/useToast';
 import { playSuccessHaptic } from '../../../services/haptics';
-import { selectBucket, selectBucketHistory } from '../../../store/selectors/buckets';
+import { selectBucket } from '../../../store/selectors/buckets';
 import { selectIsPro, selectReadOnlyBucketIds } from '../../../store/selectors/entitlement';
 import { selectExceededFreeLimit, selectIsBucketLimitReached } from '../../../store/selectors/limits';
 import BucketFields from '../components/BucketFields';
@@ -37,7 +36,6 @@ export default function BucketEditorScreen({ navigation, route }) {
   const isLimitReached = usePlan(selectIsBucketLimitReached);
   const isReadOnly = usePlan((state) => selectReadOnlyBucketIds(state).has(bucketId));
   const currentBucket = usePlan((state) => selectBucket(state, bucketId));
-  const entries = usePlan((state) => selectBucketHistory(state, bucketId));
   // Edits are compared with this snapshot, so a field that the partner changes meanwhile is not reverted.
   const [initialBucket] = useState(currentBucket);
   const form = useBucketForm(initialBucket, { defaultKind, isReadOnly });
@@ -75,7 +73,7 @@ export default function BucketEditorScreen({ navigation, route }) {
       isReadOnly={isReadOnly}
     >
       {isReadOnly && <ReadOnlyBanner bucket={currentBucket} />}
-      <KindField control={control} allowedKinds={listAllowedKinds(currentBucket?.kind, entries)} />
+      <KindField control={control} bucket={currentBucket} />
       {exceededLimit && !saveAction.isRunning && <FreeLimitBanner feature={exceededLimit} />}
       <BucketFields form={form} />
       {!isNew && (

@@ -128,12 +128,13 @@ describe('at the free limits', () => {
   });
 });
 
-test('a spending bucket with a payment cannot become savings', async () => {
+test('a bucket that becomes savings says that its spending is not saved', async () => {
   const buildPlan = (builder) => builder.confirmPayment({ targetId: 'groceries' }, { amount: 80_00 });
+  const app = await renderPlan(buildPlan, { route: GROCERIES_ROUTE });
 
-  await renderPlan(buildPlan, { route: GROCERIES_ROUTE });
+  await chooseOption(app, 'Savings');
 
-  expect(screen.getByRole('radio', { name: 'Savings' })).toBeDisabled();
+  expect(screen.getByText(/doesn’t count as saved/)).toBeVisible();
 });
 
 test('an over-limit bucket cannot be saved after a lapse', async () => {

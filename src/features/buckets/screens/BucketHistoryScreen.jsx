@@ -13,7 +13,7 @@ export default function BucketHistoryScreen({ route }) {
     <MonthlyHistoryScreen
       title={bucket.name}
       rows={entries}
-      renderRow={(entry) => <BucketHistoryRow entry={entry} bucketKind={bucket.kind} />}
+      renderRow={(entry) => <BucketHistoryRow entry={entry} bucket={bucket} />}
     />
   );
 }

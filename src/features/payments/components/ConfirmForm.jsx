@@ -57,7 +57,7 @@ export default function ConfirmForm({ commitment, children }) {
   const { dismissalProps, runAfterDismissal } = useSheetDismissal();
 
   const { target, name, targetId, dueMonth } = commitment;
-  const wordingKeys = getWordingKeys(target);
+  const wordingKeys = getWordingKeys(target.kind);
   const canSkip = commitment.openAmount > 0;
   const [amountText, date] = useWatch({ control: form.control, name: ['amount', 'date'] });
   const { amount = 0 } = parseAmountInput(amountText);

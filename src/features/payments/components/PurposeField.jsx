@@ -30,7 +30,7 @@ export default function PurposeField({ options, selectedId, onSelect }) {
       };
     }
     return {
-      label: t(getWordingKeys(option.target).unplanned),
+      label: t(getWordingKeys(option.target.kind).unplanned),
       hint: isDebt ? t('ledger.rows.extraPayment') : t('payments.purpose.unplannedHint'),
     };
   }

@@ -10,7 +10,7 @@ import TextField from '../../../components/form/TextField';
 import TargetTile from '../../../components/ledger/TargetTile';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import SheetScreen from '../../../components/sheets/SheetScreen';
-import { previewDeposit } from '../../../domain/buckets/depositPreview';
+import { getRecordedKind } from '../../../domain/buckets/bucketKinds';
 import { getLaterDate } from '../../../domain/dates';
 import { buildEditPaymentChanges } from '../../../domain/payments/revisionChanges';
 import { pickChangedFields } from '../../../domain/recordChanges';
@@ -34,8 +34,8 @@ function buildSchema(fields, { entry, target, today, t }) {
   // A partner in a later time zone may have dated the entry after `today`.
   const sharedShape = { date: fields.date({ max: getLaterDate(today, entry.date) }), note: fields.note() };
   if (entry.kind === 'withdrawal') {
-    // At most what the bucket would hold with this withdrawal put back.
-    const max = previewDeposit(target, entry.amount);
+    // It can grow by `savedAmount`, which is `null` once the bucket is no longer a savings kind.
+    const max = entry.amount + (target.savedAmount ?? 0);
     return z.object({ ...sharedShape, amount: fields.amount({ isPositive: true, max }) });
   }
   return z.object({ ...sharedShape, amount: fields.amount({ isPositive: true }), paidBy: z.string() });
@@ -49,7 +49,7 @@ function EditorFields({ control, entry, target }) {
   }
 
   const isPayment = entry.kind === 'payment';
-  const { question, dateLabel, payerLabel } = getWordingKeys(target);
+  const { question, dateLabel, payerLabel } = getWordingKeys(getRecordedKind(entry, target));
   return (
     <>
       <HeroAmountField
