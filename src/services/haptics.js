@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 // Feedback is optional: a device without a vibration motor must not fail the action that it accompanies.
 function ignoreError() {}
@@ -10,5 +11,10 @@ export function playSuccessHaptic() {
 
 /** For a changed option, a slider step or a reordered row. */
 export function playSelectionHaptic() {
-  Haptics.selectionAsync().catch(ignoreError);
+  if (Platform.OS === 'android') {
+    // On Android, `selectionAsync` runs the motor for 50 ms, so the steps of a drag would merge into one vibration.
+    Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Context_Click).catch(ignoreError);
+  } else {
+    Haptics.selectionAsync().catch(ignoreError);
+  }
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
 import { renderComponent } from '../../../test/support/renderComponent';
@@ -22,7 +23,11 @@ import PercentField from './PercentField';
 import SwitchField from './SwitchField';
 import TextField from './TextField';
 
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn().mockResolvedValue() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn().mockResolvedValue(),
+  selectionAsync: jest.fn().mockResolvedValue(),
+}));
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const plan = {
@@ -153,12 +158,13 @@ describe('choice fields', () => {
     expect(screen.getByRole('radio', { name: 'Former partner' })).toBeChecked();
   });
 
-  test('a choice plays the selection haptic', async () => {
+  test('a choice plays the platform’s selection haptic', async () => {
+    const playHaptic = Platform.select({ android: performAndroidHapticsAsync, ios: selectionAsync });
     renderField(MemberField, { defaultValue: 'alex' });
-    selectionAsync.mockClear();
+    playHaptic.mockClear();
     await pressControl('radio', 'Sam');
 
-    expect(selectionAsync).toHaveBeenCalledTimes(1);
+    expect(playHaptic).toHaveBeenCalledTimes(1);
   });
 
   test('SwitchField toggles', async () => {
