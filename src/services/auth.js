@@ -1,7 +1,10 @@
 import {
   createUserWithEmailAndPassword,
+  initializeAuth,
+  inMemoryPersistence,
   onAuthStateChanged,
   sendPasswordResetEmail,
+  setPersistence,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
@@ -27,6 +30,17 @@ const ERROR_CODES_BY_FIREBASE_CODE = {
 
 function throwServiceError(cause) {
   throw new ServiceError(ERROR_CODES_BY_FIREBASE_CODE[cause.code] ?? 'unknown', { cause });
+}
+
+/**
+ * Returns the SDK's Auth client, which stores its user in `persistence`. The SDK never reports an auth state if
+ * it starts on a persistence whose user is malformed. Given a list, it starts on the entry that holds a valid
+ * user, or else on the first. `setPersistence` is queued after that start and before any sign-in.
+ */
+export function initializeAuthClient(app, persistence) {
+  const auth = initializeAuth(app, { persistence: [inMemoryPersistence, persistence] });
+  setPersistence(auth, persistence);
+  return auth;
 }
 
 export function createAuthService(auth) {

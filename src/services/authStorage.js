@@ -1,17 +1,12 @@
 /**
- * Adapts `storage` (AsyncStorage) for Firebase Auth's persistence. At launch the SDK reads and parses the stored
- * user, then rewrites or removes it. If any of those steps throws, the SDK never reports an auth state, even
- * after a later sign-in, so no method here rejects.
+ * Adapts `storage` (AsyncStorage) for Firebase Auth's persistence. At launch the SDK reads the stored user, then
+ * rewrites or removes it. If any of those steps throws, the SDK never reports an auth state, even after a later
+ * sign-in, so no method here rejects.
  */
 export function createAuthStorage(storage) {
-  /** A value that is unreadable, corrupt or not a user counts as missing, which leads to sign-in. */
-  async function getItem(key) {
-    try {
-      const json = await storage.getItem(key);
-      return JSON.parse(json)?.uid ? json : null;
-    } catch {
-      return null;
-    }
+  /** An unreadable value counts as missing, which leads to sign-in. */
+  function getItem(key) {
+    return storage.getItem(key).catch(() => null);
   }
 
   /** After a failure, as on a full disk, the session continues in memory. */

@@ -5,29 +5,31 @@
  * @jest-environment-options {"customExportConditions": ["react-native", "browser"]}
  */
 import { deleteApp, getApp, initializeApp } from 'firebase/app';
-import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
 
+import { initializeAuthClient } from './auth';
 import { createAuthStorage } from './authStorage';
 
-const STORED_USER_JSON = JSON.stringify({
+const STORED_USER = {
   uid: 'alex',
   emailVerified: true,
   isAnonymous: false,
   stsTokenManager: { refreshToken: 'refresh-token' },
-});
+};
 
 const rejectOperation = () => Promise.reject(new Error('disk I/O error'));
+const createUserReader = (fields) => async () => JSON.stringify({ ...STORED_USER, ...fields });
 
 /** Resolves with the SDK's client once it reports an auth state. `methods` override those of a healthy storage. */
 async function launchAuth(methods) {
   const storage = {
-    getItem: async () => STORED_USER_JSON,
+    getItem: createUserReader(),
     setItem: async () => {},
     removeItem: async () => {},
     ...methods,
   };
   const persistence = getReactNativePersistence(createAuthStorage(storage));
-  const auth = initializeAuth(initializeApp({ apiKey: 'test-api-key' }), { persistence });
+  const auth = initializeAuthClient(initializeApp({ apiKey: 'test-api-key' }), persistence);
   await auth.authStateReady();
   return auth;
 }
@@ -43,11 +45,36 @@ test.each([
   ['cannot be read', { getItem: rejectOperation }],
   ['is corrupt', { getItem: async () => '{"uid":"al' }],
   ['has no uid', { getItem: async () => '{}' }],
+  ['has no tokens', { getItem: createUserReader({ stsTokenManager: null }) }],
+  ['has a field of the wrong type', { getItem: createUserReader({ emailVerified: 'yes' }) }],
   ['can be neither read nor removed', { getItem: rejectOperation, removeItem: rejectOperation }],
 ])('starts signed out when the stored user %s', async (_description, methods) => {
   const auth = await launchAuth(methods);
 
   expect(auth.currentUser).toBeNull();
+});
+
+test('stores the user who signs in after a malformed one', async () => {
+  const setItem = jest.fn().mockResolvedValue();
+  const auth = await launchAuth({ getItem: createUserReader({ stsTokenManager: null }), setItem });
+  const tokens = { idToken: 'id-token', refreshToken: 'refresh-token', expiresIn: '3600' };
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValueOnce({ ok: true, json: async () => tokens })
+    .mockResolvedValueOnce({ ok: true, json: async () => ({ users: [{ localId: 'sam' }] }) });
+
+  await signInWithCustomToken(auth, 'custom-token');
+
+  const [, storedJson] = setItem.mock.lastCall;
+  expect(JSON.parse(storedJson)).toMatchObject({ uid: 'sam' });
+});
+
+test('leaves a valid user in storage throughout the launch', async () => {
+  const removeItem = jest.fn().mockResolvedValue();
+
+  await launchAuth({ removeItem });
+
+  expect(removeItem).not.toHaveBeenCalledWith(expect.stringContaining('authUser'));
 });
 
 test('stays signed in when the stored user cannot be rewritten', async () => {

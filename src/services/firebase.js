@@ -1,9 +1,8 @@
 import { initializeApp } from 'firebase/app';
-import { initializeAuth } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-import { createAuthService } from './auth';
+import { createAuthService, initializeAuthClient } from './auth';
 import { createDatabaseService } from './database';
 import { createFunctionsService } from './functions';
 
@@ -11,7 +10,7 @@ import { createFunctionsService } from './functions';
 export function initializeFirebase({ appOptions, persistence, forceLongPolling = false }) {
   const app = initializeApp(appOptions);
   return {
-    auth: initializeAuth(app, { persistence }),
+    auth: initializeAuthClient(app, persistence),
     firestore: initializeFirestore(app, { experimentalForceLongPolling: forceLongPolling }),
     functions: getFunctions(app),
   };
