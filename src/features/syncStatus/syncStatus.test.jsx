@@ -91,3 +91,12 @@ test('offers a retry when the first launch has no connection', async () => {
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
+
+test.each(['syncing', 'locked'])('shows a pending sign-out in stage %s', async (stage) => {
+  const app = await renderApp({ stage });
+  jest.spyOn(app.services.auth, 'signOut').mockReturnValue(new Promise(() => {}));
+
+  await pressButton(app, 'Sign out');
+
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeBusy();
+});

@@ -25,6 +25,7 @@ export default function AccountLinks() {
           variant="text"
           size="small"
           label={t('household.accountLinks.signOut')}
+          isLoading={signOut.isRunning}
           onPress={signOut.run}
         />
         <Button

@@ -42,7 +42,12 @@ export default function FirstSyncScreen() {
             onPress: retryLoad.run,
           }}
         >
-          <Button variant="text" label={t('sync.firstSync.signOut')} onPress={signOut.run} />
+          <Button
+            variant="text"
+            label={t('sync.firstSync.signOut')}
+            isLoading={signOut.isRunning}
+            onPress={signOut.run}
+          />
         </EmptyState>
         <ErrorBanner error={signOut.error} />
       </Screen>
