@@ -1,27 +1,24 @@
 import { test } from '../../support/fixtures';
-import {
-  expectMessage,
-  expectRow,
-  fillField,
-  getRow,
-  goBack,
-  pressButton,
-  pressRow,
-  setDate,
-} from '../steps/controls';
+import { expectMessage, expectRow, getRow, goBack, pressButton, pressRow, setDate } from '../steps/controls';
 import { expectDebts, expectShortfall } from '../steps/figures';
 import { finishMeetingSteps, pressItemAction, saveMeeting } from '../steps/meetings';
 import { confirmAsPlanned, confirmLenderBalance, confirmPayment } from '../steps/payments';
-import { expectRescue, keepForGroceries, openPayday, saveRescuePlan } from '../steps/planner';
+import {
+  expectRescue,
+  openPayday,
+  reserveGroceryAmount,
+  saveRescuePlan,
+  startPaycheck,
+} from '../steps/planner';
 
-export async function playApril(alex, sam) {
+export async function simulateApril(alex, sam) {
   const phones = [alex, sam];
 
   await test.step('April 1: the skipped 60 leads the plan, and Alex moves the insurance first', async () => {
     await setDate(phones, '2027-04-01');
     await openPayday(alex, 'Alex');
     await expectRescue(alex, '$160.00', [['Loan', '$60.00']]);
-    await keepForGroceries(alex, '150');
+    await reserveGroceryAmount(alex, '150');
     await getRow(alex, 'Insurance').click();
     await pressRow(alex, 'paychecks.rescue.coverFirst');
     await expectRescue(alex, '$310.00', [
@@ -52,8 +49,7 @@ export async function playApril(alex, sam) {
 
   await test.step('April 18: Sam’s 180 covers part of the loan', async () => {
     await setDate(phones, '2027-04-18');
-    await pressButton(sam, 'home.recordPaycheck');
-    await fillField(sam, 'paychecks.planner.amount', '180');
+    await startPaycheck(sam, '180');
     await pressButton(sam, 'common.actions.continue');
     await expectRescue(sam, '$80.00', [['Loan', '$80.00 short']]);
     await saveRescuePlan(sam);

@@ -6,19 +6,20 @@ import { confirmAsPlanned, confirmPayment, confirmSkip } from '../steps/payments
 import {
   expectEssentials,
   expectRescue,
-  keepForGroceries,
   openPayday,
+  reserveGroceryAmount,
   savePlanWithRest,
   saveRescuePlan,
+  startPaycheck,
 } from '../steps/planner';
 
-export async function playMarch(alex, sam) {
+export async function simulateMarch(alex, sam) {
   const phones = [alex, sam];
 
   await test.step('March 1: money kept for groceries adds to the shortfall of the last Essential', async () => {
     await openPayday(alex, 'Alex');
     await expectRescue(alex, '$100.00', [['Rent', 'Covered']]);
-    await keepForGroceries(alex, '200');
+    await reserveGroceryAmount(alex, '200');
     await expectRescue(alex, '$300.00', [
       ['Rent', 'Covered'],
       ['Visa', 'Covered'],
@@ -34,8 +35,7 @@ export async function playMarch(alex, sam) {
 
   await test.step('March 12: Sam’s 450 covers the shortfall first', async () => {
     await setDate(phones, '2027-03-12');
-    await pressButton(sam, 'home.recordPaycheck');
-    await fillField(sam, 'paychecks.planner.amount', '450');
+    await startPaycheck(sam, '450');
     await expectEssentials(sam, { Insurance: '$300.00' });
     await savePlanWithRest(sam, 'Groceries', '$150.00');
     await confirmAsPlanned(sam, 1, '$150', ['Insurance']);

@@ -1,19 +1,16 @@
-import { expect } from '@playwright/test';
-
 import { test } from '../../support/fixtures';
 import {
   expectMessage,
   expectRow,
-  fillField,
+  expectText,
   getRow,
-  getText,
   goBack,
   pressButton,
   pressRow,
   setDate,
 } from '../steps/controls';
-import { expectDebts, expectNothingOpen, expectSavings } from '../steps/figures';
-import { finishMeetingSteps, pressItemAction, saveMeeting } from '../steps/meetings';
+import { expectDebts, expectNoOpenCommitments, expectSavings } from '../steps/figures';
+import { completeNextMove, finishMeetingSteps, pressItemAction, saveMeeting } from '../steps/meetings';
 import { confirmAsPlanned, confirmLenderBalance, confirmPayment, confirmSkip } from '../steps/payments';
 import {
   assignAmount,
@@ -21,13 +18,14 @@ import {
   expectEssentials,
   expectLeftToAssign,
   expectRescue,
-  keepForGroceries,
+  reserveGroceryAmount,
   savePlan,
   savePlanWithRest,
   saveRescuePlan,
+  startPaycheck,
 } from '../steps/planner';
 
-export async function playMay(alex, sam) {
+export async function simulateMay(alex, sam) {
   const phones = [alex, sam];
 
   await test.step('May 3: Alex records the salary two days late, in their last order', async () => {
@@ -35,7 +33,7 @@ export async function playMay(alex, sam) {
     await pressRow(alex, 'home.prompts.paydayPassed', { name: 'Alex', relativeDays: '2 days ago' });
     await expectRescue(alex, '$180.00', [['Loan', '$80.00']]);
     await pressButton(alex, 'paychecks.rescue.useLastOrder');
-    await keepForGroceries(alex, '150');
+    await reserveGroceryAmount(alex, '150');
     await expectRescue(alex, '$330.00', [
       ['Insurance', 'Covered'],
       ['Rent', 'Covered'],
@@ -57,8 +55,7 @@ export async function playMay(alex, sam) {
 
   await test.step('May 14: Sam’s 900 covers both shortfalls and the skipped minimum', async () => {
     await setDate(phones, '2027-05-14');
-    await pressButton(sam, 'home.recordPaycheck');
-    await fillField(sam, 'paychecks.planner.amount', '900');
+    await startPaycheck(sam, '900');
     await expectRow(sam, 'Loan', 'Apr 20', '$70.00');
     await expectEssentials(sam, { Visa: '$90.00', Loan: '$260.00' });
     await assignAmount(sam, 'Groceries', '200');
@@ -89,20 +86,20 @@ export async function playMay(alex, sam) {
     await pressItemAction(sam, 'Loan', 'meetings.actions.updateBalance');
     await confirmLenderBalance(sam, '5,521');
     await finishMeetingSteps(sam, 'payments', 'agreements');
-    await sam.page.getByRole('checkbox', { name: 'Work out how to cover Loan' }).click();
+    await completeNextMove(sam, 'Work out how to cover Loan');
     await saveMeeting(sam);
   });
 
   await test.step('Both phones show the figures for May', async () => {
     const balances = { Visa: '$2,491.50', Loan: '$5,521.00' };
     await expectDebts(phones, { total: '$8,012.50', paidOff: '$987.50', balances });
-    await expectNothingOpen(phones);
+    await expectNoOpenCommitments(phones);
     await expectSavings(phones, 'Emergency fund', '$280');
   });
 
   await test.step('The history holds six paychecks, and a payment from March is locked', async () => {
     await pressRow(alex, 'home.links.history');
-    await expect(getText(alex, '$7,530.00')).toBeVisible();
+    await expectText(alex, '$7,530.00');
     await getRow(alex, 'Mon, Mar 1').click();
     await getRow(alex, 'Rent').click();
     await expectMessage(alex, 'payments.detail.locked');

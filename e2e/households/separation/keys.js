@@ -1,4 +1,4 @@
-import { openPlanThrough, readCode, signInWithCode } from '../steps/account';
+import { openPlanThrough, readInviteCode, signInWithCode } from '../steps/account';
 import { expectMessage, fillField, getRow, goBack, pressButton, pressRow } from '../steps/controls';
 
 /** Resolves to the recovery key, as copied from the notice on Home. */
@@ -12,13 +12,13 @@ export async function saveRecoveryKey(phone) {
 }
 
 export async function unlockWithCode(newPhone, partnerPhone) {
-  await signInWithCode(newPhone, newPhone.email, { messageCount: 2 });
+  await signInWithCode(newPhone, { messageCount: 2 });
   await pressRow(newPhone, 'household.unlock.withCode.title');
   await pressButton(partnerPhone, 'home.settings');
   await getRow(partnerPhone, 'Chez nous').click();
   await pressRow(partnerPhone, 'household.unlockCode.title');
   await pressButton(partnerPhone, 'household.unlockCode.create');
-  const code = await readCode(partnerPhone);
+  const code = await readInviteCode(partnerPhone);
   await openPlanThrough(newPhone, 'Home', () => fillField(newPhone, 'household.unlock.withCode.label', code));
   await pressButton(partnerPhone, 'common.actions.done');
   await goBack(partnerPhone);
@@ -26,7 +26,7 @@ export async function unlockWithCode(newPhone, partnerPhone) {
 }
 
 export async function unlockWithRecoveryKey(newPhone, recoveryKey) {
-  await signInWithCode(newPhone, newPhone.email, { messageCount: 2 });
+  await signInWithCode(newPhone, { messageCount: 2 });
   await pressRow(newPhone, 'household.unlock.withKey.title');
   await fillField(newPhone, 'household.unlock.withKey.label', recoveryKey);
   await openPlanThrough(newPhone, 'Home', () => pressButton(newPhone, 'household.unlock.submit'));

@@ -4,20 +4,20 @@ import { test } from '../../support/fixtures';
 import {
   expectMessage,
   expectRow,
+  expectText,
   getRow,
-  getText,
   goBack,
   openTab,
   pressButton,
   pressRow,
   setDate,
 } from '../steps/controls';
-import { expectDebts, expectNothingOpen } from '../steps/figures';
+import { expectDebts, expectNoOpenCommitments } from '../steps/figures';
 import { finishMeetingSteps, pressItemAction, saveMeeting } from '../steps/meetings';
 import { confirmAsPlanned, confirmLenderBalance } from '../steps/payments';
 import { openPayday, savePlan, savePlanWithRest } from '../steps/planner';
 
-export async function playNovember(camille, noe) {
+export async function simulateNovember(camille, noe) {
   await test.step('November 1: Camille repeats her plan', async () => {
     await setDate([camille, noe], '2025-11-01');
     await openPayday(camille, 'Camille');
@@ -80,12 +80,12 @@ export async function playNovember(camille, noe) {
       paidOff: '594,75 €',
       balances: { Carte: '2 405,75 €' },
     });
-    await expectNothingOpen([camille]);
+    await expectNoOpenCommitments([camille]);
   });
 
   await test.step('The history keeps his paychecks, as those of a former partner', async () => {
     await pressRow(camille, 'home.links.history');
-    await expect(getText(camille, '9 800,00 €')).toBeVisible();
+    await expectText(camille, '9 800,00 €');
     await expect(getRow(camille, camille.t('common.members.formerPartner'), '1 600,00 €')).toHaveCount(2);
   });
 }

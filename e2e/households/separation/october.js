@@ -4,7 +4,7 @@ import { expectDebts, expectOpenTotal } from '../steps/figures';
 import { confirmAsPlanned, confirmPayment } from '../steps/payments';
 import { openPayday, savePlan, savePlanWithRest } from '../steps/planner';
 
-export async function playOctober(camille, noe) {
+export async function simulateOctober(camille, noe) {
   const phones = [camille, noe];
 
   await test.step('October 1: Camille repeats September’s plan', async () => {

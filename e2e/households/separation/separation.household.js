@@ -3,22 +3,22 @@
 import { createEmail } from '../../../dev/seed/seedUser';
 import { test } from '../../support/fixtures';
 import { saveRecoveryKey, unlockWithCode, unlockWithRecoveryKey } from './keys';
-import { playNovember } from './november';
-import { playOctober } from './october';
-import { playSeptember } from './september';
+import { simulateNovember } from './november';
+import { simulateOctober } from './october';
+import { simulateSeptember } from './september';
 import { createSharedPlan } from './setup';
 
 test.use({ locale: 'fr-FR', timezoneId: 'Europe/Paris' });
 
 test('a EUR plan in French that loses its phones and later separates', async ({ openPhone, t }) => {
-  // The server dates an invite by the real time, so a phone in a later week would show it as expired.
+  // The dates are in the past, because a phone over a week ahead of the server shows every invite as expired.
   const openNewPhone = async (email, time) => ({ page: await openPhone({ time }), t, email });
   const camille = await openNewPhone(createEmail(), '2025-09-01T07:00Z');
   const noe = await openNewPhone(createEmail(), '2025-09-01T07:00Z');
 
   await createSharedPlan(camille, noe);
   const recoveryKey = await test.step('Camille saves the recovery key', () => saveRecoveryKey(camille));
-  await playSeptember(camille, noe);
+  await simulateSeptember(camille, noe);
 
   await noe.page.context().close();
   const newNoe = await openNewPhone(noe.email, '2025-10-01T07:00Z');
@@ -29,6 +29,6 @@ test('a EUR plan in French that loses its phones and later separates', async ({ 
   await test.step('Camille unlocks a new phone with the recovery key', () =>
     unlockWithRecoveryKey(newCamille, recoveryKey));
 
-  await playOctober(newCamille, newNoe);
-  await playNovember(newCamille, newNoe);
+  await simulateOctober(newCamille, newNoe);
+  await simulateNovember(newCamille, newNoe);
 });

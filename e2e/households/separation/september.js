@@ -1,10 +1,10 @@
 import { test } from '../../support/fixtures';
 import { goBack, setDate } from '../steps/controls';
-import { expectDebts, expectNothingOpen } from '../steps/figures';
+import { expectDebts, expectNoOpenCommitments } from '../steps/figures';
 import { confirmAsPlanned } from '../steps/payments';
 import { assignExtraToDebt, expectEssentials, openPayday, savePlanWithRest } from '../steps/planner';
 
-export async function playSeptember(camille, noe) {
+export async function simulateSeptember(camille, noe) {
   const phones = [camille, noe];
 
   await test.step('September 1: Camille’s salary covers the rent and pays extra to the card', async () => {
@@ -30,6 +30,6 @@ export async function playSeptember(camille, noe) {
     await setDate(phones, '2025-09-30');
     const balances = { Carte: '2 760,50 €', 'Prêt auto': '6 787,60 €' };
     await expectDebts(phones, { total: '9 548,10 €', paidOff: '452,40 €', balances });
-    await expectNothingOpen(phones);
+    await expectNoOpenCommitments(phones);
   });
 }

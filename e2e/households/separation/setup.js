@@ -1,20 +1,20 @@
 import { test } from '../../support/fixtures';
-import { openPlanThrough, readCode, signInWithCode } from '../steps/account';
+import { openPlanThrough, readInviteCode, signInWithCode } from '../steps/account';
 import { chooseDayOfMonth, expectMessage, fillField, pressButton } from '../steps/controls';
 import { addBill, addDebt, savePaySchedule, startPaySchedule } from '../steps/setup';
 
 export async function createSharedPlan(camille, noe) {
   await test.step('Camille signs up and creates the plan', async () => {
-    await signInWithCode(camille, camille.email, { messageCount: 1 });
+    await signInWithCode(camille, { messageCount: 1 });
     await fillField(camille, 'household.fields.displayName', 'Camille');
     await fillField(camille, 'household.fields.planName', 'Chez nous');
     await openPlanThrough(camille, 'InvitePartner', () => pressButton(camille, 'household.setup.create'));
   });
 
   await test.step('Noé signs up and joins with the invite code', async () => {
-    await signInWithCode(noe, noe.email, { messageCount: 1 });
+    await signInWithCode(noe, { messageCount: 1 });
     await pressButton(noe, 'household.setup.join');
-    await fillField(noe, 'household.join.code', await readCode(camille));
+    await fillField(noe, 'household.join.code', await readInviteCode(camille));
     await fillField(noe, 'household.fields.displayName', 'Noé');
     await openPlanThrough(noe, 'Home', () => pressButton(noe, 'household.join.submit'));
     await expectMessage(camille, 'household.invite.joinedTitle', { name: 'Noé' });

@@ -3,8 +3,9 @@ import { waitForRoute } from '../../support/phone';
 import { readEmailCode } from '../../support/readEmailCode';
 import { fillField, pressButton } from './controls';
 
-/** From Welcome, signs in with an e-mailed code. `messageCount` counts this sign-in and the earlier ones. */
-export async function signInWithCode(phone, email, { messageCount }) {
+/** From Welcome, signs in as `phone.email`. `messageCount` counts this sign-in and the earlier ones. */
+export async function signInWithCode(phone, { messageCount }) {
+  const { email } = phone;
   await fillField(phone, 'auth.fields.email', email);
   await pressButton(phone, 'auth.welcome.requestCode');
   await fillField(phone, 'auth.code.label', await readEmailCode(email, { messageCount }));
@@ -19,6 +20,6 @@ export async function openPlanThrough(phone, routeName, action) {
 }
 
 /** Resolves to the code that Invite Partner or Unlock Code shows. */
-export function readCode({ page, t }) {
+export function readInviteCode({ page, t }) {
   return page.getByRole('img', { name: t('household.code.spelledOut', { characters: '' }) }).textContent();
 }

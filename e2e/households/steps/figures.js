@@ -21,7 +21,7 @@ export async function expectOpenTotal(phones, amount) {
   }
 }
 
-export async function expectNothingOpen(phones) {
+export async function expectNoOpenCommitments(phones) {
   for (const phone of phones) await expectMessage(phone, 'home.commitments.empty.title');
 }
 

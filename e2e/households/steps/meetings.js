@@ -14,6 +14,10 @@ export async function pressItemAction({ page, t }, title, key) {
   await containers.last().locator(button).click();
 }
 
+export async function completeNextMove({ page }, name) {
+  await page.getByRole('checkbox', { name }).click();
+}
+
 /** From the Next moves step, saves the meeting and closes it. */
 export async function saveMeeting(phone) {
   await finishMeetingSteps(phone, 'nextMoves');

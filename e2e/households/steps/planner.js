@@ -2,11 +2,26 @@
 import { expect } from '@playwright/test';
 
 import { getTextbox } from '../../support/locators';
-import { expectLabelledAmount, expectMessage, expectRow, getRow, pressButton, pressRow } from './controls';
+import {
+  expectLabelledAmount,
+  expectMessage,
+  expectNoOpenSheet,
+  expectRow,
+  fillField,
+  getRow,
+  pressButton,
+  pressRow,
+} from './controls';
 
 /** Opens the planner from the prompt that Home shows on the payday of `earnerName`. */
 export async function openPayday(phone, earnerName) {
   await pressRow(phone, 'home.prompts.paydayToday', { name: earnerName });
+}
+
+/** From Home, opens the planner on an unscheduled paycheck and enters its `amount`. */
+export async function startPaycheck(phone, amount) {
+  await pressButton(phone, 'home.recordPaycheck');
+  await fillField(phone, 'paychecks.planner.amount', amount);
 }
 
 export async function expectLeftToAssign({ page, t }, amount) {
@@ -34,7 +49,7 @@ export async function assignAmount({ page }, lineTitle, amount) {
 export async function assignExtraToDebt(phone, name, amount) {
   await pressButton(phone, 'paychecks.lines.addExtra');
   await phone.page.getByRole('dialog').getByRole('button', { name }).click();
-  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await expectNoOpenSheet(phone);
   await assignAmount(phone, phone.t('ledger.rows.extraTo', { name }), amount);
 }
 
@@ -52,7 +67,7 @@ export async function savePlanWithRest(phone, lineTitle, expectedRest) {
   await savePlan(phone);
 }
 
-export async function keepForGroceries(phone, amount) {
+export async function reserveGroceryAmount(phone, amount) {
   await pressButton(phone, 'paychecks.rescue.keepMoney');
   await assignAmount(phone, phone.t('household.setup.starterBuckets.groceries'), amount);
 }

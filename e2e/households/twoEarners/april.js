@@ -1,7 +1,12 @@
 import { test } from '../../support/fixtures';
 import { expectMessage, getRow, goBack, pressButton, setDate } from '../steps/controls';
-import { expectDebts, expectNothingOpen, expectPartnerBalance, expectProgressOnPlan } from '../steps/figures';
-import { finishMeetingSteps, pressItemAction, saveMeeting } from '../steps/meetings';
+import {
+  expectDebts,
+  expectNoOpenCommitments,
+  expectPartnerBalance,
+  expectProgressOnPlan,
+} from '../steps/figures';
+import { completeNextMove, finishMeetingSteps, pressItemAction, saveMeeting } from '../steps/meetings';
 import { confirmAsPlanned, confirmLenderBalance, confirmPayment } from '../steps/payments';
 import {
   acceptPayoffExtra,
@@ -12,14 +17,14 @@ import {
   savePlanWithRest,
 } from '../steps/planner';
 
-export async function playApril(alex, sam) {
+export async function simulateApril(alex, sam) {
   const phones = [alex, sam];
 
   await test.step('April 1: one confirmation pays the rent of two paychecks', async () => {
     await setDate(phones, '2027-04-01');
     await getRow(alex, 'Rent').click();
     await confirmPayment(alex, '$1,800');
-    await expectNothingOpen(phones);
+    await expectNoOpenCommitments(phones);
   });
 
   await test.step('April 2: five paychecks share this month’s extra', async () => {
@@ -66,7 +71,7 @@ export async function playApril(alex, sam) {
     await confirmLenderBalance(alex, '8468.68');
     await expectMessage(alex, 'meetings.payments.clearTitle');
     await finishMeetingSteps(alex, 'payments', 'agreements');
-    await alex.page.getByRole('checkbox', { name: 'Ask for a lower APR on Visa' }).click();
+    await completeNextMove(alex, 'Ask for a lower APR on Visa');
     await saveMeeting(alex);
   });
 
@@ -85,7 +90,7 @@ export async function playApril(alex, sam) {
   await test.step('Both phones show the figures for April', async () => {
     const balances = { Visa: '$4,046.32', 'Car loan': '$8,468.68' };
     await expectDebts(phones, { total: '$12,515.00', paidOff: '$1,225.00', balances });
-    await expectNothingOpen(phones);
+    await expectNoOpenCommitments(phones);
     await expectPartnerBalance(phones, { confirmed: 'Alex $410, Sam $120', agreed: 'Alex $287, Sam $243' });
     await expectProgressOnPlan(phones, '$1,225.00');
   });

@@ -1,7 +1,13 @@
-import { expect } from '@playwright/test';
-
 import { test } from '../../support/fixtures';
-import { expectMessage, expectRow, getText, goBack, pressButton, pressRow, setDate } from '../steps/controls';
+import {
+  expectMessage,
+  expectRow,
+  expectText,
+  goBack,
+  pressButton,
+  pressRow,
+  setDate,
+} from '../steps/controls';
 import { expectDebts, expectOpenTotal, expectPartnerBalance, expectProgressOnPlan } from '../steps/figures';
 import { finishMeetingSteps, saveMeeting } from '../steps/meetings';
 import { confirmAsPlanned, confirmPayment } from '../steps/payments';
@@ -16,7 +22,7 @@ import {
   savePlanWithRest,
 } from '../steps/planner';
 
-export async function playMarch(alex, sam) {
+export async function simulateMarch(alex, sam) {
   const phones = [alex, sam];
 
   await test.step('March 5: Alex’s paycheck takes the first third of the extra', async () => {
@@ -54,7 +60,7 @@ export async function playMarch(alex, sam) {
   await test.step('March 20: Upcoming shows Sam what the rent still needs', async () => {
     await setDate(phones, '2027-03-20');
     await pressRow(sam, 'home.upcoming.title');
-    await expect(getText(sam, '$2,360.00')).toBeVisible();
+    await expectText(sam, '$2,360.00');
     await expectMessage(sam, 'home.upcoming.expectedPay', { amount: '$5,200' });
     await expectRow(sam, 'Rent', '$700', '$1,100');
     await goBack(sam);

@@ -19,7 +19,7 @@ import {
   savePlanWithRest,
 } from '../steps/planner';
 
-export async function playMay(alex, sam) {
+export async function simulateMay(alex, sam) {
   const phones = [alex, sam];
 
   await test.step('May 14: the store card’s minimum joins the extra', async () => {

@@ -1,14 +1,12 @@
-import { expect } from '@playwright/test';
-
 import { test } from '../../support/fixtures';
 import {
   chooseDate,
   chooseOption,
   expectMessage,
   expectRow,
+  expectText,
   fillField,
   getRow,
-  getText,
   goBack,
   openTab,
   pressButton,
@@ -53,7 +51,7 @@ export async function setUpPlan(alex, sam) {
     await pressRow(sam, 'debts.list.forecastTitle');
     await sam.page.getByRole('radio', { name: 'Snowball' }).click();
     await fillField(sam, 'forecast.extra.title', '300');
-    await expect(getText(sam, 'December 2028')).toBeVisible();
+    await expectText(sam, 'December 2028');
     await pressButton(sam, 'forecast.plan.use');
     await goBack(sam);
   });
