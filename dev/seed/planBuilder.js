@@ -88,7 +88,7 @@ export class PlanBuilder {
 
   /** The last argument of the `build…Changes` functions. */
   get changeOptions() {
-    return { today: this.state.today, createId: this.createId };
+    return { today: this.state.today, createId: this.createId, memberIds: this.state.household.memberIds };
   }
 
   setState(values) {

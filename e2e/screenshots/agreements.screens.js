@@ -89,8 +89,8 @@ test('a first proposal that is invalid, fails and is saving @regular-width-only'
   await captureScreen(page, 'agreements-editor-saving');
 });
 
-test('Partner Balance by period, and after the partner leaves', async ({ openPlan, t }) => {
-  const { couple, page } = await openPlan({ ...DEMO_PLAN, isPro: true, today: '2027-01-19' });
+test('Partner Balance by period', async ({ openPlan, t }) => {
+  const { page } = await openPlan({ ...DEMO_PLAN, isPro: true, today: '2027-01-19' });
 
   await openRoute(page, 'PartnerBalance');
   await captureScreen(page, 'partner-balance-month');
@@ -104,9 +104,14 @@ test('Partner Balance by period, and after the partner leaves', async ({ openPla
   await hideAmounts(page, t);
   await openRoute(page, 'PartnerBalance');
   await captureScreen(page, 'partner-balance-amounts-hidden');
+});
+
+test('Partner Balance and agreements after the partner leaves', async ({ openPlan, t }) => {
+  const { couple, page } = await openPlan({ ...DEMO_PLAN, isPro: true, today: '2027-01-19' });
+  await openRoute(page, 'PartnerBalance');
 
   await removePartner(couple);
-  await page.getByText(t('agreements.balance.ended.title')).waitFor();
+  await page.getByText(t('agreements.balance.past.notice')).waitFor();
   await captureScreen(page, 'partner-balance-former-partner');
 
   await openRoute(page, 'Agreements');

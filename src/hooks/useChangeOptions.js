@@ -1,9 +1,10 @@
 import { usePlan } from './usePlan';
 import { useServices } from './useServices';
 
-/** Returns `{ today, createId }`, the last argument of the `build…Changes` functions. */
+/** Returns `{ today, createId, memberIds }`, the last argument of the `build…Changes` functions. */
 export function useChangeOptions() {
   const { crypto } = useServices();
   const today = usePlan((state) => state.today);
-  return { today, createId: crypto.createId };
+  const memberIds = usePlan((state) => state.household?.memberIds);
+  return { today, createId: crypto.createId, memberIds };
 }

@@ -49,6 +49,11 @@ export function resolveAgreements(agreements, responses, { memberIds, today }) {
   }));
 }
 
+/** Lists the resolved `agreements` that the two `memberIds` accepted, including replaced and ended ones. */
+export function listAcceptedAgreements(agreements, memberIds) {
+  return agreements.filter((agreement) => isAccepted(agreement) && isBetweenMembers(agreement, memberIds));
+}
+
 export function isInForce(agreement) {
   return agreement.status === 'active' || agreement.status === 'stale';
 }

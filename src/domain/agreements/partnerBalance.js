@@ -5,28 +5,11 @@
 
 import { groupBy, sumBy } from '../arrays';
 import { PAID_BY_BOTH } from '../payments/paymentIndex';
-import { isInForce } from './agreementStatus';
+import { listAcceptedAgreements } from './agreementStatus';
 import { EVEN_SHARE, TOTAL_SHARE } from './shares';
 
 /** A gap up to this fraction of the compared total counts as close. */
 const CLOSE_GAP_RATIO = 0.1;
-
-/**
- * Returns the debt payments of the current `members`. After a change of partner it omits those recorded
- * before the newer member joined, since half of a payment by "both" was the former partner's.
- */
-export function listCouplePayments(payments, members, profiles) {
-  const memberIds = members.map((member) => member.id);
-  const payerIds = [...memberIds, PAID_BY_BOTH];
-  const isByFormerMember = (record) => !memberIds.includes(record.createdBy);
-  const hasFormerMember = profiles.some(isByFormerMember) || payments.some(isByFormerMember);
-  const startTime = hasFormerMember ? Math.max(...profiles.map((profile) => profile.createdAt)) : 0;
-
-  return payments.filter(
-    ({ targetType, paidBy, createdAt }) =>
-      targetType === 'debt' && createdAt >= startTime && payerIds.includes(paidBy),
-  );
-}
 
 function getPaidShare(payment, memberId) {
   if (payment.paidBy === PAID_BY_BOTH) return EVEN_SHARE;
@@ -89,10 +72,12 @@ function listDebtTallies(debts, weightedPayments, members) {
  * - `status`: how `agreed` compares: 'empty', 'even', 'close' or 'uneven'. In the last two, `leaderId` paid
  *   `gapAmount` more than their share.
  * - `agreedDebts`, `unagreedDebts`: a tally per debt, largest first, with `id`, `debt` and the `agreements`
- *   that applied. `agreedDebts` includes open debts that have an agreement in the period but no payment.
+ *   that applied. Until a member leaves, `agreedDebts` includes open debts that have an agreement in the
+ *   period but no payment.
  */
 export function calculatePartnerBalance({ payments, agreements, debts, members, month }) {
-  const accepted = agreements.filter((agreement) => isInForce(agreement) || agreement.status === 'replaced');
+  const memberIds = members.map((member) => member.id);
+  const accepted = listAcceptedAgreements(agreements, memberIds);
   const acceptedByDebtId = groupBy(accepted, (agreement) => agreement.debtId);
   const listAccepted = (debtId) => acceptedByDebtId.get(debtId) ?? [];
 
@@ -105,7 +90,8 @@ export function calculatePartnerBalance({ payments, agreements, debts, members, 
   function addUnusedAgreement(tally) {
     if (tally.total > 0 || tally.debt.isPaidOff || tally.debt.archived) return tally;
     const hasStarted = ({ response }) => month === null || response.date <= `${month}-31`;
-    return { ...tally, agreements: listAccepted(tally.id).filter(hasStarted).slice(-1) };
+    const ongoingAgreements = listAccepted(tally.id).filter(({ status }) => status !== 'ended');
+    return { ...tally, agreements: ongoingAgreements.filter(hasStarted).slice(-1) };
   }
 
   const agreed = tallyPayments(agreedPayments, members);

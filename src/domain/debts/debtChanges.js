@@ -53,7 +53,7 @@ function getRemovalFields({ removedUpdateIds = [] }, balanceUpdateId) {
 export function buildUpdateBalanceChanges(
   debt,
   { balance, asOfDate, isCorrection = false, paidCommitments = [] },
-  { createId, getPayerId },
+  { createId, memberIds, getPayerId },
 ) {
   const correctionFields = isCorrection ? getRemovalFields(debt, debt.balanceUpdateId) : {};
   return [
@@ -62,7 +62,7 @@ export function buildUpdateBalanceChanges(
       ...getResumeFields(debt, balance, asOfDate),
       ...correctionFields,
     }),
-    ...buildConfirmAsPlannedChanges(paidCommitments, { today: asOfDate, createId, getPayerId }),
+    ...buildConfirmAsPlannedChanges(paidCommitments, { today: asOfDate, createId, memberIds, getPayerId }),
   ];
 }
 

@@ -28,11 +28,17 @@ function buildEntryChanges(commitment, fields, createId) {
 
 /**
  * Confirms a payment of `commitment`: in full, in part, its remainder, or with no paycheck. One payment
- * serves every open line of the commitment.
+ * serves every open line of the commitment. A debt payment keeps the household's `memberIds` for Partner Balance.
  */
-export function buildPaymentChanges(commitment, { amount, date, paidBy, note = '' }, { createId }) {
+export function buildPaymentChanges(
+  commitment,
+  { amount, date, paidBy, note = '' },
+  { createId, memberIds },
+) {
   assertPositiveAmount(amount);
-  return buildEntryChanges(commitment, { kind: 'payment', amount, date, paidBy, note }, createId);
+  const debtFields = commitment.targetType === 'debt' ? { memberIds } : {};
+  const fields = { kind: 'payment', amount, date, paidBy, note, ...debtFields };
+  return buildEntryChanges(commitment, fields, createId);
 }
 
 // Dating a forgotten payment `today` would subtract it from a lender balance that already includes it.
@@ -49,11 +55,14 @@ function getEarnerId(commitment) {
  * Confirms the open amount of each of `commitments`: `today`, or for a forgotten one on its due date or payday.
  * `getPayerId(commitment)` defaults to the earner of its paycheck.
  */
-export function buildConfirmAsPlannedChanges(commitments, { today, createId, getPayerId = getEarnerId }) {
+export function buildConfirmAsPlannedChanges(
+  commitments,
+  { today, createId, memberIds, getPayerId = getEarnerId },
+) {
   return commitments.flatMap((commitment) => {
     const date = getPlannedPaymentDate(commitment, today);
     const values = { amount: commitment.openAmount, date, paidBy: getPayerId(commitment) };
-    return buildPaymentChanges(commitment, values, { createId });
+    return buildPaymentChanges(commitment, values, { createId, memberIds });
   });
 }
 
@@ -61,9 +70,10 @@ export function buildConfirmAsPlannedChanges(commitments, { today, createId, get
  * "Already paid": pays the unpaid amount of `obligation`. A past-due one is dated on its due date, so that
  * a lender balance entered since then is not lowered again.
  */
-export function buildAlreadyPaidChanges(obligation, { paidBy }, { today, createId }) {
+export function buildAlreadyPaidChanges(obligation, { paidBy }, { today, createId, memberIds }) {
   const date = obligation.isPastDue ? obligation.dueDate : today;
-  return buildPaymentChanges(obligation, { amount: obligation.unpaidAmount, date, paidBy }, { createId });
+  const values = { amount: obligation.unpaidAmount, date, paidBy };
+  return buildPaymentChanges(obligation, values, { createId, memberIds });
 }
 
 /** "Skip" and "Skip the rest": closes the open lines of `commitment`. */

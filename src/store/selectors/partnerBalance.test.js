@@ -1,6 +1,6 @@
 import { addAgreement, addProposal } from '../../../dev/seed/together';
 import { createTestPlan } from '../../../test/support/testPlan';
-import { selectPartnerBalance } from './partnerBalance';
+import { selectPartnerBalance, selectPartnerBalanceMonths } from './partnerBalance';
 
 let builder;
 
@@ -11,6 +11,10 @@ beforeEach(() => {
 
 function payVisa(amount, paidBy = 'alex') {
   builder.confirmPayment({ targetType: 'debt', targetId: 'visa' }, { amount, paidBy });
+}
+
+function setMembers(memberIds) {
+  builder.setState({ household: { ...builder.state.household, memberIds } });
 }
 
 const getBalance = (month = null) => selectPartnerBalance(builder.state, month);
@@ -81,15 +85,93 @@ describe('with an even split', () => {
   test('lists an agreed debt that has no payment', () => {
     expect(getBalance('2027-03').agreedDebts).toMatchObject([{ id: 'visa', total: 0 }]);
   });
+});
 
-  test('credits a new partner with nothing that was paid with the former one', () => {
-    builder.setUser('sam');
+describe('after the partner leaves', () => {
+  beforeEach(() => {
+    addAgreement(builder, { debtId: 'visa', firstShare: 60 });
     payVisa(100_00, 'both');
+    setMembers(['alex']);
+  });
 
-    builder.setState({ userId: 'robin', household: { memberIds: ['alex', 'robin'] } });
-    builder.applyChanges([{ collection: 'profiles', recordId: 'robin', fields: { displayName: 'Robin' } }]);
+  test('keeps what each of them paid', () => {
+    expect(getAmounts('confirmedAmount')).toEqual({ alex: 50_00, sam: 50_00 });
+  });
+
+  test('keeps the shares of the ended agreement', () => {
+    expect(getAmounts('agreedAmount')).toEqual({ alex: 60_00, sam: 40_00 });
+  });
+
+  test('omits what the remaining member pays alone', () => {
+    payVisa(40_00);
+
+    expect(getBalance().total).toBe(100_00);
+  });
+
+  test('offers no month after their last payment', () => {
+    builder.setToday('2027-06-01');
+
+    expect(selectPartnerBalanceMonths(builder.state)).toEqual(['2027-03']);
+  });
+
+  test('credits a new partner with nothing that was paid before they joined', () => {
+    payVisa(40_00);
+
+    setMembers(['alex', 'robin']);
 
     expect(getBalance().total).toBe(0);
+  });
+
+  test('does not hold a new partner to the ended agreement', () => {
+    setMembers(['alex', 'robin']);
+
+    payVisa(30_00, 'robin');
+
+    expect(getBalance()).toMatchObject({ agreed: { total: 0 }, unagreed: { total: 30_00 } });
+  });
+
+  test('compares with the latest of two former partners', () => {
+    setMembers(['alex', 'robin']);
+    payVisa(30_00, 'robin');
+
+    setMembers(['alex']);
+
+    expect(getAmounts('confirmedAmount', getBalance().unagreed)).toEqual({ alex: 0, robin: 30_00 });
+  });
+
+  test('has no comparison for a later member who shared no payment', () => {
+    builder.setUser('robin');
+
+    setMembers(['robin']);
+
+    expect(getBalance()).toBeNull();
+  });
+
+  test('omits the time apart once the same partner returns', () => {
+    payVisa(40_00);
+
+    setMembers(['alex', 'sam']);
+
+    expect(getBalance().total).toBe(100_00);
+  });
+});
+
+describe('in a plan that starts with one member', () => {
+  beforeEach(() => {
+    setMembers(['alex']);
+    payVisa(40_00);
+  });
+
+  test('has no comparison', () => {
+    expect(getBalance()).toBeNull();
+  });
+
+  test('counts the early payments once the first partner joins', () => {
+    setMembers(['alex', 'sam']);
+
+    payVisa(30_00, 'sam');
+
+    expect(getBalance().total).toBe(70_00);
   });
 });
 

@@ -59,7 +59,7 @@ export default function AgreementRow({ summary }) {
     >
       {terms && (
         <View style={styles.split}>
-          <MemberBar values={members.map((member) => terms.shares[member.id])} height={6} />
+          <MemberBar members={members} values={members.map((member) => terms.shares[member.id])} height={6} />
           <AppText variant="caption" color="textSecondary">
             {describeShares(terms.shares)}
           </AppText>

@@ -56,7 +56,7 @@ export default function AmountComparison({ label, members, field }) {
         {!isStacked && labelText}
         <Amount amount={amounts[1]} align="right" {...amountProps} />
       </View>
-      <MemberBar values={amounts} height={barHeight} />
+      <MemberBar members={members} values={amounts} height={barHeight} />
     </View>
   );
 }

@@ -17,9 +17,15 @@ const SUMMARY_KEYS = {
   close: { title: 'agreements.balance.close.title', message: 'agreements.balance.close.message' },
   uneven: { title: 'agreements.balance.uneven.title', message: 'agreements.balance.uneven.message' },
 };
+const PAST_SUMMARY_KEYS = {
+  ...SUMMARY_KEYS,
+  even: { title: 'agreements.balance.past.summary', message: 'agreements.balance.past.even' },
+  close: { title: 'agreements.balance.past.summary', message: 'agreements.balance.past.gap' },
+  uneven: { title: 'agreements.balance.past.summary', message: 'agreements.balance.past.gap' },
+};
 
 /** Compares the payments under an agreement with the agreed shares. With none, it shows the other payments. */
-export default function BalanceCard({ balance }) {
+export default function BalanceCard({ balance, isPast }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatAmount } = useFormat();
@@ -27,11 +33,12 @@ export default function BalanceCard({ balance }) {
   const { agreed, unagreed, status, leaderId, gapAmount } = balance;
   const isOnlyUnagreed = agreed.total === 0 && unagreed.total > 0;
   const { members } = isOnlyUnagreed ? unagreed : agreed;
-  const summaryKeys = SUMMARY_KEYS[isOnlyUnagreed ? 'unagreed' : status];
+  const keysByStatus = isPast ? PAST_SUMMARY_KEYS : SUMMARY_KEYS;
+  const summaryKeys = keysByStatus[isOnlyUnagreed ? 'unagreed' : status];
 
   return (
     <Card style={styles.card}>
-      <MemberColumns />
+      <MemberColumns members={members} />
       <AmountComparison label={t('agreements.balance.confirmed')} members={members} field="confirmedAmount" />
       {agreed.total > 0 && (
         <AmountComparison

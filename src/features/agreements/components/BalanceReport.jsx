@@ -1,37 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
+import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DetailTotal from '../../../components/amounts/DetailTotal';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Banner from '../../../components/feedback/Banner';
 import OptionSheet from '../../../components/form/OptionSheet';
 import IconButton from '../../../components/IconButton';
 import ListScreen from '../../../components/layout/ListScreen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import SectionHeader from '../../../components/layout/SectionHeader';
+import InvitePartnerButton from '../../../components/members/InvitePartnerButton';
 import LapseBanner from '../../../components/pro/LapseBanner';
+import { getMonth } from '../../../domain/dates';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectPartnerBalance, selectPartnerBalanceMonths } from '../../../store/selectors/partnerBalance';
 import BalanceCard from './BalanceCard';
 import DebtTallyRow from './DebtTallyRow';
 
-/** Partner Balance for a month or for all time. It requires two members. */
-export default function BalanceReport() {
+/** Partner Balance for a month or for all time. With `isPast`, the partner has left. */
+export default function BalanceReport({ isPast }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth, formatMonthHeading } = useFormat();
   const months = usePlan(selectPartnerBalanceMonths);
-  const [month, setMonth] = useState(months[0]);
+  const currentMonth = usePlan((state) => getMonth(state.today));
+  const [month, setMonth] = useState(isPast ? null : currentMonth);
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
   const balance = usePlan((state) => selectPartnerBalance(state, month));
   const openAgreements = () => navigation.navigate('Agreements', undefined, { pop: true });
 
   function getTotalLabel() {
-    if (month === null) return t('agreements.balance.totalAllTime');
-    const monthStyle = month === months[0] ? 'name' : 'long';
+    if (month === null)
+      return t(isPast ? 'agreements.balance.past.total' : 'agreements.balance.totalAllTime');
+    const monthStyle = month === currentMonth ? 'name' : 'long';
     return t('agreements.balance.totalForMonth', { month: formatMonth(month, monthStyle) });
   }
 
@@ -61,6 +67,7 @@ export default function BalanceReport() {
     <>
       <ListScreen
         header={<ScreenHeader title={t('agreements.balance.title')} trailing={periodButton} />}
+        footer={isPast && <InvitePartnerButton />}
         sections={sections}
         renderSectionHeader={renderSectionHeader}
         renderRow={(tally) => <DebtTallyRow tally={tally} />}
@@ -68,8 +75,9 @@ export default function BalanceReport() {
           <>
             <LapseBanner feature="partnerBalance" />
             <DetailTotal label={getTotalLabel()} amount={balance.total} />
-            <BalanceCard balance={balance} />
-            {sections.length === 0 && (
+            {isPast && <Banner tone="neutral" icon={User} message={t('agreements.balance.past.notice')} />}
+            <BalanceCard balance={balance} isPast={isPast} />
+            {sections.length === 0 && !isPast && (
               <Button label={t('agreements.balance.seeAgreements')} onPress={openAgreements} />
             )}
           </>

@@ -4,12 +4,9 @@ import AppText from '../../../components/AppText';
 import Avatar from '../../../components/members/Avatar';
 import { size, spacing } from '../../../constants/theme';
 import { useMemberName } from '../../../hooks/useMemberName';
-import { usePlan } from '../../../hooks/usePlan';
-import { selectMembers } from '../../../store/selectors/members';
 
-/** The two members at opposite edges. `renderDetails(index)` optionally returns content below each name. */
-export default function MemberColumns({ renderDetails }) {
-  const members = usePlan(selectMembers);
+/** The two `members` at opposite edges. `renderDetails(index)` optionally returns content below each name. */
+export default function MemberColumns({ members, renderDetails }) {
   const getMemberName = useMemberName();
 
   return (

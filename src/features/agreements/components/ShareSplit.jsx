@@ -5,6 +5,8 @@ import AppText from '../../../components/AppText';
 import { fontScaleLimit, spacing } from '../../../constants/theme';
 import { splitAmount, TOTAL_SHARE } from '../../../domain/agreements/shares';
 import { useFormat } from '../../../hooks/useFormat';
+import { usePlan } from '../../../hooks/usePlan';
+import { selectMembers } from '../../../store/selectors/members';
 import { useAgreementText } from '../hooks/useAgreementText';
 import MemberBar from './MemberBar';
 import MemberColumns from './MemberColumns';
@@ -14,6 +16,7 @@ export default function ShareSplit({ firstShare, minimum }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormat();
   const { formatShare } = useAgreementText();
+  const members = usePlan(selectMembers);
   const shares = [firstShare, TOTAL_SHARE - firstShare];
   const amounts = splitAmount(minimum, firstShare);
 
@@ -30,8 +33,8 @@ export default function ShareSplit({ firstShare, minimum }) {
 
   return (
     <View style={styles.split}>
-      <MemberColumns renderDetails={renderDetails} />
-      <MemberBar values={shares} />
+      <MemberColumns members={members} renderDetails={renderDetails} />
+      <MemberBar members={members} values={shares} />
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import { useProAccess } from '../../../hooks/useProAccess';
 import { selectAgreementSummaries } from '../../../store/selectors/agreements';
 import { selectPartner } from '../../../store/selectors/members';
+import { selectIsPastComparison } from '../../../store/selectors/partnerBalance';
 import AgreementRow from '../components/AgreementRow';
 import AgreementsHero from '../components/AgreementsHero';
 import { useAgreementText } from '../hooks/useAgreementText';
@@ -40,6 +41,7 @@ export default function AgreementsScreen({ navigation }) {
   const { isFeatureLocked } = useProAccess();
   const getMemberName = useMemberName();
   const partner = usePlan(selectPartner);
+  const hasComparison = usePlan(selectIsPastComparison) || partner !== null;
   const summaries = usePlan(selectAgreementSummaries);
   const hasHistory = summaries.some((summary) => summary.history.length > 0);
 
@@ -50,7 +52,7 @@ export default function AgreementsScreen({ navigation }) {
     data: summariesBySection.get(key),
   }));
 
-  const balanceButton = partner && !isFeatureLocked('partnerBalance') && (
+  const balanceButton = hasComparison && !isFeatureLocked('partnerBalance') && (
     <IconButton
       icon={Scale}
       label={t('agreements.balance.title')}

@@ -3,23 +3,23 @@ import { useTranslation } from 'react-i18next';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
 import CoupleFeatureGuard from '../../../components/pro/CoupleFeatureGuard';
 import { usePlan } from '../../../hooks/usePlan';
-import { selectAgreements } from '../../../store/selectors/agreements';
-import { selectPartner } from '../../../store/selectors/members';
+import { selectIsPastComparison } from '../../../store/selectors/partnerBalance';
 import BalanceReport from '../components/BalanceReport';
 
 export default function PartnerBalanceScreen() {
   const { t } = useTranslation();
-  const partner = usePlan(selectPartner);
-  const hasEndedAgreements = usePlan(selectAgreements).some(({ status }) => status === 'ended');
+  const isPast = usePlan(selectIsPastComparison);
   const header = <ScreenHeader title={t('agreements.balance.title')} />;
-  const intro =
-    !partner && hasEndedAgreements
-      ? { title: t('agreements.balance.ended.title'), message: t('agreements.balance.ended.message') }
-      : { title: t('agreements.balance.intro.title'), message: t('agreements.balance.intro.message') };
+  const intro = {
+    illustration: 'chart',
+    title: t('agreements.balance.intro.title'),
+    message: t('agreements.balance.intro.message'),
+  };
 
+  // The key resets the period when a partner leaves or joins.
   return (
-    <CoupleFeatureGuard feature="partnerBalance" header={header} intro={{ illustration: 'chart', ...intro }}>
-      <BalanceReport />
+    <CoupleFeatureGuard feature="partnerBalance" header={header} intro={intro} hasHistory={isPast}>
+      <BalanceReport key={String(isPast)} isPast={isPast} />
     </CoupleFeatureGuard>
   );
 }

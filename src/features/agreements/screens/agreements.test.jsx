@@ -142,11 +142,14 @@ describe('Partner Balance', () => {
     expect(screen.getByRole('button', { name: 'Invite your partner' })).toBeOnTheScreen();
   });
 
-  test('offers the invite when the partner leaves while it is open', async () => {
+  test('keeps a payment confirmed in the app, and offers the invite, when the partner leaves', async () => {
     const app = await renderRoute('PartnerBalance', addDecemberPayment);
+    await app.navigate('Obligation', { targetId: 'visa', dueMonth: '2027-02' });
+    await pressButton(app, 'Already paid');
 
     await app.runAction(() => app.backend.callables.leaveHousehold(SAM));
 
+    expect(screen.getByLabelText('Confirmed: Alex $150.01, Former partner $0')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Invite your partner' })).toBeOnTheScreen();
   });
 

@@ -10,7 +10,7 @@ import { listContributions } from '../../../../domain/home/contributions';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMemberName } from '../../../../hooks/useMemberName';
 import { usePlan } from '../../../../hooks/usePlan';
-import { selectPartnerBalance } from '../../../../store/selectors/partnerBalance';
+import { selectIsPastComparison, selectPartnerBalance } from '../../../../store/selectors/partnerBalance';
 import CardMessage from './CardMessage';
 
 /** What each member has paid toward debt this month, with or without an agreement. */
@@ -20,8 +20,17 @@ export default function PartnerBalanceContent() {
   const getMemberName = useMemberName();
   const month = usePlan((state) => getMonth(state.today));
   const balance = usePlan((state) => selectPartnerBalance(state, month));
+  const isPast = usePlan(selectIsPastComparison);
   const monthName = formatMonth(month, 'name');
 
+  if (isPast) {
+    return (
+      <CardMessage
+        title={t('home.cards.partnerBalance.past')}
+        message={t('home.cards.partnerBalance.pastHint')}
+      />
+    );
+  }
   if (!balance) {
     return (
       <CardMessage
