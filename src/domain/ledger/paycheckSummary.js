@@ -1,4 +1,4 @@
-import { sumBy } from '../arrays';
+import { indexById, sumBy } from '../arrays';
 import { getAssignmentCommitment } from './commitments';
 import { findDuplicatePaycheckId, listAssignments } from './planIndex';
 import { describeTarget } from './targets';
@@ -47,6 +47,8 @@ export function summarizePaycheck(ledger, paycheckId) {
   const lines = isDraft ? [] : listPaycheckLines(ledger, paycheck);
   const openLines = lines.filter((line) => line.isOpen);
   const payableLines = openLines.filter((line) => !line.isSetAside);
+  // A correction can leave a protected and a set-aside line for one obligation.
+  const payableCommitmentsById = indexById(payableLines.map((line) => line.commitment));
   const setAsideLines = lines.filter((line) => line.isSetAside);
   const isClosed = !isDraft && openLines.length === 0 && lines.length === paycheck.assignmentIds.length;
   const shortObligations = lines.filter(isStillShort).map((line) => line.commitment);
@@ -64,7 +66,7 @@ export function summarizePaycheck(ledger, paycheckId) {
     leftToAssign: sumBy(lines, 'releasedAmount'),
     shortObligations,
     shortfall: sumBy(shortObligations, 'shortfall'),
-    confirmableCommitments: payableLines.map((line) => line.commitment),
+    confirmableCommitments: [...payableCommitmentsById.values()],
     duplicatePaycheckId: findDuplicatePaycheckId(ledger.planIndex, paycheck),
   };
 }

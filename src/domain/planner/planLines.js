@@ -66,13 +66,19 @@ function wasProtectedEarlier(obligation, planIndex, { paycheckId, date }) {
   );
 }
 
+function hasSavedSetAside(obligation, paycheckId) {
+  return obligation.lines.some((line) => line.kind === 'setAside' && line.paycheckId === paycheckId);
+}
+
 /**
  * Returns a line for each obligation due by `period.endDate`, by priority: 'protected' when it is carried
  * or due in the pay period, otherwise 'setAside'.
  */
 export function listObligationLines(ledger, period) {
   return listObligations(ledger, period.date, period.endDate).flatMap((obligation) => {
-    const isCarried = wasProtectedEarlier(obligation, ledger.planIndex, period);
+    const isCarried =
+      wasProtectedEarlier(obligation, ledger.planIndex, period) &&
+      !hasSavedSetAside(obligation, period.paycheckId);
     const isProtected = isCarried || isDueInPayPeriod(obligation, period.date, period.nextPayday);
     if (!isProtected && obligation.dueDate > period.endDate) return [];
 

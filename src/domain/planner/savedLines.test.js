@@ -3,8 +3,10 @@ import { selectBucket } from '../../store/selectors/buckets';
 import { selectOpenCommitments } from '../../store/selectors/commitments';
 import { selectDebt } from '../../store/selectors/debts';
 import { selectPaycheckSummary } from '../../store/selectors/paychecks';
+import { selectPaymentDetail } from '../../store/selectors/payments';
 import { buildEditBucketChanges } from '../buckets/bucketChanges';
 import { buildArchiveDebtChanges } from '../debts/debtChanges';
+import { buildUndoPaymentChanges } from '../payments/revisionChanges';
 import { checkPlan } from './planAmounts';
 import { buildSaveDraftChanges, buildSavePlanChanges } from './planChanges';
 import { canRaiseLine } from './planLines';
@@ -182,6 +184,28 @@ describe('correcting a saved paycheck', () => {
 
     const input = resolveRegularInput(plan, { paycheckAmount: 90_00, amounts: {} });
     expect(checkPlan(plan, input).leftToAssign).toBe(0);
+  });
+
+  test('keeps its set-aside after a paycheck of the same date protects the rest', () => {
+    const savedPlan = builder.openPlanner({ nextPaydayOverride: '2027-03-08' });
+    const amounts = { 'visa-setAside-2027-03': 60_00 };
+    builder.applyChanges(buildSavePlanChanges(savedPlan, { paycheckAmount: 60_00, amounts }));
+
+    builder.recordPaycheck({ earnerId: 'sam', amount: 900_00 });
+
+    const plan = builder.openPlanner({ paycheckId: savedPlan.paycheckId });
+    expect(plan.setAsideLines).toMatchObject([{ defaultAmount: 60_00 }]);
+  });
+
+  test('offers an obligation for confirming once when it leaves two lines open for it', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 100_00 });
+    const paymentId = builder.confirmPayment(MINIMUM, { amount: 30_00 });
+    builder.recordPaycheck({ paycheckId, nextPaydayOverride: '2027-03-08' });
+
+    const payment = selectPaymentDetail(builder.state, paymentId);
+    builder.applyChanges(buildUndoPaymentChanges(payment, builder.changeOptions));
+
+    expect(selectPaycheckSummary(builder.state, paycheckId).confirmableCommitments).toHaveLength(1);
   });
 
   test('cannot turn it into a draft', () => {
