@@ -39,7 +39,13 @@ test('buckets and their details', async ({ openPlan, t }) => {
   await captureScreen(page, 'bucket-detail-savings');
 
   await openRoute(page, 'BucketEditor', { bucketId: 'starter-1' });
+  await getRadio(page, t('buckets.kinds.savings.name')).click();
   await captureScreen(page, 'bucket-editor-with-history');
+
+  await getButton(page, t('common.actions.saveChanges')).click();
+  await getRadio(page, t('buckets.kinds.savings.name')).waitFor({ state: 'hidden' });
+  await openRoute(page, 'BucketDetail', { bucketId: 'starter-1' });
+  await captureScreen(page, 'bucket-detail-changed-kind');
 
   await openRoute(page, 'BucketHistory', { bucketId: 'weekend-away' });
   await captureScreen(page, 'bucket-history');
