@@ -57,6 +57,17 @@ function isPastPeriod({ plannedPaychecks }, paycheck, { date, nextPayday }) {
   return isSavedPeriod && plannedPaychecks.at(-1) !== paycheck;
 }
 
+// A changed due day can move an obligation across the next payday, which would drop its open line.
+function restoreSavedKinds(lines, savedLines) {
+  const openLines = savedLines.filter((line) => line.isOpen && line.dueMonth);
+  return lines.map((line) => {
+    const openLine = openLines.find(
+      ({ targetId, dueMonth }) => targetId === line.targetId && dueMonth === line.dueMonth,
+    );
+    return openLine ? createPlanLine(line.target, { ...line, kind: openLine.kind }) : line;
+  });
+}
+
 // A later paycheck protects what has become unfunded since. Requiring it here would reassign spent money.
 function limitToSavedRequirements(lines, savedLines) {
   const savedLinesByKey = indexByLineKey(savedLines);
@@ -92,6 +103,6 @@ export function restoreSavedAmounts(ledger, paycheck, period, lines) {
   const savedLines = listPaycheckLines(ledger, paycheck);
   if (!isPastPeriod(ledger.planIndex, paycheck, period)) return restorePlannedAmounts(lines, savedLines);
 
-  const restoredLines = restorePlannedAmounts(limitToSavedRequirements(lines, savedLines), savedLines);
-  return limitToSavedCoverage(restoredLines, paycheck);
+  const pastLines = limitToSavedRequirements(restoreSavedKinds(lines, savedLines), savedLines);
+  return limitToSavedCoverage(restorePlannedAmounts(pastLines, savedLines), paycheck);
 }

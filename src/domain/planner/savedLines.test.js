@@ -5,7 +5,7 @@ import { selectDebt } from '../../store/selectors/debts';
 import { selectPaycheckSummary } from '../../store/selectors/paychecks';
 import { selectPaymentDetail } from '../../store/selectors/payments';
 import { buildEditBucketChanges } from '../buckets/bucketChanges';
-import { buildArchiveDebtChanges } from '../debts/debtChanges';
+import { buildArchiveDebtChanges, buildEditDebtChanges } from '../debts/debtChanges';
 import { buildUndoPaymentChanges } from '../payments/revisionChanges';
 import { checkPlan } from './planAmounts';
 import { buildSaveDraftChanges, buildSavePlanChanges } from './planChanges';
@@ -195,6 +195,16 @@ describe('correcting a saved paycheck', () => {
 
     const plan = builder.openPlanner({ paycheckId: savedPlan.paycheckId });
     expect(plan.setAsideLines).toMatchObject([{ defaultAmount: 60_00 }]);
+  });
+
+  test('keeps the protected line of a past period when its due day moves beyond that period', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00, nextPaydayOverride: '2027-03-15' });
+    builder.recordPaycheck({ amount: 900_00, date: '2027-03-15' });
+    const debt = selectDebt(builder.state, 'visa');
+
+    builder.applyChanges(buildEditDebtChanges(debt, { dueDay: 20 }, builder.changeOptions));
+
+    expect(builder.openPlanner({ paycheckId }).protectedLines).toMatchObject([{ defaultAmount: 100_00 }]);
   });
 
   test('offers an obligation for confirming once when it leaves two lines open for it', () => {
