@@ -1,3 +1,4 @@
+import './disableKeepAlive.js';
 import './disableMetadataProbe.js';
 
 import { initializeApp } from 'firebase-admin/app';
