@@ -8,6 +8,8 @@ import Button from '../components/Button';
 import ConfirmSheet from '../components/sheets/ConfirmSheet';
 import { useDiscardPrompt } from './useDiscardPrompt';
 
+jest.useFakeTimers();
+
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 

@@ -29,6 +29,8 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn().mockResolvedValue(),
 }));
 
+jest.useFakeTimers();
+
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const plan = {
   userId: 'alex',
