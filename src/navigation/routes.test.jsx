@@ -3,6 +3,7 @@ import { Platform, Pressable, Text } from 'react-native';
 
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { listAccessibilityViolations, listTexts } from '../../test/support/accessibilityAudit';
+import { listRoutes } from '../../test/support/listRoutes';
 import { renderApp } from '../../test/support/renderApp';
 import { renderPlan } from '../../test/support/renderPlan';
 import { enterText } from '../../test/support/screenActions';
@@ -11,8 +12,7 @@ import { buildStarterBucketChanges } from '../domain/buckets/bucketChanges';
 import { SETTINGS_RECORD_ID } from '../domain/collections';
 import { addDays } from '../domain/dates';
 import { i18n } from '../i18n';
-import { selectLatestPaycheck } from '../store/selectors/paychecks';
-import { listStackRoutes } from './routes';
+import { findRoute } from './routes';
 import { getScreenOptions } from './screenOptions';
 
 describe('screen options', () => {
@@ -45,7 +45,6 @@ describe('screen options', () => {
 
 describe('accessibility audit', () => {
   const TODAY = '2027-01-19';
-  const TAB_NAMES = ['Home', 'Debts', 'Buckets', 'Together'];
   // The plan is in euros, unlike store prices and the demo couple's notes. "€0" occurs in fixed instructions.
   const AMOUNT_PATTERN = /€([1-9]|0\.\d)/;
 
@@ -56,26 +55,6 @@ describe('accessibility audit', () => {
       ...buildStarterBucketChanges(bucketNames, builder.changeOptions),
     ]);
     DEMO_PLAN.buildPlan(builder, { alex: ALEX, sam: SAM, today: TODAY });
-  }
-
-  /** Returns every route of an open plan. Each screen reads only its own of the shared `params`. */
-  function listRoutes(state) {
-    const params = {
-      debtId: 'visa',
-      bucketId: 'weekend-away',
-      targetId: 'store-card',
-      dueMonth: '2027-01',
-      questionId: 'enoughSavings',
-      text: 'Three months of rent',
-      choices: { strategy: 'avalanche', extraMonthly: 500_00, lumpSums: [] },
-      paycheckId: selectLatestPaycheck(state).id,
-      paymentId: state.records.confirmations.findLast(({ kind }) => kind === 'payment').id,
-      meetingId: state.records.meetings.at(-1).id,
-    };
-    return [
-      ...TAB_NAMES.map((name) => ({ name: 'Tabs', params: { screen: name } })),
-      ...listStackRoutes('ready').map(({ name }) => ({ name, params })),
-    ];
   }
 
   test('reports a pressable without a role', () => {
@@ -96,7 +75,8 @@ describe('accessibility audit', () => {
     });
     const violations = [];
 
-    for (const route of listRoutes(app.planStore.getState())) {
+    for (const { name, params } of listRoutes(app.navigationRef.getRootState(), app.planStore.getState())) {
+      const route = findRoute(name).tab ? { name: 'Tabs', params: { screen: name } } : { name, params };
       await app.runAction(() => app.navigationRef.resetRoot({ routes: [route] }));
       const rootElement = screen.toJSON();
       const amountTexts = listTexts(rootElement).filter((text) => AMOUNT_PATTERN.test(text));
