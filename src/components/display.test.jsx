@@ -10,6 +10,18 @@ import HideAmountsButton from './amounts/HideAmountsButton';
 import AppText from './AppText';
 import Avatar from './members/Avatar';
 import ProgressBar from './ProgressBar';
+import ThemeProvider from './ThemeProvider';
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('appearance "%s" sets the native colour scheme to "%s"', (appearance, expectedScheme) => {
+  const nativeAppearance = { setColorScheme: jest.fn() };
+
+  renderComponent(<ThemeProvider />, { preferences: { appearance }, services: { nativeAppearance } });
+
+  expect(nativeAppearance.setColorScheme).toHaveBeenCalledWith(expectedScheme);
+});
 
 describe('AppText', () => {
   test.each([

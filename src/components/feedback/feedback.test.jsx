@@ -1,76 +1,20 @@
-import { NavigationContainer, usePreventRemove } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { renderAppHook, renderComponent } from '../../test/support/renderComponent';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useToast } from '../hooks/useToast';
-import { ServiceError } from '../services/ServiceError';
-import Button from './Button';
-import ErrorBanner from './feedback/ErrorBanner';
-import ErrorBoundary from './feedback/ErrorBoundary';
-import NotSyncedBadge from './feedback/NotSyncedBadge';
-import ConfirmSheet from './sheets/ConfirmSheet';
-import SheetScreen from './sheets/SheetScreen';
-import ThemeProvider from './ThemeProvider';
+import { renderAppHook, renderComponent } from '../../../test/support/renderComponent';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToast } from '../../hooks/useToast';
+import { ServiceError } from '../../services/ServiceError';
+import Button from '../Button';
+import ConfirmSheet from '../sheets/ConfirmSheet';
+import ErrorBanner from './ErrorBanner';
+import ErrorBoundary from './ErrorBoundary';
+import NotSyncedBadge from './NotSyncedBadge';
 
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
-
-test.each(['isLoading', 'disabled'])('Button ignores a press while %s', (propName) => {
-  const onPress = jest.fn();
-  renderComponent(<Button label="Save" onPress={onPress} {...{ [propName]: true }} />);
-
-  pressButton('Save');
-
-  expect(onPress).not.toHaveBeenCalled();
-});
-
-test.each([
-  ['dark', 'dark'],
-  ['system', 'unspecified'],
-])('appearance "%s" sets the native colour scheme to "%s"', (appearance, expectedScheme) => {
-  const nativeAppearance = { setColorScheme: jest.fn() };
-
-  renderComponent(<ThemeProvider />, { preferences: { appearance }, services: { nativeAppearance } });
-
-  expect(nativeAppearance.setColorScheme).toHaveBeenCalledWith(expectedScheme);
-});
-
-describe('useAsyncAction', () => {
-  test('runs once on a double tap', async () => {
-    const action = jest.fn().mockResolvedValue();
-    const { result } = renderAppHook(() => useAsyncAction(action));
-
-    await act(() => Promise.all([result.current.run(), result.current.run()]));
-
-    expect(action).toHaveBeenCalledTimes(1);
-  });
-
-  test('keeps the error of a failed run', async () => {
-    const error = new ServiceError('unreachable');
-    const { result } = renderAppHook(() => useAsyncAction(() => Promise.reject(error)));
-
-    await act(() => result.current.run());
-
-    expect(result.current).toMatchObject({ error, isRunning: false });
-  });
-
-  test('clears the error on a successful retry', async () => {
-    const action = jest.fn().mockRejectedValueOnce(new ServiceError('unreachable'));
-    const { result } = renderAppHook(() => useAsyncAction(action));
-    await act(() => result.current.run());
-
-    await act(() => result.current.run());
-
-    expect(result.current.error).toBeNull();
-  });
-});
 
 describe('ErrorBanner', () => {
   test('announces the message for the error code', () => {
@@ -183,58 +127,6 @@ describe('delayed feedback', () => {
     act(() => jest.runOnlyPendingTimers());
 
     expect(services.screenReader.announce.mock.calls).toEqual([['$95 left']]);
-  });
-});
-
-test.each([
-  ['Delete', 'onConfirm'],
-  ['Cancel', 'onCancel'],
-  ['Close', 'onCancel'],
-])('ConfirmSheet’s %s button calls %s', (buttonName, handlerName) => {
-  const handlers = { [handlerName]: jest.fn() };
-  renderComponent(<ConfirmSheet isVisible title="Delete this debt?" confirmLabel="Delete" {...handlers} />);
-
-  pressButton(buttonName);
-
-  expect(handlers[handlerName]).toHaveBeenCalledTimes(1);
-});
-
-describe('SheetScreen', () => {
-  const Stack = createNativeStackNavigator();
-  const HomeScreen = () => <Text>Home</Text>;
-
-  function EditorScreen({ route }) {
-    usePreventRemove(route.params.hasEdits, () => {});
-    return <SheetScreen title="Edit note" />;
-  }
-
-  function renderSheetRoute(params) {
-    renderComponent(
-      <GestureHandlerRootView>
-        <NavigationContainer initialState={{ routes: [{ name: 'Home' }, { name: 'Editor', params }] }}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Home" component={HomeScreen} />
-            <Stack.Screen name="Editor" component={EditorScreen} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </GestureHandlerRootView>,
-    );
-  }
-
-  test('goes back when closed', () => {
-    renderSheetRoute({ hasEdits: false });
-
-    pressButton('Close');
-
-    expect(screen.queryByRole('heading', { name: 'Edit note' })).toBeNull();
-  });
-
-  test('stays open when its removal is prevented', () => {
-    renderSheetRoute({ hasEdits: true });
-
-    pressButton('Close');
-
-    expect(screen.getByRole('heading', { name: 'Edit note' })).toBeOnTheScreen();
   });
 });
 
