@@ -6,16 +6,23 @@ import { setSubscription } from '../dev/seed/setSubscription';
 import { getAccountToken } from '../functions/purchases/purchaseDocuments';
 import { DAY_MS } from '../functions/shared/durations';
 import { setBillingSettings } from './support/billing';
-import { addBucket, submitBucket } from './support/debts';
 import { test } from './support/fixtures';
-import { getButton, getHeading } from './support/locators';
-import { openRoute } from './support/phone';
+import { getButton, getHeading, getRadio, getTextbox } from './support/locators';
+import { openRoute, waitForRoute } from './support/phone';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
 
 async function openPaywall(page) {
   await openRoute(page, 'Subscription');
   await getButton(page, 'Get Zeroward Pro').click();
+}
+
+async function submitSpendingBucket(page, name) {
+  await openRoute(page, 'Buckets');
+  await getButton(page, 'Add bucket').click();
+  await getRadio(page, 'Spending').click();
+  await getTextbox(page, 'Name').fill(name);
+  await getButton(page, 'Save bucket').click();
 }
 
 function addFiveCustomBuckets(builder) {
@@ -29,7 +36,7 @@ test('acceptance check 10: a sixth custom bucket on the free tier shows the Payw
 }) => {
   const { page } = await openPlan({ buildPlan: addFiveCustomBuckets });
 
-  await submitBucket(page, { name: 'Eating out' });
+  await submitSpendingBucket(page, 'Eating out');
 
   await expect(page.getByText('Free includes 5 custom buckets. Add more with Pro.')).toBeVisible();
   await expect(getButton(page, TRIAL_BUTTON)).toBeVisible();
@@ -37,7 +44,8 @@ test('acceptance check 10: a sixth custom bucket on the free tier shows the Payw
 
 test('a lapse makes only the over-limit bucket read-only', async ({ openPlan }) => {
   const { couple, page } = await openPlan({ isPro: true, buildPlan: addFiveCustomBuckets });
-  await addBucket(page, { name: 'Eating out' });
+  await submitSpendingBucket(page, 'Eating out');
+  await waitForRoute(page, 'Buckets');
 
   await setSubscription(couple.alex.id, Date.now() - DAY_MS);
 

@@ -3,27 +3,25 @@ import { SETTINGS_RECORD_ID } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/dates';
 import { PlanBuilder } from './planBuilder';
 
-const COLOR_KEYS = ['partnerA', 'partnerB'];
+const PROFILES = [
+  { displayName: 'Alex', colorKey: 'partnerA' },
+  { displayName: 'Sam', colorKey: 'partnerB' },
+];
 const STARTER_BUCKET_NAMES = {
   groceries: 'Groceries',
   everydaySpending: 'Everyday spending',
   emergencyFund: 'Emergency fund',
 };
 
-function addSetupRecords(builder, { currency, names }) {
-  const settings = { name: 'Our fresh start', currency, payoffPlan: null };
+function addSetupRecords(builder) {
+  const settings = { name: 'Our fresh start', currency: 'USD', payoffPlan: null };
   builder.applyChanges([
     { collection: 'settings', recordId: SETTINGS_RECORD_ID, fields: settings },
     ...buildStarterBucketChanges(STARTER_BUCKET_NAMES, builder.changeOptions),
   ]);
 
   builder.state.household.memberIds.forEach((userId, index) => {
-    const fields = {
-      displayName: names[index],
-      colorKey: COLOR_KEYS[index],
-      paySchedule: null,
-      recoveryKeySavedAt: null,
-    };
+    const fields = { ...PROFILES[index], paySchedule: null, recoveryKeySavedAt: null };
     builder.applyChanges([{ collection: 'profiles', recordId: userId, fields }], { userId });
   });
 }
@@ -34,15 +32,10 @@ function shiftBefore(actions, currentTime) {
   return actions.map((action) => ({ ...action, time: action.time - excessMs }));
 }
 
-/** Returns the actions that set up a plan, followed by `changes` and by those of `buildPlan`. */
-export function buildCoupleActions(
-  couple,
-  household,
-  { currency = 'USD', names = ['Alex', 'Sam'], historyDayCount = 0, changes = [], buildPlan },
-) {
+/** Returns the actions that set up a plan, followed by those of `buildPlan`. */
+export function buildCoupleActions(couple, household, { historyDayCount = 0, buildPlan }) {
   const builder = new PlanBuilder({ household, today: addDays(couple.today, -historyDayCount) });
-  addSetupRecords(builder, { currency, names });
-  for (const change of changes) builder.applyChanges([change]);
+  addSetupRecords(builder);
   buildPlan?.(builder, couple);
   return shiftBefore(builder.actions, couple.currentTime);
 }

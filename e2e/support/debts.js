@@ -1,4 +1,4 @@
-// Steps through the debt and bucket editors, in English. Amounts and rates are the text that a user types.
+// Steps through the debt editor, in English. Amounts and rates are the text that a user types.
 import { getButton, getRadio, getTextbox } from './locators';
 import { openRoute, waitForRoute } from './phone';
 
@@ -27,25 +27,4 @@ export async function addDebt(
   if (owner) await getRadio(page, owner).click();
   await getButton(page, 'Save debt').click();
   await waitForRoute(page, 'Debts');
-}
-
-/**
- * Submits a new bucket without waiting for the outcome. `kind` is 'Bill' (with `amount` and `dueDay`),
- * 'Spending', 'Savings' or 'Goal' (with `target`).
- */
-export async function submitBucket(page, { name, kind = 'Spending', amount, dueDay, target }) {
-  await openRoute(page, 'Buckets');
-  await getButton(page, 'Add bucket').click();
-  await getRadio(page, kind).click();
-  await getTextbox(page, 'Name').fill(name);
-  if (amount) await getTextbox(page, 'Monthly amount').fill(amount);
-  if (target) await getTextbox(page, /^Target/).fill(target);
-  if (dueDay) await chooseDueDay(page, dueDay);
-  await getButton(page, 'Save bucket').click();
-}
-
-/** Adds a bucket with the `values` of `submitBucket` and stops on the Buckets tab. */
-export async function addBucket(page, values) {
-  await submitBucket(page, values);
-  await waitForRoute(page, 'Buckets');
 }

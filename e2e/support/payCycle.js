@@ -32,15 +32,8 @@ const DEBTS = [
 const PAYDAY = '2027-01-15';
 
 function addEssentials(builder) {
-  for (const debt of DEBTS) builder.addDebt({ ...debt, borrowerId: null });
-  builder.addBucket({
-    id: 'utilities',
-    name: 'Utilities',
-    kind: 'bill',
-    icon: 'utilities',
-    amount: 165_00,
-    dueDay: 20,
-  });
+  for (const debt of DEBTS) builder.addDebt(debt);
+  builder.addBill({ id: 'utilities', name: 'Utilities', icon: 'utilities', amount: 165_00, dueDay: 20 });
 }
 
 function buildRepeatPayday(builder, { alex }) {
@@ -51,7 +44,7 @@ function buildRepeatPayday(builder, { alex }) {
     extraAmounts: { 'starter-2': 85_00, 'starter-3': 200_00, visa: 300_00 },
   });
   builder.setToday(PAYDAY);
-  builder.addBucket({ name: 'Rent', kind: 'bill', icon: 'home', amount: 2350_00, dueDay: 1 });
+  builder.addBill({ name: 'Rent', icon: 'home', amount: 2350_00, dueDay: 1 });
 }
 
 /** Essentials of 780, with no pay schedule and no earlier paycheck. */

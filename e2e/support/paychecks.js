@@ -22,17 +22,11 @@ export function getLineInput(page, title) {
   return getTextbox(page, title);
 }
 
-/**
- * Plans a paycheck that covers the Essentials, from any tab, and ends on its Payday Promise. Amounts are
- * text. `lineAmounts` maps bucket names to amounts, and the bucket `restName` gets what is left.
- */
-export async function recordPaycheck(page, { amount, lineAmounts = {}, restName = 'Groceries' }) {
+/** From any tab, plans a paycheck of the text `amount` with the rest in Groceries, and ends on its Promise. */
+export async function recordPaycheck(page, { amount }) {
   await openPlanner(page);
   await enterPaycheckAmount(page, amount);
-  for (const [name, lineAmount] of Object.entries(lineAmounts)) {
-    await getLineInput(page, name).fill(lineAmount);
-  }
-  await getLineInput(page, restName).focus();
+  await getLineInput(page, 'Groceries').focus();
   await page.getByRole('button', { name: 'Put the rest here' }).click();
   await getButton(page, 'Save').click();
   await waitForRoute(page, 'PaydayPromise');

@@ -19,11 +19,9 @@ function addEssentials(builder) {
     aprMilliPercent: 24_990,
     minimum: 245_00,
     dueDay: 20,
-    borrowerId: null,
   });
-  const addBill = (values) => builder.addBucket({ kind: 'bill', ...values });
-  addBill({ id: 'utilities', name: 'Utilities', icon: 'utilities', amount: 165_00, dueDay: 21 });
-  addBill({ id: 'rent', name: 'Rent', icon: 'home', amount: 1450_00, dueDay: 28 });
+  builder.addBill({ id: 'utilities', name: 'Utilities', icon: 'utilities', amount: 165_00, dueDay: 21 });
+  builder.addBill({ id: 'rent', name: 'Rent', icon: 'home', amount: 1450_00, dueDay: 28 });
 }
 
 /** Two short paychecks on one day. Sam reordered the second, and Utilities is not due. */

@@ -1,6 +1,6 @@
 import { addDays, addMonths, getMonth } from '../../src/domain/dates';
 
-const DEBT_DEFAULTS = { type: 'card', dueDay: 25, borrowerId: null };
+const DEBT_DEFAULTS = { type: 'card', dueDay: 25 };
 
 function buildPlan(builder, { today }) {
   const addDebt = (values) => builder.addDebt({ ...DEBT_DEFAULTS, ...values });
@@ -8,7 +8,7 @@ function buildPlan(builder, { today }) {
   addDebt({ name: 'Visa card', balance: 8400_00, aprMilliPercent: 24_990, minimum: 150_00 });
   addDebt({ name: 'Sofa', balance: 1300_00, aprMilliPercent: 29_990, minimum: 40_00, promotion });
   addDebt({ id: 'store', name: 'Store card', balance: 1400_00, aprMilliPercent: 19_990, minimum: 60_00 });
-  builder.addBucket({ name: 'Rent', kind: 'bill', icon: 'home', amount: 1450_00, dueDay: 28 });
+  builder.addBill({ name: 'Rent', icon: 'home', amount: 1450_00, dueDay: 28 });
   builder.updateBalance('store', 0);
 
   builder.recordPaycheck({ amount: 1500_00 });
