@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { createEmail } from '../dev/seed/seedUser';
+import { createEmailAddress } from '../dev/seed/seedUser';
 import { test } from './support/fixtures';
 import { enterEmailCode, readInviteCode, requestEmailCode, signUp } from './support/onboarding';
 import { openRoute, restartApp, waitForRoute } from './support/phone';
@@ -19,7 +19,7 @@ async function submitPassword(page, password) {
 
 test('refuses a wrong code, then signs in with the e-mailed one', async ({ openPhone }) => {
   const page = await openPhone();
-  const email = createEmail();
+  const email = createEmailAddress();
   await requestEmailCode(page, email);
   const code = await readEmailCode(email);
 
@@ -41,7 +41,7 @@ test('stays signed in after a restart', async ({ openPhone }) => {
 
 test('signs back in with the password chosen at sign-up', async ({ openPhone }) => {
   const page = await openPhone();
-  const email = createEmail();
+  const email = createEmailAddress();
   await openPasswordSignIn(page, email);
   await page.getByRole('button', { name: 'Create an account' }).click();
   await waitForRoute(page, 'PasswordSignUp');

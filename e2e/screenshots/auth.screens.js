@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { adminAuth } from '../../dev/backend/admin';
-import { createEmail } from '../../dev/seed/seedUser';
+import { createEmailAddress } from '../../dev/seed/seedUser';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getTextbox } from '../support/locators';
@@ -9,7 +9,7 @@ import { readEmailCode } from '../support/readEmailCode';
 
 test('sign-in by code', async ({ openPhone, t }) => {
   const page = await openPhone();
-  const { email } = await adminAuth.createUser({ email: createEmail(), password: 'unverified' });
+  const { email } = await adminAuth.createUser({ email: createEmailAddress(), password: 'unverified' });
   await captureScreen(page, 'auth-welcome');
 
   await page.getByRole('textbox').fill('alex@example');
@@ -46,7 +46,7 @@ test('sign-in by password', async ({ openPhone, t }) => {
   const page = await openPhone({ path: '/join/K7M4QX' });
   await captureScreen(page, 'auth-welcome-invited');
 
-  await page.getByRole('textbox').fill(createEmail());
+  await page.getByRole('textbox').fill(createEmailAddress());
   await getButton(page, t('auth.welcome.usePassword')).click();
   await captureScreen(page, 'auth-password-sign-in');
 

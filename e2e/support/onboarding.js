@@ -1,5 +1,5 @@
 // Steps through the real sign-in and household screens, in English.
-import { createEmail } from '../../dev/seed/seedUser';
+import { createEmailAddress } from '../../dev/seed/seedUser';
 import { attachListeners } from './attachListeners';
 import { waitForRoute } from './phone';
 import { readEmailCode } from './readEmailCode';
@@ -17,7 +17,7 @@ export async function enterEmailCode(page, code) {
 }
 
 /** From Welcome, signs up with an e-mailed code and stops on Household Setup. Resolves to the address. */
-export async function signUp(page, email = createEmail()) {
+export async function signUp(page, email = createEmailAddress()) {
   await requestEmailCode(page, email);
   await enterEmailCode(page, await readEmailCode(email));
   await waitForRoute(page, 'HouseholdSetup');

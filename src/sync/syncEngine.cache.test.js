@@ -1,8 +1,8 @@
+import { HOUR_MS } from '../../functions/shared/durations';
 import {
   buildChange,
   createSyncHousehold,
   flushPromises,
-  HOUR_MS,
   START_TIME,
   startCouple,
 } from '../../test/support/syncHousehold';

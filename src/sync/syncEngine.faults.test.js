@@ -1,4 +1,5 @@
-import { buildChange, HOUR_MS, HOUSEHOLD_ID, startCouple } from '../../test/support/syncHousehold';
+import { HOUR_MS } from '../../functions/shared/durations';
+import { buildChange, HOUSEHOLD_ID, startCouple } from '../../test/support/syncHousehold';
 import { encryptText } from '../services/secretbox';
 import { eraseLocalData } from './localStore';
 

@@ -1,7 +1,7 @@
+import { HOUR_MS } from '../../functions/shared/durations';
 import {
   buildChange,
   flushPromises,
-  HOUR_MS,
   HOUSEHOLD_ID,
   START_TIME,
   startCouple,

@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { createEmailAddress } from '../../dev/seed/seedUser';
 import { dumpHousehold, readFields, seedRecord } from './support/documents';
 import { countOutcomes } from './support/outcomes';
-import {
-  createEmailAddress,
-  createTestServer,
-  createUser,
-  getWrongCode,
-  UNKNOWN_CODE,
-} from './support/testServer';
+import { createTestServer, createUser, getWrongCode, UNKNOWN_CODE } from './support/testServer';
 
 // These tests run concurrently because the emulator takes seconds to time out two conflicting transactions.
 const server = createTestServer();

@@ -12,8 +12,8 @@ import { randomUUID } from 'node:crypto';
 import { fetchMessages } from '../../dev/backend/inbox';
 import { LOOPBACK_HOST, PORTS } from '../../dev/ports';
 import { PROJECT_ID } from '../../dev/project';
+import { createEmailAddress } from '../../dev/seed/seedUser';
 import { getOutcome } from './support/outcomes';
-import { createEmailAddress } from './support/testServer';
 
 const PASSWORD = 'registered before verification';
 

@@ -1,8 +1,9 @@
+import { createEmailAddress } from '../../dev/seed/seedUser';
 import { DAY_MS, MINUTE_MS } from '../../functions/shared/durations';
 import { RATE_LIMITS } from '../../functions/shared/rateLimits';
 import { getEmailCodeRef } from '../../functions/signIn/emailCodes';
 import { getOutcome, repeatCall } from './support/outcomes';
-import { createEmailAddress, createTestServer, createUser } from './support/testServer';
+import { createTestServer, createUser } from './support/testServer';
 
 const EMAIL = 'sam@example.com';
 

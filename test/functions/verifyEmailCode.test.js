@@ -1,8 +1,9 @@
 import { adminAuth } from '../../dev/backend/admin';
+import { createEmailAddress } from '../../dev/seed/seedUser';
 import { MINUTE_MS } from '../../functions/shared/durations';
 import { RATE_LIMITS } from '../../functions/shared/rateLimits';
 import { getOutcome, repeatCall } from './support/outcomes';
-import { createEmailAddress, createTestServer, createUser, getWrongCode } from './support/testServer';
+import { createTestServer, createUser, getWrongCode } from './support/testServer';
 
 let server;
 

@@ -1,6 +1,6 @@
+import { DAY_MS } from '../../functions/shared/durations';
 import { renderApp } from './renderApp';
 import { DEBT_CHANGE } from './sessionDevice';
-import { DAY_MS } from './testHousehold';
 
 test.each(['signedOut', 'syncing', 'ready'])('launches in stage %s', async (stage) => {
   const app = await renderApp({ stage });

@@ -1,4 +1,5 @@
 import { encryptActions } from '../../dev/seed/encryptActions';
+import { HOUR_MS } from '../../functions/shared/durations';
 import { createSyncEngine } from '../../src/sync/syncEngine';
 import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryNetwork } from './memoryNetwork';
@@ -8,7 +9,6 @@ import { createNodeCrypto } from './nodeCrypto';
 
 export const HOUSEHOLD_ID = 'household';
 export const START_TIME = Date.UTC(2027, 0, 15);
-export const HOUR_MS = 3_600_000;
 
 const runningEngines = [];
 

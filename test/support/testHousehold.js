@@ -1,4 +1,5 @@
 import { encryptActions } from '../../dev/seed/encryptActions';
+import { DAY_MS } from '../../functions/shared/durations';
 import { SETTINGS_RECORD_ID } from '../../src/domain/collections';
 import { formatRecoveryKey } from '../../src/domain/recoveryKey';
 import { KEY_LENGTH } from '../../src/services/keyStore';
@@ -15,8 +16,6 @@ export const SAM = { id: 'sam', email: 'sam@example.com', password: 'sam-passwor
 export const HOUSEHOLD_ID = 'fresh-start';
 export const HOUSEHOLD_KEY = Uint8Array.from({ length: KEY_LENGTH }, (_, index) => index * 7);
 export const RECOVERY_KEY = formatRecoveryKey(HOUSEHOLD_KEY, HOUSEHOLD_ID);
-
-export const DAY_MS = 24 * 3_600_000;
 
 /** Tuesday 2027-01-19 at 09:00 local time. */
 export const CURRENT_TIME = new Date(2027, 0, 19, 9).getTime();

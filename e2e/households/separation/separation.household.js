@@ -1,6 +1,6 @@
 // Camille and Noé keep a EUR plan in French. Each replaces a phone, and then Noé leaves.
 // The expected figures are calculated from the rules in docs/user-guide.md, without the app's code.
-import { createEmail } from '../../../dev/seed/seedUser';
+import { createEmailAddress } from '../../../dev/seed/seedUser';
 import { test } from '../../support/fixtures';
 import { saveRecoveryKey, unlockWithCode, unlockWithRecoveryKey } from './keys';
 import { simulateNovember } from './november';
@@ -13,8 +13,8 @@ test.use({ locale: 'fr-FR', timezoneId: 'Europe/Paris' });
 test('a EUR plan in French that loses its phones and later separates', async ({ openPhone, t }) => {
   // The dates are in the past, because a phone over a week ahead of the server shows every invite as expired.
   const openNewPhone = async (email, time) => ({ page: await openPhone({ time }), t, email });
-  const camille = await openNewPhone(createEmail(), '2025-09-01T07:00Z');
-  const noe = await openNewPhone(createEmail(), '2025-09-01T07:00Z');
+  const camille = await openNewPhone(createEmailAddress(), '2025-09-01T07:00Z');
+  const noe = await openNewPhone(createEmailAddress(), '2025-09-01T07:00Z');
 
   await createSharedPlan(camille, noe);
   const recoveryKey = await test.step('Camille saves the recovery key', () => saveRecoveryKey(camille));

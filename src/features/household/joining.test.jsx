@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
+import { DAY_MS } from '../../../functions/shared/durations';
 import { renderApp } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/screenActions';
-import { ALEX, DAY_MS, HOUSEHOLD_ID, SAM } from '../../../test/support/testHousehold';
+import { ALEX, HOUSEHOLD_ID, SAM } from '../../../test/support/testHousehold';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 

@@ -1,16 +1,10 @@
+import { DAY_MS } from '../../../functions/shared/durations';
 import {
   createSeededBackend,
   launchNewDevice,
   launchUnlockedDevice,
 } from '../../../test/support/sessionDevice';
-import {
-  ALEX,
-  createInviteAs,
-  DAY_MS,
-  HOUSEHOLD_ID,
-  RECOVERY_KEY,
-  SAM,
-} from '../../../test/support/testHousehold';
+import { ALEX, createInviteAs, HOUSEHOLD_ID, RECOVERY_KEY, SAM } from '../../../test/support/testHousehold';
 
 const SOLO_SETUP = { displayName: 'Sam', planName: 'Just me', currency: 'USD' };
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../functions/shared/durations';
 import { emitAppState } from '../../../test/support/appState';
 import {
   createSeededBackend,
@@ -5,7 +6,7 @@ import {
   launchSession,
   launchUnlockedDevice,
 } from '../../../test/support/sessionDevice';
-import { ALEX, DAY_MS, HOUSEHOLD_ID, HOUSEHOLD_KEY } from '../../../test/support/testHousehold';
+import { ALEX, HOUSEHOLD_ID, HOUSEHOLD_KEY } from '../../../test/support/testHousehold';
 import { createTestServices } from '../../../test/support/testServices';
 import { ServiceError } from '../../services/ServiceError';
 

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { adminAuth, adminFirestore } from '../../../dev/backend/admin';
 import { setFakeSubscription } from '../../../dev/fakePurchase';
 import { fakePurchaseVerifiers } from '../../../dev/functions/purchaseVerifier';
+import { createEmailAddress } from '../../../dev/seed/seedUser';
 import { createFunctions } from '../../../functions/createFunctions';
 import { DAY_MS } from '../../../functions/shared/durations';
 
@@ -14,10 +15,6 @@ export const UNKNOWN_CODE = '000000';
 
 export function getWrongCode(emailCode) {
   return emailCode === '000000' ? '111111' : '000000';
-}
-
-export function createEmailAddress() {
-  return `${randomUUID()}@example.com`;
 }
 
 /** Creates a password account and returns it as a caller. `authTime` is in seconds. */

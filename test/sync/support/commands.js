@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { HOUR_MS } from '../../../functions/shared/durations';
 import { CHANGE_BUILDERS, getLedger, pickItem } from './userActions';
 
-const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 const CLOCK_OFFSETS_MS = [0, 5 * HOUR_MS, -5 * HOUR_MS, 3 * YEAR_MS, -3 * YEAR_MS];
 

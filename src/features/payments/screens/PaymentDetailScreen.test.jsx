@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '../../../../functions/shared/durations';
 import { chooseOption } from '../../../../test/support/formActions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { renderPlan } from '../../../../test/support/renderPlan';
@@ -10,7 +11,6 @@ import {
   VISA_MINIMUM,
 } from '../../../../test/support/renderPromise';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
-import { DAY_MS } from '../../../../test/support/testHousehold';
 import { buildWithdrawalChanges } from '../../../domain/payments/paymentChanges';
 import { buildEditPaymentChanges } from '../../../domain/payments/revisionChanges';
 import { selectBucket } from '../../../store/selectors/buckets';

@@ -1,6 +1,7 @@
 import { buildFakePurchase } from '../../../../dev/fakePurchase';
+import { DAY_MS } from '../../../../functions/shared/durations';
 import { renderApp } from '../../../../test/support/renderApp';
-import { CURRENT_TIME, DAY_MS } from '../../../../test/support/testHousehold';
+import { CURRENT_TIME } from '../../../../test/support/testHousehold';
 import { selectTier } from '../../../store/selectors/entitlement';
 
 const countRechecks = (app) =>

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFakePurchase } from '../../../../dev/fakePurchase';
+import { DAY_MS } from '../../../../functions/shared/durations';
 import { chooseOption } from '../../../../test/support/formActions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { pressButton } from '../../../../test/support/screenActions';
-import { CURRENT_TIME, DAY_MS, SAM } from '../../../../test/support/testHousehold';
+import { CURRENT_TIME, SAM } from '../../../../test/support/testHousehold';
 import { ServiceError } from '../../../services/ServiceError';
 import { selectSubscription, selectTier } from '../../../store/selectors/entitlement';
 
