@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getTextbox } from '../support/locators';
 import { openRoute, waitForRoute } from '../support/phone';
-import { fillStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { fillStorage } from './support/storageStates';
 
 async function enterPlanName(page, t) {
   await page.getByRole('button', { name: t('household.fields.planName') }).click();

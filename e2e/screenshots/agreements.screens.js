@@ -1,12 +1,12 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
-import { closeSheet } from '../support/closeSheet';
 import { test } from '../support/fixtures';
 import { buildForecastSeed, SMALL_LOAN, VISA_CARD } from '../support/forecast';
 import { getButton, getRadio, getTextbox } from '../support/locators';
 import { openRoute } from '../support/phone';
-import { hideAmounts, removePartner } from '../support/planStates';
-import { fillStorage, stallStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { closeSheet } from './support/closeSheet';
+import { hideAmounts, removePartner } from './support/planStates';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 const NEW_PLAN = buildForecastSeed([VISA_CARD, SMALL_LOAN]);
 const SEEDS_BY_STATE = {

@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 
 import { adminAuth } from '../../dev/backend/admin';
 import { createEmailAddress } from '../../dev/seed/seedUser';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getTextbox } from '../support/locators';
 import { readEmailCode } from '../support/readEmailCode';
+import { captureScreen } from './support/captureScreen';
 
 test('sign-in by code', async ({ openPhone, t }) => {
   const page = await openPhone();

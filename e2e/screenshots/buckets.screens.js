@@ -1,10 +1,10 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { buildArchiveBucketChanges } from '../../src/domain/buckets/bucketChanges';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getRadio, getTextbox } from '../support/locators';
 import { openRoute, waitForRoute } from '../support/phone';
-import { fillStorage, stallStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 function addTwoGoals(builder) {
   builder.addBucket({ id: 'trip', name: 'Weekend away', kind: 'goal', icon: 'travel', target: 850_00 });

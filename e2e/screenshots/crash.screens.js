@@ -1,6 +1,6 @@
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openRoute } from '../support/phone';
+import { captureScreen } from './support/captureScreen';
 
 test('a render error', async ({ openPlan, t }) => {
   const { page } = await openPlan();

@@ -1,10 +1,10 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getTextbox } from '../support/locators';
 import { openRoute, waitForRoute } from '../support/phone';
-import { hideAmounts, removePartner } from '../support/planStates';
-import { fillStorage, stallStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { hideAmounts, removePartner } from './support/planStates';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 const CARD = { type: 'card', aprMilliPercent: 24_990, minimum: 40_00, dueDay: 25, borrowerId: null };
 const LONGEST_NAME = 'Lakeside Community Credit Union home equity line (two of us)';

@@ -1,11 +1,11 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
-import { closeSheet } from '../support/closeSheet';
 import { test } from '../support/fixtures';
 import { buildForecastSeed, SMALL_LOAN, VISA_CARD } from '../support/forecast';
 import { getButton, getTextbox } from '../support/locators';
 import { openRoute } from '../support/phone';
-import { fillStorage, stallStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { closeSheet } from './support/closeSheet';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 const SEEDS_BY_STATE = {
   'no-debts': buildForecastSeed([]),

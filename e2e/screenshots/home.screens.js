@@ -1,10 +1,10 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { FIRST_PAYDAY } from '../support/payCycle';
 import { openRoute, setClock } from '../support/phone';
-import { hideAmounts, removePartner } from '../support/planStates';
+import { captureScreen } from './support/captureScreen';
+import { hideAmounts, removePartner } from './support/planStates';
 
 const DEMO_SEED = { ...DEMO_PLAN, today: '2027-01-19' };
 

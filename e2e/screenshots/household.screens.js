@@ -3,10 +3,10 @@ import { addDays } from 'date-fns/addDays';
 
 import { seedCouple } from '../../dev/seed/seedCouple';
 import { seedUser } from '../../dev/seed/seedUser';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getHeading, getTextbox } from '../support/locators';
 import { openRoute, setClock, waitForRoute } from '../support/phone';
+import { captureScreen } from './support/captureScreen';
 
 async function waitForCode(page, t) {
   await expect(getButton(page, t('common.actions.copy'))).toBeEnabled();

@@ -3,12 +3,12 @@ import { addMeeting } from '../../dev/seed/meetings';
 import { buildArchiveBucketChanges } from '../../src/domain/buckets/bucketChanges';
 import { addDays, getDayOfMonth } from '../../src/domain/dates';
 import { FREE_LIMITS } from '../../src/domain/entitlements';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { goOnline, openRoute } from '../support/phone';
-import { hideAmounts, removePartner } from '../support/planStates';
-import { fillStorage, stallStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { hideAmounts, removePartner } from './support/planStates';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 /** Extends the demo plan with an unfunded bill and a plan that no longer balances. */
 function buildFullAgenda(builder, couple) {

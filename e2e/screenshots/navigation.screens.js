@@ -1,6 +1,6 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { captureScreen } from './support/captureScreen';
 
 test('add menu', async ({ openPlan, t }) => {
   const { page } = await openPlan(DEMO_PLAN);

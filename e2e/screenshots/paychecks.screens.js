@@ -1,12 +1,12 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getRadio, getTextbox } from '../support/locators';
 import { FIRST_PAYDAY, REPEAT_PAYDAY } from '../support/payCycle';
 import { enterPaycheckAmount } from '../support/paychecks';
 import { openRoute, waitForRoute } from '../support/phone';
-import { hideAmounts, removePartner } from '../support/planStates';
-import { fillStorage, stallStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { hideAmounts, removePartner } from './support/planStates';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 /** Alex expects 420 against Essentials of 780. */
 function buildShortPayday(builder, { alex, today }) {

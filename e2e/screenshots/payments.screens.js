@@ -1,18 +1,18 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { selectLatestPaycheck } from '../../src/store/selectors/paychecks';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getRadio, getTextbox } from '../support/locators';
+import { openRoute } from '../support/phone';
+import { captureScreen } from './support/captureScreen';
 import {
   buildConflictPlan,
   buildDecemberPlan,
   buildRescuePlan,
   buildReversalPlan,
   buildSetAsidePlan,
-} from '../support/paymentPlans';
-import { openRoute } from '../support/phone';
-import { removePartner } from '../support/planStates';
-import { fillStorage, stallStorage } from '../support/storageStates';
+} from './support/paymentPlans';
+import { removePartner } from './support/planStates';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 // A sheet leaves the buttons of the screen below it in the page.
 const pressFrontButton = (page, name) => getButton(page, name).last().click();

@@ -1,11 +1,11 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
 import { addDays } from '../../src/domain/dates';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { buildForecastSeed, VISA_CARD } from '../support/forecast';
 import { openRoute, setClock } from '../support/phone';
-import { hideAmounts } from '../support/planStates';
-import { ALL_INSIGHTS_PLAN } from '../support/progress';
+import { captureScreen } from './support/captureScreen';
+import { hideAmounts } from './support/planStates';
+import { ALL_INSIGHTS_PLAN } from './support/progress';
 
 function payOffOnlyDebt(builder, { today }) {
   const id = builder.addDebt({ ...VISA_CARD, type: 'card', dueDay: 15, borrowerId: null });

@@ -1,11 +1,11 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
-import { closeSheet } from '../support/closeSheet';
 import { test } from '../support/fixtures';
 import { getButton, getRadio, getTextbox } from '../support/locators';
 import { goOnline, openRoute } from '../support/phone';
-import { removePartner } from '../support/planStates';
-import { fillStorage, stallStorage } from '../support/storageStates';
+import { captureScreen } from './support/captureScreen';
+import { closeSheet } from './support/closeSheet';
+import { removePartner } from './support/planStates';
+import { fillStorage, stallStorage } from './support/storageStates';
 
 test('questions in each status, offline and after the partner leaves', async ({ openPlan, t }) => {
   const { couple, page } = await openPlan({ ...DEMO_PLAN, isPro: true });

@@ -1,9 +1,9 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openRoute, setClock } from '../support/phone';
-import { hideAmounts } from '../support/planStates';
 import { setPushState } from '../support/push';
+import { captureScreen } from './support/captureScreen';
+import { hideAmounts } from './support/planStates';
 
 test('reminder settings and in-app reminders', async ({ openPlan, t }) => {
   const { page } = await openPlan({ ...DEMO_PLAN, today: '2027-01-19', isPro: true });

@@ -1,8 +1,8 @@
 import { DEMO_PLAN } from '../../dev/seed/demoPlan';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
 import { openRoute } from '../support/phone';
+import { captureScreen } from './support/captureScreen';
 
 test('Settings and the export of a free plan of one', async ({ openPlan, t }) => {
   const { page } = await openPlan({ hasPartner: false });

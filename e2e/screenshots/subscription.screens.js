@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { setBillingSettings, suspendBillingMethod } from '../support/billing';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { openRoute } from '../support/phone';
+import { captureScreen } from './support/captureScreen';
 
 test('paywall', async ({ openPlan, t }) => {
   const { page } = await openPlan();

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { seedCouple } from '../../dev/seed/seedCouple';
-import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getHeading, getTextbox } from '../support/locators';
 import { goOnline, openRoute, signIn, waitForRoute } from '../support/phone';
+import { captureScreen } from './support/captureScreen';
 
 test('an edit that is unsent, then refused', async ({ openPlan, t }) => {
   const { page } = await openPlan();

@@ -1,11 +1,14 @@
 // `buildPlan` functions for the states of a Payday Promise. They expect `today` to be 2027-01-19.
-import { buildNotDueChanges } from '../../src/domain/ledger/obligationChanges';
-import { buildWithdrawalChanges } from '../../src/domain/payments/paymentChanges';
-import { buildEditPaymentChanges, buildUndoPaymentChanges } from '../../src/domain/payments/revisionChanges';
-import { buildDeletePaycheckChanges, buildSaveDraftChanges } from '../../src/domain/planner/planChanges';
-import { selectBucket } from '../../src/store/selectors/buckets';
-import { selectCommitment } from '../../src/store/selectors/commitments';
-import { selectPaymentDetail } from '../../src/store/selectors/payments';
+import { buildNotDueChanges } from '../../../src/domain/ledger/obligationChanges';
+import { buildWithdrawalChanges } from '../../../src/domain/payments/paymentChanges';
+import {
+  buildEditPaymentChanges,
+  buildUndoPaymentChanges,
+} from '../../../src/domain/payments/revisionChanges';
+import { buildDeletePaycheckChanges, buildSaveDraftChanges } from '../../../src/domain/planner/planChanges';
+import { selectBucket } from '../../../src/store/selectors/buckets';
+import { selectCommitment } from '../../../src/store/selectors/commitments';
+import { selectPaymentDetail } from '../../../src/store/selectors/payments';
 
 const VISA = { targetId: 'visa', dueMonth: '2027-01' };
 const UTILITIES = { targetId: 'utilities', dueMonth: '2027-01' };

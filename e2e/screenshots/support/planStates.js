@@ -1,5 +1,5 @@
-import { adminFirestore } from '../../dev/backend/admin';
-import { openRoute } from './phone';
+import { adminFirestore } from '../../../dev/backend/admin';
+import { openRoute } from '../../support/phone';
 
 /** Turns on "Hide amounts" from Home. */
 export async function hideAmounts(page, t) {

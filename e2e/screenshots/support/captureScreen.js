@@ -1,9 +1,9 @@
 import { test } from '@playwright/test';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from '../../dev/tools/paths';
-import { checkAccessibility } from './accessibility';
-import { waitForStableScreen } from './waitForStableScreen';
+import { ROOT_DIRECTORY } from '../../../dev/tools/paths';
+import { checkAccessibility } from '../../support/accessibility';
+import { waitForStableScreen } from '../../support/waitForStableScreen';
 
 // In points. A smaller overflow is only the list's bottom padding.
 const MIN_OVERFLOW_HEIGHT = 16;

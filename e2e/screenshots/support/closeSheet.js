@@ -1,4 +1,4 @@
-import { getButton } from './locators';
+import { getButton } from '../../support/locators';
 
 /** Presses a sheet's `buttonName` and resolves once the sheet is gone. Until then, it can take the focus back. */
 export async function closeSheet(page, buttonName) {

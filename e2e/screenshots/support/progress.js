@@ -1,4 +1,4 @@
-import { addDays, addMonths, getMonth } from '../../src/domain/dates';
+import { addDays, addMonths, getMonth } from '../../../src/domain/dates';
 
 const DEBT_DEFAULTS = { type: 'card', dueDay: 25 };
 
