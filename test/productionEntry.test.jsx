@@ -13,7 +13,11 @@ jest.mock('expo', () => ({
   registerRootComponent: jest.fn(),
 }));
 // Firestore's phone build is an ES module that Jest cannot load, and a signed-out app only initializes it.
-jest.mock('firebase/firestore', () => ({ initializeFirestore: () => ({}) }));
+jest.mock('firebase/firestore', () => ({
+  initializeFirestore: () => ({}),
+  memoryEagerGarbageCollector: () => ({}),
+  memoryLocalCache: () => ({}),
+}));
 
 // On import, these two load Android modules that jest-expo does not mock.
 jest.mock('@react-native-community/datetimepicker', () => ({}));

@@ -6,7 +6,10 @@ import {
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
+  initializeFirestore,
   limit,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   orderBy,
   query,
   runTransaction,
@@ -19,6 +22,14 @@ import { watchCollections, watchDocument } from './databaseListeners';
 
 // One retry absorbs contention. The default of five takes 8 seconds to fail offline.
 const TRANSACTION_OPTIONS = { maxAttempts: 2 };
+
+export function initializeFirestoreClient(app, { forceLongPolling = false } = {}) {
+  return initializeFirestore(app, {
+    experimentalForceLongPolling: forceLongPolling,
+    // The app has its own cache. By default, the SDK would keep a second copy of a first sync in memory.
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+  });
+}
 
 /**
  * The Firestore adapter. An address is `{ collection, recordId, ownerId }`. An encrypted document is

@@ -1,17 +1,16 @@
 import { initializeApp } from 'firebase/app';
-import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { createAuthService, initializeAuthClient } from './auth';
-import { createDatabaseService } from './database';
+import { createDatabaseService, initializeFirestoreClient } from './database';
 import { createFunctionsService } from './functions';
 
 /** Returns the SDK clients `{ auth, firestore, functions }`. `persistence` stores the signed-in user. */
-export function initializeFirebase({ appOptions, persistence, forceLongPolling = false }) {
+export function initializeFirebase({ appOptions, persistence, forceLongPolling }) {
   const app = initializeApp(appOptions);
   return {
     auth: initializeAuthClient(app, persistence),
-    firestore: initializeFirestore(app, { experimentalForceLongPolling: forceLongPolling }),
+    firestore: initializeFirestoreClient(app, { forceLongPolling }),
     functions: getFunctions(app),
   };
 }

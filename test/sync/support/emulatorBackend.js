@@ -1,12 +1,12 @@
 import { setTimeout as advanceTime } from 'node:timers/promises';
 
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
 
 import { adminFirestore } from '../../../dev/backend/admin';
 import { LOOPBACK_HOST, PORTS } from '../../../dev/ports';
 import { PROJECT_ID } from '../../../dev/project';
-import { createDatabaseService } from '../../../src/services/database';
+import { createDatabaseService, initializeFirestoreClient } from '../../../src/services/database';
 import { createNodeCrypto } from '../../support/nodeCrypto';
 
 const { createId } = createNodeCrypto();
@@ -25,7 +25,7 @@ export async function disconnectClients() {
 export function connectFirestore(userId) {
   const app = initializeApp({ projectId: PROJECT_ID }, createId());
   openApps.push(app);
-  const firestore = getFirestore(app);
+  const firestore = initializeFirestoreClient(app);
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: { sub: userId } });
   return firestore;
 }
