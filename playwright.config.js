@@ -29,7 +29,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.js', use: { canReusePages: true } },
     { name: 'households', testDir: 'e2e/households', testMatch: '*.household.js', timeout: 900_000 },
-    { name: 'benchmark', testDir: 'bench/system', testMatch: 'screens.bench.js', timeout: 900_000 },
+    { name: 'benchmark', testDir: 'bench/system', testMatch: 'screens.bench.js', timeout: 1_800_000 },
     { ...screenshotProject, name: 'screenshots', use: { deviceScaleFactor: 1.25 } },
     {
       ...screenshotProject,

@@ -2,7 +2,8 @@ import { RECORD_COLLECTIONS } from '../domain/collections';
 import { decryptDocument } from './documents';
 import { createRetryTimer, createTaskQueue, yieldToEventLoop } from './scheduling';
 
-const DOWNLOAD_PAGE_SIZE = 200;
+/** The Firestore SDK builds a page in one task, at about 0.5 ms a document in Chromium. */
+const DOWNLOAD_PAGE_SIZE = 50;
 
 /** Payload characters decrypted between yields: about 10 ms without a JIT. */
 const SNAPSHOT_BATCH_LENGTH = 12_000;

@@ -21,13 +21,13 @@ async function readStoredValues(storage) {
 describe('first sync', () => {
   test('reports progress page by page', async () => {
     const { seedRecords, startDevice } = createSyncHousehold();
-    seedRecords(buildConfirmations(250));
+    seedRecords(buildConfirmations(70));
 
     const sam = await startDevice('sam');
 
     const progressReports = sam.publishedStates.flatMap(({ syncState }) => syncState.progress ?? []);
     expect(progressReports).toEqual(
-      [0, 200, 250].map((completedCount) => ({ completedCount, totalCount: 250 })),
+      [0, 50, 70].map((completedCount) => ({ completedCount, totalCount: 70 })),
     );
   });
 
