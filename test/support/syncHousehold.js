@@ -1,5 +1,4 @@
 import { encryptActions } from '../../dev/seed/encryptActions';
-import { HOUR_MS } from '../../functions/shared/durations';
 import { createSyncEngine } from '../../src/sync/syncEngine';
 import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryNetwork } from './memoryNetwork';
