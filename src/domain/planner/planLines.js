@@ -48,13 +48,17 @@ export function canRaiseLine({ isSkipped, dueMonth, target }) {
   return dueMonth ? isEssentialTarget(target) : isActiveTarget(target);
 }
 
-// Saving replaces the lines of `paycheckId`, so what they fund now counts as unfunded.
-function getRequiredAmount(obligation, paycheckId, kind) {
+/**
+ * Returns `{ fundedAmount, requiredAmount }` for a line of `kind` that serves `obligation`. Saving replaces the
+ * lines of `paycheckId`, so what they fund now counts as unfunded.
+ */
+export function getLineFunding(obligation, paycheckId, kind) {
   const ownLines = obligation.lines.filter((line) => line.paycheckId === paycheckId);
   const replacedLine = ownLines.find((line) => line.kind === kind);
   const ownPaidAmount = replacedLine ? Math.min(replacedLine.actual, replacedLine.planned) : 0;
   const otherFunding = obligation.fundedAmount - sumBy(ownLines, 'openAmount') - ownPaidAmount;
-  return Math.max(0, obligation.amount - otherFunding);
+  const requiredAmount = Math.max(0, obligation.amount - otherFunding);
+  return { fundedAmount: obligation.amount - requiredAmount, requiredAmount };
 }
 
 function wasProtectedEarlier(obligation, planIndex, { paycheckId, date }) {
@@ -83,13 +87,13 @@ export function listObligationLines(ledger, period) {
     if (!isProtected && obligation.dueDate > period.endDate) return [];
 
     const kind = isProtected ? 'protected' : 'setAside';
-    const requiredAmount = getRequiredAmount(obligation, period.paycheckId, kind);
+    const { fundedAmount, requiredAmount } = getLineFunding(obligation, period.paycheckId, kind);
     return createPlanLine(obligation.target, {
       kind,
       dueMonth: obligation.dueMonth,
       dueDate: obligation.dueDate,
       obligationAmount: obligation.originalAmount,
-      fundedAmount: obligation.amount - requiredAmount,
+      fundedAmount,
       requiredAmount,
       defaultAmount: isProtected ? requiredAmount : 0,
       isPastDue: obligation.isPastDue,

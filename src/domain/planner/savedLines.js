@@ -1,7 +1,7 @@
 import { sumBy } from '../arrays';
 import { listPaycheckLines } from '../ledger/paycheckSummary';
 import { listAssignments } from '../ledger/planIndex';
-import { createPlanLine, getLineKey } from './planLines';
+import { createPlanLine, getLineFunding, getLineKey } from './planLines';
 
 function indexByLineKey(items) {
   return new Map(items.map((item) => [getLineKey(item), item]));
@@ -64,7 +64,10 @@ function restoreSavedKinds(lines, savedLines) {
     const openLine = openLines.find(
       ({ targetId, dueMonth }) => targetId === line.targetId && dueMonth === line.dueMonth,
     );
-    return openLine ? createPlanLine(line.target, { ...line, kind: openLine.kind }) : line;
+    if (!openLine) return line;
+
+    const { commitment, paycheckId, kind } = openLine;
+    return createPlanLine(line.target, { ...line, kind, ...getLineFunding(commitment, paycheckId, kind) });
   });
 }
 

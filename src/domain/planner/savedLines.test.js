@@ -207,6 +207,17 @@ describe('correcting a saved paycheck', () => {
     expect(builder.openPlanner({ paycheckId }).protectedLines).toMatchObject([{ defaultAmount: 100_00 }]);
   });
 
+  test('keeps the requirement of a partly paid line when its due day moves beyond its past period', () => {
+    const paycheckId = builder.recordPaycheck({ amount: 900_00, nextPaydayOverride: '2027-03-15' });
+    builder.confirmPayment(MINIMUM, { amount: 30_00 });
+    builder.recordPaycheck({ amount: 900_00, date: '2027-03-15' });
+    const debt = selectDebt(builder.state, 'visa');
+
+    builder.applyChanges(buildEditDebtChanges(debt, { dueDay: 20 }, builder.changeOptions));
+
+    expect(builder.openPlanner({ paycheckId }).essentialsTotal).toBe(100_00);
+  });
+
   test('offers an obligation for confirming once when it leaves two lines open for it', () => {
     const paycheckId = builder.recordPaycheck({ amount: 100_00 });
     const paymentId = builder.confirmPayment(MINIMUM, { amount: 30_00 });
