@@ -51,7 +51,8 @@ function assertReplaceable(currentHousehold, replaceSoloHousehold) {
 
 /**
  * Marks the invite used and adds `uid` to its household, in one transaction. It locks only the caller's own
- * documents, and fails its precondition if the invite or its household changes before the commit.
+ * documents, and fails its precondition if the invite or its household changes before the commit. A new
+ * invite changes neither, so it does not stop a call that has already read the wrapped key.
  */
 function redeemInvite({ firestore, clock, getServerSecret }, { inviteRef, uid, replaceSoloHousehold }) {
   const householdRef = inviteRef.parent.parent;
