@@ -35,8 +35,9 @@ export default function BalanceReport({ isPast }) {
   const openAgreements = () => navigation.navigate('Agreements', undefined, { pop: true });
 
   function getTotalLabel() {
-    if (month === null)
+    if (month === null) {
       return t(isPast ? 'agreements.balance.past.total' : 'agreements.balance.totalAllTime');
+    }
     const monthStyle = month === currentMonth ? 'name' : 'long';
     return t('agreements.balance.totalForMonth', { month: formatMonth(month, monthStyle) });
   }
