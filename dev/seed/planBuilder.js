@@ -13,6 +13,7 @@ import { selectCommitment } from '../../src/store/selectors/commitments';
 import { selectDebt } from '../../src/store/selectors/debts';
 import { selectMembers } from '../../src/store/selectors/members';
 import { selectPaycheckSummary, selectPlannerContext } from '../../src/store/selectors/paychecks';
+import { selectPaymentMemberIds } from '../../src/store/selectors/payments';
 import { applyActions } from './applyActions';
 
 const ACTION_INTERVAL_MS = 1000;
@@ -88,7 +89,8 @@ export class PlanBuilder {
 
   /** The last argument of the `build…Changes` functions. */
   get changeOptions() {
-    return { today: this.state.today, createId: this.createId, memberIds: this.state.household.memberIds };
+    const { state, createId } = this;
+    return { today: state.today, createId, memberIds: selectPaymentMemberIds(state) };
   }
 
   setState(values) {

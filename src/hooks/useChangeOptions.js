@@ -1,3 +1,4 @@
+import { selectPaymentMemberIds } from '../store/selectors/payments';
 import { usePlan } from './usePlan';
 import { useServices } from './useServices';
 
@@ -5,6 +6,6 @@ import { useServices } from './useServices';
 export function useChangeOptions() {
   const { crypto } = useServices();
   const today = usePlan((state) => state.today);
-  const memberIds = usePlan((state) => state.household?.memberIds);
+  const memberIds = usePlan(selectPaymentMemberIds);
   return { today, createId: crypto.createId, memberIds };
 }

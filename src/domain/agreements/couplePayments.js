@@ -7,6 +7,14 @@ function isSharedPayment(payment) {
   return payment.memberIds?.length === 2;
 }
 
+/**
+ * Returns the `memberIds` to store in a new debt payment. It is `null` for a sole member who has seen no shared
+ * payment among `payments`, so the payment will count for the plan's first couple.
+ */
+export function getPaymentMemberIds(memberIds, payments) {
+  return memberIds?.length === 2 || payments.some(isSharedPayment) ? memberIds : null;
+}
+
 /** Returns the id of the last member with whom `userId` shared a debt payment, or `null`. */
 export function findLatestPartnerId(payments, userId) {
   const latestPayment = payments.findLast(
@@ -22,20 +30,19 @@ export function listFormerCouple(member, formerPartnerId) {
 }
 
 /**
- * Lists the debt `payments` that were recorded while both members of `couple` were in the plan. Those that
- * precede the plan's first shared payment belong to the couple who shared it.
+ * Lists the debt `payments` that were recorded while both members of `couple` were in the plan. Those without
+ * `memberIds` belong to the couple of the plan's first shared payment.
  */
 export function listCouplePayments(payments, couple) {
   const coupleIds = couple.map((member) => member.id);
   const payerIds = [...coupleIds, PAID_BY_BOTH];
-  const isByCouple = (payment) => coupleIds.every((id) => payment.memberIds?.includes(id));
+  const isByCouple = (payment) => coupleIds.every((id) => payment.memberIds.includes(id));
   const firstSharedPayment = payments.find(isSharedPayment);
   const isFirstCouple = !firstSharedPayment || isByCouple(firstSharedPayment);
-  const sharingStartTime = firstSharedPayment?.createdAt ?? Infinity;
 
   return payments.filter((payment) => {
     if (payment.targetType !== 'debt' || !payerIds.includes(payment.paidBy)) return false;
-    return payment.createdAt < sharingStartTime ? isFirstCouple : isByCouple(payment);
+    return payment.memberIds ? isByCouple(payment) : isFirstCouple;
   });
 }
 

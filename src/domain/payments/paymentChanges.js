@@ -28,7 +28,7 @@ function buildEntryChanges(commitment, fields, createId) {
 
 /**
  * Confirms a payment of `commitment`: in full, in part, its remainder, or with no paycheck. One payment
- * serves every open line of the commitment. A debt payment keeps the household's `memberIds` for Partner Balance.
+ * serves every open line of the commitment. A debt payment stores `memberIds` for Partner Balance.
  */
 export function buildPaymentChanges(
   commitment,

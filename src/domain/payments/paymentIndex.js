@@ -2,7 +2,7 @@
  * An entry is a confirmation of kind 'payment', 'skip' or 'withdrawal' with its revisions applied:
  * `{ id, kind, targetType, targetId, dueMonth, commitmentId, assignmentIds, amount, date, paidBy, note,
  * createdBy, createdAt, isPending }`. `dueMonth` is `null` for an extra. `paidBy` is a uid or `PAID_BY_BOTH`.
- * A skip has `amount` 0, `paidBy` `null` and its reason in `note`.
+ * A skip has `amount` 0, `paidBy` `null` and its reason in `note`. `bucketKind` and `memberIds` are optional.
  *
  * A conflict is `{ id, type, counted, other }`, where `counted` is the entry in force:
  * - type 'payment': `other` is a second payment of the same commitment, which does not count yet.

@@ -173,6 +173,25 @@ describe('in a plan that starts with one member', () => {
 
     expect(getBalance().total).toBe(70_00);
   });
+
+  test('counts a payment from a phone that has not yet seen the partner join', () => {
+    const unsyncedPayment = builder.buildPayment({ targetId: 'visa' }, { amount: 5_00 });
+    setMembers(['alex', 'sam']);
+    payVisa(30_00, 'sam');
+
+    builder.applyChanges(unsyncedPayment);
+
+    expect(getBalance().total).toBe(75_00);
+  });
+
+  test('counts the early payments when the partner’s clock is behind them', () => {
+    setMembers(['alex', 'sam']);
+    builder.setState({ userId: 'sam', currentTime: 0 });
+
+    payVisa(30_00, 'sam');
+
+    expect(getBalance().total).toBe(70_00);
+  });
 });
 
 test('keeps a payment from before the agreement apart', () => {

@@ -2,6 +2,7 @@
 
 import { createSelector } from 'reselect';
 
+import { getPaymentMemberIds } from '../../domain/agreements/couplePayments';
 import { getPaymentDetail, indexPayments } from '../../domain/payments/paymentIndex';
 
 export const selectPaymentIndex = createSelector([(state) => state.records.confirmations], indexPayments);
@@ -9,6 +10,12 @@ export const selectPaymentIndex = createSelector([(state) => state.records.confi
 /** Every payment that counts, to debts and buckets, with edits applied, in recording order. */
 export const selectPayments = createSelector([selectPaymentIndex], (paymentIndex) =>
   paymentIndex.countedEntries.filter((entry) => entry.kind === 'payment'),
+);
+
+/** The `memberIds` that a new debt payment stores. */
+export const selectPaymentMemberIds = createSelector(
+  [(state) => state.household?.memberIds, selectPayments],
+  getPaymentMemberIds,
 );
 
 /** Unresolved conflicts. */
