@@ -28,5 +28,6 @@ export const getVisaBalance = (app) => selectDebt(app.planStore.getState(), 'vis
 export function buildPartnerPayment(app, amount) {
   const state = app.planStore.getState();
   const values = { amount, date: state.today, paidBy: 'sam' };
-  return buildPaymentChanges(selectCommitment(state, VISA_MINIMUM), values, app.services.crypto);
+  const options = { createId: app.services.crypto.createId, memberIds: state.household.memberIds };
+  return buildPaymentChanges(selectCommitment(state, VISA_MINIMUM), values, options);
 }

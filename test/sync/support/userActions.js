@@ -60,6 +60,7 @@ export const CHANGE_BUILDERS = {
   confirmPayment({ ledger, choice, userId, createId }) {
     const unplannedExtra = findCommitment(ledger, { targetId: pickItem(ledger.targets, choice).id });
     const commitment = pickItem([...listOpenCommitments(ledger), unplannedExtra], choice);
-    return buildPaymentChanges(commitment, { amount: 1 + choice, date: TODAY, paidBy: userId }, { createId });
+    const values = { amount: 1 + choice, date: TODAY, paidBy: userId };
+    return buildPaymentChanges(commitment, values, { createId, memberIds: null });
   },
 };
