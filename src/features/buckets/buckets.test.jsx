@@ -60,6 +60,12 @@ describe('the Buckets tab', () => {
     expect(screen.getByText('2 of 5 free buckets')).toBeVisible();
   });
 
+  test('names the goal limit when only a goal is read-only', async () => {
+    await renderPlan(addTwoGoals, { route: TAB_ROUTE, hasLapsed: true });
+
+    expect(screen.getByText('1 goal is over the free limit, so it’s read-only.')).toBeVisible();
+  });
+
   test('has an empty state once every bucket is deleted', async () => {
     await renderPlan((builder) => builder.applyChanges(buildArchiveBucketChanges('groceries')), {
       route: TAB_ROUTE,
