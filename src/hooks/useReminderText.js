@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from './useFormat';
 import { useMemberName } from './useMemberName';
+import { usePlan } from './usePlan';
 
-/** Returns `describeReminder(reminder)`, which gives its in-app `{ title, detail }`. Not for notifications. */
+/**
+ * Returns `describeReminder(reminder)`, which gives its in-app `{ title, detail }`, with `isPastDue` set
+ * if `detail` names a past due date. Not for notifications.
+ */
 export function useReminderText() {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatRelativeDays } = useFormat();
   const getMemberName = useMemberName();
+  const today = usePlan((state) => state.today);
 
   const describersByKind = {
     payday: ({ earnerId, date }) => ({
@@ -24,19 +29,22 @@ export function useReminderText() {
     pastDue: ({ name, unpaidAmount, dueDate }) => ({
       title: name,
       detail: t('reminders.rows.pastDue', { amount: formatAmount(unpaidAmount), date: formatDate(dueDate) }),
+      isPastDue: true,
     }),
     staleBalance: ({ name, asOfDate }) => ({
       title: name,
       detail: t('reminders.rows.staleBalance', { date: formatDate(asOfDate) }),
     }),
-    agreementReview: ({ debt, agreement }) => ({
-      title: debt.name,
-      detail: t('reminders.rows.agreementReview', { date: formatDate(agreement.reviewBy) }),
-    }),
-    nextMove: ({ text, dueDate }) => ({
-      title: text,
-      detail: t('reminders.rows.nextMove', { date: formatDate(dueDate) }),
-    }),
+    agreementReview: ({ debt, agreement }) => {
+      const isPastDue = agreement.reviewBy < today;
+      const detailKey = isPastDue ? 'reminders.rows.agreementReviewWasDue' : 'reminders.rows.agreementReview';
+      return { title: debt.name, detail: t(detailKey, { date: formatDate(agreement.reviewBy) }), isPastDue };
+    },
+    nextMove: ({ text, dueDate }) => {
+      const isPastDue = dueDate < today;
+      const detailKey = isPastDue ? 'reminders.rows.nextMoveWasDue' : 'reminders.rows.nextMove';
+      return { title: text, detail: t(detailKey, { date: formatDate(dueDate) }), isPastDue };
+    },
   };
 
   return ({ kind, subject }) => describersByKind[kind](subject);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePush } from '../../../dev/fakePush';
+import { addNextMove } from '../../../dev/seed/meetings';
 import { toggleSwitch } from '../../../test/support/formActions';
 import { renderPlan } from '../../../test/support/renderPlan';
 import { enterText, pressButton } from '../../../test/support/screenActions';
@@ -165,6 +166,18 @@ describe('in-app reminders', () => {
     await app.setAppState('active');
 
     expect(getScheduled()[0].title).toBe('Due soon');
+  });
+
+  test.each([
+    ['2027-01-18', 'Your next move was due Jan 18'],
+    ['2027-01-19', 'Your next move, due Jan 19'],
+  ])('describe a next move due on %s as "%s"', async (dueDate, expectedText) => {
+    await renderPlan((builder) => addNextMove(builder, { dueDate }), {
+      route: { name: 'ReminderList' },
+      startDate: '2027-01-10',
+    });
+
+    expect(screen.getByRole('button', { name: expectedText })).toBeOnTheScreen();
   });
 
   test('have an empty state', async () => {

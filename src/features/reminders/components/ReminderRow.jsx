@@ -8,8 +8,7 @@ import { KIND_CONFIGS, openReminder } from '../reminderKinds';
 export default function ReminderRow({ reminder }) {
   const navigation = useNavigation();
   const describeReminder = useReminderText();
-  const { title, detail } = describeReminder(reminder);
-  const isPastDue = reminder.kind === 'pastDue';
+  const { title, detail, isPastDue } = describeReminder(reminder);
 
   return (
     <ListRow
