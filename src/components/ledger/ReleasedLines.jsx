@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCommitmentText } from '../../hooks/useCommitmentText';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlan } from '../../hooks/usePlan';
 import { selectOpenTargetLines } from '../../store/selectors/targets';
@@ -13,6 +14,7 @@ import StatusIcon from './StatusIcon';
 export default function ReleasedLines({ targetId }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const { describeDueDate } = useCommitmentText();
   const lines = usePlan((state) => selectOpenTargetLines(state, targetId));
   if (lines.length === 0) return null;
 
@@ -20,13 +22,14 @@ export default function ReleasedLines({ targetId }) {
     <>
       <AppText variant="label">{t('targets.archive.releasedLines', { count: lines.length })}</AppText>
       <RowGroup variant="dashed">
-        {lines.map(({ id, paycheck, dueDate, openAmount }) => (
+        {lines.map(({ id, paycheck, dueDate, isPastDue, openAmount }) => (
           <ListRow
             key={id}
             accessible
             leading={<StatusIcon status="assigned" />}
             title={t('ledger.paycheck', { date: formatDate(paycheck.date) })}
-            subtitle={dueDate && t('ledger.rows.due', { date: formatDate(dueDate) })}
+            subtitle={dueDate && describeDueDate({ dueDate, isPastDue })}
+            subtitleColor={isPastDue ? 'warning' : 'textSecondary'}
             trailing={<Amount amount={openAmount} />}
           />
         ))}

@@ -174,6 +174,18 @@ describe('deleting', () => {
     expect(screen.getByText('Due Jan 25')).toBeVisible();
   });
 
+  test('says when a released past-due line was due', async () => {
+    function addPastDueVisa(builder) {
+      builder.addDebt({ id: 'visa', dueDay: 15 });
+      builder.recordPaycheck({ amount: 1000_00 });
+    }
+    const app = await renderPlan(addPastDueVisa, { route: VISA_ROUTE, startDate: '2027-01-10' });
+
+    await pressButton(app, 'Delete debt');
+
+    expect(screen.getByText('Was due Jan 15')).toBeVisible();
+  });
+
   test('archives the debt and closes its detail too', async () => {
     const app = await renderVisa({}, { route: { name: 'Debts' } });
     await pressButton(app, /Visa card/);
