@@ -5,8 +5,7 @@ function createTransform(platform) {
   const babelOptions = {
     // With `engine`, Babel keeps the syntax that Hermes supports, as it does under Metro.
     caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-    // Most test files never render a sortable list, whose package is slow to load.
-    presets: [['babel-preset-expo', { lazyImports: ['react-native', 'react-native-sortables'] }]],
+    presets: [['babel-preset-expo', { lazyImports: ['react-native'] }]],
   };
   return {
     [`/node_modules/(${ESBUILD_PACKAGES})/.*\\.js$`]: '<rootDir>/test/support/esbuildTransformer.js',
@@ -34,7 +33,12 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.jsx', '<rootDir>/src/services/**/*.test.js'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/mockNativeModules.js',
+      '<rootDir>/test/support/cacheReactNativeExports.js',
+    ],
+    setupFilesAfterEnv: [...baseProject.setupFilesAfterEnv, '<rootDir>/test/support/resetBeforeEach.js'],
     moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/support/TestIcon.jsx' },
     transform: createTransform(platform),
     transformIgnorePatterns: [

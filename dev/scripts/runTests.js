@@ -1,4 +1,5 @@
 // Usage: runTests.js SUITE[,SUITE...] [arguments for Jest or Playwright]
+import { SCREEN_TEST_PATTERN } from '../../test/support/screenTestFiles';
 import { runWithSharedBackend } from '../backend/backend';
 import { EMULATOR_CLIENT_ENV } from '../backend/clientEnvironment';
 import { findChromium } from '../tools/prerequisites';
@@ -30,11 +31,18 @@ function buildInBandJestRun(project, env) {
   return { command, args: [...args, '--runInBand'], env: { ...env, CI: 'true' } };
 }
 
+// Jest reports a leak if a worker takes 500 ms to exit, and freeing the heap of these tests takes longer.
+function buildScreensRun(platform) {
+  const run = buildInBandJestRun(platform, RENDERING_ENV);
+  // The whole suite runs its files through allScreens.test.jsx. With arguments, each file runs by itself.
+  const ignorePattern = runnerArgs.length === 0 ? `<rootDir>/${SCREEN_TEST_PATTERN.source}` : 'allScreens';
+  return { ...run, args: [...run.args, '--testPathIgnorePatterns', '/node_modules/', ignorePattern] };
+}
+
 // The `runs` of one suite are concurrent.
 const SUITES = {
   unit: { runs: [buildJestRun('unit')] },
-  // Jest reports a leak if a worker takes 500 ms to exit, and freeing the heap of these tests takes longer.
-  screens: { runs: PLATFORMS.map((platform) => buildInBandJestRun(platform, RENDERING_ENV)) },
+  screens: { runs: PLATFORMS.map(buildScreensRun) },
   timezone: { runs: TIME_ZONES.map((timeZone) => buildInBandJestRun('timezone', { TZ: timeZone })) },
   emulator: { runs: [buildJestRun('emulator')], needsBackend: true },
   e2e: { runs: [buildPlaywrightRun('journeys')], needsBackend: true, needsBrowser: true },

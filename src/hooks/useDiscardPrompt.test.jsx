@@ -8,7 +8,7 @@ import Button from '../components/Button';
 import ConfirmSheet from '../components/sheets/ConfirmSheet';
 import { useDiscardPrompt } from './useDiscardPrompt';
 
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;

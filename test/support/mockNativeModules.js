@@ -8,3 +8,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-crypto', () => require('./expoCryptoMock'));
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn().mockResolvedValue(),
+  performAndroidHapticsAsync: jest.fn().mockResolvedValue(),
+  selectionAsync: jest.fn().mockResolvedValue(),
+}));

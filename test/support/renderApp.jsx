@@ -80,8 +80,6 @@ export async function renderApp({
   services: serviceOverrides,
   ...householdOptions
 } = {}) {
-  // The first sync in prepareDevice yields through real timers.
-  jest.useRealTimers();
   const backend = createTestBackend(currentTime);
   seedHousehold(backend, { ...householdOptions, members: listSeededMembers(stage, hasPartner) });
   const services = await prepareDevice(backend, { stage, preferences, serviceOverrides });

@@ -38,7 +38,6 @@ describe('toast', () => {
   }
 
   beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
   test('announces its message', () => {
     const { services } = renderToast('Debt saved');
@@ -91,7 +90,6 @@ describe('delayed feedback', () => {
   const buildPlan = (isOnline) => ({ syncState: { isOnline } });
 
   beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
   test('NotSyncedBadge appears at once while offline', () => {
     renderComponent(<NotSyncedBadge />, { plan: buildPlan(false) });

@@ -23,13 +23,7 @@ import PercentField from './PercentField';
 import SwitchField from './SwitchField';
 import TextField from './TextField';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  performAndroidHapticsAsync: jest.fn().mockResolvedValue(),
-  selectionAsync: jest.fn().mockResolvedValue(),
-}));
-
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const plan = {
@@ -163,7 +157,6 @@ describe('choice fields', () => {
   test('a choice plays the platform’s selection haptic', async () => {
     const playHaptic = Platform.select({ android: performAndroidHapticsAsync, ios: selectionAsync });
     renderField(MemberField, { defaultValue: 'alex' });
-    playHaptic.mockClear();
     await pressControl('radio', 'Sam');
 
     expect(playHaptic).toHaveBeenCalledTimes(1);

@@ -7,8 +7,6 @@ import { renderApp } from '../../../test/support/renderApp';
 import { enterText, pressButton } from '../../../test/support/screenActions';
 import { ALEX, HOUSEHOLD_ID, SAM } from '../../../test/support/testHousehold';
 
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
-
 const FIRST_CODE = 'K7M2QA';
 const SECOND_CODE = 'K7M2QB';
 
@@ -42,10 +40,6 @@ async function joinAsSam(app) {
     { collection: 'profiles', recordId: SAM.id, fields: { displayName: 'Sam' } },
   ]);
 }
-
-beforeEach(() => {
-  Linking.addEventListener.mockClear();
-});
 
 describe('Household Setup', () => {
   test('creates the plan with its starter buckets', async () => {

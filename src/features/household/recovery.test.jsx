@@ -14,8 +14,6 @@ import { formatRecoveryKey, parseRecoveryKey } from '../../domain/recoveryKey';
 import { selectInvite } from '../../store/selectors/invite';
 import { selectRecoveryKeySavedAt } from '../../store/selectors/recoveryKey';
 
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
-
 describe('Recovery Key', () => {
   function renderUnsavedKey() {
     const changes = [{ collection: 'profiles', recordId: ALEX.id, fields: { recoveryKeySavedAt: null } }];

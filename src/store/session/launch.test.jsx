@@ -17,8 +17,6 @@ beforeEach(() => {
   backend = createSeededBackend({ changes: [DEBT_CHANGE] });
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('with nothing cached', () => {
   let services;
 

@@ -4,11 +4,6 @@ import { chooseOption, pickOption, toggleSwitch } from '../../../../test/support
 import { renderPlan } from '../../../../test/support/renderPlan';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 
-jest.mock('../../../domain/limits', () => ({
-  ...jest.requireActual('../../../domain/limits'),
-  MAX_DEBT_COUNT: 2,
-}));
-
 const NEW_DEBT_ROUTE = { name: 'DebtEditor' };
 const VISA_ROUTE = { name: 'DebtEditor', params: { debtId: 'visa' } };
 
@@ -52,14 +47,13 @@ describe('a new debt', () => {
   });
 
   test('cannot be saved beyond the limit of a plan', async () => {
-    function addTwoDebts(builder) {
-      builder.addDebt();
-      builder.addDebt();
+    function addMaxDebts(builder) {
+      for (let debtIndex = 0; debtIndex < 200; debtIndex += 1) builder.addDebt();
     }
 
-    await renderPlan(addTwoDebts, { route: NEW_DEBT_ROUTE });
+    await renderPlan(addMaxDebts, { route: NEW_DEBT_ROUTE });
 
-    expect(screen.getByText(/^A plan holds up to 2 debts/)).toBeVisible();
+    expect(screen.getByText(/^A plan holds up to 200 debts/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Save debt' })).toBeDisabled();
   });
 });

@@ -11,11 +11,6 @@ import {
 } from '../../../../test/support/renderPromise';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(async () => {}),
-}));
-
 const AMOUNT_LABEL = 'How much did you pay?';
 
 const getVisaRow = () => screen.getByRole('button', { name: /^Visa card/ });
@@ -31,7 +26,6 @@ describe('a planned line', () => {
   test('is confirmed once by a double tap, with one haptic', async () => {
     const app = await openVisaLine();
     const button = screen.getByRole('button', { name: 'Confirm $100 paid' });
-    Haptics.notificationAsync.mockClear();
 
     fireEvent.press(button);
     fireEvent.press(button);
