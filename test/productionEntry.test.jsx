@@ -27,6 +27,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
 }));
 
+let ProductionApp;
+
 beforeAll(() => {
   Object.assign(process.env, {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
@@ -40,24 +42,20 @@ beforeAll(() => {
   globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   jest.useFakeTimers();
   require('../index');
+  [ProductionApp] = registerRootComponent.mock.lastCall;
 });
 
-beforeEach(() => fetch.mockClear());
-
-function launchApp() {
-  const [[ProductionApp]] = registerRootComponent.mock.calls;
-  render(<ProductionApp />);
-}
+beforeEach(() => jest.useFakeTimers());
 
 test('starts on Welcome without a network request', async () => {
-  launchApp();
+  render(<ProductionApp />);
 
   expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
   expect(fetch).not.toHaveBeenCalled();
 });
 
 test('explains a sign-in attempt that cannot reach the server', async () => {
-  launchApp();
+  render(<ProductionApp />);
 
   await userEvent.paste(await screen.findByLabelText('Email'), 'alex@example.com');
   await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
