@@ -1,16 +1,5 @@
-// These need no Babel plugin, and would take a third of Babel's time.
-const ESBUILD_PACKAGES = '@react-navigation|@scure|@sentry|react-native-reanimated|standard-navigation';
-
 function createTransform(platform) {
-  const babelOptions = {
-    // With `engine`, Babel keeps the syntax that Hermes supports, as it does under Metro.
-    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-    presets: [['babel-preset-expo', { lazyImports: ['react-native'] }]],
-  };
-  return {
-    [`/node_modules/(${ESBUILD_PACKAGES})/.*\\.js$`]: '<rootDir>/test/support/esbuildTransformer.js',
-    '\\.[jt]sx?$': ['babel-jest', babelOptions],
-  };
+  return { '\\.[jt]sx?$': ['<rootDir>/test/support/transformer.js', { platform }] };
 }
 
 const baseProject = {

@@ -6,7 +6,8 @@ import { findChromium } from '../tools/prerequisites';
 import { runCommand, runScript } from '../tools/processes';
 import { updateWebExport } from '../tools/webExport';
 
-const PLATFORMS = ['ios', 'android'];
+// A suite with a backend has its own workers. The others are single processes.
+const STANDALONE_CONCURRENCY = 2;
 
 // One zone on each side of UTC: a date parsed or printed as UTC is off by a day in one of them.
 const TIME_ZONES = ['America/Los_Angeles', 'Asia/Tokyo'];
@@ -39,10 +40,11 @@ function buildScreensRun(platform) {
   return { ...run, args: [...run.args, '--testPathIgnorePatterns', '/node_modules/', ignorePattern] };
 }
 
-// The `runs` of one suite are concurrent.
 const SUITES = {
-  unit: { runs: [buildJestRun('unit')] },
-  screens: { runs: PLATFORMS.map(buildScreensRun) },
+  unit: { runs: [buildInBandJestRun('unit')] },
+  ios: { runs: [buildScreensRun('ios')] },
+  // `npm test` lists this after the logic tests, so that it finds the files that `ios` has compiled.
+  android: { runs: [buildScreensRun('android')] },
   timezone: { runs: TIME_ZONES.map((timeZone) => buildInBandJestRun('timezone', { TZ: timeZone })) },
   emulator: { runs: [buildJestRun('emulator')], needsBackend: true },
   e2e: { runs: [buildPlaywrightRun('journeys')], needsBackend: true, needsBrowser: true },
@@ -50,10 +52,17 @@ const SUITES = {
   screenshots: { runs: [buildPlaywrightRun('screenshots*')], needsBackend: true, needsBrowser: true },
 };
 
-async function runSuites(suites, signal) {
-  const startRun = ({ command, args, env }) =>
-    runCommand(command, args, { env: { ...EMULATOR_CLIENT_ENV, ...env }, signal });
-  for (const { runs } of suites) await Promise.all(runs.map(startRun));
+/** Starts the runs of `suites` in order, `concurrency` at a time. */
+async function runSuites(suites, { concurrency = 1, signal }) {
+  const pendingRuns = suites.flatMap((suite) => suite.runs);
+
+  async function drainQueue() {
+    while (pendingRuns.length > 0) {
+      const { command, args, env } = pendingRuns.shift();
+      await runCommand(command, args, { env: { ...EMULATOR_CLIENT_ENV, ...env }, signal });
+    }
+  }
+  await Promise.all(Array.from({ length: concurrency }, drainQueue));
 }
 
 runScript(async (signal) => {
@@ -66,12 +75,12 @@ runScript(async (signal) => {
   if (needsBrowser) findChromium();
 
   // Alone, the web export and the emulators' startup would leave a core idle, so both overlap other suites.
-  const firstTasks = [runSuites(standaloneSuites, signal)];
+  const firstTasks = [runSuites(standaloneSuites, { concurrency: STANDALONE_CONCURRENCY, signal })];
   if (needsBrowser) firstTasks.push(updateWebExport(signal));
 
   async function runBackendSuites() {
     await Promise.all(firstTasks);
-    await runSuites(backendSuites, signal);
+    await runSuites(backendSuites, { signal });
   }
   const backendTask = backendSuites.length > 0 ? runWithSharedBackend(signal, runBackendSuites) : null;
   await Promise.all([...firstTasks, backendTask]);
