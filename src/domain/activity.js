@@ -1,4 +1,4 @@
-// An event is `{ key, subject, action, time, memberId, record }`: `memberId` did `action` to `record`, which
+// An event is `{ subject, action, time, memberId, record }`: `memberId` did `action` to `record`, which
 // is of the kind `subject`, at `time` (ms). An editable record keeps only its creation and its latest edit.
 
 import { startOfDay } from 'date-fns/startOfDay';
@@ -7,7 +7,7 @@ import { indexById } from './arrays';
 import { getLocalDate } from './localTime';
 
 function createEvent(subject, action, record, time = record.createdAt, memberId = record.createdBy) {
-  return { key: `${subject}-${action}-${record.id}-${memberId}`, subject, action, time, memberId, record };
+  return { subject, action, time, memberId, record };
 }
 
 function createEditEvent(subject, action, record) {
@@ -86,6 +86,10 @@ export function listActivityEvents(sources) {
     ),
   ];
   return events.sort((left, right) => left.time - right.time).reverse();
+}
+
+export function getEventKey({ subject, action, record, memberId }) {
+  return `${subject}-${action}-${record.id}-${memberId}`;
 }
 
 /** Returns the amount that `event` is about, in minor units, or `null`. */

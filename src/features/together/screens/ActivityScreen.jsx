@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/feedback/EmptyState';
 import ListScreen from '../../../components/layout/ListScreen';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
+import { getEventKey } from '../../../domain/activity';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlan } from '../../../hooks/usePlan';
 import { selectActivityDays } from '../../../store/selectors/activity';
@@ -37,6 +38,7 @@ export default function ActivityScreen({ navigation }) {
     <ListScreen
       header={<ScreenHeader title={t('together.activity.title')} />}
       sections={sections}
+      keyExtractor={getEventKey}
       renderRow={(event) => <ActivityRow event={event} {...describeEvent(event)} />}
       onEndReached={() => setDayCount(sections.length + DAYS_PER_PAGE)}
       ListEmptyComponent={emptyState}
