@@ -31,9 +31,9 @@ export function listFormerCouple(member, formerPartnerId) {
 
 /**
  * Lists the debt `payments` that were recorded while both members of `couple` were in the plan. Those without
- * `memberIds` belong to the couple of the plan's first shared payment.
+ * `memberIds` belong to the couple of the plan's first shared payment. `month` is 'YYYY-MM', or `null` for all.
  */
-export function listCouplePayments(payments, couple) {
+export function listCouplePayments(payments, couple, month) {
   const coupleIds = couple.map((member) => member.id);
   const payerIds = [...coupleIds, PAID_BY_BOTH];
   const isByCouple = (payment) => coupleIds.every((id) => payment.memberIds.includes(id));
@@ -41,7 +41,8 @@ export function listCouplePayments(payments, couple) {
   const isFirstCouple = !firstSharedPayment || isByCouple(firstSharedPayment);
 
   return payments.filter((payment) => {
-    if (payment.targetType !== 'debt' || !payerIds.includes(payment.paidBy)) return false;
+    if (payment.targetType !== 'debt' || (month && !payment.date.startsWith(month))) return false;
+    if (!payerIds.includes(payment.paidBy)) return false;
     return payment.memberIds ? isByCouple(payment) : isFirstCouple;
   });
 }

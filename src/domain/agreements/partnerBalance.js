@@ -65,8 +65,8 @@ function listDebtTallies(debts, weightedPayments, members) {
 }
 
 /**
- * Compares what the two `members` paid with the agreement in force on each payment's date. `month` is
- * 'YYYY-MM', or `null` for all time. Returns:
+ * Compares what the two `members` paid with the agreement in force on each payment's date. `payments` are
+ * those of `month`, which is 'YYYY-MM', or `null` for all time. Returns:
  * - `total`: every payment of the period.
  * - `agreed`, `unagreed`: the tallies of the payments with and without an agreement.
  * - `status`: how `agreed` compares: 'empty', 'even', 'close' or 'uneven'. In the last two, `leaderId` paid
@@ -81,9 +81,9 @@ export function calculatePartnerBalance({ payments, agreements, debts, members, 
   const acceptedByDebtId = groupBy(accepted, (agreement) => agreement.debtId);
   const listAccepted = (debtId) => acceptedByDebtId.get(debtId) ?? [];
 
-  const weightedPayments = payments
-    .filter((payment) => month === null || payment.date.startsWith(month))
-    .map((payment) => weighPayment(payment, listAccepted(payment.targetId), members[0].id));
+  const weightedPayments = payments.map((payment) =>
+    weighPayment(payment, listAccepted(payment.targetId), members[0].id),
+  );
   const agreedPayments = weightedPayments.filter((payment) => payment.agreement !== null);
   const unagreedPayments = weightedPayments.filter((payment) => payment.agreement === null);
 

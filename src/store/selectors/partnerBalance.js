@@ -25,21 +25,26 @@ const selectComparedMembers = createSelector(
   (members, formerPartnerId) => (formerPartnerId ? listFormerCouple(members[0], formerPartnerId) : members),
 );
 
-const selectCouplePayments = createSelector([selectPayments, selectComparedMembers], listCouplePayments);
+const selectMonthArgument = (state, month) => month;
+
+const selectCouplePayments = createSelector(
+  [selectPayments, selectComparedMembers, selectMonthArgument],
+  listCouplePayments,
+);
 
 /**
  * `(state, month)`: the result of `calculatePartnerBalance` for a 'YYYY-MM' month, or for all time if `month`
  * is `null`. It is `null` for a sole member who never shared a debt payment.
  */
 export const selectPartnerBalance = createSelector(
-  [selectCouplePayments, selectAgreements, selectAllDebts, selectComparedMembers, (state, month) => month],
+  [selectCouplePayments, selectAgreements, selectAllDebts, selectComparedMembers, selectMonthArgument],
   (payments, agreements, debts, members, month) =>
     members.length < 2 ? null : calculatePartnerBalance({ payments, agreements, debts, members, month }),
 );
 
 /** The months that Partner Balance offers, newest first. */
 export const selectPartnerBalanceMonths = createSelector(
-  [selectCouplePayments, selectIsPastComparison, (state) => state.today],
+  [(state) => selectCouplePayments(state, null), selectIsPastComparison, (state) => state.today],
   (payments, isPast, today) =>
     isPast ? listPaymentMonths(payments) : listMonthsSinceFirstPayment(payments, today),
 );
