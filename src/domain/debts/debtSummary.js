@@ -30,6 +30,8 @@ function getNextRecordingTime(records) {
 
 // As in the forecast, each whole month adds interest on the balance with which that month began.
 function estimateInterest(debt, { balance, asOfDate }, payments, today) {
+  if (balance === 0) return 0;
+
   const unappliedPayments = [...payments].sort((left, right) => compareStrings(right.date, left.date));
   let paidAmount = 0;
   let interest = 0;

@@ -21,7 +21,7 @@
 import { sumBy } from '../arrays';
 import { getDueDate } from '../dueDates';
 import { combineLines, deriveLines } from './lines';
-import { getObligationId } from './planIndex';
+import { filterPlannedAssignments, getObligationId } from './planIndex';
 import { describeTarget, getMonthlyAmount, isActiveTarget, isEssentialTarget } from './targets';
 
 const NO_RECORDS = { id: null, assignments: [], allEntries: [], entries: [], conflicts: [] };
@@ -34,11 +34,11 @@ const NON_OBLIGATION_FIELDS = {
   isSetAside: false,
 };
 
-function findRecords({ planIndex, paymentIndex, adjustmentsById }, id) {
+function findRecords({ planIndex, paymentIndex, adjustmentsById }, id, assignments) {
   const allEntries = paymentIndex.entriesByCommitmentId.get(id) ?? [];
   return {
     id,
-    assignments: planIndex.assignmentsByCommitmentId.get(id) ?? [],
+    assignments: filterPlannedAssignments(planIndex, assignments),
     paychecksById: planIndex.paychecksById,
     adjustment: adjustmentsById.get(id),
     allEntries,
@@ -115,7 +115,8 @@ export function getObligation(ledger, target, dueMonth, defaultAmount = getMonth
   const dueDate = target.dueDay ? getDueDate(dueMonth, target.dueDay) : null;
   const isActive = isEssentialTarget(target) && (!target.resumedOn || dueDate >= target.resumedOn);
 
-  const records = findRecords(ledger, getObligationId(target.id, dueMonth));
+  const id = getObligationId(target.id, dueMonth);
+  const records = findRecords(ledger, id, ledger.planIndex.assignmentsByObligationId.get(id) ?? []);
   const amounts = getObligationAmounts(records, { defaultAmount, isActive });
   const limits = { unpaidAmount: amounts.unpaidAmount, isActive };
   const lines = deriveLines(records.assignments, records.entries, limits);
@@ -137,7 +138,7 @@ export function getAssignmentCommitment(ledger, assignment) {
   if (!target) return null;
   if (assignment.dueMonth) return getObligation(ledger, target, assignment.dueMonth);
 
-  const records = findRecords(ledger, assignment.id);
+  const records = findRecords(ledger, assignment.id, [assignment]);
   const limits = { unpaidAmount: assignment.planned, isActive: isActiveTarget(target) };
   return createCommitment(target, records, deriveLines(records.assignments, records.entries, limits));
 }
@@ -148,11 +149,16 @@ export function getAssignmentCommitment(ledger, assignment) {
  */
 export function findCommitment(ledger, { assignmentId, targetId, dueMonth }) {
   if (assignmentId) {
-    const assignment = ledger.planIndex.assignmentsById.get(assignmentId);
+    const assignment = ledger.planIndex.assignments.findLast(({ id }) => id === assignmentId);
     return assignment ? getAssignmentCommitment(ledger, assignment) : null;
   }
 
   const target = ledger.targetsById.get(targetId);
   if (!target) return null;
   return dueMonth ? getObligation(ledger, target, dueMonth) : createUnplannedExtra(target);
+}
+
+/** Returns the query for which `findCommitment` returns the commitment of a payment or skip. */
+export function getCommitmentQuery({ targetId, dueMonth, commitmentId }) {
+  return { targetId, dueMonth, assignmentId: dueMonth ? null : commitmentId };
 }

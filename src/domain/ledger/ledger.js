@@ -1,35 +1,18 @@
-import { indexById, sumBy } from '../arrays';
+import { groupBy, indexById } from '../arrays';
 import { getAssignmentCommitment } from './commitments';
 import { compareByPriority } from './obligations';
-
-function namesEveryLine({ assignmentIds }, assignments) {
-  for (let index = 0; index < assignments.length; index += 1) {
-    const assignment = assignments[index];
-    if (!assignmentIds.includes(assignment.id) && assignment.planned !== 0) return false;
-  }
-  return true;
-}
-
-// A sufficient condition for a commitment to have nothing open, unpaid or released. Nearly all history
-// meets it, and it costs a small fraction of deriving the commitment. As in arrays.js, loops use indexes.
-function isTriviallySettled({ paymentIndex, adjustmentsById }, commitmentId, assignments) {
-  const entries = paymentIndex.entriesByCommitmentId.get(commitmentId);
-  if (!entries || adjustmentsById.has(commitmentId)) return false;
-
-  let paidAmount = 0;
-  let isSkipped = false;
-  for (let index = 0; index < entries.length; index += 1) {
-    const entry = entries[index];
-    if (!paymentIndex.isCounted(entry) || !namesEveryLine(entry, assignments)) return false;
-    paidAmount += entry.amount;
-    isSkipped ||= entry.kind === 'skip';
-  }
-  const obligationAmount = assignments[0].obligationAmount ?? 0;
-  return paidAmount >= obligationAmount && (isSkipped || paidAmount >= sumBy(assignments, 'planned'));
-}
+import { filterPlannedAssignments, getCommitmentId } from './planIndex';
+import { omitSettledAssignments } from './settlement';
 
 function isUnsettled({ openAmount, unpaidAmount, lines }) {
   return openAmount > 0 || unpaidAmount > 0 || lines.some((line) => line.releasedAmount > 0);
+}
+
+function listUnsettledCommitments(indexes) {
+  const assignments = filterPlannedAssignments(indexes.planIndex, omitSettledAssignments(indexes));
+  return [...groupBy(assignments, getCommitmentId).values()]
+    .map((commitmentAssignments) => getAssignmentCommitment(indexes, commitmentAssignments[0]))
+    .filter((commitment) => commitment && isUnsettled(commitment));
 }
 
 /**
@@ -49,15 +32,7 @@ export function createLedger({ debts, buckets, planIndex, paymentIndex, adjustme
     paymentIndex,
     today,
   };
-
-  const unsettledCommitments = [];
-  planIndex.assignmentsByCommitmentId.forEach((assignments, commitmentId) => {
-    if (isTriviallySettled(indexes, commitmentId, assignments)) return;
-
-    const commitment = getAssignmentCommitment(indexes, assignments[0]);
-    if (commitment && isUnsettled(commitment)) unsettledCommitments.push(commitment);
-  });
-  return { ...indexes, unsettledCommitments };
+  return { ...indexes, unsettledCommitments: listUnsettledCommitments(indexes) };
 }
 
 /** Lists the commitments with an open line: obligations by due date, then other lines, then set-asides. */

@@ -5,7 +5,7 @@ import { describeTarget } from './targets';
 
 /** Lists every line of the planned `paycheck`, including those that hold no money. */
 export function listPaycheckLines(ledger, paycheck) {
-  return listAssignments(paycheck, ledger.planIndex.assignmentsById).flatMap((assignment) => {
+  return listAssignments(ledger.planIndex, paycheck).flatMap((assignment) => {
     const commitment = getAssignmentCommitment(ledger, assignment);
     if (!commitment) return [];
 

@@ -47,14 +47,18 @@ function createRevisionConflict(entry) {
   return { id: other.id, type: 'revision', counted: entry, other };
 }
 
-function partitionConfirmations(confirmations) {
-  const recordedEntries = [];
-  const revisions = [];
+function applyAllRevisions(confirmations, revisionsByPaymentId) {
+  const entries = [];
+  const revisionConflicts = [];
   confirmations.forEach((confirmation) => {
-    if (confirmation.paymentId) revisions.push(confirmation);
-    else recordedEntries.push(confirmation);
+    if (confirmation.paymentId) return;
+
+    const revisions = revisionsByPaymentId.get(confirmation.id);
+    const entry = revisions ? applyRevisions(confirmation, revisions) : confirmation;
+    entries.push(entry);
+    if (entry.conflictingRevision) revisionConflicts.push(createRevisionConflict(entry));
   });
-  return { recordedEntries, revisions };
+  return { entries, revisionConflicts };
 }
 
 /**
@@ -62,18 +66,9 @@ function partitionConfirmations(confirmations) {
  * include undone and conflicting entries; `countedEntries` and `countedEntriesByTargetId` do not.
  */
 export function indexPayments(confirmations) {
-  const { recordedEntries, revisions } = partitionConfirmations(confirmations);
+  const revisions = confirmations.filter((confirmation) => confirmation.paymentId);
   const revisionsByPaymentId = groupBy(revisions, (revision) => revision.paymentId);
-
-  const revisionConflicts = [];
-  const entries = recordedEntries.map((entry) => {
-    const entryRevisions = revisionsByPaymentId.get(entry.id);
-    if (!entryRevisions) return entry;
-
-    const revisedEntry = applyRevisions(entry, entryRevisions);
-    if (revisedEntry.conflictingRevision) revisionConflicts.push(createRevisionConflict(revisedEntry));
-    return revisedEntry;
-  });
+  const { entries, revisionConflicts } = applyAllRevisions(confirmations, revisionsByPaymentId);
 
   const entriesByCommitmentId = groupBy(entries, (entry) => entry.commitmentId);
   // Withdrawals and extras with no paycheck share no commitment, so they cannot conflict.

@@ -1,6 +1,6 @@
 import { sumBy } from '../arrays';
 import { addMonths, getMonth } from '../dates';
-import { findCommitment } from '../ledger/commitments';
+import { findCommitment, getCommitmentQuery } from '../ledger/commitments';
 import { summarizePaycheck } from '../ledger/paycheckSummary';
 import { getPayMonth } from '../paydays';
 import { listTargetEntries } from '../payments/paymentIndex';
@@ -37,20 +37,20 @@ function sumAssignedExtra(context, month, paycheckId) {
     .reduce((total, line) => total + Math.max(0, line.actual + line.openAmount - line.requiredAmount), 0);
 }
 
-// An unplanned obligation's amount is subtracted once, however many payments served it.
 function getUnplannedExtra(ledger, payment) {
+  const commitment = findCommitment(ledger, getCommitmentQuery(payment));
+  if (commitment?.lines.length > 0) return 0;
   if (!payment.dueMonth) return payment.amount;
 
-  const obligation = findCommitment(ledger, payment);
-  const isLatestPayment = obligation?.entries.at(-1) === payment;
-  return isLatestPayment ? Math.max(0, obligation.paidAmount - obligation.amount) : 0;
+  // An unplanned obligation's amount is subtracted once, however many payments served it.
+  const isLatestPayment = commitment?.entries.at(-1) === payment;
+  return isLatestPayment ? Math.max(0, commitment.paidAmount - commitment.amount) : 0;
 }
 
 /** Sums what was paid to debts in `month` beyond their minimums, with no paycheck or a deleted one. */
 function sumExtraWithoutPaycheck(ledger, month) {
   return ledger.paymentIndex.countedEntries
     .filter((entry) => entry.targetType === 'debt' && getMonth(entry.date) === month)
-    .filter((entry) => !ledger.planIndex.assignmentsByCommitmentId.has(entry.commitmentId))
     .reduce((total, payment) => total + getUnplannedExtra(ledger, payment), 0);
 }
 

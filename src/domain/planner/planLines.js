@@ -15,6 +15,7 @@
 import { sumBy } from '../arrays';
 import { listOccurrencesToPlan } from '../buckets/recurring';
 import { isDueInPayPeriod, listObligations } from '../ledger/obligations';
+import { filterPlannedAssignments } from '../ledger/planIndex';
 import { describeTarget, getActivationDate, isActiveTarget, isEssentialTarget } from '../ledger/targets';
 
 /** Accepts a plan line, a paycheck's line or an assignment. */
@@ -110,19 +111,23 @@ function wasClearedByRescue({ paychecksById }, assignment, date) {
 
 /** Returns a prefilled line for each recurring occurrence in `period` that no other paycheck has planned. */
 export function listRecurringLines({ targets, planIndex }, { paycheckId, date, nextPayday }) {
-  const otherAssignments = planIndex.plannedAssignments
-    .filter((assignment) => assignment.kind === 'recurring' && assignment.paycheckId !== paycheckId)
-    .filter((assignment) => !wasClearedByRescue(planIndex, assignment, date));
-  const plannedKeys = new Set(otherAssignments.map(getLineKey));
-
-  return targets
+  const lines = targets
     .filter((target) => target.recurring && isActiveTarget(target))
     .flatMap((bucket) =>
       listOccurrencesToPlan(bucket.recurring, date, nextPayday).map((occurrenceDate) =>
         createPlanLine(bucket, { kind: 'recurring', occurrenceDate, defaultAmount: bucket.recurring.amount }),
       ),
     )
-    .filter((line) => line.occurrenceDate >= getActivationDate(line.target) && !plannedKeys.has(line.key));
+    .filter((line) => line.occurrenceDate >= getActivationDate(line.target));
+
+  const occurrenceDates = new Set(lines.map((line) => line.occurrenceDate));
+  const otherAssignments = planIndex.assignments.filter(
+    (assignment) => occurrenceDates.has(assignment.occurrenceDate) && assignment.paycheckId !== paycheckId,
+  );
+  const plannedKeys = filterPlannedAssignments(planIndex, otherAssignments)
+    .filter((assignment) => !wasClearedByRescue(planIndex, assignment, date))
+    .map(getLineKey);
+  return lines.filter((line) => !plannedKeys.includes(line.key));
 }
 
 /** Returns an empty 'extra' line for each active bucket, then each active debt. */

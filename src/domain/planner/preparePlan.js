@@ -67,12 +67,13 @@ function removeUnneededLines(lines) {
 }
 
 // A paycheck that went wholly to Essentials has nothing to repeat. The same earner's is preferred.
-function findPreviousPaycheck({ plannedPaychecks, assignmentsById }, { paycheckId, earnerId, date }) {
+function findPreviousPaycheck(planIndex, { paycheckId, earnerId, date }) {
+  const { plannedPaychecks } = planIndex;
   const isRepeatable = (paycheck) =>
     paycheck.date <= date &&
     paycheck.id !== paycheckId &&
     !paycheck.isRescue &&
-    listAssignments(paycheck, assignmentsById).some(({ kind }) => kind === 'extra');
+    listAssignments(planIndex, paycheck).some(({ kind }) => kind === 'extra');
 
   const ownPaycheck = plannedPaychecks.findLast(
     (paycheck) => paycheck.earnerId === earnerId && isRepeatable(paycheck),
@@ -85,7 +86,7 @@ function findPreviousAmounts(ledger, plan) {
   const previousPaycheck = findPreviousPaycheck(ledger.planIndex, plan);
   if (!previousPaycheck) return null;
 
-  const assignments = listAssignments(previousPaycheck, ledger.planIndex.assignmentsById);
+  const assignments = listAssignments(ledger.planIndex, previousPaycheck);
   const plannedByKey = new Map(assignments.map((assignment) => [getLineKey(assignment), assignment.planned]));
   const getLimit = ({ targetType, target }) =>
     targetType === 'debt' ? calculateUnassignedBalance(ledger, plan, target) : Infinity;

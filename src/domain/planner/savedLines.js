@@ -100,7 +100,7 @@ function limitToSavedCoverage(lines, paycheck) {
  */
 export function restoreSavedAmounts(ledger, paycheck, period, lines) {
   if (paycheck.status === 'draft') {
-    return restoreDraftAmounts(lines, listAssignments(paycheck, ledger.planIndex.assignmentsById));
+    return restoreDraftAmounts(lines, listAssignments(ledger.planIndex, paycheck));
   }
 
   const savedLines = listPaycheckLines(ledger, paycheck);

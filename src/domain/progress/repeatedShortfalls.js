@@ -20,7 +20,7 @@ function listShortObligations({ planIndex, targetsById, adjustmentsById, today }
   const obligationsById = new Map();
 
   for (const paycheck of paychecks) {
-    for (const line of listAssignments(paycheck, planIndex.assignmentsById)) {
+    for (const line of listAssignments(planIndex, paycheck)) {
       if (line.kind !== 'protected' || line.dueMonth < firstMonth) continue;
       const target = targetsById.get(line.targetId);
       if (!target || !isEssentialTarget(target)) continue;

@@ -110,7 +110,8 @@ export const TABLES = [
   {
     id: 'assignments',
     columns: ['date', 'name', 'type', 'member', 'amount', 'paid', 'dueDate', 'status'],
-    countRows: ({ ledger }) => ledger.planIndex.plannedAssignments.length,
+    countRows: ({ ledger }) =>
+      ledger.planIndex.plannedPaychecks.reduce((count, { assignmentIds }) => count + assignmentIds.length, 0),
     listItems: ({ ledger }) => ledger.planIndex.plannedPaychecks,
     buildRows: buildAssignmentRows,
   },

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import { createUnplannedExtra } from '../../domain/ledger/commitments';
+import { createUnplannedExtra, getCommitmentQuery } from '../../domain/ledger/commitments';
 import { selectCommitment, selectPayableObligations, selectTargetCommitments } from './commitments';
 import { selectTarget } from './ledger';
 
@@ -18,6 +18,6 @@ export const selectPaymentOptions = createSelector(
 );
 
 /** The commitment that `entry` serves, or `null` while its target or line has not synced. */
-export function selectEntryCommitment(state, { targetId, dueMonth, commitmentId }) {
-  return selectCommitment(state, { targetId, dueMonth, assignmentId: dueMonth ? null : commitmentId });
+export function selectEntryCommitment(state, entry) {
+  return selectCommitment(state, getCommitmentQuery(entry));
 }
