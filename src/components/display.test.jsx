@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PixelRatio, StyleSheet, Text } from 'react-native';
+import { Dimensions, PixelRatio, StyleSheet, Text } from 'react-native';
 
 import { renderComponent } from '../../test/support/renderComponent';
 import { BUCKET_ICONS, getBucketIcon } from '../constants/bucketIcons';
@@ -49,6 +49,20 @@ describe('Amount', () => {
     renderComponent(<Amount amount={10_000_000_00} variant="display" maxWidth={240} />);
 
     expect(getFontSize('$10,000,000.00')).toBeLessThan(typography.display.fontSize);
+  });
+
+  test('shrinks no further than caption size', () => {
+    renderComponent(<Amount amount={10_000_000_00} maxWidth={60} />);
+
+    expect(getFontSize('$10,000,000.00')).toBe(typography.caption.fontSize);
+  });
+
+  test('keeps its row size for the largest balance in a 320-point window', () => {
+    const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 320, fontScale: 1 });
+    renderComponent(<Amount amount={10_000_000_00} />);
+    getDimensions.mockRestore();
+
+    expect(getFontSize('$10,000,000.00')).toBe(typography.label.fontSize);
   });
 
   test('is masked, for screen readers too, after "Hide amounts"', () => {

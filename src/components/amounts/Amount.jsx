@@ -16,11 +16,12 @@ const CONTENT_INSET = 2 * (spacing.screenHorizontal + spacing.xl);
 const LARGE_LAYOUTS = {
   display: { fractionRatio: fractionScale.large, widthRatio: 1 },
   title: { fractionRatio: fractionScale.medium, widthRatio: 1 },
-  heading: { fractionRatio: fractionScale.small, widthRatio: 0.6 },
 };
-const ROW_LAYOUT = { fractionRatio: fractionScale.small, widthRatio: 0.45 };
+// A row moves a wide amount below its text, so the amount need not fit beside it.
+const ROW_LAYOUT = { fractionRatio: fractionScale.small, widthRatio: 0.6 };
 // At large text sizes, rows give an amount a line of its own.
 const LARGE_TEXT_MIN_WIDTH_RATIO = 0.75;
+const MIN_FONT_SIZE = typography.caption.fontSize;
 
 function getCharacterWidth(character) {
   if (/\d/.test(character)) return DIGIT_WIDTH;
@@ -33,8 +34,8 @@ function estimateEmWidth(text) {
 
 /**
  * Shows `amount` (minor units) in tabular figures with smaller cents. `variant` and `color` are those of
- * `AppText`. The font shrinks to fit `maxWidth` points; pass it where the space is narrower than usual.
- * While amounts are hidden it is masked, for screen readers too.
+ * `AppText`. The font shrinks, down to caption size, to fit `maxWidth` points; pass it where the space is
+ * narrower than usual. While amounts are hidden it is masked, for screen readers too.
  */
 export default function Amount({ amount, variant = 'label', maxWidth, style, ...textProps }) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -45,7 +46,7 @@ export default function Amount({ amount, variant = 'label', maxWidth, style, ...
   const minWidthRatio = fontScale > fontScaleLimit.regular ? LARGE_TEXT_MIN_WIDTH_RATIO : 0;
   const availableWidth = maxWidth ?? (windowWidth - CONTENT_INSET) * Math.max(widthRatio, minWidthRatio);
   const emWidth = estimateEmWidth(leading + trailing) + estimateEmWidth(fraction) * fractionRatio;
-  const maxFontSize = Math.floor(availableWidth / emWidth);
+  const maxFontSize = Math.max(Math.floor(availableWidth / emWidth), MIN_FONT_SIZE);
   const fontSize = Math.min(typography[variant].fontSize, maxFontSize);
   const letterSpacing = typography[variant].letterSpacing * (fontSize / typography[variant].fontSize);
 
