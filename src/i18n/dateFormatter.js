@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../domain/dates';
+import { countDaysBetween, countMonthsBetween, getMonth } from '../domain/dates';
 
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
@@ -6,8 +6,9 @@ const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
 };
 
-// A date this close to today needs no year, even across New Year.
-const NEARBY_DAY_COUNT = 120;
+// A month this close to the current one needs no year, even across New Year. The distance is in whole months,
+// so that all dates of a month have the same format.
+const NEARBY_MONTH_COUNT = 3;
 
 const LAST_DAY_OF_MONTH = 31;
 
@@ -47,7 +48,7 @@ export function createDateFormatter({ locale, hourCycle, today, t }) {
   /** 'short' is "Jan 19", 'weekday' "Tue, Jan 19", 'long' "Tuesday, January 19". Distant years are named. */
   function formatDate(date, style = 'short') {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    const isNearby = Math.abs(countDaysBetween(today, date)) <= NEARBY_DAY_COUNT;
+    const isNearby = Math.abs(countMonthsBetween(getMonth(today), getMonth(date))) <= NEARBY_MONTH_COUNT;
     const options =
       isCurrentYear || isNearby ? DATE_STYLES[style] : { ...DATE_STYLES[style], year: 'numeric' };
     return joinDayToMonth(formatIsoText(date, options)).replace(/\b1(?=\u00a0)/, firstDayText);

@@ -115,6 +115,13 @@ describe('dates', () => {
     expect(format.formatDate('2026-12-31')).toBe('Dec\u00a031');
   });
 
+  test.each([
+    ['2026-09', ['Sep\u00a01, 2026', 'Sep\u00a030, 2026']],
+    ['2026-10', ['Oct\u00a01', 'Oct\u00a030']],
+  ])('formats the start and the end of %s alike', (month, expected) => {
+    expect([format.formatDate(`${month}-01`), format.formatDate(`${month}-30`)]).toEqual(expected);
+  });
+
   test('uses the app language on a device in another language', () => {
     expect(createTestFormatter({ locale: 'de-DE' }).formatMonth('2029-03')).toBe('March 2029');
   });
