@@ -175,6 +175,21 @@ test('refuses to lower a protected line', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter $50 or more.');
 });
 
+test.each([
+  ['keeps a valid amount', '80', /\$80\.00/],
+  ['discards an amount below the minimum', '49.99', /\$50\.00/],
+])('closing a protected line’s sheet %s', async (_description, text, expectedAmount) => {
+  const app = await renderPayday();
+
+  await pressButton(app, /Visa card/);
+  await enterText(app, 'From this paycheck', text);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+  await app.waitForIdle();
+
+  expect(screen.queryByLabelText('From this paycheck')).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Visa card/ })).toHaveTextContent(expectedAmount);
+});
+
 test('opens the obligation of a protected line', async () => {
   const app = await renderPayday();
 

@@ -34,6 +34,13 @@ function EssentialEditor({ line, isVisible }) {
     actions.closeEssentialSheet();
   });
 
+  // Tapping the scrim is a common way to hide the keyboard, so closing keeps a valid amount.
+  async function closeSheet() {
+    const isValid = await form.trigger();
+    if (isValid) await submitAmount();
+    else actions.closeEssentialSheet();
+  }
+
   function openObligation() {
     actions.closeEssentialSheet();
     runAfterDismissal(() => navigation.navigate('Obligation', { targetId, dueMonth }));
@@ -46,7 +53,7 @@ function EssentialEditor({ line, isVisible }) {
       subtitle={describeLine(line, { t, format })}
       leading={<TargetTile target={target} />}
       footer={<Button label={t('common.actions.done')} onPress={() => submitAmount()} />}
-      onClose={actions.closeEssentialSheet}
+      onClose={closeSheet}
       {...dismissalProps}
     >
       <HeroAmountField
