@@ -4,9 +4,14 @@
  * sign-in, so no method here rejects.
  */
 export function createAuthStorage(storage) {
-  /** An unreadable value counts as missing, which leads to sign-in. */
-  function getItem(key) {
-    return storage.getItem(key).catch(() => null);
+  /** An unreadable value leads to sign-in, and is removed so that the next launch does not restore it. */
+  async function getItem(key) {
+    try {
+      return await storage.getItem(key);
+    } catch {
+      await removeItem(key);
+      return null;
+    }
   }
 
   /** After a failure, as on a full disk, the session continues in memory. */

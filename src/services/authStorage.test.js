@@ -7,6 +7,7 @@
 import { deleteApp, getApp, initializeApp } from 'firebase/app';
 import { getReactNativePersistence, signInWithCustomToken } from 'firebase/auth';
 
+import { createMemoryStorage } from '../../test/support/memoryStorage';
 import { initializeAuthClient } from './auth';
 import { createAuthStorage } from './authStorage';
 
@@ -50,6 +51,17 @@ test.each([
   ['can be neither read nor removed', { getItem: rejectOperation, removeItem: rejectOperation }],
 ])('starts signed out when the stored user %s', async (_description, methods) => {
   const auth = await launchAuth(methods);
+
+  expect(auth.currentUser).toBeNull();
+});
+
+test('stays signed out at the launch after one that could not read the stored user', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('firebase:authUser:test-api-key:[DEFAULT]', JSON.stringify(STORED_USER));
+  await launchAuth({ ...storage, getItem: rejectOperation });
+  await deleteApp(getApp());
+
+  const auth = await launchAuth(storage);
 
   expect(auth.currentUser).toBeNull();
 });
