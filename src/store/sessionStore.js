@@ -37,7 +37,7 @@ export function createSessionStore(services, planStore) {
 
     return {
       ...INITIAL_STATE,
-      ...createSignInActions({ services, sessionStore }),
+      ...createSignInActions({ services, sessionStore, controller }),
       ...createHouseholdActions({ services, sessionStore, controller }),
 
       /** Returns the function that stops all listeners and timers. */

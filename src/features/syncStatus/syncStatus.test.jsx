@@ -92,8 +92,9 @@ test('offers a retry when the first launch has no connection', async () => {
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
-test.each(['syncing', 'locked'])('shows a pending sign-out in stage %s', async (stage) => {
+test.each(['syncing', 'locked'])('shows a pending sign-out on a full disk in stage %s', async (stage) => {
   const app = await renderApp({ stage });
+  app.services.storage.setFull(true);
   jest.spyOn(app.services.auth, 'signOut').mockReturnValue(new Promise(() => {}));
 
   await pressButton(app, 'Sign out');

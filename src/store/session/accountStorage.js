@@ -5,6 +5,7 @@ import { erasePendingSetup } from './pendingSetup';
 // not keep anyone from signing in, signing out or leaving.
 
 const LAST_USER_KEY = 'zeroward.sessionUser';
+const PENDING_SIGN_OUT_KEY = 'zeroward.pendingSignOut';
 
 function getAccountKey(userId) {
   return `zeroward.account.${userId}`;
@@ -33,6 +34,19 @@ export function writeSessionUser(storage, user) {
 
 export async function clearSessionUser(storage) {
   await storage.removeItem(LAST_USER_KEY).catch(() => {});
+}
+
+/** Resolves with whether the user asked for a sign-out that the auth service has not completed. */
+export async function hasPendingSignOut(storage) {
+  return (await readJson(storage, PENDING_SIGN_OUT_KEY)) === true;
+}
+
+export function writePendingSignOut(storage) {
+  return writeJson(storage, PENDING_SIGN_OUT_KEY, true);
+}
+
+export async function clearPendingSignOut(storage) {
+  await storage.removeItem(PENDING_SIGN_OUT_KEY).catch(() => {});
 }
 
 /** Resolves with `{ household }`, whose value is null for a user without one, or null if nothing is cached. */

@@ -1,7 +1,9 @@
 import { createTaskQueue } from '../../sync/scheduling';
 import {
+  clearPendingSignOut,
   clearSessionUser,
   eraseHouseholdData,
+  hasPendingSignOut,
   readCachedAccount,
   readSessionUser,
   writeCachedAccount,
@@ -21,6 +23,7 @@ export function createSessionController({ services, sessionStore, planStore }) {
   const enqueueTask = createTaskQueue();
   const planLoader = createPlanLoader({ services, sessionStore, planStore, enqueueTask });
   let stopCurrentWatcher = null;
+  let isSigningOut = false;
 
   /** Changes both stores in the same tick, so that no screen of stage 'ready' renders without a plan. */
   function closeHousehold(stage) {
@@ -87,8 +90,27 @@ export function createSessionController({ services, sessionStore, planStore }) {
     restartWatcher();
   }
 
+  /**
+   * Closes the account without waiting for `auth`, which at launch first verifies and reports its stored user.
+   * If the pending sign-out could not be stored, a restart would undo it, so the account stays open until then.
+   */
+  async function finishSignOut() {
+    isSigningOut = true;
+    if (await hasPendingSignOut(storage)) enqueueTask(closeAccount);
+    await auth.signOut();
+    enqueueTask(async () => {
+      isSigningOut = false;
+      await clearPendingSignOut(storage);
+    });
+  }
+
   // `auth` reports its stored user only after a server request, whose timeout is up to 60 seconds.
   async function restoreSession() {
+    if (await hasPendingSignOut(storage)) {
+      // Awaiting this would block the task queue.
+      finishSignOut();
+      return;
+    }
     const user = await readSessionUser(storage);
     if (user) await openAccount(user);
   }
@@ -100,6 +122,8 @@ export function createSessionController({ services, sessionStore, planStore }) {
       await clearSessionUser(storage);
       return;
     }
+    if (isSigningOut) return;
+
     const currentUser = getState().user;
     if (currentUser?.id === user.id && currentUser.email === user.email) return;
 
@@ -140,6 +164,7 @@ export function createSessionController({ services, sessionStore, planStore }) {
   return {
     start,
     retryLoad,
+    finishSignOut,
     enqueueTask,
     getHouseholdKey: planLoader.getHouseholdKey,
     // Call these only from a task.

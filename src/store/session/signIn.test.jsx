@@ -3,6 +3,7 @@ import {
   createSeededBackend,
   DEBT_CHANGE,
   launchNewDevice,
+  launchSession,
   launchUnlockedDevice,
 } from '../../../test/support/sessionDevice';
 import { ALEX, createTestBackend, SAM } from '../../../test/support/testHousehold';
@@ -148,5 +149,86 @@ describe('ending a session', () => {
     await device.runAction('signOut');
 
     await expect(device.getPlan().saveChanges([DEBT_CHANGE])).rejects.toMatchObject({ code: 'planClosed' });
+  });
+});
+
+describe('signing out while the auth service verifies its stored user', () => {
+  let services;
+  let device;
+  let finishVerification;
+
+  /** Like Firebase Auth at launch, the result reports its user and signs out only after `finishVerification`. */
+  function createStalledAuth(auth) {
+    const verification = new Promise((resolve) => {
+      finishVerification = resolve;
+    });
+    return {
+      ...auth,
+      subscribe(onChange) {
+        verification.then(() => auth.subscribe(onChange));
+        return () => {};
+      },
+      signOut: () => verification.then(auth.signOut),
+    };
+  }
+
+  function requestSignOut() {
+    device.getSession().signOut();
+    return device.waitForIdle();
+  }
+
+  beforeEach(async () => {
+    const firstLaunch = await launchUnlockedDevice(createSeededBackend());
+    firstLaunch.stop();
+    services = firstLaunch.services;
+    device = await launchSession({ ...services, auth: createStalledAuth(services.auth) });
+  });
+
+  test('closes the plan at once', async () => {
+    await requestSignOut();
+
+    expect(device.getSession()).toMatchObject({ stage: 'signedOut', expiredUser: null });
+  });
+
+  test('does not reopen the plan when the stored user is reported', async () => {
+    await requestSignOut();
+
+    finishVerification();
+    await device.waitForIdle();
+
+    expect(device.stages).toEqual(['ready', 'signedOut']);
+  });
+
+  test('is completed by the next launch if the app is closed first', async () => {
+    await requestSignOut();
+    device.stop();
+
+    device = await launchSession(services);
+
+    expect(device.stages).toEqual(['signedOut']);
+    expect(services.auth.getUser()).toBeNull();
+  });
+
+  test('does not end a later session at the next launch', async () => {
+    await requestSignOut();
+    finishVerification();
+    await device.waitForIdle();
+    await device.runAction('signInWithPassword', ALEX);
+    device.stop();
+
+    device = await launchSession(services);
+
+    expect(device.stages).toEqual(['ready']);
+  });
+
+  test('waits for the auth service when storage is full', async () => {
+    services.storage.setFull(true);
+    await requestSignOut();
+    expect(device.getSession().stage).toBe('ready');
+
+    finishVerification();
+    await device.waitForIdle();
+
+    expect(device.getSession().stage).toBe('signedOut');
   });
 });

@@ -1,9 +1,9 @@
 import { i18n } from '../../i18n';
 import { ServiceError } from '../../services/ServiceError';
-import { clearSessionUser, readSessionUser } from './accountStorage';
+import { clearSessionUser, readSessionUser, writePendingSignOut } from './accountStorage';
 
 /** `email` and `code` are a form's parsed values. A successful action changes the stage through the auth listener. */
-export function createSignInActions({ services, sessionStore }) {
+export function createSignInActions({ services, sessionStore, controller }) {
   const { auth, functions, storage } = services;
 
   return {
@@ -28,7 +28,8 @@ export function createSignInActions({ services, sessionStore }) {
       await clearSessionUser(storage);
       // Storage that cannot remove this user cannot remove Firebase Auth's, which the next launch would restore.
       if (await readSessionUser(storage)) throw new ServiceError('storageUnavailable');
-      await auth.signOut();
+      await writePendingSignOut(storage);
+      await controller.finishSignOut();
     },
   };
 }
