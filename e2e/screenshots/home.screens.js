@@ -45,13 +45,18 @@ test('after a lapse, then offline', async ({ openPlan }) => {
   await captureScreen(page, 'home-cards-locked');
 });
 
-test('after the partner has left @regular-width-only', async ({ openPlan, t }) => {
+test('after the partner has left', async ({ openPlan, t }) => {
   const { couple, page } = await openPlan({ ...DEMO_SEED, isPro: true });
 
   await removePartner(couple);
   await page.getByText(t('home.links.invite')).waitFor();
 
   await captureScreen(page, 'home-former-partner');
+
+  await page
+    .getByText(t('home.cards.partnerBalance.pastHint'))
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'home-past-comparison');
 });
 
 test('first run', async ({ openPlan }) => {

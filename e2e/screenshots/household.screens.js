@@ -7,6 +7,7 @@ import { test } from '../support/fixtures';
 import { getButton, getHeading, getTextbox } from '../support/locators';
 import { openRoute, setClock, waitForRoute } from '../support/phone';
 import { captureScreen } from './support/captureScreen';
+import { stallStorage } from './support/storageStates';
 
 async function waitForCode(page, t) {
   await expect(getButton(page, t('common.actions.copy'))).toBeEnabled();
@@ -107,6 +108,10 @@ test('locked phone', async ({ openPhone, t }) => {
   const page = await openPhone({ user: alex });
   await expect(getHeading(page, t('household.unlock.title'))).toBeVisible();
   await captureScreen(page, 'household-unlock');
+
+  await stallStorage(page);
+  await getButton(page, t('household.accountLinks.signOut')).click();
+  await captureScreen(page, 'household-unlock-signing-out');
 
   await openRoute(page, 'LeaveHousehold');
   await captureScreen(page, 'account-leave-locked');

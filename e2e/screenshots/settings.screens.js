@@ -3,6 +3,7 @@ import { test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
 import { openRoute } from '../support/phone';
 import { captureScreen } from './support/captureScreen';
+import { stallStorage } from './support/storageStates';
 
 test('Settings and the export of a free plan of one', async ({ openPlan, t }) => {
   const { page } = await openPlan({ hasPartner: false });
@@ -17,6 +18,10 @@ test('Settings and the export of a free plan of one', async ({ openPlan, t }) =>
 
   await getButton(page, t('settings.account.signOut')).click();
   await captureScreen(page, 'settings-sign-out');
+
+  await stallStorage(page);
+  await getButton(page, t('settings.signOut.confirm')).last().click();
+  await captureScreen(page, 'settings-signing-out');
 });
 
 test('the export of a Pro plan, About and Appearance', async ({ openPlan, t }) => {

@@ -5,6 +5,7 @@ import { test } from '../support/fixtures';
 import { getButton, getHeading, getTextbox } from '../support/locators';
 import { goOnline, openRoute, signIn, waitForRoute } from '../support/phone';
 import { captureScreen } from './support/captureScreen';
+import { stallStorage } from './support/storageStates';
 
 test('an edit that is unsent, then refused', async ({ openPlan, t }) => {
   const { page } = await openPlan();
@@ -60,4 +61,8 @@ test('the first sync, then offline', async ({ openPhone, t }) => {
   await page.context().setOffline(true);
   await expect(getHeading(page, t('sync.firstSync.errorTitle'))).toBeVisible();
   await captureScreen(page, 'sync-first-offline');
+
+  await stallStorage(page);
+  await getButton(page, t('sync.firstSync.signOut')).click();
+  await captureScreen(page, 'sync-first-signing-out');
 });
