@@ -1,7 +1,7 @@
 // These use node:assert, because the simulation also runs outside Jest.
 import assert from 'node:assert/strict';
 
-import { sumBy } from '../../../src/domain/arrays';
+import { indexById, sumBy } from '../../../src/domain/arrays';
 import { getLedger, OPENING_BALANCE } from './userActions';
 
 function omitMetadata({ id, createdBy, createdAt, updatedBy, updatedAt, receivedAt, isPending, ...fields }) {
@@ -41,8 +41,8 @@ export function assertOwnPaymentsAreVisible(device, model) {
 }
 
 export function assertPlansBalance(device) {
-  const { plannedPaychecks, assignmentsById } = getLedger(device).planIndex;
-  for (const paycheck of plannedPaychecks) {
+  const assignmentsById = indexById(device.state.records.assignments);
+  for (const paycheck of getLedger(device).planIndex.plannedPaychecks) {
     const assignments = paycheck.assignmentIds.map((id) => assignmentsById.get(id));
     assert.equal(sumBy(assignments, 'planned'), paycheck.amount);
   }
