@@ -20,7 +20,7 @@ test('Settings and the export of a free plan of one', async ({ openPlan, t }) =>
   await captureScreen(page, 'settings-sign-out');
 
   await stallStorage(page);
-  await getButton(page, t('settings.signOut.confirm')).last().click();
+  await getButton(page, t('settings.signOut.confirm')).click();
   await captureScreen(page, 'settings-signing-out');
 });
 
