@@ -10,10 +10,11 @@ export function listPaycheckLines(ledger, paycheck) {
     if (!commitment) return [];
 
     const line = commitment.lines.find(({ id }) => id === assignment.id);
+    // An export builds thousands of these, and V8 collects an object that starts with a spread far more slowly.
     return {
+      commitment,
       ...line,
       ...describeTarget(commitment.target),
-      commitment,
       dueMonth: commitment.dueMonth,
       dueDate: commitment.dueDate,
       entries: commitment.entries.filter((entry) => entry.assignmentIds.includes(line.id)),

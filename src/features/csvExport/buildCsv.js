@@ -57,12 +57,11 @@ function* generateRowBatches(tables, context) {
   let batch = [];
   for (const table of tables) {
     const { batchRowCount = DEFAULT_BATCH_ROW_COUNT } = table;
-    const commonCells = {
-      record: context.t(`csvExport.tables.${table.id}.record`),
-      currency: context.currency,
-    };
+    const record = context.t(`csvExport.tables.${table.id}.record`);
     for (const item of table.listItems(context)) {
-      batch.push(...table.buildRows(item, context).map((row) => ({ ...row, ...commonCells })));
+      batch.push(
+        ...table.buildRows(item, context).map((row) => ({ record, currency: context.currency, ...row })),
+      );
       if (batch.length >= batchRowCount) {
         yield batch;
         batch = [];
