@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseServices, initializeFirebase } from '../src/services/firebase';
@@ -21,6 +22,7 @@ export function createEmulatorServices({ bundleUrl, persistence }) {
   });
   connectAuthEmulator(clients.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, hostname, ports.firestore);
+  connectLiteEmulator(clients.liteFirestore, hostname, ports.firestore);
   connectFunctionsEmulator(clients.functions, hostname, ports.functions);
   const services = createFirebaseServices(clients);
   return { ...services, database: withListenerProbe(services.database) };

@@ -12,12 +12,9 @@ jest.mock('expo', () => ({
   isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
-// Firestore's phone build is an ES module that Jest cannot load, and a signed-out app only initializes it.
-jest.mock('firebase/firestore', () => ({
-  initializeFirestore: () => ({}),
-  memoryEagerGarbageCollector: () => ({}),
-  memoryLocalCache: () => ({}),
-}));
+// Firestore's phone builds are ES modules that Jest cannot load, and a signed-out app only initializes them.
+jest.mock('firebase/firestore', () => ({ initializeFirestore: () => ({}) }));
+jest.mock('firebase/firestore/lite', () => ({ getFirestore: () => ({}) }));
 
 // On import, these two load Android modules that jest-expo does not mock.
 jest.mock('@react-native-community/datetimepicker', () => ({}));

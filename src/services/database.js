@@ -1,34 +1,26 @@
 import {
-  collection,
   disableNetwork,
   doc,
   enableNetwork,
-  getCountFromServer,
   getDocFromServer,
-  getDocsFromServer,
   initializeFirestore,
-  limit,
-  memoryEagerGarbageCollector,
-  memoryLocalCache,
-  orderBy,
-  query,
   runTransaction,
   serverTimestamp,
-  startAfter,
 } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 
 import { convertRecordSnapshot, throwServiceError } from './databaseConversion';
+import { countDocuments, listDocuments } from './databaseDownload';
 import { watchCollections, watchDocument } from './databaseListeners';
 
 // One retry absorbs contention. The default of five takes 8 seconds to fail offline.
 const TRANSACTION_OPTIONS = { maxAttempts: 2 };
 
-export function initializeFirestoreClient(app, { forceLongPolling = false } = {}) {
-  return initializeFirestore(app, {
-    experimentalForceLongPolling: forceLongPolling,
-    // The app has its own cache. By default, the SDK would keep a second copy of a first sync in memory.
-    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
-  });
+export function initializeFirestoreClients(app, { forceLongPolling = false } = {}) {
+  return {
+    firestore: initializeFirestore(app, { experimentalForceLongPolling: forceLongPolling }),
+    liteFirestore: getLiteFirestore(app),
+  };
 }
 
 /**
@@ -36,14 +28,10 @@ export function initializeFirestoreClient(app, { forceLongPolling = false } = {}
  * its address plus `keyVersion`, `payload` and, once stored, `updatedAt` in milliseconds.
  * Every `watch…` method returns its unsubscribe function.
  */
-export function createDatabaseService(firestore) {
-  function getCollectionReference(householdId, collectionName) {
-    return collection(firestore, 'households', householdId, collectionName);
-  }
-
+export function createDatabaseService({ firestore, liteFirestore }) {
   function getDocumentReference(householdId, address) {
     const documentId = `${address.recordId}_${address.ownerId}`;
-    return doc(getCollectionReference(householdId, address.collection), documentId);
+    return doc(firestore, 'households', householdId, address.collection, documentId);
   }
 
   return {
@@ -55,23 +43,11 @@ export function createDatabaseService(firestore) {
     watchDocuments: (householdId, startTimes, onDocuments, onError) =>
       watchCollections(firestore, { householdId, startTimes }, onDocuments, onError),
 
-    async countDocuments(householdId, collectionName) {
-      const reference = getCollectionReference(householdId, collectionName);
-      const snapshot = await getCountFromServer(reference).catch(throwServiceError);
-      return snapshot.data().count;
-    },
+    countDocuments: (householdId, collectionName) =>
+      countDocuments(liteFirestore, householdId, collectionName),
 
-    /** Reads a collection oldest first. `nextPageToken` is opaque, and null after the last page. */
-    async listDocuments(householdId, collectionName, { pageSize, pageToken }) {
-      const constraints = [orderBy('updatedAt'), limit(pageSize)];
-      if (pageToken) constraints.push(startAfter(pageToken));
-      const pageQuery = query(getCollectionReference(householdId, collectionName), ...constraints);
-      const { docs: snapshots } = await getDocsFromServer(pageQuery).catch(throwServiceError);
-      return {
-        documents: snapshots.map(convertRecordSnapshot),
-        nextPageToken: snapshots[pageSize - 1] ?? null,
-      };
-    },
+    listDocuments: (householdId, collectionName, options) =>
+      listDocuments(liteFirestore, householdId, collectionName, options),
 
     async getDocument(householdId, address) {
       const reference = getDocumentReference(householdId, address);

@@ -1,5 +1,3 @@
-import { Timestamp } from 'firebase/firestore';
-
 import { ServiceError } from './ServiceError';
 
 // Every other Firestore code is transient: no connection, a timeout, contention or an outage.
@@ -23,7 +21,8 @@ export function convertSnapshot(snapshot) {
   if (!snapshot.exists()) return null;
   const fields = snapshot.data();
   for (const [name, value] of Object.entries(fields)) {
-    if (value instanceof Timestamp) fields[name] = Math.floor(value.toMillis());
+    // The full and Lite SDKs each have their own Timestamp class.
+    if (value?.toMillis) fields[name] = Math.floor(value.toMillis());
   }
   return fields;
 }

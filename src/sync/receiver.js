@@ -2,8 +2,8 @@ import { RECORD_COLLECTIONS } from '../domain/collections';
 import { decryptDocument } from './documents';
 import { createRetryTimer, createTaskQueue, yieldToEventLoop } from './scheduling';
 
-/** The Firestore SDK builds a page in one task, at about 0.5 ms a document in Chromium. */
-const DOWNLOAD_PAGE_SIZE = 50;
+/** A page is parsed in one task: about 10 ms without a JIT. */
+const DOWNLOAD_PAGE_SIZE = 100;
 
 /** Payload characters decrypted between yields: about 10 ms without a JIT. */
 const SNAPSHOT_BATCH_LENGTH = 12_000;

@@ -20,8 +20,8 @@ function queueReports(startListener) {
 async function connectMember(householdFields) {
   const { householdId, memberIds, connectDatabase } = await createEmulatorBackend(householdFields);
   const [userId] = memberIds;
-  const firestore = connectFirestore(userId);
-  const database = createDatabaseService(firestore);
+  const { firestore, liteFirestore } = connectFirestore(userId);
+  const database = createDatabaseService({ firestore, liteFirestore });
 
   /** Each path is `{collection}/{recordId}`. */
   function writeDocuments(...paths) {
@@ -121,6 +121,24 @@ describe('listDocuments', () => {
 
     expect(listRecordIds([...firstPage.documents, ...lastPage.documents])).toEqual(['a', 'b', 'c']);
     expect(lastPage.nextPageToken).toBeNull();
+  });
+
+  test('returns a document as a listener reports it', async () => {
+    const { database, householdId, watchDocuments, writeDocuments } = await connectMember();
+    await writeDocuments('debts/visa');
+
+    const { documents } = await database.listDocuments(householdId, 'debts', { pageSize: 2 });
+
+    const getNextBatch = watchDocuments({ debts: 0 });
+    expect(documents).toEqual(await getNextBatch());
+  });
+
+  test('rejects an outsider with permissionDenied', async () => {
+    const { connectDatabase, householdId } = await connectMember();
+
+    const request = connectDatabase('outsider').listDocuments(householdId, 'debts', { pageSize: 2 });
+
+    await expect(request).rejects.toMatchObject({ code: 'permissionDenied' });
   });
 });
 

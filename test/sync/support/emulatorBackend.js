@@ -2,11 +2,15 @@ import { setTimeout as advanceTime } from 'node:timers/promises';
 
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteEmulator,
+  setLogLevel as setLiteLogLevel,
+} from 'firebase/firestore/lite';
 
 import { adminFirestore } from '../../../dev/backend/admin';
 import { LOOPBACK_HOST, PORTS } from '../../../dev/ports';
 import { PROJECT_ID } from '../../../dev/project';
-import { createDatabaseService, initializeFirestoreClient } from '../../../src/services/database';
+import { createDatabaseService, initializeFirestoreClients } from '../../../src/services/database';
 import { createNodeCrypto } from '../../support/nodeCrypto';
 
 const { createId } = createNodeCrypto();
@@ -14,6 +18,7 @@ const openApps = [];
 
 // The SDK logs every denied request, and these tests provoke them.
 setLogLevel('silent');
+setLiteLogLevel('silent');
 
 /** Closes every connection to the emulator, the Admin SDK's included. */
 export async function disconnectClients() {
@@ -21,13 +26,15 @@ export async function disconnectClients() {
   await adminFirestore.terminate();
 }
 
-/** Returns a Firestore client of its own that is signed in to the emulator as `userId`. */
+/** Returns new Firestore clients that are signed in to the emulator as `userId`. */
 export function connectFirestore(userId) {
   const app = initializeApp({ projectId: PROJECT_ID }, createId());
   openApps.push(app);
-  const firestore = initializeFirestoreClient(app);
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: { sub: userId } });
-  return firestore;
+  const clients = initializeFirestoreClients(app);
+  const options = { mockUserToken: { sub: userId } };
+  connectFirestoreEmulator(clients.firestore, LOOPBACK_HOST, PORTS.firestore, options);
+  connectLiteEmulator(clients.liteFirestore, LOOPBACK_HOST, PORTS.firestore, options);
+  return clients;
 }
 
 /** Creates a household of two members with unique ids on the emulator. `fields` override its defaults. */
