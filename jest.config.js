@@ -6,7 +6,10 @@ const baseProject = {
   // Jest's sandbox intercepts every read of a global, unless it is listed here.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dev/dist/'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/failOnConsoleOutput.js',
+    '<rootDir>/test/support/limitStackTraces.js',
+  ],
 };
 
 const nodeProject = {
@@ -55,7 +58,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'emulator',
-      testMatch: ['<rootDir>/test/{rules,functions,sync}/**/*.test.js'],
+      testMatch: ['<rootDir>/test/**/*.test.js'],
     },
   ],
 };

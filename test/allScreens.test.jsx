@@ -5,8 +5,8 @@ import '@testing-library/react-native';
 import './support/appState';
 import './support/sessionDevice';
 
-import { listScreenTestFiles } from './support/screenTestFiles';
+import { listTestFiles, SCREEN_TEST_PATTERN } from './support/combinedTestFiles';
 
-describe.each(listScreenTestFiles())('%s', (filePath) => {
+describe.each(listTestFiles(SCREEN_TEST_PATTERN))('%s', (filePath) => {
   require(`../${filePath}`);
 });

@@ -1,19 +1,23 @@
 // Usage: runTests.js SUITE[,SUITE...] [arguments for Jest or Playwright]
-import { SCREEN_TEST_PATTERN } from '../../test/support/screenTestFiles';
+import { EMULATOR_TEST_PATTERN, SCREEN_TEST_PATTERN } from '../../test/support/combinedTestFiles';
 import { runWithSharedBackend } from '../backend/backend';
 import { EMULATOR_CLIENT_ENV } from '../backend/clientEnvironment';
 import { findChromium } from '../tools/prerequisites';
 import { runCommand, runScript } from '../tools/processes';
 import { updateWebExport } from '../tools/webExport';
 
-// A suite with a backend has its own workers. The others are single processes.
+// How many suites without a backend run at once.
 const STANDALONE_CONCURRENCY = 2;
 
 // One zone on each side of UTC: a date parsed or printed as UTC is off by a day in one of them.
 const TIME_ZONES = ['America/Los_Angeles', 'Asia/Tokyo'];
 
-// Rendering allocates many short-lived objects; a larger young generation halves the time spent collecting.
-const RENDERING_ENV = { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128` };
+const JEST_ENV = {
+  // Turns off the progress display, which simultaneous runs would overwrite.
+  CI: 'true',
+  // The tests allocate many short-lived objects; a larger young generation halves the time spent collecting.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`,
+};
 
 // `runnerArgs` go before the project flags, which take a list and would consume a file name.
 const [suiteList, ...runnerArgs] = process.argv.slice(2);
@@ -22,31 +26,26 @@ function buildPlaywrightRun(project) {
   return { command: 'playwright', args: ['test', ...runnerArgs, '--project', project] };
 }
 
-function buildJestRun(project) {
-  return { command: 'jest', args: [...runnerArgs, '--selectProjects', project] };
+// In band, because Jest reports a leak if a worker takes 500 ms to exit, and freeing a large heap takes longer.
+function buildJestRun(project, env) {
+  const args = [...runnerArgs, '--selectProjects', project, '--runInBand'];
+  return { command: 'jest', args, env: { ...JEST_ENV, ...env } };
 }
 
-/** For a Jest run beside another. `CI` turns off the progress display, which the two would overwrite. */
-function buildInBandJestRun(project, env) {
-  const { command, args } = buildJestRun(project);
-  return { command, args: [...args, '--runInBand'], env: { ...env, CI: 'true' } };
-}
-
-// Jest reports a leak if a worker takes 500 ms to exit, and freeing the heap of these tests takes longer.
-function buildScreensRun(platform) {
-  const run = buildInBandJestRun(platform, RENDERING_ENV);
-  // The whole suite runs its files through allScreens.test.jsx. With arguments, each file runs by itself.
-  const ignorePattern = runnerArgs.length === 0 ? `<rootDir>/${SCREEN_TEST_PATTERN.source}` : 'allScreens';
+/** The whole suite runs the files of `filePattern` through `test/all*`. With arguments, each runs by itself. */
+function buildCombinedRun(project, filePattern) {
+  const run = buildJestRun(project);
+  const ignorePattern = `<rootDir>/${runnerArgs.length === 0 ? filePattern.source : 'test/all'}`;
   return { ...run, args: [...run.args, '--testPathIgnorePatterns', '/node_modules/', ignorePattern] };
 }
 
 const SUITES = {
-  unit: { runs: [buildInBandJestRun('unit')] },
-  ios: { runs: [buildScreensRun('ios')] },
+  unit: { runs: [buildJestRun('unit')] },
+  ios: { runs: [buildCombinedRun('ios', SCREEN_TEST_PATTERN)] },
   // `npm test` lists this after the logic tests, so that it finds the files that `ios` has compiled.
-  android: { runs: [buildScreensRun('android')] },
-  timezone: { runs: TIME_ZONES.map((timeZone) => buildInBandJestRun('timezone', { TZ: timeZone })) },
-  emulator: { runs: [buildJestRun('emulator')], needsBackend: true },
+  android: { runs: [buildCombinedRun('android', SCREEN_TEST_PATTERN)] },
+  timezone: { runs: TIME_ZONES.map((timeZone) => buildJestRun('timezone', { TZ: timeZone })) },
+  emulator: { runs: [buildCombinedRun('emulator', EMULATOR_TEST_PATTERN)], needsBackend: true },
   e2e: { runs: [buildPlaywrightRun('journeys')], needsBackend: true, needsBrowser: true },
   households: { runs: [buildPlaywrightRun('households')], needsBackend: true, needsBrowser: true },
   screenshots: { runs: [buildPlaywrightRun('screenshots*')], needsBackend: true, needsBrowser: true },
@@ -68,20 +67,24 @@ async function runSuites(suites, { concurrency = 1, signal }) {
 runScript(async (signal) => {
   const suites = suiteList.split(',').map((suiteName) => SUITES[suiteName]);
   const standaloneSuites = suites.filter((suite) => !suite.needsBackend);
-  const backendSuites = suites.filter((suite) => suite.needsBackend);
-  const needsBrowser = suites.some((suite) => suite.needsBrowser);
+  const emulatorSuites = suites.filter((suite) => suite.needsBackend && !suite.needsBrowser);
+  const browserSuites = suites.filter((suite) => suite.needsBrowser);
+  const needsBackend = suites.some((suite) => suite.needsBackend);
+  const needsBrowser = browserSuites.length > 0;
 
   // A missing browser is reported before the earlier suites have taken their minutes.
   if (needsBrowser) findChromium();
 
-  // Alone, the web export and the emulators' startup would leave a core idle, so both overlap other suites.
-  const firstTasks = [runSuites(standaloneSuites, { concurrency: STANDALONE_CONCURRENCY, signal })];
-  if (needsBrowser) firstTasks.push(updateWebExport(signal));
+  // Alone, the web export and the emulator tests would each leave a core idle, so they overlap these suites.
+  const standaloneTask = runSuites(standaloneSuites, { concurrency: STANDALONE_CONCURRENCY, signal });
+  const exportTask = needsBrowser ? updateWebExport(signal) : null;
 
   async function runBackendSuites() {
-    await Promise.all(firstTasks);
-    await runSuites(backendSuites, { signal });
+    await exportTask;
+    await runSuites(emulatorSuites, { signal });
+    await standaloneTask;
+    await runSuites(browserSuites, { signal });
   }
-  const backendTask = backendSuites.length > 0 ? runWithSharedBackend(signal, runBackendSuites) : null;
-  await Promise.all([...firstTasks, backendTask]);
+  const backendTask = needsBackend ? runWithSharedBackend(signal, runBackendSuites) : null;
+  await Promise.all([standaloneTask, exportTask, backendTask]);
 });

@@ -10,7 +10,9 @@ import {
 } from './support/requests';
 import {
   ACTIVE_PRO,
+  connectClients,
   createClient,
+  disconnectClients,
   EXPIRED_PRO,
   seedHousehold,
   writeAsServer,
@@ -20,6 +22,9 @@ let householdPath;
 let answersPath;
 let member;
 let partner;
+
+beforeAll(connectClients);
+afterAll(disconnectClients);
 
 beforeEach(async () => {
   ({ householdPath, member, partner } = await seedHousehold(ACTIVE_PRO));

@@ -3,10 +3,21 @@ import { collection, getDocs } from 'firebase/firestore';
 
 import { RECORD_COLLECTIONS } from '../../src/domain/collections';
 import { writeOwnRecord } from './support/requests';
-import { ACTIVE_PRO, EXPIRED_PRO, FREE, seedHousehold, writeAsServer } from './support/rulesEnvironment';
+import {
+  ACTIVE_PRO,
+  connectClients,
+  disconnectClients,
+  EXPIRED_PRO,
+  FREE,
+  seedHousehold,
+  writeAsServer,
+} from './support/rulesEnvironment';
 
 const PRO_COLLECTIONS = ['agreements', 'agreementResponses', 'questions', 'scenarios'];
 const FREE_COLLECTIONS = RECORD_COLLECTIONS.filter((name) => !PRO_COLLECTIONS.includes(name));
+
+beforeAll(connectClients);
+afterAll(disconnectClients);
 
 test.each(FREE_COLLECTIONS)('a free household can create %s', async (name) => {
   const { householdPath, member } = await seedHousehold(FREE);

@@ -15,8 +15,10 @@ import {
 } from './support/requests';
 import {
   ACTIVE_PRO,
+  connectClients,
   createClient,
   createSignedOutClient,
+  disconnectClients,
   seedHousehold,
   writeAsServer,
 } from './support/rulesEnvironment';
@@ -26,6 +28,9 @@ let debtsPath;
 let member;
 let partner;
 let outsider;
+
+beforeAll(connectClients);
+afterAll(disconnectClients);
 
 beforeEach(async () => {
   ({ householdPath, member, partner, outsider } = await seedHousehold(ACTIVE_PRO));

@@ -4,8 +4,10 @@ import { arrayUnion, collection, deleteDoc, doc, getDocs, updateDoc } from 'fire
 import { getRecordPath, readDocument, writeDocument, writeOwnRecord } from './support/requests';
 import {
   ACTIVE_PRO,
+  connectClients,
   createClient,
   createSignedOutClient,
+  disconnectClients,
   seedHousehold,
   writeAsServer,
 } from './support/rulesEnvironment';
@@ -13,6 +15,9 @@ import {
 let householdPath;
 let member;
 let outsider;
+
+beforeAll(connectClients);
+afterAll(disconnectClients);
 
 beforeEach(async () => {
   ({ householdPath, member, outsider } = await seedHousehold());

@@ -1,10 +1,19 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import { getRecordPath, readDocument, writeOwnRecord } from './support/requests';
-import { createClient, seedHousehold, writeAsServer } from './support/rulesEnvironment';
+import {
+  connectClients,
+  createClient,
+  disconnectClients,
+  seedHousehold,
+  writeAsServer,
+} from './support/rulesEnvironment';
 
 let householdPath;
 let member;
+
+beforeAll(connectClients);
+afterAll(disconnectClients);
 
 beforeEach(async () => {
   ({ householdPath, member } = await seedHousehold());

@@ -22,7 +22,6 @@ import { waitForSession } from './waitForSession';
 // In development, React captures a stack for up to 10,000 elements per second of `performance.now`. A constant
 // time limits that to the first 10,000 of a test file. Fake timers install their own `performance` for the app.
 performance.now = () => 0;
-Error.stackTraceLimit = 8;
 
 function listSeededMembers(stage, hasPartner) {
   if (stage === 'noHousehold') return [SAM];

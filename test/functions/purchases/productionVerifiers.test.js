@@ -9,10 +9,12 @@ import { getOutcome } from '../support/outcomes';
 import { createTestServer } from '../support/testServer';
 
 // With empty store secrets, a verifier throws before it can send any request.
-Object.assign(process.env, {
-  SERVER_SECRET: 'secret',
-  APP_STORE_PRIVATE_KEY: '',
-  PLAY_SERVICE_ACCOUNT_KEY: '',
+beforeEach(() => {
+  Object.assign(process.env, {
+    SERVER_SECRET: 'secret',
+    APP_STORE_PRIVATE_KEY: '',
+    PLAY_SERVICE_ACCOUNT_KEY: '',
+  });
 });
 
 test.each(['appStore', 'googlePlay'])('the production entry refuses a fake %s purchase', async (store) => {

@@ -14,7 +14,8 @@ let environment;
 // Shared by the tests of a file, because each client opens its own connection.
 let sharedClients;
 
-beforeAll(async () => {
+/** Pass to `beforeAll`. Each test file gets its own users. */
+export async function connectClients() {
   // The SDK logs a warning for every denied write.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
@@ -22,9 +23,12 @@ beforeAll(async () => {
     firestore: { host: LOOPBACK_HOST, port: PORTS.firestore },
   });
   sharedClients = { member: createClient(), partner: createClient(), outsider: createClient() };
-});
+}
 
-afterAll(() => environment.cleanup());
+/** Pass to `afterAll`. */
+export async function disconnectClients() {
+  await environment.cleanup();
+}
 
 /** Returns `{ uid, firestore }` for a new signed-in user. `authTime` is in seconds. */
 export function createClient({ uid = randomUUID(), authTime = 0 } = {}) {

@@ -20,10 +20,9 @@ const openApps = [];
 setLogLevel('silent');
 setLiteLogLevel('silent');
 
-/** Closes every connection to the emulator, the Admin SDK's included. */
+/** Closes every client that `connectFirestore` has opened. */
 export async function disconnectClients() {
   await Promise.all(openApps.splice(0).map(deleteApp));
-  await adminFirestore.terminate();
 }
 
 /** Returns new Firestore clients that are signed in to the emulator as `userId`. */
