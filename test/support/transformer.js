@@ -10,11 +10,22 @@ const writeFileAtomic = require('write-file-atomic');
 const ESBUILD_PATH_PATTERN =
   /\/node_modules\/(@react-navigation|@scure|@sentry|react-native-reanimated|standard-navigation)\/.*\.js$/;
 
+// Components and tests, which are most of the project. Other modules keep Babel's exports, which a test can spy on.
+const PROJECT_ESBUILD_PATH_PATTERN = /^(?!.*\/node_modules\/).*\.(jsx|test\.js)$/;
+// Only Babel hoists mocks, imports a namespace that can be spied on, inlines variables and compiles worklets.
+const BABEL_SOURCE_PATTERN =
+  /jest\.mock|import \*|process\.env|react-native-(gesture-handler|reanimated|worklets)/;
+
 const CONFIG_FILES = ['./transformer.js', '../../babel.config.js', '../../package-lock.json'];
 const CONFIG_HASH = hashValues(CONFIG_FILES.map((file) => readFileSync(require.resolve(file), 'utf8')));
 
 function hashValues(values) {
   return createHash('sha256').update(values.join('\0')).digest('hex');
+}
+
+function canUseEsbuild(sourceText, sourcePath) {
+  if (ESBUILD_PATH_PATTERN.test(sourcePath)) return true;
+  return PROJECT_ESBUILD_PATH_PATTERN.test(sourcePath) && !BABEL_SOURCE_PATTERN.test(sourceText);
 }
 
 function transformWithEsbuild(sourceText, sourcePath) {
@@ -45,7 +56,7 @@ exports.createTransformer = ({ platform }) => {
     const cachePath = path.join(options.config.cacheDirectory, 'shared-transforms', cacheKey);
     if (existsSync(cachePath)) return JSON.parse(readFileSync(cachePath, 'utf8'));
 
-    const transform = ESBUILD_PATH_PATTERN.test(sourcePath) ? transformWithEsbuild : babelTransformer.process;
+    const transform = canUseEsbuild(sourceText, sourcePath) ? transformWithEsbuild : babelTransformer.process;
     const { code, map } = transform(sourceText, sourcePath, options);
     mkdirSync(path.dirname(cachePath), { recursive: true });
     writeFileAtomic.sync(cachePath, JSON.stringify({ code, map }), { fsync: false });
