@@ -22,8 +22,8 @@ const CLI_ARGS = [
 ];
 const CLI_ENV = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-  // The optimizing compiler would compete with the tests for CPU during the emulator's first minutes.
-  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1',
+  // The optimizing compiler and the concurrent garbage collector would compete with the tests for CPU.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   // A private configuration store holds neither the developer's login nor a telemetry opt-in.
