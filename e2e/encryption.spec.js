@@ -5,8 +5,8 @@ import { test } from './support/fixtures';
 import { startPlan } from './support/onboarding';
 import { recordPaycheck } from './support/paychecks';
 import { confirmLine } from './support/payments';
-import { waitForEmptyOutbox } from './support/phone';
 import { dumpFirestore, dumpPhoneStorage, findHouseholdRef } from './support/storedData';
+import { waitForOutbox } from './support/waitForOutbox';
 
 test('stores no name, note or amount in Firestore or on the phone', async ({ openPhone }) => {
   const { page, email } = await startPlan(openPhone, {
@@ -17,7 +17,7 @@ test('stores no name, note or amount in Firestore or on the phone', async ({ ope
   await addDebt(page, { name: 'Sapphire card', balance: '7364821.37', minimum: '1928374.65' });
   await recordPaycheck(page, { amount: '5647382.91' });
   await confirmLine(page, 'Sapphire card', { note: 'Birthday money' });
-  await waitForEmptyOutbox(page);
+  await waitForOutbox(page);
   await page.context().setOffline(true);
   await addDebt(page, { name: 'Unsent mortgage' });
 

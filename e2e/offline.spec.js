@@ -3,8 +3,9 @@ import { expect } from '@playwright/test';
 import { addDebt, getDebtRow } from './support/debts';
 import { test } from './support/fixtures';
 import { getButton, getTextbox } from './support/locators';
-import { startPlan, startSharedPlan } from './support/onboarding';
-import { goOnline, openRoute, restartApp, waitForRoute, waitForEmptyOutbox } from './support/phone';
+import { startPlan } from './support/onboarding';
+import { goOnline, openRoute, restartApp, waitForRoute } from './support/phone';
+import { waitForOutbox } from './support/waitForOutbox';
 
 /** From the Debts tab, replaces the text of one field of the debt `name`, and returns to the tab. */
 async function editDebt(page, name, { label, text }) {
@@ -27,13 +28,15 @@ test('acceptance check 12: a debt added offline is "Not synced" until back onlin
   await expect(getDebtRow(page, 'Visa card')).not.toContainText('Not synced');
 });
 
-test('merges one partner’s offline APR change with the other’s offline rename', async ({ openPhone }) => {
-  const { alexPage, samPage } = await startSharedPlan(openPhone);
+test('merges one partner’s offline APR change with the other’s offline rename', async ({ openCouple }) => {
+  const { alexPage, samPage } = await openCouple({
+    buildPlan: (builder) => builder.addDebt({ name: 'Visa card', aprMilliPercent: 19_990 }),
+  });
   const pages = [alexPage, samPage];
-  await addDebt(alexPage, { name: 'Visa card', apr: '19.99' });
-  await openRoute(samPage, 'Debts');
-  await expect(getDebtRow(samPage, 'Visa card')).toBeVisible();
-  for (const page of pages) await page.context().setOffline(true);
+  for (const page of pages) {
+    await openRoute(page, 'Debts');
+    await page.context().setOffline(true);
+  }
 
   await editDebt(alexPage, 'Visa card', { label: 'APR', text: '12.5' });
   await editDebt(samPage, 'Visa card', { label: 'Name', text: 'Travel card' });
@@ -45,7 +48,7 @@ test('merges one partner’s offline APR change with the other’s offline renam
 test('opens and edits the plan offline after a restart', async ({ openPhone }) => {
   const { page } = await startPlan(openPhone);
   await addDebt(page, { name: 'Visa card' });
-  await waitForEmptyOutbox(page);
+  await waitForOutbox(page);
   await page.context().setOffline(true);
 
   await restartApp(page);

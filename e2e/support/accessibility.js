@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
 
+const AXE_SCRIPT_PATH = require.resolve('axe-core/axe.min.js');
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 const AXE_OPTIONS = {
@@ -12,7 +12,7 @@ const AXE_OPTIONS = {
 /** Fails the test, without stopping it, if axe finds a serious violation on the current screen. */
 export async function checkAccessibility(page, screenName = 'the current screen') {
   const isAxeLoaded = await page.evaluate(() => 'axe' in window);
-  if (!isAxeLoaded) await page.evaluate(axe.source);
+  if (!isAxeLoaded) await page.addScriptTag({ path: AXE_SCRIPT_PATH });
   const violations = await page.evaluate(
     async (options) => (await window.axe.run(options)).violations,
     AXE_OPTIONS,

@@ -1,10 +1,4 @@
-/** Resolves once the phone of `page` has no outbox entry that it can send. */
-function waitForOutbox(page) {
-  return page.waitForFunction(() => {
-    const canSend = globalThis.zeroward && navigator.onLine;
-    return !canSend || !Object.keys(localStorage).some((key) => key.includes('outbox/'));
-  });
-}
+import { waitForOutbox } from './waitForOutbox';
 
 /**
  * Runs `action`, which makes the phone of `page` attach its Firestore listeners. The emulator can omit a write

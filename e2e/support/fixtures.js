@@ -6,7 +6,7 @@ import { checkAccessibility } from './accessibility';
 import { attachListeners } from './attachListeners';
 import { buildLocalStorage } from './buildLocalStorage';
 import { createPagePool } from './pagePool';
-import { signIn, waitForApp, waitForRoute } from './phone';
+import { launchApp, signIn, waitForRoute } from './phone';
 import { waitForStableScreen } from './waitForStableScreen';
 
 export const test = baseTest.extend({
@@ -38,8 +38,7 @@ export const test = baseTest.extend({
 
       const storedValues = await buildLocalStorage({ user, couple, time, preferences });
       await page.evaluate((values) => Object.assign(localStorage, values), storedValues);
-      await page.goto(path);
-      await waitForApp(page);
+      await launchApp(page, path);
       await attachListeners(page, async () => {
         if (user) await signIn(page, user);
         if (couple) await waitForRoute(page, 'Home');

@@ -1,9 +1,9 @@
 const BLANK_PATH = '/blank.html';
 
 /**
- * Hands out blank pages on the app's origin, each in its own browser context and with empty storage. With
- * `canReusePages`, a released page is handed out again: it keeps the app's compiled code, which halves the CPU
- * time of a journey. A page with its own `contextOptions` is never reused.
+ * Hands out pages on the app's origin, each in its own browser context, with empty storage and no running app.
+ * With `canReusePages`, a released page is handed out again: it keeps the loaded and optimized bundle, which saves
+ * most of the CPU time of a journey. A page with its own `contextOptions` is never reused.
  */
 export function createPagePool(browser, { canReusePages }) {
   const idlePages = [];
@@ -25,8 +25,8 @@ export function createPagePool(browser, { canReusePages }) {
       await page.context().close();
       return;
     }
+    await page.evaluate(() => globalThis.zeroward.stopApp());
     await page.context().setOffline(false);
-    await page.goto(BLANK_PATH);
     // The app's storage, key store and sign-in are all in localStorage.
     await page.evaluate(() => localStorage.clear());
     idlePages.push(page);

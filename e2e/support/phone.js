@@ -8,8 +8,15 @@ const TAB_ROUTE_NAMES = ['Home', 'Debts', 'Buckets', 'Together'];
 // Covers a sign-in and a first sync on an emulator that has just started.
 const ROUTE_TIMEOUT_MS = 90_000;
 
-export async function waitForApp(page) {
+async function waitForApp(page) {
   await page.waitForFunction(() => globalThis.zeroward?.navigationRef.isReady());
+}
+
+/** Starts the app at `path`. A reused page that is already there has the bundle loaded. */
+export async function launchApp(page, path) {
+  if (new URL(page.url()).pathname === path) await page.evaluate(() => globalThis.zeroward.startApp());
+  else await page.goto(path);
+  await waitForApp(page);
 }
 
 export async function waitForRoute(page, routeName) {
@@ -54,11 +61,6 @@ export async function setClock(page, time) {
       [CLOCK_OFFSET_KEY, time],
     ),
   );
-}
-
-/** Resolves once the server has acknowledged every saved edit. Online, "Not synced" appears too late to tell. */
-export async function waitForEmptyOutbox(page) {
-  await page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/outbox/')));
 }
 
 /** Reverses `page.context().setOffline(true)`, and resolves once the phone receives changes again. */
