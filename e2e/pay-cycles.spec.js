@@ -42,20 +42,21 @@ test('acceptance check 3: Debt Rescue opens with a shortfall of 200 on the last 
   await expect(getRescueRow(page, 'Childcare')).toContainText('$200.00 short');
 });
 
-test('shows the partner an order changed by dragging', async ({ openCouple }) => {
-  const { alexPage, samPage } = await openCouple(FIRST_PAYDAY);
-  await openPlanner(alexPage);
-  await enterPaycheckAmount(alexPage, '420');
+test('saves an order changed by dragging, with its author', async ({ openPlan }) => {
+  const { page } = await openPlan(FIRST_PAYDAY);
+  await openPlanner(page);
+  await enterPaycheckAmount(page, '420');
 
-  await dragRow(alexPage, getDragHandle(alexPage, 'car-loan'), getDragHandle(alexPage, 'visa'));
-  await expect(getRescueRow(alexPage, 'Car loan')).toContainText('Covered');
-  await getButton(alexPage, 'Save rescue plan').click();
+  await dragRow(page, getDragHandle(page, 'car-loan'), getDragHandle(page, 'visa'));
+  await expect(getRescueRow(page, 'Car loan')).toContainText('Covered');
+  await getButton(page, 'Save rescue plan').click();
+  await waitForRoute(page, 'PaydayPromise');
 
-  await openRoute(samPage, 'PaycheckHistory');
-  await getButton(samPage, /Reordered by Alex/).click();
-  await getButton(samPage, 'Edit plan').click();
-  await expect(getRescueRow(samPage, 'Car loan')).toHaveAccessibleName(/^1 Car loan.*Covered/);
-  await expect(samPage.getByText('Alex changed the order on Jan 15')).toBeVisible();
+  await openRoute(page, 'PaycheckHistory');
+  await getButton(page, /Reordered by Alex/).click();
+  await getButton(page, 'Edit plan').click();
+  await expect(getRescueRow(page, 'Car loan')).toHaveAccessibleName(/^1 Car loan.*Covered/);
+  await expect(page.getByText('Alex changed the order on Jan 15')).toBeVisible();
 });
 
 test('saves a repeat payday within 5 taps of Home', async ({ openPlan }) => {

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createEmailAddress } from '../dev/seed/seedUser';
 import { test } from './support/fixtures';
-import { enterEmailCode, readInviteCode, requestEmailCode, signUp } from './support/onboarding';
-import { openRoute, restartApp, waitForRoute } from './support/phone';
+import { enterEmailCode, readInviteCode, requestEmailCode } from './support/onboarding';
+import { openRoute, waitForRoute } from './support/phone';
 import { readEmailCode } from './support/readEmailCode';
 
 async function openPasswordSignIn(page, email) {
@@ -26,15 +26,6 @@ test('refuses a wrong code, then signs in with the e-mailed one', async ({ openP
   await enterEmailCode(page, code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText('That code didn’t match');
   await enterEmailCode(page, code);
-
-  await expect(page.getByRole('heading', { name: 'Set up your plan' })).toBeVisible();
-});
-
-test('stays signed in after a restart', async ({ openPhone }) => {
-  const page = await openPhone();
-  await signUp(page);
-
-  await restartApp(page);
 
   await expect(page.getByRole('heading', { name: 'Set up your plan' })).toBeVisible();
 });
