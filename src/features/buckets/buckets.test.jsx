@@ -95,6 +95,15 @@ describe('after a lapse', () => {
     expect(getRow('Weekend away')).not.toHaveTextContent(/Read-only/);
   });
 
+  test('a read-only goal cannot be edited', async () => {
+    const app = await renderPlan(addTwoGoals, { route: TAB_ROUTE, hasLapsed: true });
+
+    await pressButton(app, /^New sofa/);
+
+    expect(app.getCurrentRoute().name).toBe('BucketDetail');
+    expect(screen.queryByRole('button', { name: 'Edit bucket' })).toBeNull();
+  });
+
   test('a read-only goal can be archived', async () => {
     const app = await renderPlan(addTwoGoals, { route: TAB_ROUTE, hasLapsed: true });
     await pressButton(app, /^New sofa/);

@@ -164,7 +164,21 @@ describe('Debt detail', () => {
 
     await app.savePartnerChanges(buildArchiveDebtChanges('visa'));
 
+    expect(screen.getByText('This debt is archived')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Restore debt' })).toBeVisible();
+  });
+
+  test('links to the celebration of a debt that the partner paid off', async () => {
+    function buildPlan(builder) {
+      builder.addDebt({ id: 'visa' });
+      builder.setUser('sam');
+      builder.updateBalance('visa', 0);
+    }
+    const app = await renderPlan(buildPlan, { route: DETAIL_ROUTE });
+
+    await pressButton(app, /^Paid off/);
+
+    expect(screen.getByRole('heading', { name: 'Visa card is paid off' })).toBeVisible();
   });
 
   test('explains an unknown debt', async () => {

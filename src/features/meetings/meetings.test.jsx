@@ -5,6 +5,7 @@ import { renderPlan } from '../../../test/support/renderPlan';
 import { pressButton } from '../../../test/support/screenActions';
 import { createTestPlan } from '../../../test/support/testPlan';
 import { buildProposalChanges, buildResponseChanges } from '../../domain/agreements/agreementChanges';
+import { buildCompletionChanges } from '../../domain/meetings/nextMoves';
 
 const FORWARD_LABELS = ['Next: payments', 'Next: agreements', 'Next: who does what', 'Next: summary'];
 
@@ -104,6 +105,19 @@ describe('a meeting', () => {
     await pressButton(app, 'Save meeting');
 
     expect(app.getRecords('meetings')).toMatchObject([{ heldOn: '2027-01-19', wasHeldOnPro: true }]);
+  });
+
+  test('shows in its summary a next move that the partner completes later', async () => {
+    const app = await renderMeeting({ step: 4 });
+    await pressButton(app, /Check on the Visa card payment/);
+    for (const name of ['Save next move', 'Next: summary', 'Save meeting', 'See the summary']) {
+      await pressButton(app, name);
+    }
+
+    const completion = { memberId: 'sam', date: '2027-01-19', time: app.services.clock.now() };
+    await app.savePartnerChanges(buildCompletionChanges(app.getRecords('nextMoves')[0].id, completion));
+
+    expect(screen.getByRole('checkbox', { name: 'Check on the Visa card payment' })).toBeChecked();
   });
 
   test('ends on Save after a meeting from a phone whose clock is ahead', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addNextMove } from '../../../dev/seed/meetings';
+import { addMeeting, addNextMove } from '../../../dev/seed/meetings';
 import { chooseOption } from '../../../test/support/formActions';
 import { renderPlan } from '../../../test/support/renderPlan';
 import { enterText, pressButton } from '../../../test/support/screenActions';
@@ -15,6 +15,12 @@ describe('the Together tab', () => {
     await renderTogether((builder) => builder.addDebt({ dueDay: 15 }), { startDate: '2027-01-01' });
 
     expect(screen.getByText('1 thing to plan and 1 payment')).toBeOnTheScreen();
+  });
+
+  test('says when the last meeting was held', async () => {
+    await renderTogether((builder) => addMeeting(builder), { startDate: '2027-01-10' });
+
+    expect(screen.getByText('Money Meeting · last held Jan 10')).toBeOnTheScreen();
   });
 
   test('opens the Paywall from a locked entry', async () => {

@@ -49,6 +49,16 @@ test('opens a scenario in Strategy Compare', async () => {
   expect(screen.getByLabelText('Extra each month')).toHaveDisplayValue('100');
 });
 
+test('makes the partner’s scenario the plan', async () => {
+  const app = await renderForecast({ route: ROUTE, partnerChanges: [buildScenario('Steady')] });
+  await pressButton(app, 'Open Steady');
+
+  await pressButton(app, 'Use this plan');
+
+  expect(screen.getByText(/Alex chose it on Jan 19/)).toBeOnTheScreen();
+  expect(app.getRecords('settings')[0].payoffPlan.extraMonthly).toBe(100_00);
+});
+
 test('renames a scenario', async () => {
   const app = await renderForecast({ route: ROUTE, changes: [buildScenario('Steady')] });
 
