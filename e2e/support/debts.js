@@ -12,10 +12,10 @@ async function chooseDueDay(page, dueDay) {
   await getRadio(page, new RegExp(`^${dueDay}(st|nd|rd|th)$`)).click();
 }
 
-/** Adds a debt and stops on the Debts tab. `owner` is a member's name or 'Joint'; the default is the user. */
+/** Adds a debt and stops on the Debts tab. */
 export async function addDebt(
   page,
-  { name = 'Visa card', balance = '1000', apr = '19.99', minimum = '50', dueDay = 15, owner } = {},
+  { name = 'Visa card', balance = '1000', apr = '19.99', minimum = '50', dueDay = 15 } = {},
 ) {
   await openRoute(page, 'Debts');
   await getButton(page, 'Add debt').click();
@@ -24,7 +24,6 @@ export async function addDebt(
   await getTextbox(page, 'APR').fill(apr);
   await getTextbox(page, 'Minimum payment').fill(minimum);
   await chooseDueDay(page, dueDay);
-  if (owner) await getRadio(page, owner).click();
   await getButton(page, 'Save debt').click();
   await waitForRoute(page, 'Debts');
 }
