@@ -20,6 +20,7 @@
 
 import { sumBy } from '../arrays';
 import { getDueDate } from '../dueDates';
+import { listCommitmentEntries } from '../payments/paymentIndex';
 import { combineLines, deriveLines } from './lines';
 import { filterPlannedAssignments, getObligationId } from './planIndex';
 import { describeTarget, getMonthlyAmount, isActiveTarget, isEssentialTarget } from './targets';
@@ -35,7 +36,7 @@ const NON_OBLIGATION_FIELDS = {
 };
 
 function findRecords({ planIndex, paymentIndex, adjustmentsById }, id, assignments) {
-  const allEntries = paymentIndex.entriesByCommitmentId.get(id) ?? [];
+  const allEntries = listCommitmentEntries(paymentIndex, id);
   return {
     id,
     assignments: filterPlannedAssignments(planIndex, assignments),

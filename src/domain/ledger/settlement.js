@@ -1,20 +1,7 @@
 // Sufficient conditions for a commitment to have nothing open, unpaid or released. Nearly all history meets
 // them, and they cost a small fraction of deriving the commitment. As in arrays.js, loops use indexes.
 
-const NO_ENTRIES = [];
-
-function isLineSettled({ entriesByCommitmentId, isCounted }, assignment) {
-  const entries = entriesByCommitmentId.get(assignment.id) ?? NO_ENTRIES;
-  let paidAmount = 0;
-  for (let index = 0; index < entries.length; index += 1) {
-    const entry = entries[index];
-    // The commitment has one line, so `assignmentIds` can hold no other.
-    if (entry.assignmentIds.length === 0 || !isCounted(entry)) continue;
-    if (entry.kind === 'skip') return true;
-    paidAmount += entry.amount;
-  }
-  return paidAmount >= assignment.planned;
-}
+import { listCommitmentEntries } from '../payments/paymentIndex';
 
 function namesEveryLine({ assignmentIds }, assignments) {
   for (let index = 0; index < assignments.length; index += 1) {
@@ -24,13 +11,13 @@ function namesEveryLine({ assignmentIds }, assignments) {
   return true;
 }
 
-function isObligationSettled({ entriesByCommitmentId, isCounted }, obligationId, assignments) {
-  const entries = entriesByCommitmentId.get(obligationId) ?? NO_ENTRIES;
+function isCommitmentSettled(paymentIndex, commitmentId, assignments) {
+  const entries = listCommitmentEntries(paymentIndex, commitmentId);
   let paidAmount = 0;
   let isSkipped = false;
   for (let index = 0; index < entries.length; index += 1) {
     const entry = entries[index];
-    if (!isCounted(entry)) continue;
+    if (!paymentIndex.isCounted(entry)) continue;
     if (!namesEveryLine(entry, assignments)) return false;
     paidAmount += entry.amount;
     isSkipped ||= entry.kind === 'skip';
@@ -38,19 +25,28 @@ function isObligationSettled({ entriesByCommitmentId, isCounted }, obligationId,
 
   let plannedAmount = 0;
   for (let index = 0; index < assignments.length; index += 1) {
-    if (paidAmount < assignments[index].obligationAmount) return false;
+    if (paidAmount < (assignments[index].obligationAmount ?? 0)) return false;
     plannedAmount += assignments[index].planned;
   }
   return isSkipped || paidAmount >= plannedAmount;
 }
 
+// The commonest case. The commitment has one line, so `assignmentIds` can hold no other.
+function isPaidByFirstEntry(paymentIndex, { id, planned }) {
+  const entry = paymentIndex.firstEntriesByCommitmentId.get(id);
+  return entry?.amount >= planned && entry.assignmentIds.length > 0 && paymentIndex.isCounted(entry);
+}
+
 /** Lists the assignments of `planIndex`, planned or not, whose commitment might be unsettled. */
 export function omitSettledAssignments({ planIndex, paymentIndex, adjustmentsById }) {
   const remainingAssignments = planIndex.assignments.filter(
-    (assignment) => !assignment.dueMonth && !isLineSettled(paymentIndex, assignment),
+    (assignment) =>
+      !assignment.dueMonth &&
+      !isPaidByFirstEntry(paymentIndex, assignment) &&
+      !isCommitmentSettled(paymentIndex, assignment.id, [assignment]),
   );
   planIndex.assignmentsByObligationId.forEach((assignments, obligationId) => {
-    if (adjustmentsById.has(obligationId) || !isObligationSettled(paymentIndex, obligationId, assignments)) {
+    if (adjustmentsById.has(obligationId) || !isCommitmentSettled(paymentIndex, obligationId, assignments)) {
       remainingAssignments.push(...assignments);
     }
   });

@@ -61,22 +61,37 @@ function applyAllRevisions(confirmations, revisionsByPaymentId) {
   return { entries, revisionConflicts };
 }
 
+// Most commitments have one entry, and an array for each would double the index's time and memory.
+function indexByCommitment(entries) {
+  const firstEntriesByCommitmentId = new Map();
+  const multipleEntriesByCommitmentId = new Map();
+  entries.forEach((entry) => {
+    const { commitmentId } = entry;
+    // Withdrawals and extras with no paycheck have no commitment.
+    if (commitmentId === null) return;
+
+    const firstEntry = firstEntriesByCommitmentId.get(commitmentId);
+    if (firstEntry) {
+      const earlierEntries = multipleEntriesByCommitmentId.get(commitmentId) ?? [firstEntry];
+      multipleEntriesByCommitmentId.set(commitmentId, [...earlierEntries, entry]);
+    } else {
+      firstEntriesByCommitmentId.set(commitmentId, entry);
+    }
+  });
+  return { firstEntriesByCommitmentId, multipleEntriesByCommitmentId };
+}
+
 /**
- * Derives the entries in force from the `confirmations` collection. `entries` and `entriesByCommitmentId`
- * include undone and conflicting entries; `countedEntries` and `countedEntriesByTargetId` do not.
+ * Derives the entries in force from the `confirmations` collection. `countedEntries` and
+ * `countedEntriesByTargetId` omit undone and conflicting entries; the other collections include them.
  */
 export function indexPayments(confirmations) {
   const revisions = confirmations.filter((confirmation) => confirmation.paymentId);
   const revisionsByPaymentId = groupBy(revisions, (revision) => revision.paymentId);
   const { entries, revisionConflicts } = applyAllRevisions(confirmations, revisionsByPaymentId);
 
-  const entriesByCommitmentId = groupBy(entries, (entry) => entry.commitmentId);
-  // Withdrawals and extras with no paycheck share no commitment, so they cannot conflict.
-  entriesByCommitmentId.delete(null);
-
-  const paymentConflicts = [...entriesByCommitmentId.values()]
-    .filter((commitmentEntries) => commitmentEntries.length > 1)
-    .flatMap(findPaymentConflicts);
+  const { firstEntriesByCommitmentId, multipleEntriesByCommitmentId } = indexByCommitment(entries);
+  const paymentConflicts = [...multipleEntriesByCommitmentId.values()].flatMap(findPaymentConflicts);
 
   const conflictingPayments = new Set(paymentConflicts.map((conflict) => conflict.other));
   const isCounted = (entry) => !entry.isUndone && !conflictingPayments.has(entry);
@@ -84,13 +99,21 @@ export function indexPayments(confirmations) {
 
   return {
     entries,
-    entriesByCommitmentId,
+    firstEntriesByCommitmentId,
+    multipleEntriesByCommitmentId,
     revisionsByPaymentId,
     countedEntries,
     countedEntriesByTargetId: groupBy(countedEntries, (entry) => entry.targetId),
     conflicts: [...paymentConflicts, ...revisionConflicts],
     isCounted,
   };
+}
+
+/** Lists the entries of one commitment, undone and conflicting ones included, in recording order. */
+export function listCommitmentEntries(paymentIndex, commitmentId) {
+  const firstEntry = paymentIndex.firstEntriesByCommitmentId.get(commitmentId);
+  if (!firstEntry) return [];
+  return paymentIndex.multipleEntriesByCommitmentId.get(commitmentId) ?? [firstEntry];
 }
 
 /** Lists the entries that count for one debt or bucket, in the order in which they were recorded. */
