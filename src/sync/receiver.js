@@ -11,6 +11,8 @@ const SNAPSHOT_BATCH_LENGTH = 12_000;
 /** Shorter, because a download triggers garbage collections that add about 20 ms to a batch. */
 const DOWNLOAD_BATCH_LENGTH = 6_000;
 
+const START_POSITION = { pageToken: null, documentCount: 0, newestTime: 0 };
+
 /** Downloads the collections that the cache lacks, then keeps `replica` current through listeners. */
 export function createReceiver({ context, replica, flushCache, publishState }) {
   const { database, householdId } = context;
@@ -19,6 +21,8 @@ export function createReceiver({ context, replica, flushCache, publishState }) {
   // 'idle', 'downloading', 'listening' or 'stopped'.
   let status = 'idle';
   let stopListeners;
+  // The download's position in the first incomplete collection, from which a retry resumes.
+  let position = START_POSITION;
 
   async function applyDocuments(encryptedDocuments, maxBatchLength) {
     let batchLength = 0;
@@ -35,24 +39,24 @@ export function createReceiver({ context, replica, flushCache, publishState }) {
 
   // A listener would deliver the whole history in one snapshot, which the SDK builds without yielding.
   async function downloadCollection(collection, onPage) {
-    let newestTime = 0;
-    let pageToken = null;
     do {
-      const options = { pageSize: DOWNLOAD_PAGE_SIZE, pageToken };
+      const options = { pageSize: DOWNLOAD_PAGE_SIZE, pageToken: position.pageToken };
       const { documents, nextPageToken } = await database.listDocuments(householdId, collection, options);
       await applyDocuments(documents, DOWNLOAD_BATCH_LENGTH);
       await flushCache();
       onPage(documents.length);
-      newestTime = Math.max(newestTime, ...documents.map((document) => document.updatedAt));
-      pageToken = nextPageToken;
-    } while (pageToken && status !== 'stopped');
-    return newestTime;
+      position = {
+        pageToken: nextPageToken,
+        documentCount: position.documentCount + documents.length,
+        newestTime: documents.at(-1)?.updatedAt ?? position.newestTime,
+      };
+    } while (position.pageToken && status !== 'stopped');
   }
 
   async function downloadCollections(collections) {
     const counts = await Promise.all(collections.map((name) => database.countDocuments(householdId, name)));
     const totalCount = counts.reduce((sum, count) => sum + count, 0);
-    let completedCount = 0;
+    let completedCount = position.documentCount;
 
     function reportProgress(documentCount) {
       completedCount = Math.min(completedCount + documentCount, totalCount);
@@ -62,8 +66,9 @@ export function createReceiver({ context, replica, flushCache, publishState }) {
     reportProgress(0);
     for (const [index, collection] of collections.entries()) {
       if (status === 'stopped') return;
-      const newestTime = counts[index] > 0 ? await downloadCollection(collection, reportProgress) : 0;
-      replica.getCache(collection).advanceCursor(newestTime);
+      if (counts[index] > 0) await downloadCollection(collection, reportProgress);
+      replica.getCache(collection).advanceCursor(position.newestTime);
+      position = START_POSITION;
     }
     await flushCache();
     publishState({ phase: 'ready', progress: null });

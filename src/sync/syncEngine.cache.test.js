@@ -6,6 +6,7 @@ import {
   START_TIME,
   startCouple,
 } from '../../test/support/syncHousehold';
+import { ServiceError } from '../services/ServiceError';
 
 function buildConfirmations(count) {
   return Array.from({ length: count }, (_, index) =>
@@ -39,6 +40,24 @@ describe('first sync', () => {
 
     const recordCounts = new Set(sam.publishedStates.map(({ records }) => records.confirmations.length));
     expect(recordCounts).toEqual(new Set([0, 250]));
+  });
+
+  test('resumes at the page whose request failed', async () => {
+    const { seedRecords, startDevice } = createSyncHousehold();
+    seedRecords(buildConfirmations(120));
+    const sam = await startDevice('sam', { isOnline: false });
+    const { listDocuments } = sam.database;
+    jest
+      .spyOn(sam.database, 'listDocuments')
+      .mockImplementationOnce(listDocuments)
+      .mockRejectedValueOnce(new ServiceError('unreachable'));
+    await sam.setOnline(true);
+    await sam.setOnline(false);
+
+    await sam.setOnline(true);
+
+    expect(sam.records.confirmations).toHaveLength(120);
+    expect(sam.database.listDocuments).toHaveBeenCalledTimes(3);
   });
 
   test('waits for a connection', async () => {

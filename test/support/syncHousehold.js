@@ -49,6 +49,12 @@ export function createSyncHousehold({ isPro = false } = {}) {
       Object.assign(device, state);
     }
 
+    // A large first sync also yields through timers.
+    async function waitForDownload() {
+      do await flushPromises();
+      while (device.syncState.progress && !device.syncState.listenerError);
+    }
+
     device.restart = async () => {
       device.engine?.stop();
       device.engine = createSyncEngine({
@@ -59,9 +65,7 @@ export function createSyncHousehold({ isPro = false } = {}) {
       });
       runningEngines.push(device.engine);
       await device.engine.start();
-      // A large first sync also yields through timers.
-      do await flushPromises();
-      while (device.syncState.progress && !device.syncState.listenerError);
+      await waitForDownload();
     };
     device.save = async (...changes) => {
       await device.engine.saveChanges(changes);
@@ -69,7 +73,7 @@ export function createSyncHousehold({ isPro = false } = {}) {
     };
     device.setOnline = async (isNowOnline) => {
       network.setOnline(isNowOnline);
-      await flushPromises();
+      await waitForDownload();
     };
 
     await device.restart();
