@@ -5,6 +5,7 @@ import { chooseOption } from '../../../../test/support/formActions';
 import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 import { buildPayScheduleChanges } from '../../../domain/paySchedule';
+import { buildFieldChanges } from '../../../domain/recordChanges';
 
 const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-01-19', expectedAmount: 1000_00 };
 
@@ -175,6 +176,11 @@ test('refuses to lower a protected line', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter $50 or more.');
 });
 
+async function closeSheet(app) {
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+  await app.waitForIdle();
+}
+
 test.each([
   ['keeps a valid amount', '80', /\$80\.00/],
   ['discards an amount below the minimum', '49.99', /\$50\.00/],
@@ -183,11 +189,20 @@ test.each([
 
   await pressButton(app, /Visa card/);
   await enterText(app, 'From this paycheck', text);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
-  await app.waitForIdle();
+  await closeSheet(app);
 
   expect(screen.queryByLabelText('From this paycheck')).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Visa card/ })).toHaveTextContent(expectedAmount);
+});
+
+test('closing an unedited sheet does not restore an amount that the partner lowered', async () => {
+  const app = await renderPayday();
+  await pressButton(app, /Visa card/);
+  await app.savePartnerChanges(buildFieldChanges('debts', 'visa', { minimum: 30_00 }));
+
+  await closeSheet(app);
+
+  expect(screen.getByRole('button', { name: /Visa card/ })).toHaveTextContent(/\$30\.00/);
 });
 
 test('opens the obligation of a protected line', async () => {

@@ -28,16 +28,17 @@ function EssentialEditor({ line, isVisible }) {
   const form = useSchemaForm((fields) => z.object({ amount: fields.amount(range) }), {
     amount: format.formatAmountInput(currentAmount),
   });
+  const { isDirty } = form.formState;
 
   const submitAmount = form.handleSubmit(({ amount }) => {
     if (amount !== currentAmount) actions.updateEdits((edits) => setLineAmount(plan, edits, line, amount));
     actions.closeEssentialSheet();
   });
 
-  // Tapping the scrim is a common way to hide the keyboard, so closing keeps a valid amount.
+  // Tapping the scrim is a common way to hide the keyboard, so closing keeps a valid edit.
   async function closeSheet() {
-    const isValid = await form.trigger();
-    if (isValid) await submitAmount();
+    const hasValidEdit = isDirty && (await form.trigger());
+    if (hasValidEdit) await submitAmount();
     else actions.closeEssentialSheet();
   }
 
