@@ -1,5 +1,8 @@
+import { weakMapMemoize } from 'reselect';
+
 import { listBalanceEvents } from '../../domain/debts/debtHistory';
 import { listPaycheckLines, summarizePaycheck } from '../../domain/ledger/paycheckSummary';
+import { listAssignments } from '../../domain/ledger/planIndex';
 import { PAID_BY_BOTH } from '../../domain/payments/paymentIndex';
 
 function getTargetStatus({ archived, isPaidOff }, t) {
@@ -41,6 +44,11 @@ function buildPaycheckRow(paycheck, { ledger, t, getMemberName }) {
     status: t(`csvExport.statuses.${status}`),
   };
 }
+
+const countAssignments = weakMapMemoize(
+  (planIndex) =>
+    planIndex.plannedPaychecks.flatMap((paycheck) => listAssignments(planIndex, paycheck)).length,
+);
 
 function buildAssignmentRows(paycheck, { ledger, t, getMemberName }) {
   return listPaycheckLines(ledger, paycheck).map((line) => ({
@@ -110,8 +118,7 @@ export const TABLES = [
   {
     id: 'assignments',
     columns: ['date', 'name', 'type', 'member', 'amount', 'paid', 'dueDate', 'status'],
-    countRows: ({ ledger }) =>
-      ledger.planIndex.plannedPaychecks.reduce((count, { assignmentIds }) => count + assignmentIds.length, 0),
+    countRows: ({ ledger }) => countAssignments(ledger.planIndex),
     listItems: ({ ledger }) => ledger.planIndex.plannedPaychecks,
     buildRows: buildAssignmentRows,
   },
