@@ -2,14 +2,14 @@ import { groupBy, indexById } from '../arrays';
 import { getAssignmentCommitment } from './commitments';
 import { compareByPriority } from './obligations';
 import { filterPlannedAssignments, getCommitmentId } from './planIndex';
-import { omitSettledAssignments } from './settlement';
+import { listPossiblyUnsettledAssignments } from './settlement';
 
 function isUnsettled({ openAmount, unpaidAmount, lines }) {
   return openAmount > 0 || unpaidAmount > 0 || lines.some((line) => line.releasedAmount > 0);
 }
 
 function listUnsettledCommitments(indexes) {
-  const assignments = filterPlannedAssignments(indexes.planIndex, omitSettledAssignments(indexes));
+  const assignments = filterPlannedAssignments(indexes.planIndex, listPossiblyUnsettledAssignments(indexes));
   return [...groupBy(assignments, getCommitmentId).values()]
     .map((commitmentAssignments) => getAssignmentCommitment(indexes, commitmentAssignments[0]))
     .filter((commitment) => commitment && isUnsettled(commitment));

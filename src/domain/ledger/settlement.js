@@ -38,7 +38,7 @@ function isPaidByFirstEntry(paymentIndex, { id, planned }) {
 }
 
 /** Lists the assignments of `planIndex`, planned or not, whose commitment might be unsettled. */
-export function omitSettledAssignments({ planIndex, paymentIndex, adjustmentsById }) {
+export function listPossiblyUnsettledAssignments({ planIndex, paymentIndex, adjustmentsById }) {
   const remainingAssignments = planIndex.assignments.filter(
     (assignment) =>
       !assignment.dueMonth &&

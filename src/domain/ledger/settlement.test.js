@@ -11,7 +11,7 @@ import { buildFieldChanges } from '../recordChanges';
 import { getAssignmentCommitment } from './commitments';
 import { buildCorrectObligationChanges } from './obligationChanges';
 import { listPaycheckLines } from './paycheckSummary';
-import { omitSettledAssignments } from './settlement';
+import { listPossiblyUnsettledAssignments } from './settlement';
 
 const ACTIONS = {
   recordPaycheck(builder, { amount }) {
@@ -95,7 +95,7 @@ test('omits the lines that are paid in full', () => {
   builder.recordPaycheck({ amount: 150_00 });
   for (const { id } of builder.state.records.assignments) builder.confirmPayment({ assignmentId: id });
 
-  expect(omitSettledAssignments(selectLedger(builder.state))).toEqual([]);
+  expect(listPossiblyUnsettledAssignments(selectLedger(builder.state))).toEqual([]);
 });
 
 test('keeps the line of a paid obligation whose amount is then raised', () => {
@@ -107,5 +107,5 @@ test('keeps the line of a paid obligation whose amount is then raised', () => {
   builder.confirmPayment({ assignmentId });
   builder.applyChanges(buildCorrectObligationChanges(commitment, 120_00));
 
-  expect(omitSettledAssignments(selectLedger(builder.state))).toMatchObject([{ id: assignmentId }]);
+  expect(listPossiblyUnsettledAssignments(selectLedger(builder.state))).toMatchObject([{ id: assignmentId }]);
 });

@@ -117,6 +117,17 @@ describe('repeated shortfall', () => {
     expect(findInsight(builder, 'repeatedShortfall')).toBeUndefined();
   });
 
+  test('counts a shortfall by its due month, however early its paycheck', () => {
+    const builder = createTestPlan({ today: '2027-01-25' });
+    builder.addBill({ id: 'rent', amount: 900_00, dueDay: 20 });
+    builder.recordPaycheck({ amount: 1700_00, nextPaydayOverride: '2027-04-25' });
+
+    builder.setToday('2027-08-25');
+
+    // March lacks 100 and April 900.
+    expect(findInsight(builder, 'repeatedShortfall')).toMatchObject({ amount: 500_00, monthCount: 2 });
+  });
+
   test('does not count a shortfall from more than six months ago', () => {
     const builder = createPlanWithPaychecks({ '2027-03-01': [800_00], '2027-04-01': [700_00] });
 

@@ -1,8 +1,8 @@
 import { eraseLocalData } from '../../sync/localStore';
 import { erasePendingSetup } from './pendingSetup';
 
-// Nothing in this file rejects. The server can supply these values again, so a full or failing disk must
-// not keep anyone from signing in, signing out or leaving.
+// Nothing in this file rejects, because a full or failing disk must not keep anyone from signing in, signing
+// out or leaving.
 
 const LAST_USER_KEY = 'zeroward.sessionUser';
 const PENDING_SIGN_OUT_KEY = 'zeroward.pendingSignOut';

@@ -92,7 +92,8 @@ export function createSessionController({ services, sessionStore, planStore }) {
 
   /**
    * Closes the account without waiting for `auth`, which at launch first verifies and reports its stored user.
-   * If the pending sign-out could not be stored, a restart would undo it, so the account stays open until then.
+   * If the pending sign-out could not be stored, a restart would undo it, so the account stays open until
+   * `auth.signOut` resolves.
    */
   async function finishSignOut() {
     isSigningOut = true;
