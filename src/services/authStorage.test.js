@@ -35,7 +35,8 @@ async function launchAuth(methods) {
   return auth;
 }
 
-beforeAll(() => {
+// The SDK leaves its 30-second timeout running after a failed request, which would keep Jest from exiting.
+beforeEach(() => {
   jest.useFakeTimers();
   globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
 });
