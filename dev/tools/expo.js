@@ -10,7 +10,8 @@ const OFFLINE_ENV = {
 };
 const LOOPBACK_ENV = {
   ...OFFLINE_ENV,
-  NODE_OPTIONS: `--require "${require.resolve('./disableLanProbe.cjs')}"`,
+  // Babel allocates many short-lived objects, which a larger young generation collects less often.
+  NODE_OPTIONS: `--max-semi-space-size=128 --require "${require.resolve('./disableLanProbe.cjs')}"`,
 };
 
 /** Runs the Expo CLI with the `options` of `runCommand`. Only with `isLan` can it discover the LAN address. */
