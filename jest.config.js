@@ -45,8 +45,6 @@ module.exports = {
   maxWorkers: '100%',
   // The first test of a run also pays for transforming React Native.
   testTimeout: 60_000,
-  // Jest reports a leak if it has not exited by then, and collecting a large heap can exceed the default second.
-  openHandlesTimeout: 5000,
   // Jest would otherwise list every test of a run that has one file, such as the emulator suite.
   verbose: false,
   projects: [

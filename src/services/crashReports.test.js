@@ -1,6 +1,6 @@
 import { ServiceError } from './ServiceError';
 
-// The SDK starts a cleanup interval as it loads. On real timers, that would outlive this file.
+// The SDK starts cleanup intervals as it loads and initializes. On real timers, they would outlive this file.
 jest.useFakeTimers({ advanceTimers: true });
 const Sentry = require('@sentry/react-native');
 
@@ -10,6 +10,7 @@ const DSN = 'http://key@127.0.0.1:9/1';
 
 // In development mode the SDK asks Metro to symbolicate each stack.
 beforeAll(() => jest.replaceProperty(globalThis, '__DEV__', false));
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => Sentry.close());
 
 /** Reports `error` through the real SDK, and resolves to the JSON of what reached the transport. */
