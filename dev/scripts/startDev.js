@@ -1,4 +1,6 @@
 // Usage: startDev.js [--lan]
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
 import { runWithBackend } from '../backend/backend';
 import { LOOPBACK_HOST, PORTS } from '../ports';
 import { seedDemoCouple } from '../seed/seedDemoCouple';
@@ -7,13 +9,21 @@ import { DEV_DIRECTORY } from '../tools/paths';
 import { assertPortAvailable } from '../tools/prerequisites';
 import { runScript } from '../tools/processes';
 
+const WEB_URL = `http://${LOOPBACK_HOST}:${PORTS.web}`;
+const POLL_INTERVAL_MS = 500;
+
 const isLan = process.argv.includes('--lan');
 
+async function waitForMetro(signal) {
+  const requestStatus = () => fetch(`${WEB_URL}/status`).catch(() => null);
+  while (!(await requestStatus())) await waitForTimeout(POLL_INTERVAL_MS, undefined, { signal });
+}
+
 function printInstructions({ alex, sam }) {
-  const phoneInstruction = isLan ? 'scan the QR code below with Expo Go' : 'run npm run dev:lan instead';
+  const phoneInstruction = isLan ? 'scan the QR code with Expo Go' : 'run npm run dev:lan instead';
   console.log(`
 Zeroward
-  In a browser  http://${LOOPBACK_HOST}:${PORTS.web} (a private window is the partner's phone)
+  In a browser  ${WEB_URL} (a private window is the partner's phone)
   On a phone    ${phoneInstruction}
   Demo logins   ${alex.email} and ${sam.email}, password ${alex.password}
   New accounts  any address works; sign-in codes are printed here
@@ -25,8 +35,11 @@ runScript(async (signal) => {
   await assertPortAvailable('web', PORTS.web);
 
   await runWithBackend({ isLan, onNotice: console.log, signal }, async () => {
-    printInstructions(await seedDemoCouple());
-    const hostFlag = isLan ? '--lan' : '--localhost';
-    await runExpo(['start', hostFlag, '--port', String(PORTS.web)], { cwd: DEV_DIRECTORY, isLan, signal });
+    const couple = await seedDemoCouple();
+    const expoArgs = ['start', isLan ? '--lan' : '--localhost', '--port', String(PORTS.web)];
+    await Promise.all([
+      runExpo(expoArgs, { cwd: DEV_DIRECTORY, isLan, signal }),
+      waitForMetro(signal).then(() => printInstructions(couple)),
+    ]);
   });
 });
