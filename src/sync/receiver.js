@@ -15,7 +15,8 @@ const START_POSITION = { pageToken: null, documentCount: 0, newestTime: 0 };
 
 /** Downloads the collections that the cache lacks, then keeps `replica` current through listeners. */
 export function createReceiver({ context, replica, flushCache, publishState }) {
-  const { database, householdId } = context;
+  const { clock, database, householdId } = context;
+  const creationTime = clock.now();
   const enqueueBatch = createTaskQueue();
   const retryTimer = createRetryTimer(connect);
   // 'idle', 'downloading', 'listening' or 'stopped'.
@@ -67,7 +68,9 @@ export function createReceiver({ context, replica, flushCache, publishState }) {
     for (const [index, collection] of collections.entries()) {
       if (status === 'stopped') return;
       if (counts[index] > 0) await downloadCollection(collection, reportProgress);
-      replica.getCache(collection).advanceCursor(position.newestTime);
+      // A write can commit behind a page that was already read, so the cursor must precede the download.
+      const elapsedMs = Math.max(0, clock.now() - creationTime);
+      replica.getCache(collection).advanceCursor(position.newestTime - elapsedMs);
       position = START_POSITION;
     }
     await flushCache();

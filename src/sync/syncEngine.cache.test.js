@@ -42,10 +42,11 @@ describe('first sync', () => {
     expect(recordCounts).toEqual(new Set([0, 250]));
   });
 
-  test('resumes at the page whose request failed', async () => {
-    const { seedRecords, startDevice } = createSyncHousehold();
-    seedRecords(buildConfirmations(120));
-    const sam = await startDevice('sam', { isOnline: false });
+  /** Resolves with a household whose device `sam` went offline after the first of two pages. */
+  async function interruptDownload() {
+    const household = createSyncHousehold();
+    household.seedRecords(buildConfirmations(120));
+    const sam = await household.startDevice('sam', { isOnline: false });
     const { listDocuments } = sam.database;
     jest
       .spyOn(sam.database, 'listDocuments')
@@ -53,11 +54,28 @@ describe('first sync', () => {
       .mockRejectedValueOnce(new ServiceError('unreachable'));
     await sam.setOnline(true);
     await sam.setOnline(false);
+    return { ...household, sam };
+  }
+
+  test('resumes at the page whose request failed', async () => {
+    const { sam } = await interruptDownload();
 
     await sam.setOnline(true);
 
     expect(sam.records.confirmations).toHaveLength(120);
     expect(sam.database.listDocuments).toHaveBeenCalledTimes(3);
+  });
+
+  test('listens from before its first page, however long it was interrupted', async () => {
+    const { sam, advanceClock, seedRecords } = await interruptDownload();
+    advanceClock(HOUR_MS);
+    seedRecords([buildChange('confirmations', 'later-payment', { amount: 1 })]);
+    const watchDocuments = jest.spyOn(sam.database, 'watchDocuments');
+
+    await sam.setOnline(true);
+
+    const [, startTimes] = watchDocuments.mock.lastCall;
+    expect(startTimes.confirmations).toBeLessThan(START_TIME);
   });
 
   test('waits for a connection', async () => {

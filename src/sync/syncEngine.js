@@ -17,7 +17,7 @@ import { createStatePublisher } from './statePublisher';
  */
 export function createSyncEngine({ services, userId, householdId, householdKey, keyVersion, onChange }) {
   const { clock, crypto, database, network, storage } = services;
-  const context = { crypto, database, storage, userId, householdId, householdKey, keyVersion };
+  const context = { clock, crypto, database, storage, userId, householdId, householdKey, keyVersion };
   // Null until the network service first reports.
   let isOnline = null;
   let isStopped = false;
