@@ -1,9 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
-import { LOOPBACK_HOST, PORTS } from './dev/ports';
+import { WEB_URL } from './dev/ports';
 import { getLaunchOptions } from './dev/tools/chromium';
 
-const baseURL = `http://${LOOPBACK_HOST}:${PORTS.web}`;
 const screenshotProject = { testDir: 'e2e/screenshots', testMatch: '*.screens.js', timeout: 300_000 };
 
 export default defineConfig({
@@ -16,7 +15,7 @@ export default defineConfig({
   // The emulators answer their first requests slowly.
   expect: { timeout: 30_000 },
   use: {
-    baseURL,
+    baseURL: WEB_URL,
     actionTimeout: 30_000,
     launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
@@ -46,7 +45,7 @@ export default defineConfig({
   ],
   webServer: {
     command: 'node --import tsx dev/scripts/serveWebExport.js',
-    url: `${baseURL}/blank.html`,
+    url: `${WEB_URL}/blank.html`,
     // `npm run dev` serves the same entry on this port.
     reuseExistingServer: true,
     timeout: 600_000,

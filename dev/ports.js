@@ -23,3 +23,5 @@ export const PORT_OFFSET = Number(process.env.ZEROWARD_PORT_OFFSET ?? 0);
 
 /** The ports of a Node process. The app has no such environment and calls `getPorts` instead. */
 export const PORTS = getPorts(PORT_OFFSET);
+
+export const WEB_URL = `http://${LOOPBACK_HOST}:${PORTS.web}`;

@@ -2,14 +2,13 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { runWithBackend } from '../backend/backend';
-import { LOOPBACK_HOST, PORTS } from '../ports';
+import { PORTS, WEB_URL } from '../ports';
 import { seedDemoCouple } from '../seed/seedDemoCouple';
 import { runExpo } from '../tools/expo';
 import { DEV_DIRECTORY } from '../tools/paths';
 import { assertPortAvailable } from '../tools/prerequisites';
 import { runScript } from '../tools/processes';
 
-const WEB_URL = `http://${LOOPBACK_HOST}:${PORTS.web}`;
 const POLL_INTERVAL_MS = 500;
 
 const isLan = process.argv.includes('--lan');
