@@ -6,7 +6,7 @@ import { collection, getCount, getDocs, limit, orderBy, query, startAfter } from
 import { convertRecordSnapshot, throwServiceError } from './databaseConversion';
 import { ServiceError } from './ServiceError';
 
-/** The Lite SDK has no timeout, so a stalled connection would stop a first sync for good. */
+/** The Lite SDK has no timeout, so a stalled connection would block a first sync indefinitely. */
 const REQUEST_TIMEOUT_MS = 30_000;
 
 function awaitResponse(request) {
