@@ -2,28 +2,24 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { choosePayoffPlan } from '../../../../test/support/choosePayoffPlan';
 import { chooseOption } from '../../../../test/support/formActions';
-import { fillAmount, renderPlanner } from '../../../../test/support/renderPlanner';
+import {
+  BIWEEKLY_SCHEDULE,
+  fillAmount,
+  renderPayday,
+  renderPlanner,
+} from '../../../../test/support/renderPlanner';
 import { enterText, pressButton } from '../../../../test/support/screenActions';
 import { buildPayScheduleChanges } from '../../../domain/paySchedule';
-import { buildFieldChanges } from '../../../domain/recordChanges';
-
-const BIWEEKLY = { frequency: 'biweekly', anchorDate: '2027-01-19', expectedAmount: 1000_00 };
 
 const getCounter = () => screen.getByRole('status');
 const getText = (node) => (typeof node === 'string' ? node : node.children.map(getText).join(''));
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 
-/** Opens a scheduled paycheck of 1,000 that protects a minimum of 50. */
-function renderPayday(buildPlan, appOptions) {
-  return renderPlanner((builder) => {
-    builder.addDebt({ id: 'visa', minimum: 50_00, dueDay: 25 });
-    builder.setPaySchedule('alex', BIWEEKLY);
-    buildPlan?.(builder);
-  }, appOptions);
-}
-
 test('prefills the amount, earner and dates from the pay schedule', async () => {
-  const partnerChanges = buildPayScheduleChanges({ id: 'sam' }, { ...BIWEEKLY, anchorDate: '2027-01-15' });
+  const partnerChanges = buildPayScheduleChanges(
+    { id: 'sam' },
+    { ...BIWEEKLY_SCHEDULE, anchorDate: '2027-01-15' },
+  );
 
   await renderPlanner(undefined, { partnerChanges });
 
@@ -34,7 +30,10 @@ test('prefills the amount, earner and dates from the pay schedule', async () => 
 });
 
 test('leaves the partner’s payday for today when the earner changes', async () => {
-  const partnerChanges = buildPayScheduleChanges({ id: 'sam' }, { ...BIWEEKLY, anchorDate: '2027-01-15' });
+  const partnerChanges = buildPayScheduleChanges(
+    { id: 'sam' },
+    { ...BIWEEKLY_SCHEDULE, anchorDate: '2027-01-15' },
+  );
   const app = await renderPlanner(undefined, { partnerChanges });
 
   await pressButton(app, /Sam$/);
@@ -154,67 +153,6 @@ test('saves once on a double tap and shows the Payday Promise', async () => {
 
   expect(app.getRecords('paychecks')).toMatchObject([{ amount: 1000_00, status: 'planned' }]);
   expect(app.getCurrentRoute().name).toBe('PaydayPromise');
-});
-
-test('raises a protected line', async () => {
-  const app = await renderPayday();
-
-  await pressButton(app, /Visa card/);
-  await enterText(app, 'From this paycheck', '80');
-  await pressButton(app, 'Done');
-
-  expect(screen.getByText('Raised by $30')).toBeVisible();
-});
-
-test('refuses to lower a protected line', async () => {
-  const app = await renderPayday();
-
-  await pressButton(app, /Visa card/);
-  await enterText(app, 'From this paycheck', '49.99');
-  await pressButton(app, 'Done');
-
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter $50 or more.');
-});
-
-async function closeSheet(app) {
-  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
-  await app.waitForIdle();
-}
-
-test.each([
-  ['keeps a valid amount', '80', /\$80\.00/],
-  ['discards an amount below the minimum', '49.99', /\$50\.00/],
-])('closing a protected line’s sheet %s', async (_description, text, expectedAmount) => {
-  const app = await renderPayday();
-
-  await pressButton(app, /Visa card/);
-  await enterText(app, 'From this paycheck', text);
-  await closeSheet(app);
-
-  expect(screen.queryByLabelText('From this paycheck')).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Visa card/ })).toHaveTextContent(expectedAmount);
-});
-
-test('closing an unedited sheet does not restore an amount that the partner lowered', async () => {
-  const app = await renderPayday();
-  await pressButton(app, /Visa card/);
-  await app.savePartnerChanges(buildFieldChanges('debts', 'visa', { minimum: 30_00 }));
-
-  await closeSheet(app);
-
-  expect(screen.getByRole('button', { name: /Visa card/ })).toHaveTextContent(/\$30\.00/);
-});
-
-test('opens the obligation of a protected line', async () => {
-  const app = await renderPayday();
-
-  await pressButton(app, /Visa card/);
-  await pressButton(app, /Already paid, or not due/);
-
-  expect(app.getCurrentRoute()).toMatchObject({
-    name: 'Obligation',
-    params: { targetId: 'visa', dueMonth: '2027-01' },
-  });
 });
 
 test('sets aside what the next paycheck cannot cover in one tap', async () => {
